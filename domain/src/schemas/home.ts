@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { AUTOPAY_STATUSES } from './autopay';
+import { contractSchema } from './contracts';
+import { amountSchema, idSchema, instantSchema } from './fields';
+
+const billingOverviewSchema = z.object({
+  /** The contract holder's name in the billing system. */
+  holderName: z.string().nullable(),
+  /** A calendar date in the contract's time zone; never in the past. */
+  nextChargeDate: z.iso.date().nullable(),
+  /** Sum of the active services' monthly prices. */
+  monthlyFee: amountSchema,
+  /** Succeeded payments that the balance does not include yet. */
+  creditingAmount: amountSchema,
+  autopayStatus: z.enum(AUTOPAY_STATUSES),
+});
+
+export const homeSchema = z.object({
+  user: z.object({
+    id: idSchema,
+    phone: z.string().nullable(),
+    /** Only a `phone` user can link further contracts. */
+    signInMethod: z.enum(['phone', 'password']),
+  }),
+  /** The requested contract; null when the user has linked none. */
+  contract: contractSchema.nullable(),
+  /** Every contract of the user, in the order of linking. */
+  contracts: z.array(contractSchema),
+  /** Null without a contract or without the billing permission. */
+  billing: billingOverviewSchema.nullable(),
+  serverTime: instantSchema,
+});
+
+export type BillingOverview = z.output<typeof billingOverviewSchema>;
+export type Home = z.output<typeof homeSchema>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { INPUT_ERROR_CODES } from '../input/text';
+
+/** Every error code of the API, with its HTTP status. */
+export const PROBLEM_STATUSES = {
+  validation_failed: 400,
+  malformed_request: 400,
+  invalid_redirect_uri: 400,
+  /** The SMS code is wrong, expired, used or out of attempts. */
+  invalid_code: 400,
+  invalid_credentials: 401,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  card_required: 409,
+  phone_sign_in_required: 409,
+  request_in_progress: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  idempotency_key_reused: 422,
+  too_many_requests: 429,
+  internal_error: 500,
+  sms_unavailable: 503,
+  payment_gateway_unavailable: 503,
+  service_unavailable: 503,
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUSES;
+
+const fieldErrorSchema = z.object({
+  field: z.string(),
+  code: z.enum(INPUT_ERROR_CODES),
+});
+
+/** An RFC 9457 problem document. `detail` is for programmers. */
+export const problemSchema = z.object({
+  title: z.string(),
+  status: z.int(),
+  code: z.enum(Object.keys(PROBLEM_STATUSES) as ProblemCode[]),
+  detail: z.string(),
+  errors: z.array(fieldErrorSchema).optional(),
+  retryAfterSeconds: z.int().optional(),
+});
+
+export type FieldError = z.output<typeof fieldErrorSchema>;
+export type Problem = z.output<typeof problemSchema>;
