@@ -1,0 +1,48 @@
+import { version } from '../../package.json';
+import type {
+  KeyValueStorage,
+  PlatformServices,
+} from '../../src/platform/PlatformServices';
+import { CALLBACK_URI, openBrowserSheet } from './browserSheet';
+import { signIn } from './browserSignIn';
+
+const keyValueStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+export const browserPlatform: PlatformServices = {
+  browser: {
+    paymentReturnUri: CALLBACK_URI,
+    signIn,
+    async openPaymentPage(url) {
+      // AppState reports this event as the app's return to the foreground.
+      void openBrowserSheet(url, 'Payment page').then(() =>
+        document.dispatchEvent(new Event('visibilitychange')),
+      );
+    },
+  },
+  keyValueStorage,
+  secureStorage: {
+    getSecret: key => keyValueStorage.getItem(`secret:${key}`),
+    setSecret: (key, value) => keyValueStorage.setItem(`secret:${key}`, value),
+    removeSecret: key => keyValueStorage.removeItem(`secret:${key}`),
+  },
+  connectivity: {
+    subscribe(listener) {
+      const reportStatus = (): void => listener(navigator.onLine);
+      window.addEventListener('online', reportStatus);
+      window.addEventListener('offline', reportStatus);
+      reportStatus();
+      return () => {
+        window.removeEventListener('online', reportStatus);
+        window.removeEventListener('offline', reportStatus);
+      };
+    },
+  },
+  deviceInfo: {
+    getAppVersion: () => version,
+    getLanguageTags: () => [...navigator.languages],
+  },
+};
