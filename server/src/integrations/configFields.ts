@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+/** The output has no trailing slash, so a path can be appended to it. */
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .regex(/^[^@?#]*$/, 'must have no user info, query string or fragment')
+  .transform(url => url.replace(/\/+$/, ''));
+
+export const nonEmptyStringSchema = z.string().min(1);
+
+export const positiveIntegerSchema = z.coerce.number<string>().int().positive();

@@ -1,0 +1,180 @@
+import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
+import {
+  baseUrlSchema,
+  nonEmptyStringSchema,
+  positiveIntegerSchema,
+} from '../configFields';
+import {
+  assertSuccess,
+  type HttpRequest,
+  type HttpResponse,
+  parseJson,
+  parseResponseBody,
+  sendRequest,
+} from '../httpClient';
+import {
+  deletionResponseSchema,
+  errorResponseSchema,
+  paymentLinkResponseSchema,
+  paymentResponseSchema,
+  paymentWebhookSchema,
+} from './hyperswitchMessages';
+import type { PaymentGateway, PaymentOrder } from './PaymentGateway';
+
+export const hyperswitchConfigSchema = z.object({
+  PAYMENT_URL: baseUrlSchema,
+  PAYMENT_API_KEY: nonEmptyStringSchema,
+  PAYMENT_WEBHOOK_KEY: nonEmptyStringSchema,
+  PAYMENT_PROFILE_ID: nonEmptyStringSchema.optional(),
+  PAYMENT_TIMEOUT_MS: positiveIntegerSchema.default(10_000),
+});
+
+export type HyperswitchConfig = z.output<typeof hyperswitchConfigSchema>;
+
+/** Gives a payment_id of 30 characters, the length of Hyperswitch's own. */
+const REFERENCE_BYTE_COUNT = 13;
+
+function getErrorCode(response: HttpResponse): string | undefined {
+  return errorResponseSchema.safeParse(parseJson(response.text)).data?.error
+    .code;
+}
+
+function isDuplicate(response: HttpResponse): boolean {
+  return response.status === 400 && getErrorCode(response) === 'HE_01';
+}
+
+/** A 404 without the code comes from a proxy or a wrong PAYMENT_URL. */
+function isNotFound(response: HttpResponse): boolean {
+  return response.status === 404 && getErrorCode(response) === 'HE_02';
+}
+
+function parseSuccess<Body>(
+  response: HttpResponse,
+  schema: z.ZodType<Body>,
+): Body {
+  assertSuccess(response, getErrorCode(response));
+  return parseResponseBody(response, schema);
+}
+
+export function createHyperswitchGateway(
+  config: HyperswitchConfig,
+): PaymentGateway {
+  function callApi(
+    path: string,
+    request: Omit<HttpRequest, 'url' | 'timeoutMs'>,
+  ): Promise<HttpResponse> {
+    return sendRequest({
+      ...request,
+      url: config.PAYMENT_URL + path,
+      headers: { ...request.headers, 'api-key': config.PAYMENT_API_KEY },
+      timeoutMs: config.PAYMENT_TIMEOUT_MS,
+    });
+  }
+
+  function retrievePayment(
+    reference: string,
+    signal?: AbortSignal,
+  ): Promise<HttpResponse> {
+    return callApi(`/payments/${encodeURIComponent(reference)}`, {
+      operation: 'Hyperswitch GET /payments/{id}',
+      query: { force_sync: 'true' },
+      signal,
+    });
+  }
+
+  /** A repeated `order.reference` resolves with the existing payment. */
+  async function createPayment(
+    order: PaymentOrder,
+    fields: object,
+    headers?: HttpRequest['headers'],
+  ): Promise<HttpResponse> {
+    const response = await callApi('/payments', {
+      operation: 'Hyperswitch POST /payments',
+      method: 'POST',
+      headers,
+      jsonBody: {
+        payment_id: order.reference,
+        amount: order.amountMinorUnits,
+        currency: order.currency,
+        description: order.description,
+        customer: { id: order.customerId },
+        capture_method: 'automatic',
+        profile_id: config.PAYMENT_PROFILE_ID,
+        ...fields,
+      },
+    });
+    return isDuplicate(response) ? retrievePayment(order.reference) : response;
+  }
+
+  return {
+    createReference() {
+      return `pay_${randomBytes(REFERENCE_BYTE_COUNT).toString('hex')}`;
+    },
+
+    async createPaymentPage(order) {
+      const response = await createPayment(
+        order,
+        {
+          payment_link: true,
+          return_url: order.returnUrl,
+          session_expiry: order.expiresInSeconds,
+          setup_future_usage: order.shouldSaveCard ? 'off_session' : undefined,
+        },
+        { 'accept-language': order.language },
+      );
+      return parseSuccess(response, paymentLinkResponseSchema).payment_link
+        .link;
+    },
+
+    async chargeSavedCard(order, cardToken) {
+      const response = await createPayment(order, {
+        confirm: true,
+        off_session: true,
+        recurring_details: { type: 'payment_method_id', data: cardToken },
+      });
+      return parseSuccess(response, paymentResponseSchema);
+    },
+
+    async findPayment(reference, signal) {
+      const response = await retrievePayment(reference, signal);
+      return isNotFound(response)
+        ? null
+        : parseSuccess(response, paymentResponseSchema);
+    },
+
+    async deleteSavedCard(cardToken) {
+      const response = await callApi(
+        `/payment_methods/${encodeURIComponent(cardToken)}`,
+        {
+          operation: 'Hyperswitch DELETE /payment_methods/{id}',
+          method: 'DELETE',
+        },
+      );
+      if (!isNotFound(response)) {
+        parseSuccess(response, deletionResponseSchema);
+      }
+    },
+
+    verifyWebhook(rawBody, headers) {
+      const actualSignature = Buffer.from(
+        String(headers['x-webhook-signature-512']).toLowerCase(),
+      );
+      const expectedSignature = Buffer.from(
+        createHmac('sha512', config.PAYMENT_WEBHOOK_KEY)
+          .update(rawBody)
+          .digest('hex'),
+      );
+      if (
+        actualSignature.length !== expectedSignature.length ||
+        !timingSafeEqual(actualSignature, expectedSignature)
+      ) {
+        return null;
+      }
+      const event = paymentWebhookSchema.safeParse(
+        parseJson(rawBody.toString()),
+      );
+      return { reference: event.data?.content.object.payment_id ?? null };
+    },
+  };
+}
