@@ -1,0 +1,73 @@
+// Builds the pages that the server hosts, branded from operatorConfig.
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build, type OutputFile } from 'esbuild';
+import { operatorConfig } from '../src/config/operatorConfig';
+
+const PAGE_NAMES = ['login', 'payment-return', 'invalid-request'];
+/** Safari 15 is the browser of the oldest iOS release that the app supports. */
+const BROWSER_TARGETS = ['chrome90', 'firefox91', 'ios15'];
+const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../server/pages');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../server/dist/pages');
+const ASSET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'assets');
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+}
+
+/** A running server never reads a partly written `filePath`. */
+async function writeFileAtomically(
+  filePath: string,
+  contents: string | Uint8Array,
+): Promise<void> {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  await writeFile(temporaryPath, contents);
+  await rename(temporaryPath, filePath);
+}
+
+async function bundleAssets(): Promise<OutputFile[]> {
+  const { light, dark } = operatorConfig.primaryColor;
+  const { outputFiles } = await build({
+    absWorkingDir: SOURCE_DIRECTORY,
+    entryPoints: [
+      ...PAGE_NAMES.map(name => ({ in: `entries/${name}.tsx`, out: name })),
+      { in: 'styles/index.css', out: 'styles' },
+    ],
+    outdir: ASSET_DIRECTORY,
+    bundle: true,
+    minify: true,
+    charset: 'utf8',
+    target: BROWSER_TARGETS,
+    define: { OPERATOR_NAME: JSON.stringify(operatorConfig.name) },
+    banner: {
+      css: `:root{--operator-primary-light:${light};--operator-primary-dark:${dark}}`,
+    },
+    write: false,
+  });
+  return outputFiles;
+}
+
+function renderHtml(template: string, pageName: string): string {
+  return template
+    .replace('%PAGE_NAME%', pageName)
+    .replace('%OPERATOR_NAME%', () => escapeHtml(operatorConfig.name));
+}
+
+const [assets, htmlTemplate] = await Promise.all([
+  bundleAssets(),
+  readFile(path.join(SOURCE_DIRECTORY, 'template.html'), 'utf8'),
+  mkdir(ASSET_DIRECTORY, { recursive: true }),
+]);
+await Promise.all([
+  ...assets.map(asset => writeFileAtomically(asset.path, asset.contents)),
+  writeFileAtomically(
+    path.join(ASSET_DIRECTORY, 'logo.svg'),
+    operatorConfig.logoSvg,
+  ),
+  ...PAGE_NAMES.map(name =>
+    writeFileAtomically(
+      path.join(OUTPUT_DIRECTORY, `${name}.html`),
+      renderHtml(htmlTemplate, name),
+    ),
+  ),
+]);

@@ -1,0 +1,4 @@
+import { renderPage } from '../layout/renderPage';
+import { LoginPage } from '../login/LoginPage';
+
+renderPage(<LoginPage />);

@@ -1,0 +1,2 @@
+/** `operatorConfig.name`, defined by scripts/buildPages.ts. */
+declare const OPERATOR_NAME: string;

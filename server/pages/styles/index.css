@@ -1,0 +1,4 @@
+@import './theme.css';
+@import './layout.css';
+@import './buttons.css';
+@import './forms.css';
