@@ -24,6 +24,7 @@ export const en = {
     methods: { password: 'Password', phone: 'SMS code' },
     panels: { password: 'Sign-in by contract', phone: 'Sign-in by phone' },
     phoneHint: 'We will text a code to this number',
+    changePhone: 'Change number',
     submit: 'Sign in',
     openPasswordReset: 'Set or reset your password',
     completedTitle: 'Almost there',
@@ -35,7 +36,6 @@ export const en = {
     resend: 'Send a new code',
     formatResendCountdown: (time: string): string => `New code in ${time}`,
     resent: 'We sent a new code. Use the latest one.',
-    changeNumber: 'Change number',
   },
   passwordReset: {
     title: 'Set a password',
@@ -45,6 +45,7 @@ export const en = {
       'If we hold a phone number for this contract, a code is on its way there.',
     formatContract: (contractNumber: string): string =>
       `Contract ${contractNumber}`,
+    changeContract: 'Change contract',
     submit: 'Save and sign in',
     cancel: 'Back to sign-in',
     saved: 'Your new password is saved. Sign in with it.',

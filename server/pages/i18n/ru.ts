@@ -25,6 +25,7 @@ export const ru: Translations = {
     methods: { password: 'Пароль', phone: 'SMS-код' },
     panels: { password: 'Вход по договору', phone: 'Вход по телефону' },
     phoneHint: 'Отправим код на этот номер',
+    changePhone: 'Изменить номер',
     submit: 'Войти',
     openPasswordReset: 'Задать или сбросить пароль',
     completedTitle: 'Почти готово',
@@ -36,7 +37,6 @@ export const ru: Translations = {
     resend: 'Отправить новый код',
     formatResendCountdown: time => `Новый код через ${time}`,
     resent: 'Мы отправили новый код. Введите последний.',
-    changeNumber: 'Изменить номер',
   },
   passwordReset: {
     title: 'Установка пароля',
@@ -44,9 +44,10 @@ export const ru: Translations = {
       'Создайте первый пароль или замените забытый. Мы отправим код на телефон, указанный в вашем договоре.',
     codeSent: 'Если в этом договоре указан телефон, на него придёт код.',
     formatContract: contractNumber => `Договор № ${contractNumber}`,
+    changeContract: 'Указать другой договор',
     submit: 'Сохранить и войти',
     cancel: 'Назад ко входу',
-    saved: 'Новый пароль сохранён. Войдите с ним.',
+    saved: 'Новый пароль сохранён. Осталось войти.',
   },
   paymentReturn: {
     title: 'Продолжите в приложении',

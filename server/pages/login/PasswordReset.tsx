@@ -71,7 +71,11 @@ export function PasswordReset({
           hint={translations.fields.newPasswordHint}
         />
       </Form>
-      <SmsCodeActions smsCode={smsCode} sentCode={sentCode} />
+      <SmsCodeActions
+        smsCode={smsCode}
+        sentCode={sentCode}
+        changeRecipientLabel={labels.changeContract}
+      />
     </>
   );
 }

@@ -56,7 +56,11 @@ export function PhoneSignIn({
       >
         <SmsCodeField smsCode={smsCode} />
       </Form>
-      <SmsCodeActions smsCode={smsCode} sentCode={sentCode} />
+      <SmsCodeActions
+        smsCode={smsCode}
+        sentCode={sentCode}
+        changeRecipientLabel={translations.signIn.changePhone}
+      />
     </>
   );
 }

@@ -9,12 +9,14 @@ import type { SentCode, SmsCode } from './useSmsCode';
 interface SmsCodeActionsProps {
   smsCode: SmsCode;
   sentCode: SentCode;
+  changeRecipientLabel: string;
 }
 
 /** The options when a code does not arrive: resend it or change the number. */
 export function SmsCodeActions({
   smsCode,
   sentCode,
+  changeRecipientLabel,
 }: SmsCodeActionsProps): VNode {
   const labels = useTranslations().smsCode;
   const remainingSeconds = useCountdown(sentCode.resendAtMs);
@@ -34,7 +36,7 @@ export function SmsCodeActions({
         isDisabled={!canResend}
       />
       <TextButton onClick={smsCode.clearRecipient}>
-        {labels.changeNumber}
+        {changeRecipientLabel}
       </TextButton>
     </>
   );
