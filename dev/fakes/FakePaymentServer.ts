@@ -251,8 +251,7 @@ export class FakePaymentServer extends FakeServer {
     if (!payment?.returnUrl) {
       return reply.code(404).send(renderExpiredPage(getLanguage(request)));
     }
-    // After a decline, the page accepts another card.
-    if (['requires_payment_method', 'failed'].includes(payment.status)) {
+    if (payment.status === 'requires_payment_method') {
       if (payment.expiresAt <= new Date()) {
         return reply.code(410).send(renderExpiredPage(payment.language));
       }

@@ -105,29 +105,13 @@ export function serializeWebhook(
   });
 }
 
-/** Appends the signed result of `payment` to `returnUrl`. */
+/** Adds the parameters that a payment link's status page adds. */
 export function createRedirectUrl(
   payment: FakePayment,
   returnUrl: string,
 ): string {
   const url = new URL(returnUrl);
-  const parameters = url.searchParams;
-  parameters.append('status', payment.status);
-  parameters.append('payment_id', payment.reference);
-  parameters.append(
-    'payment_intent_client_secret',
-    `${payment.reference}_secret_fake`,
-  );
-  parameters.append('amount', String(payment.amountMinorUnits));
-  parameters.append(
-    'manual_retry_allowed',
-    String(payment.status === 'failed'),
-  );
-  const signedText = [...parameters]
-    .map(pair => pair.join('='))
-    .sort()
-    .join('&');
-  parameters.append('signature', signMessage(signedText));
-  parameters.append('signature_algorithm', 'HMAC-SHA512');
+  url.searchParams.set('payment_id', payment.reference);
+  url.searchParams.set('status', payment.status);
   return url.href;
 }

@@ -20,6 +20,7 @@ small, label { display: block; color: var(--muted); font-size: 14px; }
 form { display: grid; grid-template-columns: 1fr 1fr; gap: 14px 12px; padding: 16px; }
 input, button { width: 100%; min-height: 48px; border: 0; border-radius: 12px; color: inherit; font: inherit; }
 input { margin-top: 4px; padding: 0 12px; border: 1px solid var(--border); background: none; }
+input::placeholder { color: var(--muted); }
 input[aria-invalid="true"] { border: 2px solid var(--error); }
 button { cursor: pointer; }
 button:active { opacity: 0.7; }

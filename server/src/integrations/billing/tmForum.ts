@@ -9,6 +9,7 @@ import type {
   LedgerEntry,
   ListFilter,
 } from './BillingGateway';
+import { collectPages } from './collectPages';
 import { findContractNumber, mapAccount } from './tmForumAccounts';
 import {
   listPages,
@@ -87,16 +88,6 @@ function classifyCreditError({
     status < 500 &&
     !AMBIGUOUS_CLIENT_STATUSES.includes(status);
   return isRefusal || status === 503 ? 'rejected' : 'unconfirmed';
-}
-
-export async function collectPages<Item>(
-  pages: AsyncIterable<Item[]>,
-): Promise<Item[]> {
-  const collectedPages: Item[][] = [];
-  for await (const page of pages) {
-    collectedPages.push(page);
-  }
-  return collectedPages.flat();
 }
 
 export function createTmForumGateway(

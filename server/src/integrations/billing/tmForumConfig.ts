@@ -69,7 +69,7 @@ export const tmForumConfigSchema = z.object({
     SERVICE_KINDS.map(kind => `${kind}=${kind}`).join(','),
   ),
   BILLING_DISCOUNT_TYPES: keywordListSchema.prefault(
-    'appliedBillingCredit,rebate',
+    'appliedBillingCredit,rebate,productAlteration',
   ),
   BILLING_FAILED_PAYMENT_STATUSES: keywordListSchema.prefault(
     'failed,cancelled,canceled,declined,denied,rejected',

@@ -3,6 +3,7 @@ import type { BillingProduct } from './BillingGateway';
 import { keywordSchema } from './tmForumConfig';
 import {
   entitySchema,
+  InvalidRowError,
   type MappingContext,
   moneySchema,
   optionalTextSchema,
@@ -58,7 +59,7 @@ const priceSchema = z.object({
 });
 
 const pricedProductSchema = z.object({
-  productPrice: z.array(priceSchema).min(1),
+  productPrice: z.array(priceSchema),
 });
 
 function getMonthlyPrice(row: unknown, currency: string): number {
@@ -66,6 +67,9 @@ function getMonthlyPrice(row: unknown, currency: string): number {
     row,
     pricedProductSchema,
   ).productPrice.filter(({ priceType }) => priceType.startsWith('recurring'));
+  if (recurringPrices.length === 0) {
+    throw new InvalidRowError('productPrice with priceType=recurring');
+  }
   let yearlyMinorUnits = 0;
   for (const { price, recurringChargePeriod } of recurringPrices) {
     const periodCount = requireField(

@@ -35,25 +35,37 @@ export type HyperswitchConfig = z.output<typeof hyperswitchConfigSchema>;
 /** Gives a payment_id of 30 characters, the length of Hyperswitch's own. */
 const REFERENCE_BYTE_COUNT = 13;
 
-function getErrorCode(response: HttpResponse): string | undefined {
-  return errorResponseSchema.safeParse(parseJson(response.text)).data?.error
-    .code;
+function parseError(
+  response: HttpResponse,
+): { code: string; message: string } | undefined {
+  return errorResponseSchema.safeParse(parseJson(response.text)).data?.error;
 }
 
 function isDuplicate(response: HttpResponse): boolean {
-  return response.status === 400 && getErrorCode(response) === 'HE_01';
+  return response.status === 400 && parseError(response)?.code === 'HE_01';
 }
 
-/** A 404 without the code comes from a proxy or a wrong PAYMENT_URL. */
-function isNotFound(response: HttpResponse): boolean {
-  return response.status === 404 && getErrorCode(response) === 'HE_02';
+/**
+ * HE_02 also reports a missing connector, profile or customer of an existing
+ * payment. Only the message names the entity that is missing.
+ */
+function isNotFound(
+  response: HttpResponse,
+  entityName: 'Payment' | 'Payment method',
+): boolean {
+  const error = parseError(response);
+  return (
+    response.status === 404 &&
+    error?.code === 'HE_02' &&
+    error.message.startsWith(`${entityName} does not exist`)
+  );
 }
 
 function parseSuccess<Body>(
   response: HttpResponse,
   schema: z.ZodType<Body>,
 ): Body {
-  assertSuccess(response, getErrorCode(response));
+  assertSuccess(response, parseError(response)?.code);
   return parseResponseBody(response, schema);
 }
 
@@ -138,7 +150,7 @@ export function createHyperswitchGateway(
 
     async findPayment(reference, signal) {
       const response = await retrievePayment(reference, signal);
-      return isNotFound(response)
+      return isNotFound(response, 'Payment')
         ? null
         : parseSuccess(response, paymentResponseSchema);
     },
@@ -151,7 +163,7 @@ export function createHyperswitchGateway(
           method: 'DELETE',
         },
       );
-      if (!isNotFound(response)) {
+      if (!isNotFound(response, 'Payment method')) {
         parseSuccess(response, deletionResponseSchema);
       }
     },

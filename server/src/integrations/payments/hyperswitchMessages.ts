@@ -50,7 +50,10 @@ export const deletionResponseSchema = z.object({ deleted: z.literal(true) });
 
 /** The code is logged, so it must have the form of one, as in "IR_04". */
 export const errorResponseSchema = z.object({
-  error: z.object({ code: z.string().regex(/^[A-Z]{2}_\d{2,3}$/) }),
+  error: z.object({
+    code: z.string().regex(/^[A-Z]{2}_\d{2,3}$/),
+    message: z.string(),
+  }),
 });
 
 export const paymentWebhookSchema = z.object({
