@@ -1,0 +1,61 @@
+import { PAYMENT_RETURN_URI } from '@domivo/domain';
+import type { PlatformServices } from '../../../src/platform/PlatformServices';
+
+/** In-memory adapters. Their storage outlasts a restart of the app. */
+export class FakePlatform implements PlatformServices {
+  items = new Map<string, string>();
+  secrets = new Map<string, string>();
+  languageTags = ['en-US'];
+
+  private isConnected = true;
+  private connectivityListeners = new Set<(isConnected: boolean) => void>();
+
+  browser = {
+    paymentReturnUri: PAYMENT_RETURN_URI,
+    signIn: jest.fn(),
+    openPaymentPage: jest.fn(async () => {}),
+  };
+
+  keyValueStorage = {
+    getItem: async (key: string) => this.items.get(key) ?? null,
+    setItem: async (key: string, value: string) => {
+      this.items.set(key, value);
+    },
+    removeItem: async (key: string) => {
+      this.items.delete(key);
+    },
+  };
+
+  secureStorage = {
+    getSecret: async (key: string) => this.secrets.get(key) ?? null,
+    setSecret: async (key: string, secret: string) => {
+      this.secrets.set(key, secret);
+    },
+    removeSecret: async (key: string) => {
+      this.secrets.delete(key);
+    },
+  };
+
+  connectivity = {
+    subscribe: (listener: (isConnected: boolean) => void) => {
+      this.connectivityListeners.add(listener);
+      listener(this.isConnected);
+      return () => this.connectivityListeners.delete(listener);
+    },
+  };
+
+  deviceInfo = {
+    getAppVersion: () => '1.2.3',
+    getLanguageTags: () => this.languageTags,
+  };
+
+  setConnected(isConnected: boolean) {
+    this.isConnected = isConnected;
+    this.connectivityListeners.forEach(listener => listener(isConnected));
+  }
+
+  /** Everything in the unencrypted storage. */
+  getStoredText() {
+    return [...this.items.values()].join('\n');
+  }
+}

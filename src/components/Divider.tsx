@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.line, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({
+  line: { height: 1, marginVertical: SPACING.xs },
+});

@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { GUTTER, RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { AppText } from '../AppText';
+
+export interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for the scrim, Android's back button and Cancel. */
+  onClose(): void;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<DialogProps>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+    >
+      <SafeAreaView style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.card, { backgroundColor: colors.card }]}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="dialogTitle">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GUTTER,
+  },
+  card: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: RADIUS.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+});

@@ -1,0 +1,12 @@
+import type { Tone } from '../theme/colors';
+import type { IconName } from './Icon';
+import type { PaymentStatus } from '@domivo/domain';
+
+export const PAYMENT_STATUS_STYLES: Record<
+  PaymentStatus,
+  { icon: IconName; tone: Tone }
+> = {
+  pending: { icon: 'clock-outline', tone: 'warning' },
+  succeeded: { icon: 'check', tone: 'success' },
+  failed: { icon: 'close', tone: 'error' },
+};

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import { Button } from '../Button';
+import { Column } from '../Stack';
+import { PageTitle } from './PageTitle';
+import type { ScreenProps } from './Screen';
+import { ScreenFrame } from './ScreenFrame';
+import { useScrollProps } from './useScrollProps';
+
+/** The part of an infinite query's result that paging needs. */
+interface Paging {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isError: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface ListScreenProps<Item> extends ScreenProps {
+  items: Item[];
+  paging?: Paging;
+  renderItem(item: Item): ReactElement;
+}
+
+/** A Screen whose sections are followed by a virtualized list. */
+export function ListScreen<Item extends { id: string }>({
+  items,
+  paging,
+  renderItem,
+  title,
+  subtitle,
+  refresh,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const scrollProps = useScrollProps({
+    gap: SPACING.md,
+    hasFooter: Boolean(frameProps.footer),
+    refresh,
+  });
+
+  function handleEndReached(): void {
+    // After an error only the button retries, so that failures cannot loop.
+    if (paging?.hasNextPage && !paging.isFetching && !paging.isError) {
+      paging.fetchNextPage();
+    }
+  }
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlatList
+        {...scrollProps}
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        onEndReached={handleEndReached}
+        ListHeaderComponent={
+          <Column gap="xl">
+            <PageTitle title={title} subtitle={subtitle} />
+            {children}
+          </Column>
+        }
+        ListFooterComponent={
+          paging?.hasNextPage ? (
+            <Button
+              label={t('common.showMore')}
+              variant="text"
+              isLoading={paging.isFetching}
+              onPress={paging.fetchNextPage}
+            />
+          ) : undefined
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Column } from '../Stack';
+import { Header, type HeaderProps } from './Header';
+
+export interface ScreenFrameProps extends HeaderProps, PropsWithChildren {
+  hasHeader?: boolean;
+  /** Stays above the keyboard and the home bar: a form's submit button. */
+  footer?: ReactNode;
+}
+
+/** The header, the footer and the keyboard handling around scrolling content. */
+export function ScreenFrame({
+  hasHeader = true,
+  footer,
+  children,
+  ...headerProps
+}: ScreenFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which the content is padded.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[
+        styles.frame,
+        {
+          backgroundColor: colors.page,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {hasHeader ? (
+        <Header {...headerProps} />
+      ) : (
+        <View style={{ height: insets.top }} />
+      )}
+      {children}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              backgroundColor: colors.bar,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom + SPACING.md,
+            },
+          ]}
+        >
+          <Column gap="sm" style={CONTENT_COLUMN}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
+});

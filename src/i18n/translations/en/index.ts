@@ -1,0 +1,12 @@
+export { default as auth } from './auth.json';
+export { default as autopay } from './autopay.json';
+export { default as charges } from './charges.json';
+export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as home } from './home.json';
+export { default as inputErrors } from './inputErrors.json';
+export { default as linkContract } from './linkContract.json';
+export { default as menu } from './menu.json';
+export { default as pay } from './pay.json';
+export { default as paymentResult } from './paymentResult.json';
+export { default as settings } from './settings.json';

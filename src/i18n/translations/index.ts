@@ -1,0 +1,14 @@
+import * as en from './en';
+import * as ru from './ru';
+import type { Language } from '@domivo/domain';
+
+export const TRANSLATIONS: Record<Language, typeof en> = {
+  en: { ...en },
+  ru: { ...ru },
+};
+
+/** Each language is named in itself, so that its speakers can find it. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  ru: 'Русский',
+};

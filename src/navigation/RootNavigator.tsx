@@ -1,0 +1,99 @@
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../hooks/useAccount';
+import { AutopayScreen } from '../screens/autopay/AutopayScreen';
+import { ChargeDetailScreen } from '../screens/charges/ChargeDetailScreen';
+import { ChargesScreen } from '../screens/charges/ChargesScreen';
+import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
+import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
+import { PayScreen } from '../screens/payments/PayScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useTheme } from '../theme/ThemeProvider';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { type Contract, hasPermission } from '@domivo/domain';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+/** A route exists only while the user's role in `contract` permits it. */
+function renderContractRoutes({ id, role }: Contract): ReactNode {
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen
+        name="PaymentResult"
+        component={PaymentResultScreen}
+        getId={({ params }) => params?.paymentId}
+      />
+      {/* These screens close when another contract is selected. */}
+      <Stack.Group navigationKey={id}>
+        <Stack.Screen name="LinkContract" component={LinkContractScreen} />
+        {hasPermission(role, 'billing') && (
+          <>
+            <Stack.Screen name="Charges" component={ChargesScreen} />
+            <Stack.Screen name="ChargeDetail" component={ChargeDetailScreen} />
+            <Stack.Screen name="Pay" component={PayScreen} />
+          </>
+        )}
+        {hasPermission(role, 'autopay') && (
+          <Stack.Screen name="Autopay" component={AutopayScreen} />
+        )}
+      </Stack.Group>
+    </>
+  );
+}
+
+export function RootNavigator({
+  linking,
+}: {
+  linking: LinkingOptions<RootStackParamList>;
+}): ReactNode {
+  const { contract } = useAccount();
+  const { colors, scheme } = useTheme();
+  const navigationTheme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        ...colors,
+        background: colors.page,
+        card: colors.bar,
+        notification: colors.accent,
+      },
+    }),
+    [colors, scheme],
+  );
+
+  return (
+    <NavigationContainer
+      // Remounts, so that no closing screen renders without a contract.
+      key={contract ? 'linked' : 'unlinked'}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      >
+        {contract ? (
+          renderContractRoutes(contract)
+        ) : (
+          <Stack.Screen
+            name="LinkFirstContract"
+            component={LinkContractScreen}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

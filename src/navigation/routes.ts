@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { Charge } from '@domivo/domain';
+
+export type TabParamList = {
+  Home: undefined;
+  Menu: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  LinkFirstContract: undefined;
+  LinkContract: undefined;
+  Charges: undefined;
+  /** A charge is read-only, so passing it lets the detail open offline. */
+  ChargeDetail: { charge: Charge };
+  /** `amountMinorUnits` replaces the prefilled debt. */
+  Pay: { amountMinorUnits: number } | undefined;
+  PaymentResult: { paymentId: string };
+  Autopay: undefined;
+  Settings: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> =
+  StackScreenProps<RootStackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

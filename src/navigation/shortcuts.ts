@@ -1,0 +1,102 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../components/Icon';
+import {
+  type Account,
+  canLinkContracts,
+  useAccount,
+  useContract,
+} from '../hooks/useAccount';
+import type { RootStackParamList } from './routes';
+import { type ContractPermission, hasPermission } from '@domivo/domain';
+
+/** Home's quick tiles, or the tiles of Menu. */
+type Placement = 'home' | 'menu';
+
+type RouteTarget = {
+  [Name in keyof RootStackParamList]: {
+    name: Name;
+    params?: RootStackParamList[Name];
+  };
+}[keyof RootStackParamList];
+
+interface ShortcutDefinition {
+  id: string;
+  icon: IconName;
+  /** The shortcut appears wherever it has a label. */
+  labelKeys: Partial<Record<Placement, ParseKeys>>;
+  route: RouteTarget;
+  permission?: ContractPermission;
+  isAvailable?(account: Account): boolean;
+}
+
+/** In the order of display. */
+const SHORTCUTS: ShortcutDefinition[] = [
+  {
+    id: 'pay',
+    icon: 'credit-card-outline',
+    labelKeys: { home: 'pay.title', menu: 'pay.title' },
+    route: { name: 'Pay' },
+    permission: 'billing',
+  },
+  {
+    id: 'charges',
+    icon: 'chart-box-outline',
+    labelKeys: { home: 'charges.shortTitle', menu: 'charges.title' },
+    route: { name: 'Charges' },
+    permission: 'billing',
+  },
+  {
+    id: 'autopay',
+    icon: 'autorenew',
+    labelKeys: { home: 'autopay.title', menu: 'autopay.title' },
+    route: { name: 'Autopay' },
+    permission: 'autopay',
+  },
+  {
+    id: 'linkContract',
+    icon: 'link-variant-plus',
+    labelKeys: { menu: 'linkContract.title' },
+    route: { name: 'LinkContract' },
+    isAvailable: canLinkContracts,
+  },
+  {
+    id: 'settings',
+    icon: 'cog-outline',
+    labelKeys: { home: 'settings.title', menu: 'settings.title' },
+    route: { name: 'Settings' },
+  },
+];
+
+export interface Shortcut {
+  id: string;
+  icon: IconName;
+  label: string;
+  open(): void;
+}
+
+/** Returns the shortcuts of `placement` that the user can open. */
+export function useShortcuts(placement: Placement): Shortcut[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { role } = useContract();
+
+  return SHORTCUTS.flatMap(
+    ({ id, icon, labelKeys, route, permission, isAvailable }) => {
+      const labelKey = labelKeys[placement];
+      const isPermitted = !permission || hasPermission(role, permission);
+      if (!labelKey || !isPermitted || isAvailable?.(account) === false) {
+        return [];
+      }
+      return {
+        id,
+        icon,
+        label: t(labelKey),
+        open: () =>
+          navigation.dispatch(CommonActions.navigate(route.name, route.params)),
+      };
+    },
+  );
+}

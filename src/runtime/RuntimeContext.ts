@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { Runtime } from './createRuntime';
+
+export const [RuntimeContext, useRuntime] =
+  createRequiredContext<Runtime>('RuntimeContext');

@@ -1,0 +1,71 @@
+import type { i18n as I18n } from 'i18next';
+import { persistStore } from 'redux-persist';
+import { createI18n } from '../i18n/createI18n';
+import type { PlatformServices } from '../platform/PlatformServices';
+import { api } from '../services/api';
+import { createApiClient } from '../services/apiClient';
+import { createHttpClient } from '../services/httpClient';
+import { Session } from '../services/Session';
+import { type AppStore, createStore } from '../store/createStore';
+import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import { type Language, selectLanguage } from '@domivo/domain';
+
+/** The objects that live as long as the app. */
+export interface Runtime {
+  platform: PlatformServices;
+  apiUrl: string;
+  store: AppStore;
+  session: Session;
+  i18n: I18n;
+  /** Restores the persisted state and the session. Returns the stop function. */
+  start(): () => void;
+}
+
+export function createRuntime(
+  platform: PlatformServices,
+  apiUrl: string,
+): Runtime {
+  const httpClient = createHttpClient(apiUrl, getLanguage);
+  const session = new Session(httpClient, platform.secureStorage, {
+    onStart(userId) {
+      if (store.getState().cacheOwnerId !== userId) {
+        store.dispatch(api.util.resetApiState());
+      }
+      store.dispatch(sessionStarted({ userId }));
+    },
+    onEnd(userId, reason) {
+      store.dispatch(sessionEnded({ userId, reason }));
+      store.dispatch(api.util.resetApiState());
+    },
+  });
+  const store: AppStore = createStore(
+    platform.keyValueStorage,
+    createApiClient(httpClient, session),
+  );
+  const i18n = createI18n(getLanguage());
+
+  function getLanguage(): Language {
+    return (
+      store.getState().preferences.language ??
+      selectLanguage(platform.deviceInfo.getLanguageTags())
+    );
+  }
+
+  function applySavedLanguage(): void {
+    const { language } = store.getState().preferences;
+    if (language && language !== i18n.language) {
+      void i18n.changeLanguage(language);
+    }
+  }
+
+  function start(): () => void {
+    const unsubscribe = store.subscribe(applySavedLanguage);
+    const persistor = persistStore(store, null, () => session.restore());
+    return () => {
+      unsubscribe();
+      persistor.pause();
+    };
+  }
+
+  return { platform, apiUrl, store, session, i18n, start };
+}

@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/QueryState';
+import { ListScreen } from '../../components/screen/ListScreen';
+import { RefreshButton } from '../../components/screen/RefreshButton';
+import { SectionCard } from '../../components/SectionCard';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StaleNotice } from '../../components/StaleNotice';
+import { useContract } from '../../hooks/useAccount';
+import { useBillingRefresh } from '../../hooks/useBillingRefresh';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { RootScreenProps } from '../../navigation/routes';
+import { LIVE_QUERY } from '../../services/api';
+import {
+  useGetChargesInfiniteQuery,
+  useGetChargeSummaryQuery,
+} from '../../services/endpoints/chargesApi';
+import { getVisibleData } from '../../services/queryResult';
+import { BalanceSummary } from './BalanceSummary';
+import { ChargeRow } from './ChargeRow';
+import { getChartEndMonth } from './chartPeriod';
+import { MonthPager } from './MonthPager';
+import { MonthTotals } from './MonthTotals';
+import { ServiceFilter } from './ServiceFilter';
+import { SpendingChart } from './SpendingChart';
+
+export function ChargesScreen({
+  navigation,
+}: RootScreenProps<'Charges'>): ReactNode {
+  const { t } = useTranslation();
+  const { id: contractId, number } = useContract();
+  const currentMonth = useFormatter().getCurrentMonth();
+  const [month, setMonth] = useState(currentMonth);
+  const [serviceId, setServiceId] = useState<string>();
+
+  const summaryQuery = useGetChargeSummaryQuery(
+    { contractId, serviceId, month: getChartEndMonth(month, currentMonth) },
+    LIVE_QUERY,
+  );
+  const chargesQuery = useGetChargesInfiniteQuery(
+    { contractId, serviceId, month },
+    LIVE_QUERY,
+  );
+  const queries = [summaryQuery, chargesQuery];
+  const refresh = useBillingRefresh(queries);
+  const charges =
+    getVisibleData(chargesQuery)?.pages.flatMap(page => page.items) ?? [];
+
+  const emptyAction = serviceId
+    ? {
+        label: t('charges.showAllServices'),
+        onPress: () => setServiceId(undefined),
+      }
+    : {
+        label: t('charges.makePayment'),
+        onPress: () => navigation.navigate('Pay'),
+      };
+
+  return (
+    <ListScreen
+      title={t('charges.title')}
+      subtitle={t('common.contractNumber', { number })}
+      headerAction={<RefreshButton refresh={refresh} />}
+      refresh={refresh}
+      items={charges}
+      paging={chargesQuery}
+      renderItem={charge => <ChargeRow charge={charge} />}
+    >
+      <StaleNotice queries={queries} billingStaleSince={refresh.staleSince} />
+      <BalanceSummary />
+      <ServiceFilter serviceId={serviceId} onSelect={setServiceId} />
+      <SectionCard>
+        <MonthPager
+          month={month}
+          firstMonth={summaryQuery.data?.earliestMonth ?? currentMonth}
+          lastMonth={currentMonth}
+          onSelect={setMonth}
+        />
+        <QueryState query={summaryQuery} hasStaleNotice={false}>
+          {({ months }) => (
+            <>
+              <SpendingChart
+                months={months}
+                selectedMonth={month}
+                onSelect={setMonth}
+              />
+              <MonthTotals
+                summary={months.find(summary => summary.month === month)}
+              />
+            </>
+          )}
+        </QueryState>
+      </SectionCard>
+      {/* Until one query has data, the card above reports for both. */}
+      {queries.some(query => query.currentData) && (
+        <QueryState
+          query={chargesQuery}
+          hasStaleNotice={false}
+          emptyState={{
+            isEmpty: charges.length === 0,
+            icon: 'receipt-text-outline',
+            title: t('charges.emptyTitle'),
+            message: t(
+              serviceId
+                ? 'charges.emptyServiceMessage'
+                : 'charges.emptyMessage',
+            ),
+            action: emptyAction,
+          }}
+        >
+          {() => <SectionTitle title={t('charges.transactions')} />}
+        </QueryState>
+      )}
+    </ListScreen>
+  );
+}

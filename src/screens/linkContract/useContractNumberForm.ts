@@ -1,0 +1,18 @@
+import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
+import {
+  type ContractCodeRequest,
+  contractCodeRequestSchema,
+} from '@domivo/domain';
+
+export type ContractNumberForm = DraftForm<
+  { contractNumber: string },
+  ContractCodeRequest
+>;
+
+export function useContractNumberForm(): ContractNumberForm {
+  return useDraftForm({
+    draftKey: 'linkContract/number',
+    schema: contractCodeRequestSchema,
+    defaultValues: { contractNumber: '' },
+  });
+}

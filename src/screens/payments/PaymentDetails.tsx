@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { SectionCard } from '../../components/SectionCard';
+import { Column } from '../../components/Stack';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Payment } from '@domivo/domain';
+
+export function PaymentDetails({ payment }: { payment: Payment }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatFullDateTime } = useFormatter();
+  const contract = useAccount().contracts.find(
+    ({ id }) => id === payment.contractId,
+  );
+
+  return (
+    <SectionCard>
+      <Column>
+        <DetailRow
+          label={t('common.amount')}
+          value={formatAmount(payment.amount, { currency: payment.currency })}
+          isTotal
+        />
+        <Divider />
+        {contract && (
+          <DetailRow label={t('common.contract')} value={contract.number} />
+        )}
+        {payment.cardMask !== null && (
+          <DetailRow label={t('common.card')} value={payment.cardMask} />
+        )}
+        <DetailRow
+          label={t('common.date')}
+          value={formatFullDateTime(payment.createdAt)}
+        />
+      </Column>
+    </SectionCard>
+  );
+}

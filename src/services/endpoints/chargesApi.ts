@@ -1,0 +1,47 @@
+import { api, type ApiTag } from '../api';
+import {
+  type Charge,
+  type ChargeFilter,
+  chargePageSchema,
+  type ChargeSummary,
+  chargeSummarySchema,
+  type Page,
+} from '@domivo/domain';
+
+function getFilterTags(
+  _result: unknown,
+  _error: unknown,
+  filter: ChargeFilter,
+): ApiTag[] {
+  return [{ type: 'Billing', id: filter.contractId }];
+}
+
+export const { useGetChargesInfiniteQuery, useGetChargeSummaryQuery } =
+  api.injectEndpoints({
+    endpoints: build => ({
+      getCharges: build.infiniteQuery<
+        Page<Charge>,
+        ChargeFilter,
+        string | null
+      >({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: lastPage => lastPage.nextCursor,
+        },
+        query: ({ queryArg, pageParam }) => ({
+          url: '/charges',
+          params: { ...queryArg, cursor: pageParam },
+          responseSchema: chargePageSchema,
+        }),
+        providesTags: getFilterTags,
+      }),
+      getChargeSummary: build.query<ChargeSummary, ChargeFilter>({
+        query: params => ({
+          url: '/charges/summary',
+          params,
+          responseSchema: chargeSummarySchema,
+        }),
+        providesTags: getFilterTags,
+      }),
+    }),
+  });

@@ -1,0 +1,15 @@
+import { api } from '../api';
+import { type Page, type Service, servicePageSchema } from '@domivo/domain';
+
+export const { useGetServicesQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    getServices: build.query<Page<Service>, string>({
+      query: contractId => ({
+        url: '/services',
+        params: { contractId },
+        responseSchema: servicePageSchema,
+      }),
+      providesTags: (_page, _error, id) => [{ type: 'Billing', id }],
+    }),
+  }),
+});

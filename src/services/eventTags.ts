@@ -1,0 +1,22 @@
+import type { ApiTag } from './api';
+import type { ServerEvent } from '@domivo/domain';
+
+/** Returns the tags of the queries that `event` makes obsolete. */
+export function getEventTags(event: ServerEvent): ApiTag[] {
+  switch (event.type) {
+    case 'contract.updated':
+      // A synchronization also changes `isCredited` of a payment.
+      return ['Home', 'Payment', { type: 'Billing', id: event.contractId }];
+    case 'autopay.updated':
+      return ['Home', { type: 'Autopay', id: event.contractId }];
+    case 'payment.updated':
+      return [
+        'Home',
+        { type: 'Payment', id: event.paymentId },
+        { type: 'Autopay', id: event.contractId },
+      ];
+    case 'notification.created':
+    case 'ready':
+      return [];
+  }
+}

@@ -1,0 +1,89 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  FLUSH,
+  PERSIST,
+  persistReducer,
+  REHYDRATE,
+} from 'redux-persist';
+import type { KeyValueStorage } from '../platform/PlatformServices';
+import { api } from '../services/api';
+import type { ApiClient } from '../services/apiClient';
+import { cachePersistence } from './cachePersistence';
+import { clockSlice } from './clockSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { preferencesSlice } from './preferencesSlice';
+import { cacheOwnerReducer, sessionSlice } from './sessionSlice';
+import { userDataSlice } from './userDataSlice';
+
+const reducers = {
+  api: api.reducer,
+  cacheOwnerId: cacheOwnerReducer,
+  clock: clockSlice.reducer,
+  connectivity: connectivitySlice.reducer,
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+  userData: userDataSlice.reducer,
+};
+
+export type RootState = {
+  [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]>;
+};
+export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/**
+ * The cache, the preferences and the users' data are separate records, so a
+ * keystroke in a form does not rewrite the cache. When the shape of one of the
+ * last two changes, increment its version and add a migration.
+ */
+export function createStore(
+  storage: KeyValueStorage,
+  apiClient: ApiClient,
+): AppStore {
+  // After a timeout, redux-persist would overwrite a record it has not read.
+  const storageConfig = { storage, timeout: 0 };
+
+  const rootReducer = combineReducers({
+    ...reducers,
+    preferences: persistReducer(
+      {
+        ...storageConfig,
+        key: 'preferences',
+        version: 1,
+        migrate: createMigrate({}),
+      },
+      reducers.preferences,
+    ),
+    userData: persistReducer(
+      {
+        ...storageConfig,
+        key: 'userData',
+        version: 1,
+        migrate: createMigrate({}),
+      },
+      reducers.userData,
+    ),
+  });
+
+  return configureStore({
+    reducer: persistReducer<ReturnType<typeof rootReducer>>(
+      { ...storageConfig, ...cachePersistence },
+      rootReducer,
+    ),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: apiClient },
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          ignoredPaths: [api.reducerPath],
+        },
+      }).concat(api.middleware),
+  });
+}

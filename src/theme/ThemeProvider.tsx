@@ -1,0 +1,33 @@
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useAppSelector } from '../store/hooks';
+import { createRequiredContext } from '../utils/createRequiredContext';
+import { COLORS, type Colors, type ColorScheme } from './colors';
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: Colors;
+}
+
+const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
+
+export { useTheme };
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const preference = useAppSelector(state => state.preferences.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = useMemo<Theme>(
+    () => ({ scheme, colors: COLORS[scheme] }),
+    [scheme],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      {children}
+    </ThemeContext>
+  );
+}

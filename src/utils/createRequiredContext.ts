@@ -1,0 +1,18 @@
+import { type Context, createContext, useContext } from 'react';
+
+/** Returns a context with no default value, and the hook that reads it. */
+export function createRequiredContext<Value>(
+  contextName: string,
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) {
+      throw new Error(`${contextName} has no provider above this component`);
+    }
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}

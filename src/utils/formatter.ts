@@ -1,0 +1,158 @@
+// All formatting is here, within the Intl subset that Hermes has on both
+// platforms: `format` of NumberFormat and DateTimeFormat, without signDisplay.
+import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
+import {
+  getCurrencySign,
+  type Language,
+  toDecimalAmount,
+} from '@domivo/domain';
+
+const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
+const MINUS_SIGN = '\u2212';
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Signs that English writes before the number. */
+const PREFIX_CURRENCY_SIGNS = ['$', '£', '€'];
+
+/** An ISO 8601 instant, or Unix milliseconds on the server's clock. */
+export type Instant = string | number;
+
+export interface FormatterOptions extends ContractZone {
+  language: Language;
+  currency: string;
+  /** Returns Unix milliseconds on the server's clock. */
+  getServerTime(): number;
+}
+
+interface AmountOptions {
+  hasPlusSign?: boolean;
+  /** Omits the decimals of a whole amount. */
+  isCompact?: boolean;
+  /** Defaults to the contract's. */
+  currency?: string;
+}
+
+export interface Formatter {
+  /** As in "−1,350.00 ₽". Zero has no sign. */
+  formatAmount(amountMinorUnits: number, options?: AmountOptions): string;
+  /** The text for an amount field, as in "1350" or "1350.50". */
+  formatAmountInput(amountMinorUnits: number): string;
+  /** Formats YYYY-MM-DD as "4 March", with the year unless it is this one. */
+  formatDate(date: string): string;
+  /** As in "4 Mar, 14:00", with the year unless it is this one. */
+  formatDateTime(instant: Instant): string;
+  /** As in "4 March 2025, 14:00". */
+  formatFullDateTime(instant: Instant): string;
+  /** Formats YYYY-MM as "March 2025". */
+  formatMonth(month: string): string;
+  /** Today in the contract's zone, as YYYY-MM-DD. */
+  getCurrentDate(): string;
+  /** This month in the contract's zone, as YYYY-MM. */
+  getCurrentMonth(): string;
+}
+
+/** Formats a count of seconds as "m:ss", or a count of minutes as "h:mm". */
+export function formatDuration(unitCount: number): string {
+  return `${Math.floor(unitCount / 60)}:${String(unitCount % 60).padStart(2, '0')}`;
+}
+
+function formatUtcOffset(offsetMinutes: number): string {
+  const hours = formatDuration(Math.abs(offsetMinutes)).replace(':00', '');
+  return `UTC${offsetMinutes < 0 ? MINUS_SIGN : '+'}${hours}`;
+}
+
+function removeZeroDecimals(number: string): string {
+  return number.replace(/[.,]00$/, '');
+}
+
+/** Times are in the contract's zone, labelled when the device's differs. */
+export function createFormatter(options: FormatterOptions): Formatter {
+  const locale = LOCALES[options.language];
+  const getOffsetMinutes = createOffsetResolver(options);
+
+  const decimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  const amountFormat = new Intl.NumberFormat(locale, decimals);
+  const inputFormat = new Intl.NumberFormat(locale, {
+    ...decimals,
+    useGrouping: false,
+  });
+
+  const createDateFormat = (
+    fields: Intl.DateTimeFormatOptions,
+  ): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(locale, { ...fields, timeZone: 'UTC' });
+  const longDayFormat = createDateFormat({ day: 'numeric', month: 'long' });
+  const shortDayFormat = createDateFormat({ day: 'numeric', month: 'short' });
+  const monthFormat = createDateFormat({ month: 'long' });
+
+  /** Returns the contract's calendar date and labelled time at `instant`. */
+  function getWallClock(instant: Instant): { date: string; time: string } {
+    const deviceDate = new Date(instant);
+    const offsetMinutes = getOffsetMinutes(deviceDate.getTime());
+    const isoText = new Date(
+      deviceDate.getTime() + offsetMinutes * MINUTE_MS,
+    ).toISOString();
+    const zoneLabel =
+      offsetMinutes === -deviceDate.getTimezoneOffset()
+        ? ''
+        : NO_BREAK_SPACE + formatUtcOffset(offsetMinutes);
+    return {
+      date: isoText.slice(0, 10),
+      time: isoText.slice(11, 16) + zoneLabel,
+    };
+  }
+
+  function getCurrentDate(): string {
+    return getWallClock(options.getServerTime()).date;
+  }
+
+  function formatDay(
+    date: string,
+    dayFormat: Intl.DateTimeFormat,
+    isYearRequired = false,
+  ): string {
+    const year = date.slice(0, 4);
+    const day = dayFormat.format(new Date(date));
+    return isYearRequired || !getCurrentDate().startsWith(year)
+      ? `${day} ${year}`
+      : day;
+  }
+
+  function formatAmount(
+    amountMinorUnits: number,
+    { hasPlusSign, isCompact, currency = options.currency }: AmountOptions = {},
+  ): string {
+    const fullNumber = amountFormat.format(
+      toDecimalAmount(Math.abs(amountMinorUnits)),
+    );
+    const number = isCompact ? removeZeroDecimals(fullNumber) : fullNumber;
+    const plusSign = hasPlusSign && amountMinorUnits > 0 ? '+' : '';
+    const sign = amountMinorUnits < 0 ? MINUS_SIGN : plusSign;
+    const currencySign = getCurrencySign(currency);
+    return options.language === 'en' &&
+      PREFIX_CURRENCY_SIGNS.includes(currencySign)
+      ? sign + currencySign + number
+      : sign + number + NO_BREAK_SPACE + currencySign;
+  }
+
+  return {
+    formatAmount,
+    formatAmountInput: amountMinorUnits =>
+      removeZeroDecimals(inputFormat.format(toDecimalAmount(amountMinorUnits))),
+    formatDate: date => formatDay(date, longDayFormat),
+    formatDateTime(instant) {
+      const { date, time } = getWallClock(instant);
+      return `${formatDay(date, shortDayFormat)}, ${time}`;
+    },
+    formatFullDateTime(instant) {
+      const { date, time } = getWallClock(instant);
+      return `${formatDay(date, longDayFormat, true)}, ${time}`;
+    },
+    formatMonth(month) {
+      const name = monthFormat.format(new Date(`${month}-01`));
+      return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${month.slice(0, 4)}`;
+    },
+    getCurrentDate,
+    getCurrentMonth: () => getCurrentDate().slice(0, 7),
+  };
+}
