@@ -6,11 +6,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { operatorConfig } from '../src/config/operatorConfig';
-
-interface ThemedColor {
-  light: string;
-  dark: string;
-}
+import { type ColorName, COLORS, type ColorScheme } from '../src/theme/colors';
 
 /** Lengths are in dp on Android and in points on iOS. */
 interface IconLayout {
@@ -28,7 +24,6 @@ const IOS_INFO_PLISTS = [
 ];
 
 const ICON_BACKGROUND_COLOR = '#ffffff';
-const PAGE_COLOR: ThemedColor = { light: '#f8f9fa', dark: '#121212' };
 const TRANSPARENT_COLOR = '#00000000';
 
 const LOGO_RASTER_SIZE_PX = 2048;
@@ -165,9 +160,9 @@ function formatAndroidResources(elements: string[]): string {
 }
 
 async function writeAndroidValues(): Promise<void> {
-  const formatThemeColors = (theme: keyof ThemedColor): string[] => [
-    `<color name="brand_primary">${operatorConfig.primaryColor[theme]}</color>`,
-    `<color name="page_background">${PAGE_COLOR[theme]}</color>`,
+  const formatThemeColors = (theme: ColorScheme): string[] => [
+    `<color name="brand_primary">${COLORS[theme].primary}</color>`,
+    `<color name="page_background">${COLORS[theme].page}</color>`,
   ];
   const appName = escapeXml(operatorConfig.name).replace(/['"@?\\]/g, '\\$&');
   await writeProjectFile(
@@ -237,13 +232,13 @@ function createIosColor(hexColor: string): object {
   };
 }
 
-function writeIosColorSet(name: string, color: ThemedColor): Promise<void> {
+function writeIosColorSet(name: string, colorName: ColorName): Promise<void> {
   return writeIosAssetContents(`${name}.colorset`, {
     colors: [
-      { color: createIosColor(color.light), idiom: 'universal' },
+      { color: createIosColor(COLORS.light[colorName]), idiom: 'universal' },
       {
         appearances: [{ appearance: 'luminosity', value: 'dark' }],
-        color: createIosColor(color.dark),
+        color: createIosColor(COLORS.dark[colorName]),
         idiom: 'universal',
       },
     ],
@@ -271,8 +266,8 @@ await writeAndroidImages(logoPng);
 await writeAndroidValues();
 await writeIosAppIcon(logoPng);
 await writeIosSplashLogo(logoPng);
-await writeIosColorSet('AccentColor', operatorConfig.primaryColor);
-await writeIosColorSet('PageBackground', PAGE_COLOR);
+await writeIosColorSet('AccentColor', 'primary');
+await writeIosColorSet('PageBackground', 'page');
 await writeIosDisplayName();
 
 console.log(`Wrote the brand assets of ${operatorConfig.name}.`);
