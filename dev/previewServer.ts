@@ -1,10 +1,8 @@
 import { createServer } from 'vite';
-import { createPreviewConfig } from './preview/viteConfig';
-
-export interface PreviewServerOptions {
-  port: number;
-  apiUrl: string;
-}
+import {
+  createServerConfig,
+  type PreviewServerOptions,
+} from './preview/viteConfig';
 
 export interface PreviewServer {
   url: string;
@@ -15,7 +13,7 @@ export interface PreviewServer {
 export async function startPreviewServer(
   options: PreviewServerOptions,
 ): Promise<PreviewServer> {
-  const server = await createServer(createPreviewConfig(options));
+  const server = await createServer(createServerConfig(options));
   try {
     await server.listen();
   } catch (error) {

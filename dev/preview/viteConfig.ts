@@ -9,48 +9,54 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 /** React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-/** Returns the configuration for serving, building and previewing a build. */
-export function createPreviewConfig(options: {
+export interface PreviewServerOptions {
   port: number;
   apiUrl: string;
-}): InlineConfig {
+}
+
+export const BUILD_CONFIG: InlineConfig = {
+  configFile: false,
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  logLevel: 'error',
+  clearScreen: false,
+  plugins: [react()],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      resolve: { extensions: EXTENSIONS },
+    },
+  },
+  build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
+};
+
+/** Returns the configuration that serves the source or a build of it. */
+export function createServerConfig({
+  port,
+  apiUrl,
+}: PreviewServerOptions): InlineConfig {
   return {
-    configFile: false,
-    root: fileURLToPath(new URL('.', import.meta.url)),
+    ...BUILD_CONFIG,
     cacheDir: fileURLToPath(
-      new URL(
-        `../../node_modules/.vite/preview-${options.port}`,
-        import.meta.url,
-      ),
+      new URL(`../../node_modules/.vite/preview-${port}`, import.meta.url),
     ),
-    logLevel: 'error',
-    clearScreen: false,
-    plugins: [react()],
-    define: { __DEV__: 'false', global: 'globalThis' },
-    resolve: {
-      alias: { 'react-native': 'react-native-web' },
-      extensions: EXTENSIONS,
-    },
-    optimizeDeps: {
-      rolldownOptions: {
-        moduleTypes: MODULE_TYPES,
-        resolve: { extensions: EXTENSIONS },
-      },
-    },
-    build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
     server: {
       host: '127.0.0.1',
-      port: options.port,
+      port,
       strictPort: true,
       // One origin for the app and the login page: the server needs no CORS.
       proxy: {
         [`${API_PATH}/`]: {
-          target: options.apiUrl,
+          target: apiUrl,
           ws: true,
           rewrite: path => path.slice(API_PATH.length),
         },
       },
     },
-    preview: { port: options.port },
+    preview: { port },
   };
 }

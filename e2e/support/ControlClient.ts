@@ -1,0 +1,55 @@
+import type { Subscriber } from '../../dev/seed/subscribers';
+
+/** The JSON API of the dev control panel. */
+export class ControlClient {
+  constructor(private readonly controlUrl: string) {}
+
+  createSubscriber(options = {}): Promise<Subscriber> {
+    return this.sendRequest('POST', '/subscribers', options);
+  }
+
+  postCharge({ contractId }: Subscriber, amount: number) {
+    return this.sendRequest('POST', '/charges', { contractId, amount });
+  }
+
+  completePayment(paymentId: string, paymentStatus: string) {
+    return this.sendRequest('POST', `/payments/${paymentId}/complete`, {
+      paymentStatus,
+    });
+  }
+
+  expireTokens({ contractId }: Subscriber) {
+    return this.sendRequest('POST', '/tokens/expire', { contractId });
+  }
+
+  setFault(system: string, mode: string) {
+    return this.sendRequest('PUT', `/faults/${system}`, { mode });
+  }
+
+  async clearFaults() {
+    const { faults } = await this.sendRequest('GET', '/overview');
+    for (const { system } of faults) {
+      await this.setFault(system, 'none');
+    }
+  }
+
+  async getLatestCode({ phone }: Subscriber): Promise<string> {
+    const { items } = await this.sendRequest(
+      'GET',
+      `/sms?${new URLSearchParams({ phone })}`,
+    );
+    return items[0].text.match(/\b\d{6}\b/)[0];
+  }
+
+  private async sendRequest(method: string, path: string, body?: object) {
+    const response = await fetch(this.controlUrl + path, {
+      method,
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+    if (!response.ok) {
+      throw new Error(`${method} ${path} failed: ${await response.text()}`);
+    }
+    return response.json();
+  }
+}

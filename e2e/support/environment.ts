@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { mergeConfig, preview } from 'vite';
+import { createServerConfig } from '../../dev/preview/viteConfig';
+import { startBackend } from '../../dev/startBackend';
+import { createTestDatabase } from '../../dev/testing/testDatabase';
+
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts a database, the server with its fakes, and the built preview. */
+export async function startEnvironment() {
+  const database = await createTestDatabase();
+  const port = await findFreePort();
+  const previewUrl = `http://127.0.0.1:${port}`;
+  const backend = await startBackend({ databaseUrl: database.url, previewUrl });
+  const previewServer = await preview(
+    mergeConfig(createServerConfig({ port, apiUrl: backend.apiUrl }), {
+      build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
+      // The proxy reports each socket that a closing page resets.
+      logLevel: 'silent',
+    }),
+  );
+
+  return {
+    previewUrl,
+    controlUrl: backend.controlUrl,
+    async close() {
+      await previewServer.close();
+      await backend.close();
+      await database.drop();
+    },
+  };
+}
