@@ -4,7 +4,7 @@ export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed'] as const;
 
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
-/** A payment page accepts another card after a decline: `failed` can succeed. */
+/** A bank can confirm a payment late, so `failed` can still succeed. */
 const PAYMENT_TRANSITIONS: Record<PaymentStatus, readonly PaymentStatus[]> = {
   pending: ['succeeded', 'failed'],
   failed: ['succeeded'],

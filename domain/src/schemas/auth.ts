@@ -16,9 +16,11 @@ export const codeDeliverySchema = z.object({
   expiresInSeconds: z.int(),
 });
 
+/** Base64url SHA-256 digest of the PKCE code verifier. */
+export const codeChallengeSchema = z.string().regex(/^[\w-]{43}$/);
+
 const authorizationRequestSchema = z.object({
-  /** Base64url SHA-256 digest of the PKCE code verifier. */
-  codeChallenge: z.string().regex(/^[\w-]{43}$/),
+  codeChallenge: codeChallengeSchema,
   redirectUri: requiredTextSchema,
 });
 

@@ -18,12 +18,13 @@ export const autopaySettingsSchema = contractScopeSchema.extend({
 });
 
 export const autopaySchema = z.object({
-  /** Null until settings are saved; the amounts are then suggestions. */
+  /** Null until a card or settings are saved. */
   id: idSchema.nullable(),
   contractId: idSchema,
   /** Equals `status === 'on'`. */
   enabled: z.boolean(),
   status: z.enum(AUTOPAY_STATUSES),
+  /** Until settings are saved, both amounts are suggestions. */
   threshold: amountSchema,
   topUp: amountSchema,
   cardMask: z.string().nullable(),

@@ -9,3 +9,18 @@ export const baseUrlSchema = z
 export const nonEmptyStringSchema = z.string().min(1);
 
 export const positiveIntegerSchema = z.coerce.number<string>().int().positive();
+
+/** A comma-separated list. */
+export function createListSchema<Item>(
+  itemSchema: z.ZodType<Item, string>,
+): z.ZodType<Item[], string> {
+  return z
+    .string()
+    .transform(text =>
+      text
+        .split(',')
+        .map(item => item.trim())
+        .filter(Boolean),
+    )
+    .pipe(z.array(itemSchema));
+}

@@ -2,6 +2,7 @@ import { SERVICE_KINDS } from '@domivo/domain';
 import { z } from 'zod';
 import {
   baseUrlSchema,
+  createListSchema,
   nonEmptyStringSchema,
   positiveIntegerSchema,
 } from '../configFields';
@@ -13,19 +14,15 @@ const basePathSchema = z
   .string()
   .regex(/^(\/[^/?#]+)*$/, 'must start with "/" and not end with "/"');
 
-const listSchema = z
-  .string()
-  .transform(text => text.split(',').filter(item => item.trim() !== ''));
-
-const keywordListSchema = listSchema.pipe(z.array(keywordSchema));
+const keywordListSchema = createListSchema(keywordSchema);
 
 /** Parses "id=kind,id=kind". */
-const productKindsSchema = listSchema
-  .transform(pairs =>
-    pairs.map(pair => pair.split('=').map(part => part.trim())),
-  )
-  .pipe(z.array(z.tuple([nonEmptyStringSchema, z.enum(SERVICE_KINDS)])))
-  .transform(pairs => new Map(pairs));
+const productKindsSchema = createListSchema(
+  z
+    .string()
+    .transform(pair => pair.split('=').map(part => part.trim()))
+    .pipe(z.tuple([nonEmptyStringSchema, z.enum(SERVICE_KINDS)])),
+).transform(pairs => new Map(pairs));
 
 export const tmForumConfigSchema = z.object({
   BILLING_URL: baseUrlSchema,

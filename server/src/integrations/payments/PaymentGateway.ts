@@ -36,7 +36,7 @@ export interface PaymentGateway {
   createReference(): string;
   /** Returns the URL of the payment page. */
   createPaymentPage(order: PaymentPageOrder): Promise<string>;
-  /** A decline resolves with the state `failed`. */
+  /** A decline or a deleted card resolves with the state `failed`. */
   chargeSavedCard(
     order: PaymentOrder,
     cardToken: string,

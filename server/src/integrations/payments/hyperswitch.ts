@@ -1,5 +1,6 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { z } from 'zod';
+import { isEqualInConstantTime } from '../../keyedHash';
 import {
   baseUrlSchema,
   nonEmptyStringSchema,
@@ -145,6 +146,15 @@ export function createHyperswitchGateway(
         off_session: true,
         recurring_details: { type: 'payment_method_id', data: cardToken },
       });
+      if (isNotFound(response, 'Payment method')) {
+        return {
+          state: 'failed',
+          receivedMinorUnits: 0,
+          currency: order.currency,
+          cardLastDigits: null,
+          cardToken: null,
+        };
+      }
       return parseSuccess(response, paymentResponseSchema);
     },
 
@@ -169,18 +179,13 @@ export function createHyperswitchGateway(
     },
 
     verifyWebhook(rawBody, headers) {
-      const actualSignature = Buffer.from(
-        String(headers['x-webhook-signature-512']).toLowerCase(),
-      );
-      const expectedSignature = Buffer.from(
-        createHmac('sha512', config.PAYMENT_WEBHOOK_KEY)
-          .update(rawBody)
-          .digest('hex'),
-      );
-      if (
-        actualSignature.length !== expectedSignature.length ||
-        !timingSafeEqual(actualSignature, expectedSignature)
-      ) {
+      const actualSignature = String(
+        headers['x-webhook-signature-512'],
+      ).toLowerCase();
+      const expectedSignature = createHmac('sha512', config.PAYMENT_WEBHOOK_KEY)
+        .update(rawBody)
+        .digest('hex');
+      if (!isEqualInConstantTime(actualSignature, expectedSignature)) {
         return null;
       }
       const event = paymentWebhookSchema.safeParse(

@@ -1,0 +1,74 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Domivo control panel</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="style.css" />
+    <script type="module" src="panel.js"></script>
+  </head>
+  <body>
+    <header>
+      <h1>Domivo control panel</h1>
+      <p id="status" role="status"></p>
+    </header>
+    <main>
+      <section class="wide">
+        <h2>Test logins</h2>
+        <table>
+          <thead>
+            <tr>
+              <th>Contract</th>
+              <th>Password</th>
+              <th>Phone</th>
+              <th>Shows</th>
+            </tr>
+          </thead>
+          <tbody id="logins"></tbody>
+        </table>
+      </section>
+      <section>
+        <h2>Received SMS</h2>
+        <table>
+          <tbody id="messages" data-empty="No messages yet"></tbody>
+        </table>
+      </section>
+      <section>
+        <h2>Test cards</h2>
+        <table>
+          <tbody id="cards"></tbody>
+        </table>
+      </section>
+      <section>
+        <h2>Contract actions</h2>
+        <form id="contract-actions">
+          <label
+            >Contract
+            <select id="contracts" name="contractId"></select
+          ></label>
+          <label
+            >Amount (negative for a bank payment)
+            <input name="amount" type="number" step="0.01" value="350" required
+          /></label>
+          <div>
+            <button value="/charges">Post a charge</button>
+            <button value="/tokens/expire">Expire tokens</button>
+          </div>
+        </form>
+      </section>
+      <section>
+        <h2>Faults</h2>
+        <table>
+          <tbody id="faults"></tbody>
+        </table>
+      </section>
+      <section>
+        <h2>Pending payments</h2>
+        <table>
+          <tbody id="pendingPayments" data-empty="No pending payments"></tbody>
+        </table>
+      </section>
+    </main>
+  </body>
+</html>

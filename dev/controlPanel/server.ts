@@ -1,0 +1,27 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import fastify from 'fastify';
+import {
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { HttpApp } from '../../server/src/http/app';
+import type { DevContext } from '../DevContext';
+import { registerControlRoutes } from './routes';
+
+/** The control panel has no authentication, so it listens only on loopback. */
+export async function startControlPanel(
+  devContext: DevContext,
+  port: number,
+): Promise<HttpApp> {
+  const app = fastify({
+    forceCloseConnections: true,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  await app.register(fastifyStatic, {
+    root: fileURLToPath(new URL('page', import.meta.url)),
+  });
+  registerControlRoutes(app, devContext);
+  await app.listen({ host: '127.0.0.1', port });
+  return app;
+}

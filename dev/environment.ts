@@ -1,0 +1,11 @@
+/** The server's configuration in development, apart from addresses. */
+export const DEV_ENVIRONMENT = {
+  SECRET_KEY: 'development-secret-key-of-32-characters',
+  LOG_LEVEL: 'error',
+  OPERATOR_COUNTRY: 'RU',
+  OPERATOR_CURRENCY: 'RUB',
+  OPERATOR_TIME_ZONE: 'Europe/Moscow',
+  BILLING_TIMEOUT_MS: '5000',
+  PAYMENT_TIMEOUT_MS: '5000',
+  SMS_TIMEOUT_MS: '5000',
+};

@@ -1,0 +1,18 @@
+import { findOpenContract } from '../../server/src/modules/contracts/queries';
+import type { DevContext } from '../DevContext';
+import { createContract } from './contracts';
+import { TEST_LOGINS } from './testLogins';
+
+/** Creates each test login that the database lacks. */
+export async function seedDatabase(devContext: DevContext): Promise<void> {
+  for (const login of TEST_LOGINS) {
+    if (
+      !(await findOpenContract(
+        devContext.context.database,
+        login.contractNumber,
+      ))
+    ) {
+      await createContract(devContext, login);
+    }
+  }
+}

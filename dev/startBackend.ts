@@ -1,0 +1,87 @@
+import { OAUTH_REDIRECT_URI, PAYMENT_RETURN_URI } from '@domivo/domain';
+import type { DestinationStream } from 'pino';
+import { loadConfig } from '../server/src/config';
+import { createServer } from '../server/src/createServer';
+import { createAdapters } from '../server/src/integrations/adapters';
+import { createLogger } from '../server/src/logger';
+import { startControlPanel } from './controlPanel/server';
+import type { DevContext, Fakes } from './DevContext';
+import { DEV_ENVIRONMENT } from './environment';
+import { FakeBillingServer } from './fakes/FakeBillingServer';
+import { FakePaymentServer } from './fakes/FakePaymentServer';
+import type { FakeServer } from './fakes/FakeServer';
+import { FakeSmsServer } from './fakes/FakeSmsServer';
+
+export interface BackendOptions {
+  databaseUrl: string;
+  /** Address of the API and the payment page; defaults to 127.0.0.1. */
+  host?: string;
+  /** Each port defaults to a free one. */
+  apiPort?: number;
+  controlPort?: number;
+  /** Origin of the preview, whose callback page is then allow-listed. */
+  previewUrl?: string;
+  /** Overrides of the server's variables. */
+  environment?: Record<string, string>;
+  logDestination?: DestinationStream;
+}
+
+export interface Backend extends DevContext {
+  apiUrl: string;
+  controlUrl: string;
+  close(): Promise<void>;
+}
+
+/** Starts the fakes, the server with its production adapters, and the control panel. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  const { host = '127.0.0.1', apiPort = 0, previewUrl } = options;
+  const fakes: Fakes = {
+    billing: new FakeBillingServer(),
+    payment: new FakePaymentServer(),
+    sms: new FakeSmsServer(),
+  };
+  const fakeServers: FakeServer[] = Object.values(fakes);
+  await fakes.billing.start();
+  await fakes.payment.start({ host });
+  await fakes.sms.start();
+
+  const previewUris = previewUrl ? [`${previewUrl}/callback.html`] : [];
+  const config = loadConfig({
+    ...DEV_ENVIRONMENT,
+    ...Object.assign({}, ...fakeServers.map(fake => fake.getEnvironment())),
+    DATABASE_URL: options.databaseUrl,
+    HOST: host,
+    PORT: String(apiPort),
+    PUBLIC_URL: `http://${host}:${apiPort}`,
+    AUTH_REDIRECT_URIS: [OAUTH_REDIRECT_URI, ...previewUris].join(),
+    PAYMENT_RETURN_URIS: [PAYMENT_RETURN_URI, ...previewUris].join(),
+    ...options.environment,
+  });
+  const logger = createLogger(config.LOG_LEVEL, options.logDestination);
+  const server = await createServer(
+    config,
+    logger,
+    createAdapters(config, logger),
+  );
+  // With port 0, the address is known only now.
+  const apiUrl = server.app.listeningOrigin;
+  config.PUBLIC_URL = apiUrl;
+  fakes.payment.webhookUrl = `${apiUrl}/payments/webhook`;
+
+  const devContext = { context: server.context, fakes };
+  const controlPanel = await startControlPanel(
+    devContext,
+    options.controlPort ?? 0,
+  );
+  return {
+    ...devContext,
+    apiUrl,
+    controlUrl: controlPanel.listeningOrigin,
+    async close() {
+      await controlPanel.close();
+      // Closing the fakes ends the calls that a fault has left unanswered.
+      logger.level = 'silent';
+      await Promise.all([server, ...fakeServers].map(part => part.close()));
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { build } from 'esbuild';
+import serverManifest from '../server/package.json' with { type: 'json' };
+
+// The domain workspace exports TypeScript source, so only it is bundled.
+await build({
+  entryPoints: ['server/src/main.ts'],
+  outdir: 'server/dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external: Object.keys(serverManifest.dependencies).filter(
+    packageName => packageName !== '@domivo/domain',
+  ),
+});

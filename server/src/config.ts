@@ -1,0 +1,100 @@
+import { OAUTH_REDIRECT_URI, PAYMENT_RETURN_URI } from '@domivo/domain';
+import { type CountryCode, isSupportedCountry } from '@domivo/domain/phone';
+import { parseCronItem } from 'graphile-worker';
+import { z } from 'zod';
+import { tmForumConfigSchema } from './integrations/billing/tmForum';
+import {
+  baseUrlSchema,
+  createListSchema,
+  positiveIntegerSchema,
+} from './integrations/configFields';
+import { hyperswitchConfigSchema } from './integrations/payments/hyperswitch';
+import { kannelConfigSchema } from './integrations/sms/kannel';
+
+/** Accepts a string for which `parseValue` does not throw. */
+function createCheckedSchema(
+  parseValue: (value: string) => unknown,
+  message: string,
+): z.ZodString {
+  return z.string().refine(value => {
+    try {
+      parseValue(value);
+      return true;
+    } catch {
+      return false;
+    }
+  }, message);
+}
+
+const countrySchema = z
+  .string()
+  .refine(isSupportedCountry, 'expected an ISO 3166-1 alpha-2 code, such as DE')
+  .transform(country => country as CountryCode);
+
+export const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(?:ql)?:\/\//),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4100),
+  PUBLIC_URL: baseUrlSchema,
+  TRUSTED_PROXIES: createListSchema(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+  ).default(['127.0.0.1', '::1']),
+  SECRET_KEY: z.string().min(32),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  JOB_CONCURRENCY: positiveIntegerSchema.default(10),
+  OPERATOR_NAME: z.string().default('Domivo'),
+  OPERATOR_COUNTRY: countrySchema,
+  OPERATOR_CURRENCY: z.string().regex(/^[A-Z]{3}$/),
+  OPERATOR_TIME_ZONE: createCheckedSchema(
+    timeZone => new Intl.DateTimeFormat('en', { timeZone }),
+    'expected an IANA time zone, such as Europe/Berlin',
+  ),
+  AUTH_REDIRECT_URIS: createListSchema(z.url()).default([OAUTH_REDIRECT_URI]),
+  PAYMENT_RETURN_URIS: createListSchema(z.url()).default([PAYMENT_RETURN_URI]),
+  SMS_ALLOWED_COUNTRIES: createListSchema(countrySchema).optional(),
+  SMS_DAILY_CODE_LIMIT: positiveIntegerSchema.default(20_000),
+  BILLING_SYNC_SCHEDULE: createCheckedSchema(
+    match => parseCronItem({ task: 'validation', match }),
+    'expected a five-field cron expression',
+  ).default('15 * * * *'),
+  ...tmForumConfigSchema.shape,
+  ...hyperswitchConfigSchema.shape,
+  ...kannelConfigSchema.shape,
+});
+
+export type Config = z.output<typeof configSchema>;
+
+export const productionConfigSchema = configSchema.extend({
+  PUBLIC_URL: configSchema.shape.PUBLIC_URL.refine(
+    url => url.startsWith('https://'),
+    'expected an https URL',
+  ),
+});
+
+export class ConfigError extends Error {}
+
+/**
+ * Throws one ConfigError that lists every invalid variable of `environment`,
+ * without its value. An empty variable counts as unset.
+ */
+export function loadConfig(
+  environment: Record<string, string | undefined>,
+  schema: z.ZodType<Config> = configSchema,
+): Config {
+  const variables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      issue => `  ${String(issue.path[0])}: ${issue.message}`,
+    );
+    throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return result.data;
+}

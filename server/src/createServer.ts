@@ -1,0 +1,95 @@
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import { createDatabase, createPool } from './database/connection';
+import { createHookRunner } from './database/hooks';
+import { migrateDatabase } from './database/migrate';
+import { createHttpApp, type HttpApp } from './http/app';
+import { registerOpenApi } from './http/openApi';
+import type { Adapters } from './integrations/adapters';
+import { startJobWorker } from './jobs/worker';
+import { enforceAccessRules } from './modules/access/enforcement';
+import { authModule } from './modules/auth/module';
+import { autopayModule } from './modules/autopay/module';
+import { billingModule } from './modules/billing/module';
+import { chargesModule } from './modules/charges/module';
+import { healthModule } from './modules/health/module';
+import { homeModule } from './modules/home/module';
+import { idempotencyModule } from './modules/idempotency/module';
+import { enableIdempotency } from './modules/idempotency/replay';
+import { notificationsModule } from './modules/notifications/module';
+import { pagesModule } from './modules/pages/module';
+import { paymentsModule } from './modules/payments/module';
+import { servicesModule } from './modules/services/module';
+import { sessionsModule } from './modules/sessions/module';
+import { socketModule } from './modules/socket/module';
+import { verificationModule } from './modules/verification/module';
+import type { ServerContext } from './ServerContext';
+import type { ServerModule } from './ServerModule';
+
+/** Handlers of one hook run in this order. */
+const MODULES: ServerModule[] = [
+  healthModule,
+  pagesModule,
+  sessionsModule,
+  verificationModule,
+  idempotencyModule,
+  socketModule,
+  notificationsModule,
+  billingModule,
+  authModule,
+  servicesModule,
+  chargesModule,
+  paymentsModule,
+  autopayModule,
+  homeModule,
+];
+
+export interface Server {
+  app: HttpApp;
+  context: ServerContext;
+  /** Finishes the running requests and jobs, then releases every resource. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, then starts the job worker and the HTTP listener. */
+export async function createServer(
+  config: Config,
+  logger: Logger,
+  adapters: Adapters,
+): Promise<Server> {
+  const pool = createPool(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    logger,
+  );
+  const context: ServerContext = {
+    ...adapters,
+    config,
+    logger,
+    database: createDatabase(pool),
+    runHook: createHookRunner(MODULES.flatMap(module => module.hooks ?? [])),
+  };
+  await migrateDatabase(context.database, logger);
+
+  const app = await createHttpApp(context);
+  enforceAccessRules(app, context);
+  enableIdempotency(app, context);
+  await registerOpenApi(app);
+  for (const module of MODULES) {
+    await app.register(async scope => module.registerRoutes?.(scope, context));
+  }
+  await app.listen({ host: config.HOST, port: config.PORT });
+
+  const worker = await startJobWorker(
+    context,
+    MODULES.flatMap(module => module.jobs ?? []),
+  );
+  return {
+    app,
+    context,
+    async close() {
+      await Promise.all([app.close(), worker.stop()]);
+      await pool.end();
+    },
+  };
+}

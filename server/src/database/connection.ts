@@ -1,0 +1,64 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export type Transaction = Parameters<
+  Parameters<NodePgDatabase['transaction']>[0]
+>[0];
+
+/** Runs a statement on the pool or inside a transaction. */
+export type Executor = Database | Transaction;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export function createPool(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // Without both listeners, a lost connection is an uncaught exception.
+  const logError = (error: Error): void =>
+    logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/**
+ * Use this in place of `database.transaction`, which does not release its pool
+ * connection when BEGIN fails. `operation` must not query `database` itself,
+ * or concurrent transactions can exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(operation);
+  } finally {
+    client.release();
+  }
+}
+
+/** Returns the row of a statement that always produces one. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`expected rowCount=1, received rowCount=${rows.length}`);
+  }
+  return row;
+}

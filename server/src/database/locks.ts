@@ -1,0 +1,42 @@
+// Advisory locks that every server process shares. A crash releases them.
+import type pg from 'pg';
+
+type Operation = () => Promise<void>;
+
+async function runWithLockQuery(
+  pool: pg.Pool,
+  lockQuery: string,
+  lockName: string,
+  operation: Operation,
+): Promise<void> {
+  const client = await pool.connect();
+  try {
+    const { rowCount } = await client.query(lockQuery, [lockName]);
+    if (rowCount) {
+      await operation();
+    }
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true);
+  }
+}
+
+/** Waits for the lock `lockName`, then runs `operation` under it. */
+export function runExclusively(
+  pool: pg.Pool,
+  lockName: string,
+  operation: Operation,
+): Promise<void> {
+  const lockQuery = 'select pg_advisory_lock(hashtext($1))';
+  return runWithLockQuery(pool, lockQuery, lockName, operation);
+}
+
+/** Runs `operation` under the lock `lockName`, or skips it if the lock is held. */
+export function runUnlessLocked(
+  pool: pg.Pool,
+  lockName: string,
+  operation: Operation,
+): Promise<void> {
+  const lockQuery = 'select where pg_try_advisory_lock(hashtext($1))';
+  return runWithLockQuery(pool, lockQuery, lockName, operation);
+}

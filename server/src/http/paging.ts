@@ -1,0 +1,50 @@
+// Keyset paging of lists that are ordered by time and then id, newest first.
+import type { Page, PageQuery } from '@domivo/domain';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { createFieldProblem } from './problems';
+
+interface PageParameters {
+  cursorTime: string;
+  cursorId: string;
+  /** One more than the page size, to detect a further page. */
+  rowLimit: number;
+}
+
+/** The predicate of a prepared statement that takes PageParameters. */
+export function matchRowsAfterCursor(
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+): SQL {
+  return sql`(${timeColumn}, ${idColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+}
+
+export function getPageParameters({
+  cursor,
+  limit,
+}: PageQuery): PageParameters {
+  const rowLimit = limit + 1;
+  if (!cursor) {
+    return { cursorTime: 'infinity', cursorId: '0', rowLimit };
+  }
+  const [, timeMs, cursorId] = /^(\d{1,14})_(\d{1,18})$/.exec(cursor) ?? [];
+  if (!timeMs || !cursorId) {
+    throw createFieldProblem([{ field: 'cursor', code: 'invalid_value' }]);
+  }
+  const cursorTime = new Date(Number(timeMs)).toISOString();
+  return { cursorTime, cursorId, rowLimit };
+}
+
+/** Builds a page of `limit` items from the at most `rowLimit` queried ones. */
+export function createPage<Item extends { id: string }>(
+  items: Item[],
+  limit: number,
+  getTime: (item: Item) => string,
+): Page<Item> {
+  const lastItem = items.length > limit ? items[limit - 1] : undefined;
+  return {
+    items: items.slice(0, limit),
+    nextCursor: lastItem
+      ? `${Date.parse(getTime(lastItem))}_${lastItem.id}`
+      : null,
+  };
+}

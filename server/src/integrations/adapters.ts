@@ -1,0 +1,26 @@
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { BillingGateway } from './billing/BillingGateway';
+import { createTmForumGateway } from './billing/tmForum';
+import { createHyperswitchGateway } from './payments/hyperswitch';
+import type { PaymentGateway } from './payments/PaymentGateway';
+import { createKannelGateway } from './sms/kannel';
+import type { SmsGateway } from './sms/SmsGateway';
+
+export interface Adapters {
+  billingGateway: BillingGateway;
+  paymentGateway: PaymentGateway;
+  smsGateway: SmsGateway;
+}
+
+export function createAdapters(config: Config, logger: Logger): Adapters {
+  return {
+    billingGateway: createTmForumGateway(config, {
+      defaultCountry: config.OPERATOR_COUNTRY,
+      currency: config.OPERATOR_CURRENCY,
+      logger,
+    }),
+    paymentGateway: createHyperswitchGateway(config),
+    smsGateway: createKannelGateway(config),
+  };
+}

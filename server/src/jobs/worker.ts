@@ -1,0 +1,70 @@
+import {
+  parseCronItems,
+  run,
+  type Task,
+  Logger as WorkerLogger,
+} from 'graphile-worker';
+import type { Logger } from 'pino';
+import { createPool } from '../database/connection';
+import type { ServerContext } from '../ServerContext';
+import type { JobHandler } from './definitions';
+
+/** One connection listens for new jobs; the others fetch and complete them. */
+const QUEUE_POOL_SIZE = 3;
+const SHUTDOWN_ABORT_DELAY_MS = 1_000;
+
+export interface JobWorker {
+  stop(): Promise<void>;
+}
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    logger[level === 'error' ? 'error' : 'debug'](message);
+  });
+}
+
+function createTask(context: ServerContext, handler: JobHandler): Task {
+  return async (payload, { abortSignal }) => {
+    try {
+      await handler.handle(context, payload, abortSignal);
+    } catch (error) {
+      context.logger.error({ err: error, job: handler.job.name }, 'job failed');
+      // The queue logs and stores the message unredacted, so it gets a new one.
+      throw new Error(`job=${handler.job.name} failed`);
+    }
+  };
+}
+
+export async function startJobWorker(
+  context: ServerContext,
+  handlers: JobHandler[],
+): Promise<JobWorker> {
+  const { config, logger } = context;
+  const pool = createPool(config.DATABASE_URL, QUEUE_POOL_SIZE, logger);
+  const cronItems = handlers.flatMap(({ job, getSchedule }) =>
+    getSchedule
+      ? {
+          task: job.name,
+          match: getSchedule(config),
+          options: { jobKey: job.name, maxAttempts: job.maxAttempts },
+        }
+      : [],
+  );
+  const runner = await run({
+    pgPool: pool,
+    concurrency: config.JOB_CONCURRENCY,
+    logger: createWorkerLogger(logger),
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
+    parsedCronItems: parseCronItems(cronItems),
+    taskList: Object.fromEntries(
+      handlers.map(handler => [handler.job.name, createTask(context, handler)]),
+    ),
+  });
+  return {
+    async stop() {
+      await runner.stop();
+      await pool.end();
+    },
+  };
+}

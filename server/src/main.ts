@@ -1,0 +1,35 @@
+import { destination } from 'pino';
+import { ConfigError, loadConfig, productionConfigSchema } from './config';
+import { createServer } from './createServer';
+import { createAdapters } from './integrations/adapters';
+import { createLogger } from './logger';
+
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 500;
+
+async function runServer(): Promise<void> {
+  const config = loadConfig(process.env, productionConfigSchema);
+  const logger = createLogger(
+    config.LOG_LEVEL,
+    destination({
+      sync: false,
+      minLength: LOG_BUFFER_BYTES,
+      periodicFlush: LOG_FLUSH_INTERVAL_MS,
+    }),
+  );
+  const server = await createServer(
+    config,
+    logger,
+    createAdapters(config, logger),
+  );
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, server.close);
+  }
+}
+
+try {
+  await runServer();
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,62 @@
+import {
+  boolean,
+  foreignKey,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+export const complexes = pgTable('complexes', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull().unique(),
+});
+
+export const buildings = pgTable(
+  'buildings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    complexId: uuid()
+      .notNull()
+      .references(() => complexes.id),
+    address: text().notNull(),
+    /** IANA name; null stands for OPERATOR_TIME_ZONE. */
+    timeZone: text(),
+    /** Whether the management company works with residents through the app. */
+    isConnected: boolean().notNull().default(false),
+  },
+  table => [unique('buildings_address_key').on(table.complexId, table.address)],
+);
+
+export const entrances = pgTable(
+  'entrances',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    buildingId: uuid()
+      .notNull()
+      .references(() => buildings.id),
+    name: text().notNull(),
+  },
+  table => [
+    unique('entrances_name_key').on(table.buildingId, table.name),
+    unique('entrances_building_key').on(table.id, table.buildingId),
+  ],
+);
+
+export const flats = pgTable(
+  'flats',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    buildingId: uuid().notNull(),
+    entranceId: uuid().notNull(),
+    number: text().notNull(),
+  },
+  table => [
+    unique('flats_number_key').on(table.buildingId, table.number),
+    foreignKey({
+      name: 'flats_entrance_fk',
+      columns: [table.entranceId, table.buildingId],
+      foreignColumns: [entrances.id, entrances.buildingId],
+    }),
+  ],
+);

@@ -1,0 +1,70 @@
+import type { Language, LinkConfirmation } from '@domivo/domain';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { ProblemError } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { refreshContract } from '../billing/contractSynchronization';
+import { linkOwner } from '../contracts/links';
+import { users } from '../users/tables';
+import {
+  type AttemptLimit,
+  runWithinLimit,
+  SECONDS_PER_DAY,
+} from '../verification/attemptLimits';
+import type { CodeScope } from '../verification/codes';
+import { redeemContractCode, requestContractCode } from './contractCodes';
+
+const USER_DAILY_LIMIT: AttemptLimit = {
+  name: 'link_codes_per_user',
+  maxAttempts: 20,
+  windowSeconds: SECONDS_PER_DAY,
+};
+
+/** A contract linked to a password user would open with another's password. */
+async function getLinkScope(
+  { database }: ServerContext,
+  userId: string,
+  contractNumber: string,
+): Promise<CodeScope> {
+  const phoneUserCount = await database.$count(
+    users,
+    and(eq(users.id, userId), isNotNull(users.phone)),
+  );
+  if (phoneUserCount === 0) {
+    throw new ProblemError(
+      'phone_sign_in_required',
+      'a user who signed in with a password cannot link contracts',
+    );
+  }
+  return { purpose: 'contract_link', subject: `${userId}:${contractNumber}` };
+}
+
+export async function requestLinkCode(
+  context: ServerContext,
+  userId: string,
+  contractNumber: string,
+  language: Language,
+): Promise<void> {
+  const scope = await getLinkScope(context, userId, contractNumber);
+  await runWithinLimit(context, USER_DAILY_LIMIT, userId, () =>
+    requestContractCode(context, { scope, contractNumber, language }),
+  );
+}
+
+/** Makes the user an owner of the contract, and returns the contract's id. */
+export async function linkContract(
+  context: ServerContext,
+  userId: string,
+  confirmation: LinkConfirmation,
+): Promise<string> {
+  const linkedContractId = await redeemContractCode(
+    context,
+    await getLinkScope(context, userId, confirmation.contractNumber),
+    confirmation,
+    async (transaction, contractId, phone) => {
+      await linkOwner(transaction, { userId, contractId }, phone);
+      return contractId;
+    },
+  );
+  await refreshContract(context, linkedContractId);
+  return linkedContractId;
+}

@@ -1,0 +1,161 @@
+import { and, eq, gt, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { addSecondsToNow, NOW } from '../../database/columns';
+import {
+  type Executor,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
+import { attemptIntegration } from '../../integrations/attempt';
+import { defineJob, enqueueJobs } from '../../jobs/definitions';
+import type { ServerContext } from '../../ServerContext';
+import { synchronizeContract } from '../billing/contractSynchronization';
+import { contracts } from '../contracts/tables';
+import { notifyContractUsers } from '../notifications/service';
+import { applyGatewayPayment } from '../payments/completion';
+import { insertPayment } from '../payments/creation';
+import type { PaymentCompletion } from '../payments/hooks';
+import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
+import { payments } from '../payments/tables';
+import { publishAutopayUpdate } from './cards';
+import { type AttemptOutcome, getAttemptTitle } from './messages';
+import { autopays } from './tables';
+
+const ATTEMPT_INTERVAL_SECONDS = 24 * 60 * 60;
+const SCHEDULING_PAGE_SIZE = 1_000;
+
+interface ContractReference {
+  contractId: string;
+}
+
+export const attemptAutopayJob = defineJob<ContractReference>(
+  'attempt_autopay',
+  { priority: 'bulk', maxAttempts: 3, getKey: ({ contractId }) => contractId },
+);
+
+/** Payments in progress count as paid, so autopay does not duplicate them. */
+const EXPECTED_BALANCE = sql`(
+  select ${contracts.balance} + ${selectPaymentTotal(sql`${payments.status} = 'pending' or ${IS_CREDITING}`)}
+  from ${contracts}
+  where ${contracts.id} = ${autopays.contractId} and not ${contracts.isClosed}
+)`;
+
+const IS_DUE = and(
+  eq(autopays.status, 'on'),
+  or(
+    isNull(autopays.lastAttemptAt),
+    lt(autopays.lastAttemptAt, addSecondsToNow(-ATTEMPT_INTERVAL_SECONDS)),
+  ),
+  gt(autopays.threshold, EXPECTED_BALANCE),
+);
+
+function matchDueAutopay(contractId: string): SQL | undefined {
+  return and(eq(autopays.contractId, contractId), IS_DUE);
+}
+
+async function isAutopayDue(
+  executor: Executor,
+  contractId: string,
+): Promise<boolean> {
+  return (await executor.$count(autopays, matchDueAutopay(contractId))) > 0;
+}
+
+export async function enqueueAttemptIfDue(
+  transaction: Transaction,
+  { contractId }: ContractReference,
+): Promise<void> {
+  if (await isAutopayDue(transaction, contractId)) {
+    await enqueueJobs(transaction, attemptAutopayJob, [{ contractId }]);
+  }
+}
+
+/** Enqueues an attempt for each autopay that is due by its cached balance. */
+export async function enqueueDueAttempts({
+  database,
+}: ServerContext): Promise<void> {
+  let lastContractId: string | undefined;
+  do {
+    const page = await database
+      .select({ contractId: autopays.contractId })
+      .from(autopays)
+      .where(
+        and(
+          IS_DUE,
+          lastContractId ? gt(autopays.contractId, lastContractId) : undefined,
+        ),
+      )
+      .orderBy(autopays.contractId)
+      .limit(SCHEDULING_PAGE_SIZE);
+    await enqueueJobs(database, attemptAutopayJob, page);
+    lastContractId = page[SCHEDULING_PAGE_SIZE - 1]?.contractId;
+  } while (lastContractId);
+}
+
+/**
+ * Charges the saved card if billing's current balance is below the threshold.
+ * The request to the gateway is never repeated: reconciliation reads its outcome.
+ */
+export async function attemptAutopay(
+  context: ServerContext,
+  { contractId }: ContractReference,
+): Promise<void> {
+  const { database, logger, paymentGateway } = context;
+  if (!(await isAutopayDue(database, contractId))) {
+    return;
+  }
+  await attemptIntegration(logger, async () => {
+    await synchronizeContract(context, contractId);
+    const attempt = await runTransaction(database, async transaction => {
+      // Of concurrent attempts, only the first still matches IS_DUE.
+      const [autopay] = await transaction
+        .update(autopays)
+        .set({ lastAttemptAt: NOW })
+        .where(matchDueAutopay(contractId))
+        .returning();
+      const { cardToken, cardUserId: userId, topUp: amount } = autopay ?? {};
+      if (!cardToken || !userId || !amount) {
+        return null;
+      }
+      const newPayment = { contractId, userId, amount, shouldSaveCard: false };
+      return {
+        cardToken,
+        ...(await insertPayment(context, transaction, newPayment, 'autopay')),
+      };
+    });
+    if (attempt) {
+      const { payment, order, cardToken } = attempt;
+      const result = await paymentGateway.chargeSavedCard(order, cardToken);
+      await applyGatewayPayment(context, payment, result);
+    }
+  });
+}
+
+/** Notifies the owners of each attempt's outcome, and pauses after a decline. */
+export async function reportAttempt(
+  transaction: Transaction,
+  { payment }: PaymentCompletion,
+): Promise<void> {
+  const { contractId, failureReason } = payment;
+  if (payment.source !== 'autopay') {
+    return;
+  }
+  let outcome: AttemptOutcome = 'succeeded';
+  if (failureReason === 'gateway_unavailable') {
+    outcome = 'postponed';
+  } else if (failureReason) {
+    outcome = 'declined';
+    await transaction
+      .update(autopays)
+      .set({ status: 'paused' })
+      .where(
+        and(eq(autopays.contractId, contractId), eq(autopays.status, 'on')),
+      );
+  }
+  await publishAutopayUpdate(transaction, contractId);
+  await notifyContractUsers(transaction, 'autopay', {
+    contractId,
+    kind: 'important',
+    refType: 'payment',
+    refId: payment.id,
+    title: getAttemptTitle(outcome, payment),
+  });
+}

@@ -1,0 +1,66 @@
+import {
+  autopaySchema,
+  autopaySettingsSchema,
+  contractScopeSchema,
+} from '@domivo/domain';
+import type { FastifyContextConfig } from 'fastify';
+import type { HttpApp } from '../../http/app';
+import type { ServerContext } from '../../ServerContext';
+import {
+  getAutopay,
+  removeContractCard,
+  saveAutopaySettings,
+} from './settings';
+
+const config: FastifyContextConfig = { access: { permission: 'autopay' } };
+const response = { 200: autopaySchema };
+
+export function registerAutopayRoutes(
+  app: HttpApp,
+  { database }: ServerContext,
+): void {
+  app.get(
+    '/autopay',
+    {
+      config,
+      schema: {
+        summary: "Read a contract's autopay",
+        querystring: contractScopeSchema,
+        response,
+      },
+    },
+    ({ contractAccess }) => getAutopay(database, contractAccess.contractId),
+  );
+
+  app.put(
+    '/autopay',
+    {
+      config,
+      schema: {
+        summary: 'Save autopay settings, which also ends a pause',
+        body: autopaySettingsSchema,
+        response,
+      },
+    },
+    async ({ contractAccess: { contractId }, body }) => {
+      await saveAutopaySettings(database, contractId, body);
+      return getAutopay(database, contractId);
+    },
+  );
+
+  app.delete(
+    '/autopay/card',
+    {
+      config,
+      schema: {
+        summary: 'Remove the saved card and turn autopay off',
+        querystring: contractScopeSchema,
+        response,
+      },
+    },
+    async ({ contractAccess: { contractId } }) => {
+      await removeContractCard(database, contractId);
+      return getAutopay(database, contractId);
+    },
+  );
+}

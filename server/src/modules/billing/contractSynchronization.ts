@@ -1,0 +1,137 @@
+import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { runTransaction, type Transaction } from '../../database/connection';
+import { attemptIntegration } from '../../integrations/attempt';
+import type {
+  BillingProduct,
+  BillSchedule,
+  LedgerEntry,
+} from '../../integrations/billing/BillingGateway';
+import type { ServerContext } from '../../ServerContext';
+import { getContract } from '../contracts/queries';
+import { contracts } from '../contracts/tables';
+import {
+  INTERACTIVE_TIMEOUT_MS,
+  publishBillingChanges,
+  storeAccounts,
+} from './accounts';
+import {
+  deleteUnlistedCharges,
+  terminateUnlistedServices,
+  upsertBillSchedules,
+  upsertLedgerEntries,
+  upsertProducts,
+} from './cacheWrites';
+import { contractSynchronizedHook } from './hooks';
+
+/** Billing backdates and corrects entries until it closes their month. */
+const LEDGER_LOOKBACK_MS = 45 * 24 * 60 * 60 * 1000;
+
+interface SynchronizationOptions {
+  signal?: AbortSignal;
+  /** Extends the period of the ledger that is read back to this time. */
+  includedTime?: Date;
+}
+
+interface LedgerSnapshot {
+  products: BillingProduct[];
+  entries: LedgerEntry[];
+  schedules: BillSchedule[];
+  period: { since: Date | undefined; until: Date };
+}
+
+async function collectPages<Row>(pages: AsyncIterable<Row[]>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for await (const page of pages) {
+    rows.push(...page);
+  }
+  return rows;
+}
+
+async function storeLedgerSnapshot(
+  transaction: Transaction,
+  contractId: string,
+  { products, entries, schedules, period }: LedgerSnapshot,
+): Promise<void> {
+  const { rowCount } = await transaction
+    .update(contracts)
+    .set({ ledgerSynchronizedAt: period.until })
+    .where(
+      and(
+        eq(contracts.id, contractId),
+        or(
+          isNull(contracts.ledgerSynchronizedAt),
+          lte(contracts.ledgerSynchronizedAt, period.until),
+        ),
+      ),
+    );
+  if (rowCount === 0) {
+    // A concurrent synchronization has stored a newer snapshot.
+    return;
+  }
+  const changedRowCount =
+    (await upsertProducts(transaction, products)) +
+    (await terminateUnlistedServices(transaction, contractId, products)) +
+    (await upsertLedgerEntries(transaction, entries)) +
+    (await deleteUnlistedCharges(transaction, contractId, entries, period)) +
+    (await upsertBillSchedules(transaction, schedules));
+  if (changedRowCount > 0) {
+    await publishBillingChanges(transaction, [contractId]);
+  }
+}
+
+/** Copies one contract from billing atomically, or throws an IntegrationError. */
+export async function synchronizeContract(
+  context: ServerContext,
+  contractId: string,
+  { signal, includedTime = new Date() }: SynchronizationOptions = {},
+): Promise<void> {
+  const { billingGateway, database } = context;
+  const { billingAccountId: accountId, ledgerSynchronizedAt } =
+    await getContract(database, contractId);
+  // The first synchronization reads the whole ledger.
+  const since = ledgerSynchronizedAt
+    ? new Date(
+        Math.min(ledgerSynchronizedAt.getTime(), includedTime.getTime()) -
+          LEDGER_LOOKBACK_MS,
+      )
+    : undefined;
+  const period = { since, until: new Date() };
+  const [products, entries, schedules] = await Promise.all([
+    collectPages(billingGateway.listProducts({ accountId, signal })),
+    collectPages(
+      billingGateway.listLedgerEntries({ accountId, since, signal }),
+    ),
+    collectPages(
+      billingGateway.listBillSchedules({ accountId, since, signal }),
+    ),
+  ]);
+  // The balance is read last, so that it includes every payment in `entries`.
+  const accountRequestedAt = new Date();
+  const account = await billingGateway.getAccount(accountId, signal);
+
+  await runTransaction(database, async transaction => {
+    await storeAccounts(context, transaction, [account], accountRequestedAt);
+    await storeLedgerSnapshot(transaction, contractId, {
+      products,
+      entries,
+      schedules,
+      period,
+    });
+    await context.runHook(transaction, contractSynchronizedHook, {
+      contractId,
+      creditedPaymentIds: entries.flatMap(entry => entry.correlationId ?? []),
+    });
+  });
+}
+
+/** Synchronizes for a waiting user. Returns false when billing fails or is slow. */
+export function refreshContract(
+  context: ServerContext,
+  contractId: string,
+): Promise<boolean> {
+  return attemptIntegration(context.logger, () =>
+    synchronizeContract(context, contractId, {
+      signal: AbortSignal.timeout(INTERACTIVE_TIMEOUT_MS),
+    }),
+  );
+}

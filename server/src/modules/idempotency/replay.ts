@@ -1,0 +1,147 @@
+import { createHash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { addSecondsToNow } from '../../database/columns';
+import type { Database } from '../../database/connection';
+import type { HttpApp } from '../../http/app';
+import { createFieldProblem, ProblemError } from '../../http/problems';
+import { appendRouteHook } from '../../http/routeConfig';
+import type { ServerContext } from '../../ServerContext';
+import { idempotencyKeys } from './tables';
+
+const KEY_PATTERN = /^[\x20-\x7e]{1,128}$/;
+const KEY_TTL_SECONDS = 24 * 60 * 60;
+const RESULT_POLL_INTERVAL_MS = 100;
+const RESULT_TIMEOUT_MS = 12_000;
+
+interface KeyClaim {
+  userId: string;
+  key: string;
+  requestHash: string;
+}
+
+interface StoredResponse {
+  status: number;
+  body: string | null;
+}
+
+function matchKey({ userId, key }: KeyClaim): SQL | undefined {
+  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+}
+
+function readKeyClaim(request: FastifyRequest): KeyClaim | null {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined) {
+    return null;
+  }
+  if (typeof key !== 'string' || !KEY_PATTERN.test(key)) {
+    throw createFieldProblem([
+      { field: 'Idempotency-Key', code: 'invalid_value' },
+    ]);
+  }
+  const requestHash = createHash('sha256')
+    .update(JSON.stringify([request.method, request.url, request.body]))
+    .digest('base64url');
+  return { userId: request.principal.userId, key, requestHash };
+}
+
+/**
+ * Returns null when this request is the first with its key. A repeat waits for
+ * the first request's response and never runs the operation itself.
+ */
+async function claimKey(
+  database: Database,
+  claim: KeyClaim,
+): Promise<StoredResponse | null> {
+  const deadline = Date.now() + RESULT_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const { rowCount } = await database
+      .insert(idempotencyKeys)
+      .values({ ...claim, expiresAt: addSecondsToNow(KEY_TTL_SECONDS) })
+      .onConflictDoNothing();
+    if (rowCount) {
+      return null;
+    }
+    const [storedKey] = await database
+      .select()
+      .from(idempotencyKeys)
+      .where(matchKey(claim));
+    if (storedKey && storedKey.requestHash !== claim.requestHash) {
+      throw new ProblemError(
+        'idempotency_key_reused',
+        `Idempotency-Key=${claim.key} was used for a different request`,
+      );
+    }
+    if (storedKey?.responseStatus) {
+      return { status: storedKey.responseStatus, body: storedKey.responseBody };
+    }
+    await sleep(RESULT_POLL_INTERVAL_MS);
+  }
+  throw new ProblemError(
+    'request_in_progress',
+    `the first request with Idempotency-Key=${claim.key} has no result`,
+  );
+}
+
+/** Applies Idempotency-Key to each later route that sets `isIdempotent`. */
+export function enableIdempotency(
+  app: HttpApp,
+  { database }: ServerContext,
+): void {
+  const ownedClaims = new WeakMap<FastifyRequest, KeyClaim>();
+
+  async function replayResponse(
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<void> {
+    const claim = readKeyClaim(request);
+    if (!claim) {
+      return;
+    }
+    const response = await claimKey(database, claim);
+    if (response) {
+      await reply
+        .code(response.status)
+        .type(
+          response.status < 400
+            ? 'application/json'
+            : 'application/problem+json',
+        )
+        .send(response.body);
+    } else {
+      ownedClaims.set(request, claim);
+    }
+  }
+
+  async function storeResponse(
+    request: FastifyRequest,
+    { statusCode }: FastifyReply,
+    payload: unknown,
+  ): Promise<void> {
+    const claim = ownedClaims.get(request);
+    if (!claim) {
+      return;
+    }
+    // A refusal had no effect, so its key is released for another attempt. After
+    // an unexpected error the effect is unknown, so that result is kept.
+    const isRefusal = statusCode >= 400 && statusCode !== 500;
+    const statement = isRefusal
+      ? database.delete(idempotencyKeys)
+      : database.update(idempotencyKeys).set({
+          responseStatus: statusCode,
+          responseBody: typeof payload === 'string' ? payload : null,
+        });
+    // The operation has finished, so its response is sent in any case.
+    await statement.where(matchKey(claim)).catch((error: unknown) => {
+      request.log.error({ err: error }, 'idempotent response was not stored');
+    });
+  }
+
+  app.addHook('onRoute', route => {
+    if (route.config?.isIdempotent) {
+      appendRouteHook(route, 'preHandler', replayResponse);
+      appendRouteHook(route, 'onSend', storeResponse);
+    }
+  });
+}

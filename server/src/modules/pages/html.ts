@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import helmet from '@fastify/helmet';
+import type { FastifyReply } from 'fastify';
+import type { HttpApp } from '../../http/app';
+import { PAGES_DIRECTORY } from '../../paths';
+
+/** Prepares the routes of the scope `app` for sendPage. */
+export async function enablePages(app: HttpApp): Promise<void> {
+  await app.register(helmet, {
+    global: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        imgSrc: ["'self'", 'data:'],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+  });
+}
+
+/**
+ * Sends the page `pageName`, or the error page when the route, which sets
+ * `attachValidation`, refused the query. The pages trust their query string.
+ */
+export async function sendPage(
+  reply: FastifyReply,
+  pageName: 'login' | 'payment-return',
+): Promise<void> {
+  const isValid = !reply.request.validationError;
+  const fileName = `${isValid ? pageName : 'invalid-request'}.html`;
+  const html = await readFile(join(PAGES_DIRECTORY, fileName));
+  reply.helmet();
+  await reply
+    .code(isValid ? 200 : 400)
+    .type('text/html; charset=utf-8')
+    .send(html);
+}

@@ -1,0 +1,115 @@
+// Only a status read from the gateway completes a payment.
+import {
+  listPaymentSourceStatuses,
+  type PaymentFailureReason,
+} from '@domivo/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import { NOW } from '../../database/columns';
+import { type Executor, runTransaction } from '../../database/connection';
+import { attemptIntegration } from '../../integrations/attempt';
+import type { GatewayPayment } from '../../integrations/payments/PaymentGateway';
+import type { ServerContext } from '../../ServerContext';
+import { publishContractEvent } from '../contracts/links';
+import { paymentCompletedHook } from './hooks';
+import { hasExpired, scheduleCheck } from './schedule';
+import { type PaymentRecord, payments } from './tables';
+
+export function publishPaymentUpdate(
+  executor: Executor,
+  { id: paymentId, contractId }: PaymentRecord,
+): Promise<void> {
+  return publishContractEvent(executor, 'billing', {
+    type: 'payment.updated',
+    contractId,
+    paymentId,
+  });
+}
+
+/** The conditional update admits one of any number of concurrent callers. */
+export function completePayment(
+  context: ServerContext,
+  paymentId: string,
+  outcome: 'succeeded' | PaymentFailureReason,
+  gatewayPayment: GatewayPayment | null,
+): Promise<void> {
+  const values =
+    outcome === 'succeeded'
+      ? ({
+          status: outcome,
+          failureReason: null,
+          creditStatus: 'queued',
+        } as const)
+      : ({ status: 'failed', failureReason: outcome } as const);
+  const { cardLastDigits, cardToken = null } = gatewayPayment ?? {};
+  return runTransaction(context.database, async transaction => {
+    const [payment] = await transaction
+      .update(payments)
+      .set({
+        ...values,
+        cardMask: cardLastDigits ? `•••• ${cardLastDigits}` : null,
+        completedAt: NOW,
+        nextCheckAt: NOW,
+      })
+      .where(
+        and(
+          eq(payments.id, paymentId),
+          inArray(payments.status, listPaymentSourceStatuses(values.status)),
+        ),
+      )
+      .returning();
+    if (payment) {
+      await scheduleCheck(transaction, paymentId, 0);
+      await publishPaymentUpdate(transaction, payment);
+      await context.runHook(transaction, paymentCompletedHook, {
+        payment,
+        cardToken,
+      });
+    }
+  });
+}
+
+/** `gatewayPayment` is null when the gateway does not know the payment. */
+export async function applyGatewayPayment(
+  context: ServerContext,
+  payment: PaymentRecord,
+  gatewayPayment: GatewayPayment | null,
+): Promise<void> {
+  const { id: paymentId, amount, currency } = payment;
+  switch (gatewayPayment?.state) {
+    case 'processing':
+      return;
+    case 'failed':
+      return completePayment(context, paymentId, 'declined', gatewayPayment);
+    case 'succeeded': {
+      const expectedAmount = `${amount} ${currency}`;
+      const receivedAmount = `${gatewayPayment.receivedMinorUnits} ${gatewayPayment.currency}`;
+      if (receivedAmount !== expectedAmount) {
+        return context.logger.error(
+          { paymentId, expectedAmount, receivedAmount },
+          'payment is not credited: receivedAmount differs from expectedAmount',
+        );
+      }
+      return completePayment(context, paymentId, 'succeeded', gatewayPayment);
+    }
+    default:
+      if (hasExpired(payment)) {
+        const reason = gatewayPayment ? 'expired' : 'gateway_unavailable';
+        await completePayment(context, paymentId, reason, gatewayPayment);
+      }
+  }
+}
+
+/** Applies the gateway's status. Returns false when the gateway is unavailable. */
+export function refreshPayment(
+  context: ServerContext,
+  payment: PaymentRecord,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  return attemptIntegration(context.logger, async () =>
+    applyGatewayPayment(
+      context,
+      payment,
+      await context.paymentGateway.findPayment(payment.gatewayRef, signal),
+    ),
+  );
+}

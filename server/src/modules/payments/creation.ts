@@ -1,0 +1,125 @@
+import type { Language } from '@domivo/domain';
+import { eq } from 'drizzle-orm';
+import type { Config } from '../../config';
+import {
+  getOnlyRow,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
+import { ProblemError } from '../../http/problems';
+import { attemptIntegration } from '../../integrations/attempt';
+import type { PaymentOrder } from '../../integrations/payments/PaymentGateway';
+import type { ServerContext } from '../../ServerContext';
+import { getContract } from '../contracts/queries';
+import {
+  type AttemptLimit,
+  consumeAttempt,
+} from '../verification/attemptLimits';
+import { completePayment } from './completion';
+import { getPaymentRecord } from './queries';
+import { PAYMENT_PAGE_TTL_SECONDS, scheduleCheck } from './schedule';
+import { type PaymentRecord, payments } from './tables';
+
+const FIRST_CHECK_DELAY_SECONDS = 5;
+
+const PAYMENT_CREATION_LIMIT: AttemptLimit = {
+  name: 'payments_per_user',
+  maxAttempts: 100,
+  windowSeconds: 60 * 60,
+};
+
+interface NewPayment {
+  contractId: string;
+  userId: string;
+  amount: number;
+  shouldSaveCard: boolean;
+}
+
+/**
+ * Stores a pending payment and schedules its reconciliation. The transaction
+ * commits before `order` is sent, so the gateway never holds an unknown payment.
+ */
+export async function insertPayment(
+  { config, paymentGateway }: ServerContext,
+  transaction: Transaction,
+  newPayment: NewPayment,
+  source: PaymentRecord['source'],
+): Promise<{ payment: PaymentRecord; order: PaymentOrder }> {
+  const { currency, number } = await getContract(
+    transaction,
+    newPayment.contractId,
+  );
+  const gatewayRef = paymentGateway.createReference();
+  const payment = getOnlyRow(
+    await transaction
+      .insert(payments)
+      .values({ ...newPayment, source, currency, gatewayRef })
+      .returning(),
+  );
+  await scheduleCheck(transaction, payment.id, FIRST_CHECK_DELAY_SECONDS);
+  return {
+    payment,
+    order: {
+      reference: gatewayRef,
+      customerId: newPayment.userId,
+      amountMinorUnits: newPayment.amount,
+      currency,
+      description: `${config.OPERATOR_NAME} ${number}`,
+    },
+  };
+}
+
+/**
+ * Browsers block a redirect to a custom scheme without a tap, so such a
+ * `returnUri` is reached through the server's return page.
+ */
+function buildReturnUrl(
+  config: Config,
+  returnUri: string,
+  paymentId: string,
+  language: Language,
+): string {
+  const url = /^https?:/.test(returnUri)
+    ? new URL(returnUri)
+    : new URL(
+        `${config.PUBLIC_URL}/payments/return?${new URLSearchParams({ returnUri, ui_locales: language })}`,
+      );
+  url.searchParams.set('paymentId', paymentId);
+  return url.href;
+}
+
+/** Creates a payment together with its page at the gateway. */
+export async function createPayment(
+  context: ServerContext,
+  newPayment: NewPayment,
+  returnUri: string,
+  language: Language,
+): Promise<PaymentRecord> {
+  const { config, database, logger, paymentGateway } = context;
+  await consumeAttempt(context, PAYMENT_CREATION_LIMIT, newPayment.userId);
+  const { payment, order } = await runTransaction(database, transaction =>
+    insertPayment(context, transaction, newPayment, 'manual'),
+  );
+  const hasPage = await attemptIntegration(logger, async () => {
+    const paymentUrl = await paymentGateway.createPaymentPage({
+      ...order,
+      returnUrl: buildReturnUrl(config, returnUri, payment.id, language),
+      shouldSaveCard: payment.shouldSaveCard,
+      language,
+      expiresInSeconds: PAYMENT_PAGE_TTL_SECONDS,
+    });
+    await database
+      .update(payments)
+      .set({ paymentUrl })
+      .where(eq(payments.id, payment.id));
+  });
+  if (!hasPage) {
+    // Nobody has the page's URL, so this payment cannot be paid.
+    await completePayment(context, payment.id, 'gateway_unavailable', null);
+    throw new ProblemError(
+      'payment_gateway_unavailable',
+      `the gateway created no page for payment id=${payment.id}`,
+    );
+  }
+  return getPaymentRecord(database, payment.id);
+}

@@ -1,0 +1,27 @@
+import { LANGUAGES } from '@domivo/domain';
+import type { NotNull } from 'drizzle-orm';
+import {
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineInstantColumn } from '../../database/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** "phone:<E.164 number>" or "password:<contract id>". */
+  authSubject: text().notNull().unique('users_auth_subject_key'),
+  /** Null for a password user, whose phone is that of the contract. */
+  phone: text(),
+  /** Language of the latest sign-in. */
+  language: text({ enum: LANGUAGES }).notNull(),
+  createdAt: defineInstantColumn().notNull().defaultNow(),
+});
+
+/** A reference to the user, with whom the row is deleted. */
+export function defineUserColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}

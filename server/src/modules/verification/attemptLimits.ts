@@ -1,0 +1,104 @@
+import { eq, sql } from 'drizzle-orm';
+import { addSecondsToNow } from '../../database/columns';
+import { getOnlyRow } from '../../database/connection';
+import { ProblemError } from '../../http/problems';
+import { computeKeyedHash } from '../../keyedHash';
+import type { ServerContext } from '../../ServerContext';
+import { attemptCounters } from './tables';
+
+export const SECONDS_PER_DAY = 24 * 60 * 60;
+
+export interface AttemptLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+function computeCounterKey(
+  { config }: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+): string {
+  return computeKeyedHash(config.SECRET_KEY, ['counter', limit.name, subject]);
+}
+
+/** Counts an attempt by `subject`, and throws `too_many_requests` past `limit`. */
+export async function consumeAttempt(
+  context: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  const { attemptCount, expiresAt } = attemptCounters;
+  const isWindowOpen = sql`${expiresAt} > now() and ${attemptCount} > 0`;
+  const key = computeCounterKey(context, limit, subject);
+  const countedRows = await context.database
+    .insert(attemptCounters)
+    .values({
+      key,
+      attemptCount: 1,
+      expiresAt: addSecondsToNow(limit.windowSeconds),
+    })
+    .onConflictDoUpdate({
+      target: attemptCounters.key,
+      set: {
+        attemptCount: sql`case when ${isWindowOpen} then ${attemptCount} + 1 else 1 end`,
+        expiresAt: sql`case when ${isWindowOpen} then ${expiresAt} else excluded.expires_at end`,
+      },
+      setWhere: sql`${expiresAt} <= now() or ${attemptCount} < ${limit.maxAttempts}`,
+    })
+    .returning({ attemptCount });
+  if (countedRows.length > 0) {
+    return;
+  }
+  const retryDelay = getOnlyRow(
+    await context.database
+      .select({
+        retryAfterSeconds: sql<number>`greatest(1, round(extract(epoch from max(${expiresAt}) - now())))::int`,
+      })
+      .from(attemptCounters)
+      .where(eq(attemptCounters.key, key)),
+  );
+  throw new ProblemError(
+    'too_many_requests',
+    `limit=${limit.name} allows maxAttempts=${limit.maxAttempts} in windowSeconds=${limit.windowSeconds}`,
+    retryDelay,
+  );
+}
+
+/** Takes back one attempt that consumeAttempt counted. */
+async function releaseAttempt(
+  context: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  await context.database
+    .update(attemptCounters)
+    .set({ attemptCount: sql`${attemptCounters.attemptCount} - 1` })
+    .where(eq(attemptCounters.key, computeCounterKey(context, limit, subject)));
+}
+
+/** Runs `operation` as one attempt, which does not count when it fails. */
+export async function runWithinLimit(
+  context: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  await consumeAttempt(context, limit, subject);
+  try {
+    await operation();
+  } catch (error) {
+    await releaseAttempt(context, limit, subject);
+    throw error;
+  }
+}
+
+export async function resetAttempts(
+  context: ServerContext,
+  limit: AttemptLimit,
+  subject: string,
+): Promise<void> {
+  await context.database
+    .delete(attemptCounters)
+    .where(eq(attemptCounters.key, computeCounterKey(context, limit, subject)));
+}

@@ -1,0 +1,163 @@
+import { randomInt } from 'node:crypto';
+import {
+  type CodeDelivery,
+  type Language,
+  SMS_CODE_LENGTH,
+  SMS_CODE_MAX_ATTEMPTS,
+  SMS_CODE_RESEND_SECONDS,
+  SMS_CODE_TTL_SECONDS,
+} from '@domivo/domain';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { addSecondsToNow, NOW } from '../../database/columns';
+import { ProblemError } from '../../http/problems';
+import { attemptIntegration } from '../../integrations/attempt';
+import { computeKeyedHash } from '../../keyedHash';
+import type { ServerContext } from '../../ServerContext';
+import {
+  type AttemptLimit,
+  runWithinLimit,
+  SECONDS_PER_DAY,
+} from './attemptLimits';
+import { CODE_MESSAGES, type CodePurpose } from './messages';
+import { verificationCodes } from './tables';
+
+/** A code is valid only for the purpose and the subject that it was sent for. */
+export interface CodeScope {
+  purpose: CodePurpose;
+  subject: string;
+}
+
+export const CODE_DELIVERY: CodeDelivery = {
+  resendAfterSeconds: SMS_CODE_RESEND_SECONDS,
+  expiresInSeconds: SMS_CODE_TTL_SECONDS,
+};
+
+const RESEND_LIMIT: AttemptLimit = {
+  name: 'code_resend',
+  maxAttempts: 1,
+  windowSeconds: SMS_CODE_RESEND_SECONDS,
+};
+
+const PHONE_DAILY_LIMIT: AttemptLimit = {
+  name: 'codes_per_phone',
+  maxAttempts: 10,
+  windowSeconds: SECONDS_PER_DAY,
+};
+
+function computeScopeKey({ config }: ServerContext, scope: CodeScope): string {
+  return computeKeyedHash(config.SECRET_KEY, [scope.purpose, scope.subject]);
+}
+
+function computeCodeHash(
+  { config }: ServerContext,
+  scopeKey: string,
+  code: string,
+): string {
+  return computeKeyedHash(config.SECRET_KEY, ['code', scopeKey, code]);
+}
+
+/** Runs `requestCode` unless a code for `scope` was requested a moment ago. */
+export function throttleResend(
+  context: ServerContext,
+  scope: CodeScope,
+  requestCode: () => Promise<void>,
+): Promise<void> {
+  const scopeKey = computeScopeKey(context, scope);
+  return runWithinLimit(context, RESEND_LIMIT, scopeKey, requestCode);
+}
+
+async function deliverCode(
+  context: ServerContext,
+  scope: CodeScope,
+  phone: string,
+  language: Language,
+): Promise<void> {
+  const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(
+    SMS_CODE_LENGTH,
+    '0',
+  );
+  const text = CODE_MESSAGES[scope.purpose](context.config.OPERATOR_NAME, code);
+  const isSent = await attemptIntegration(context.logger, () =>
+    context.smsGateway.sendSms(phone, text[language]),
+  );
+  if (!isSent) {
+    throw new ProblemError('sms_unavailable', 'the SMS gateway is unavailable');
+  }
+  // A failed delivery counts against no limit, so it must not store a code:
+  // that would allow unlimited guesses during an SMS outage.
+  const key = computeScopeKey(context, scope);
+  const values = {
+    codeHash: computeCodeHash(context, key, code),
+    phone,
+    attemptCount: 0,
+    expiresAt: addSecondsToNow(SMS_CODE_TTL_SECONDS),
+  };
+  await context.database
+    .insert(verificationCodes)
+    .values({ key, ...values })
+    .onConflictDoUpdate({ target: verificationCodes.key, set: values });
+}
+
+/** Sends a new code for `scope` to `phone`, within the daily limits. */
+export function sendCode(
+  context: ServerContext,
+  scope: CodeScope,
+  phone: string,
+  language: Language,
+): Promise<void> {
+  const overallLimit: AttemptLimit = {
+    name: 'codes_overall',
+    maxAttempts: context.config.SMS_DAILY_CODE_LIMIT,
+    windowSeconds: SECONDS_PER_DAY,
+  };
+  return runWithinLimit(context, PHONE_DAILY_LIMIT, phone, () =>
+    runWithinLimit(context, overallLimit, '', () =>
+      deliverCode(context, scope, phone, language),
+    ),
+  );
+}
+
+export function createInvalidCodeProblem(): ProblemError {
+  return new ProblemError(
+    'invalid_code',
+    'code is wrong, expired, already used or out of attempts',
+  );
+}
+
+/** Uses up `code` and returns the phone that received it. */
+export async function redeemCode(
+  context: ServerContext,
+  scope: CodeScope,
+  code: string,
+): Promise<string> {
+  const { database } = context;
+  const key = computeScopeKey(context, scope);
+  // Counting before comparing bounds concurrent guesses too.
+  const [countedCode] = await database
+    .update(verificationCodes)
+    .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
+    .where(
+      and(
+        eq(verificationCodes.key, key),
+        lt(verificationCodes.attemptCount, SMS_CODE_MAX_ATTEMPTS),
+        gt(verificationCodes.expiresAt, NOW),
+      ),
+    )
+    .returning({ key: verificationCodes.key });
+  if (!countedCode) {
+    throw createInvalidCodeProblem();
+  }
+  const [redeemedCode] = await database
+    .delete(verificationCodes)
+    .where(
+      and(
+        eq(verificationCodes.key, key),
+        eq(verificationCodes.codeHash, computeCodeHash(context, key, code)),
+      ),
+    )
+    .returning({ phone: verificationCodes.phone });
+  if (!redeemedCode) {
+    throw createInvalidCodeProblem();
+  }
+  return redeemedCode.phone;
+}
