@@ -3,6 +3,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type OutputFile } from 'esbuild';
 import { operatorConfig } from '../src/config/operatorConfig';
+import { COLORS, type ColorScheme } from '../src/theme/colors';
 
 const PAGE_NAMES = ['login', 'payment-return', 'invalid-request'];
 /** Safari 15 is the browser of the oldest iOS release that the app supports. */
@@ -11,8 +12,13 @@ const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../server/pages');
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../server/dist/pages');
 const ASSET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'assets');
 
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+/** Declares the app's colours as custom properties: onPrimary is --on-primary. */
+function formatThemeRule(selector: string, colorScheme: ColorScheme): string {
+  const declarations = Object.entries(COLORS[colorScheme]).map(
+    ([name, color]) =>
+      `--${name.replace(/[A-Z]/g, '-$&').toLowerCase()}:${color}`,
+  );
+  return `${selector}{color-scheme:${colorScheme};${declarations.join(';')}}`;
 }
 
 /** A running server never reads a partly written `filePath`. */
@@ -26,7 +32,6 @@ async function writeFileAtomically(
 }
 
 async function bundleAssets(): Promise<OutputFile[]> {
-  const { light, dark } = operatorConfig.primaryColor;
   const { outputFiles } = await build({
     absWorkingDir: SOURCE_DIRECTORY,
     entryPoints: [
@@ -40,17 +45,13 @@ async function bundleAssets(): Promise<OutputFile[]> {
     target: BROWSER_TARGETS,
     define: { OPERATOR_NAME: JSON.stringify(operatorConfig.name) },
     banner: {
-      css: `:root{--operator-primary-light:${light};--operator-primary-dark:${dark}}`,
+      css:
+        formatThemeRule(':root', 'light') +
+        formatThemeRule(':root[data-theme=dark]', 'dark'),
     },
     write: false,
   });
   return outputFiles;
-}
-
-function renderHtml(template: string, pageName: string): string {
-  return template
-    .replace('%PAGE_NAME%', pageName)
-    .replace('%OPERATOR_NAME%', () => escapeHtml(operatorConfig.name));
 }
 
 const [assets, htmlTemplate] = await Promise.all([
@@ -67,7 +68,7 @@ await Promise.all([
   ...PAGE_NAMES.map(name =>
     writeFileAtomically(
       path.join(OUTPUT_DIRECTORY, `${name}.html`),
-      renderHtml(htmlTemplate, name),
+      htmlTemplate.replace('%PAGE_NAME%', name),
     ),
   ),
 ]);

@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="format-detection" content="telephone=no" />
     <meta name="robots" content="noindex" />
-    <title>%OPERATOR_NAME%</title>
     <link rel="icon" href="../assets/logo.svg" type="image/svg+xml" />
     <link rel="stylesheet" href="../assets/styles.css" />
     <!-- Not deferred: the script sets the theme before the first paint. -->

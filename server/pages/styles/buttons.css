@@ -47,7 +47,7 @@
 }
 
 .button-text:active {
-  background: var(--track);
+  background: var(--muted-tint);
 }
 
 /* The transparent touch target already provides part of the gap. */
@@ -64,7 +64,7 @@
   gap: 4px;
   padding: 4px;
   border-radius: 12px;
-  background: var(--track);
+  background: var(--muted-tint);
 }
 
 .tabs .button {

@@ -91,20 +91,11 @@ noscript p {
 
 .status-icon {
   --icon-size: 48px;
-  position: relative;
   margin-bottom: 8px;
   padding: 20px;
-  color: var(--primary);
-}
-
-/* A translucent layer yields the tint of any operator's primary colour. */
-.status-icon::before {
-  content: '';
-  position: absolute;
-  inset: 0;
   border-radius: 50%;
-  background: currentColor;
-  opacity: 0.12;
+  background: var(--primary-tint);
+  color: var(--primary);
 }
 
 .preferences {
