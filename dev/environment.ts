@@ -9,3 +9,6 @@ export const DEV_ENVIRONMENT = {
   PAYMENT_TIMEOUT_MS: '5000',
   SMS_TIMEOUT_MS: '5000',
 };
+
+/** A cron expression for 31 February, which disables a scheduled job. */
+export const UNMATCHED_SCHEDULE = '0 0 31 2 *';

@@ -5,12 +5,9 @@ import { createServer } from '../server/src/createServer';
 import { createAdapters } from '../server/src/integrations/adapters';
 import { createLogger } from '../server/src/logger';
 import { startControlPanel } from './controlPanel/server';
-import type { DevContext, Fakes } from './DevContext';
+import type { DevContext } from './DevContext';
 import { DEV_ENVIRONMENT } from './environment';
-import { FakeBillingServer } from './fakes/FakeBillingServer';
-import { FakePaymentServer } from './fakes/FakePaymentServer';
-import type { FakeServer } from './fakes/FakeServer';
-import { FakeSmsServer } from './fakes/FakeSmsServer';
+import { startFakes } from './fakes/startFakes';
 
 export interface BackendOptions {
   databaseUrl: string;
@@ -35,20 +32,12 @@ export interface Backend extends DevContext {
 /** Starts the fakes, the server with its production adapters, and the control panel. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { host = '127.0.0.1', apiPort = 0, previewUrl } = options;
-  const fakes: Fakes = {
-    billing: new FakeBillingServer(),
-    payment: new FakePaymentServer(),
-    sms: new FakeSmsServer(),
-  };
-  const fakeServers: FakeServer[] = Object.values(fakes);
-  await fakes.billing.start();
-  await fakes.payment.start({ host });
-  await fakes.sms.start();
-
+  const runningFakes = await startFakes(host);
+  const { fakes } = runningFakes;
   const previewUris = previewUrl ? [`${previewUrl}/callback.html`] : [];
   const config = loadConfig({
     ...DEV_ENVIRONMENT,
-    ...Object.assign({}, ...fakeServers.map(fake => fake.getEnvironment())),
+    ...runningFakes.environment,
     DATABASE_URL: options.databaseUrl,
     HOST: host,
     PORT: String(apiPort),
@@ -81,7 +70,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       await controlPanel.close();
       // Closing the fakes ends the calls that a fault has left unanswered.
       logger.level = 'silent';
-      await Promise.all([server, ...fakeServers].map(part => part.close()));
+      await Promise.all([server.close(), runningFakes.close()]);
     },
   };
 }

@@ -14,8 +14,9 @@ import {
 import { getPaymentRecord } from '../../server/src/modules/payments/queries';
 import { payments } from '../../server/src/modules/payments/tables';
 import { revokeUserSessions } from '../../server/src/modules/sessions/service';
-import type { DevContext, Fakes } from '../DevContext';
+import type { DevContext } from '../DevContext';
 import { FAULT_MODES } from '../fakes/FakeServer';
+import type { Fakes } from '../fakes/startFakes';
 import { TEST_CARDS } from '../fakes/testCards';
 import { waitForJobs } from '../jobQueue';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';

@@ -23,6 +23,8 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A connection holds the plans of the prepared statements, so it stays open.
+    idleTimeoutMillis: 0,
     keepAlive: true,
   });
   // Without both listeners, a lost connection is an uncaught exception.

@@ -1,0 +1,42 @@
+import { FakeBillingServer } from './FakeBillingServer';
+import { FakePaymentServer } from './FakePaymentServer';
+import type { FakeServer } from './FakeServer';
+import { FakeSmsServer } from './FakeSmsServer';
+
+/** The keys are the system names of the control API's `/faults/{system}`. */
+export interface Fakes {
+  billing: FakeBillingServer;
+  payment: FakePaymentServer;
+  sms: FakeSmsServer;
+}
+
+export interface RunningFakes {
+  fakes: Fakes;
+  /** The variables that point the production adapters at the fakes. */
+  environment: Record<string, string>;
+  close(): Promise<void>;
+}
+
+/** A fake that a phone contacts listens on `publicHost`; the others on loopback. */
+export async function startFakes(publicHost?: string): Promise<RunningFakes> {
+  const fakes: Fakes = {
+    billing: new FakeBillingServer(),
+    payment: new FakePaymentServer(),
+    sms: new FakeSmsServer(),
+  };
+  await fakes.billing.start();
+  await fakes.payment.start({ host: publicHost });
+  await fakes.sms.start();
+
+  const servers: FakeServer[] = Object.values(fakes);
+  return {
+    fakes,
+    environment: Object.assign(
+      {},
+      ...servers.map(server => server.getEnvironment()),
+    ),
+    async close() {
+      await Promise.all(servers.map(server => server.close()));
+    },
+  };
+}
