@@ -1,5 +1,8 @@
 import { createLogger, createServer, type Logger } from 'vite';
-import { createServerConfig, type PreviewServerOptions } from './preview/viteConfig';
+import {
+  createServerConfig,
+  type PreviewServerOptions,
+} from './preview/viteConfig';
 
 export interface PreviewServer {
   url: string;
@@ -20,13 +23,21 @@ function createQuietLogger(): Logger {
 }
 
 /** Serves the app to a browser through react-native-web, with hot reload. */
-export async function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
-  const server = await createServer({ ...createServerConfig(options), customLogger: createQuietLogger() });
+export async function startPreviewServer(
+  options: PreviewServerOptions,
+): Promise<PreviewServer> {
+  const server = await createServer({
+    ...createServerConfig(options),
+    customLogger: createQuietLogger(),
+  });
   try {
     await server.listen();
   } catch (error) {
     await server.close();
     throw error;
   }
-  return { url: `http://127.0.0.1:${options.port}`, close: () => server.close() };
+  return {
+    url: `http://127.0.0.1:${options.port}`,
+    close: () => server.close(),
+  };
 }

@@ -22,6 +22,8 @@ test('charges are paged by month, filtered by service and shown in detail', asyn
   await expect(app.getDetail('Total charged')).toContainText('2,300.00 ₽');
   await expect(app.getButton(/Technician visit/)).toContainText('−800.00 ₽');
   await expect(app.getButton(/^Payment/)).toContainText('+1,500.00 ₽');
+  await app.getButton('By service').click();
+  await expect(app.getDetail('Other')).toContainText('800.00 ₽');
   await app.expectAccessible();
 
   await app.openTab('Internet');

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Row } from './Stack';
+import { Row } from './Layout';
 
 interface DetailRowProps {
   label: string;

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { CardButton } from './CardButton';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Layout';
 
 interface ListCardProps {
   icon: IconName;

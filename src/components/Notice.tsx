@@ -4,7 +4,7 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Layout';
 
 const TONE_ICONS = {
   primary: 'information-outline',

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { CARD_SHADOW, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { Column } from './Layout';
 import { SectionTitle } from './SectionTitle';
-import { Column } from './Stack';
 
 interface SectionCardProps extends PropsWithChildren {
   title?: string;

@@ -4,7 +4,7 @@ import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column } from './Layout';
 
 export interface StateMessageProps {
   icon: IconName;

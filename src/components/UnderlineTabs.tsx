@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER, SPACING } from '../theme/metrics';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -63,7 +63,9 @@ const styles = StyleSheet.create({
   tabList: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1 },
   tab: {
     marginBottom: -1,
-    paddingHorizontal: SPACING.lg,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

@@ -43,9 +43,13 @@ export function useBillingRefresh(queries: QueryResult[] = []): BillingRefresh {
     setPhase('refetching');
   }
 
+  // After a timeout, the refetch takes as long again to report its failure.
+  const isUnanswered =
+    attempt.data?.isSynchronized === false ||
+    (attempt.isError && phase === 'refetching');
   const isStale =
     attempt.originalArgs === contract.id &&
-    attempt.data?.isSynchronized === false &&
+    isUnanswered &&
     Date.parse(contract.synchronizedAt) <
       (attempt.startedTimeStamp ?? 0) + clockOffsetMs;
 

@@ -82,13 +82,17 @@ export function useDraftForm<Input extends FieldValues, Output>({
     dispatch(draftChanged({ userId, draftKey, draft: editedValues }));
   }
 
-  const handleEdit = useEffectEvent(() => {
+  function storeEditedValues(): void {
     const editedEntries = Object.entries(form.getValues()).filter(
       ([name, value]) =>
         !secretFields.includes(name as Path<Input>) &&
         JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
     );
     storeDraft(Object.fromEntries(editedEntries));
+  }
+
+  const handleEdit = useEffectEvent(() => {
+    storeEditedValues();
     setSubmitError(null);
   });
 
@@ -106,6 +110,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
       { keepTouched: true, keepFieldsRef: true },
     );
     if (draft) {
+      storeEditedValues();
       void form.trigger();
     }
   });

@@ -6,11 +6,10 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
-import { TYPOGRAPHY } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 import type { TabParamList } from './routes';
 
 interface TabDefinition {
@@ -47,7 +46,17 @@ function createTabOptions(
   label: string,
 ): BottomTabNavigationOptions {
   return {
-    title: label,
+    tabBarAccessibilityLabel: label,
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="chip"
+        color={focused ? 'primary' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </AppText>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? tab.selectedIcon : tab.icon}
@@ -59,16 +68,13 @@ function createTabOptions(
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TYPOGRAPHY.chip,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

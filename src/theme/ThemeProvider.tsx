@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { useAppSelector } from '../store/hooks';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { COLORS, type Colors, type ColorScheme } from './colors';
@@ -27,7 +27,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      {children}
+      {/* Fills the window while the navigator mounts. */}
+      <View style={[styles.page, { backgroundColor: theme.colors.page }]}>
+        {children}
+      </View>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

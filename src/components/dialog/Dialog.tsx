@@ -38,7 +38,10 @@ export function Dialog({
         />
         <ScrollView
           alwaysBounceVertical={false}
-          style={[styles.card, { backgroundColor: colors.card }]}
+          style={[
+            styles.card,
+            { backgroundColor: colors.card, borderColor: colors.border },
+          ]}
           contentContainerStyle={styles.content}
         >
           <AppText role="heading" variant="dialogTitle">
@@ -58,6 +61,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: GUTTER,
   },
-  card: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: RADIUS.xl },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderWidth: 1,
+    borderRadius: RADIUS.xl,
+  },
   content: { gap: SPACING.lg, padding: SPACING.xl },
 });

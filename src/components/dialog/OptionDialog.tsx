@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Stack';
+import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import { Dialog, type DialogProps } from './Dialog';
 

@@ -3,7 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
-import { Row } from '../Stack';
+import { Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import type { FieldProps } from './FieldProps';
 

@@ -6,7 +6,7 @@ import type { ApiErrorCode } from '../../services/apiError';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
-import { Column, Row } from '../Stack';
+import { Column, Row } from '../Layout';
 import type { FieldProps } from './FieldProps';
 import { isInputErrorCode, SMS_CODE_LENGTH } from '@domivo/domain';
 

@@ -8,8 +8,8 @@ import { GUTTER, HEADER_HEIGHT, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
 import { Logo } from '../Logo';
-import { Row } from '../Stack';
 
 export interface HeaderProps {
   /** False on a tab and outside the navigator. */

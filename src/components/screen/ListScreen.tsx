@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
-import { Column } from '../Stack';
+import { Column } from '../Layout';
 import { PageTitle } from './PageTitle';
 import type { ScreenProps } from './Screen';
 import { ScreenFrame } from './ScreenFrame';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText';
-import { Column } from '../Stack';
+import { Column } from '../Layout';
 
 export interface PageTitleProps {
   title?: string;

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { Column } from '../Stack';
+import { Column } from '../Layout';
 import { Header, type HeaderProps } from './Header';
 
 export interface ScreenFrameProps extends HeaderProps, PropsWithChildren {

@@ -8,13 +8,14 @@ import { Divider } from '../../components/Divider';
 import { AmountField } from '../../components/form/AmountField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { SwitchField } from '../../components/form/SwitchField';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
-import { Column, Row } from '../../components/Stack';
 import { StaleNotice } from '../../components/StaleNotice';
 import { showToast } from '../../components/ToastHost';
 import { useContract } from '../../hooks/useAccount';
+import { useBalance } from '../../hooks/useBalance';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSaveAutopayMutation } from '../../services/endpoints/autopayApi';
@@ -37,7 +38,8 @@ export function AutopayForm({ autopay, query }: AutopayFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: contractId, currency } = useContract();
-  const { formatAmountInput } = useFormatter();
+  const { balance, creditingAmount } = useBalance();
+  const { formatAmount, formatAmountInput } = useFormatter();
   const [saveAutopay] = useSaveAutopayMutation();
 
   const schema = useMemo(
@@ -60,6 +62,14 @@ export function AutopayForm({ autopay, query }: AutopayFormProps): ReactNode {
   });
   const isPaused = autopay.status === 'paused';
   const isCardRequired = form.values.enabled && autopay.cardMask === null;
+  const editedSettings = form.hasDraft ? form.parsedValues : undefined;
+  const isTopUpDue =
+    !isCardRequired &&
+    editedSettings?.enabled &&
+    balance + creditingAmount < editedSettings.threshold;
+  const saveLabel = t(
+    isPaused && !form.values.enabled ? 'autopay.keepOff' : 'common.save',
+  );
 
   const submitSettings = form.createSubmitHandler(async settings => {
     if (isCardRequired) {
@@ -91,7 +101,7 @@ export function AutopayForm({ autopay, query }: AutopayFormProps): ReactNode {
       )}
       <SubmitButton
         form={form}
-        label={t(isCardRequired ? 'autopay.addCard' : 'common.save')}
+        label={isCardRequired ? t('autopay.addCard') : saveLabel}
         isDisabled={!form.parsedValues || !(form.hasDraft || isPaused)}
         onPress={submitSettings}
       />
@@ -120,6 +130,15 @@ export function AutopayForm({ autopay, query }: AutopayFormProps): ReactNode {
           description={t('autopay.switchDescription')}
         />
         {isCardRequired && <Notice message={t('autopay.cardRequired')} />}
+        {isTopUpDue && (
+          <Notice
+            tone="warning"
+            message={t('autopay.belowThreshold', {
+              threshold: formatAmount(editedSettings.threshold),
+              topUp: formatAmount(editedSettings.topUp),
+            })}
+          />
+        )}
         <Divider />
         <AmountField
           control={form.control}

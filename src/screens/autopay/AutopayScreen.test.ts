@@ -39,6 +39,7 @@ it('resumes a paused autopay, and shows the result without another response', as
     fireEvent(screen.getByRole('switch'), 'valueChange', true),
   );
   await typeText('When the balance is below', '0');
+  expect(screen.getByText(/starts a top-up of 900.00 ₽/)).toBeOnTheScreen();
   await pressControl('Save');
 
   const [request] = app.api.listRequests('PUT /autopay');
@@ -56,7 +57,7 @@ it('keeps the typed values after a failed save, until they are discarded', async
   app.api.routes['PUT /autopay'] = failWithNetworkError;
   await typeText('Top up by', '1500');
 
-  await pressControl('Save');
+  await pressControl('Keep autopay off');
   expect(screen.getByText(/No connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Top up by')).toHaveDisplayValue('1500');
 

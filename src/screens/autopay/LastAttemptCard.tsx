@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/DetailRow';
+import { Column } from '../../components/Layout';
 import { PAYMENT_STATUS_STYLES } from '../../components/paymentStatusStyles';
 import { SectionCard } from '../../components/SectionCard';
-import { Column } from '../../components/Stack';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Autopay } from '@domivo/domain';

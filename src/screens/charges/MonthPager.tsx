@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Layout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { addMonths } from '@domivo/domain';
 

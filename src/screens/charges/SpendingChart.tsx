@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { MonthSummary } from '@domivo/domain';
 
-const MAX_BAR_HEIGHT = 88;
+const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 3;
 
 interface SpendingChartProps {
@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   bar: { width: '68%', borderRadius: 5 },
-  unselectedBar: { opacity: 0.3 },
+  unselectedBar: { opacity: 0.4 },
   marker: { width: 6, height: 6, borderRadius: 3 },
 });

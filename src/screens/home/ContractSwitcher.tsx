@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { OptionDialog } from '../../components/dialog/OptionDialog';
 import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import {
   canLinkContracts,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
   failWithNetworkError,
+  failWithTimeout,
   getRoute,
 } from '../../../dev/testing/app/FakeApi';
 import {
@@ -9,10 +10,12 @@ import {
   OTHER_CONTRACT_ID,
 } from '../../../dev/testing/app/fixtures';
 import {
+  advanceTime,
   pressControl,
   runAndSettle,
   TestApp,
 } from '../../../dev/testing/app/TestApp';
+import { API_TIMEOUT_MS } from '@domivo/domain';
 
 let app: TestApp;
 
@@ -52,6 +55,17 @@ it('shows the time of the billing cache until billing answers again', async () =
   ];
   await app.emitAppState('active');
   expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+it('shows "Last updated" 15 s into an unanswered refresh', async () => {
+  await app.launchAndSignIn();
+  app.api.routes['POST /contracts/synchronize'] = failWithTimeout;
+  app.api.routes['GET /home'] = failWithTimeout;
+
+  await pressControl('Refresh');
+  await advanceTime(API_TIMEOUT_MS);
+
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -15,12 +15,7 @@ export function LinkContractScreen({
 
   const submitNumber = numberForm.createSubmitHandler(
     async ({ contractNumber }) => {
-      const isCodeJustSent =
-        sentCode?.contractNumber === contractNumber &&
-        Date.now() < sentCode.resendAt;
-      if (!isCodeJustSent) {
-        await sendCode(contractNumber);
-      }
+      await sendCode(contractNumber);
       setStep('code');
     },
   );

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SignOutButton } from '../../components/SignOutButton';
-import { Column } from '../../components/Stack';
 import { useSignedInLabel } from '../../hooks/useSignedInLabel';
 
 interface LinkStepProps extends PropsWithChildren {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useBalance } from '../../hooks/useBalance';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PAYMENT_STATUS_STYLES } from '../../components/paymentStatusStyles';
 import { Spinner } from '../../components/Spinner';
-import { Column, Row } from '../../components/Stack';
 import type { Payment } from '@domivo/domain';
 
 interface PaymentOutcomeProps {
@@ -19,10 +19,11 @@ function getMessageKey({
   status,
   isCredited,
   failureReason,
+  paymentUrl,
 }: Payment): ParseKeys {
   switch (status) {
     case 'pending':
-      return 'paymentResult.waiting';
+      return paymentUrl ? 'paymentResult.unfinished' : 'paymentResult.waiting';
     case 'succeeded':
       return isCredited ? 'paymentResult.credited' : 'paymentResult.crediting';
     case 'failed':

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Column } from '../../components/Stack';
 import { VersionLine } from '../../components/VersionLine';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/translations';

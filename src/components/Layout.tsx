@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../theme/metrics';
 
-interface StackProps extends ViewProps {
+interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Takes the free space of its parent. */
   isFlexible?: boolean;
@@ -14,7 +14,7 @@ export function Column({
   isFlexible,
   style,
   ...viewProps
-}: StackProps): ReactNode {
+}: LayoutProps): ReactNode {
   return (
     <View
       {...viewProps}
@@ -31,9 +31,9 @@ export function Column({
 export function Row({
   gap = 'md',
   style,
-  ...stackProps
-}: StackProps): ReactNode {
-  return <Column {...stackProps} gap={gap} style={[styles.row, style]} />;
+  ...layoutProps
+}: LayoutProps): ReactNode {
+  return <Column {...layoutProps} gap={gap} style={[styles.row, style]} />;
 }
 
 const styles = StyleSheet.create({
