@@ -39,7 +39,7 @@ it('resumes a paused autopay, and shows the result without another response', as
     fireEvent(screen.getByRole('switch'), 'valueChange', true),
   );
   await typeText('When the balance is below', '0');
-  expect(screen.getByText(/starts a top-up of 900.00 ₽/)).toBeOnTheScreen();
+  expect(screen.getByText(/top-up of 900.00 ₽ will follow/)).toBeOnTheScreen();
   await pressControl('Save');
 
   const [request] = app.api.listRequests('PUT /autopay');
