@@ -1,17 +1,8 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { mergeConfig, preview } from 'vite';
+import { findFreePort } from '../../dev/freePort';
 import { createServerConfig } from '../../dev/preview/viteConfig';
 import { startBackend } from '../../dev/startBackend';
 import { createTestDatabase } from '../../dev/testing/testDatabase';
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Starts a database, the server with its fakes, and the built preview. */
 export async function startEnvironment() {
