@@ -79,7 +79,16 @@ export default [
       'import-x/no-duplicates': 'error',
       'import-x/order': [
         'error',
-        { alphabetize: { order: 'asc', caseInsensitive: true } },
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: [
+            'builtin',
+            ['external', 'internal'],
+            'parent',
+            'sibling',
+            'index',
+          ],
+        },
       ],
     },
   },
@@ -88,7 +97,6 @@ export default [
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
-      'max-lines': ['error', 400],
     },
   },
   {
@@ -100,6 +108,7 @@ export default [
         { allowExpressions: true },
       ],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'max-lines': ['error', 400],
     },
   },
   {

@@ -3,15 +3,14 @@ import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { runTransaction } from '../../server/src/database/connection';
 import type { HttpApp } from '../../server/src/http/app';
+import { requireFound } from '../../server/src/http/problems';
 import { attemptIntegration } from '../../server/src/integrations/attempt';
 import { contractCodeJob } from '../../server/src/modules/auth/contractCodes';
 import { synchronizeContract } from '../../server/src/modules/billing/contractSynchronization';
-import { getContract } from '../../server/src/modules/contracts/queries';
 import {
   contractLinks,
   contracts,
 } from '../../server/src/modules/contracts/tables';
-import { getPaymentRecord } from '../../server/src/modules/payments/queries';
 import { payments } from '../../server/src/modules/payments/tables';
 import { revokeUserSessions } from '../../server/src/modules/sessions/service';
 import type { DevContext } from '../DevContext';
@@ -57,7 +56,7 @@ export function registerControlRoutes(
     '/subscribers',
     {
       schema: {
-        body: z.preprocess(body => body ?? {}, subscriberOptionsSchema),
+        body: subscriberOptionsSchema,
       },
     },
     ({ body }) => createSubscriber(devContext, body),
@@ -76,7 +75,15 @@ export function registerControlRoutes(
       },
     },
     async ({ body: { contractId, amount, postedAt } }) => {
-      const { billingAccountId } = await getContract(database, contractId);
+      const [contract] = await database
+        .select()
+        .from(contracts)
+        .where(eq(contracts.id, contractId));
+      const { billingAccountId } = requireFound(
+        contract,
+        'contract',
+        contractId,
+      );
       fakes.billing.store.postEntry(billingAccountId, {
         type: amount < 0 ? 'payment' : 'charge',
         note: amount < 0 ? 'Bank transfer' : 'One-time service',
@@ -103,7 +110,11 @@ export function registerControlRoutes(
       },
     },
     async ({ params, body }) => {
-      const { gatewayRef } = await getPaymentRecord(database, params.paymentId);
+      const [payment] = await database
+        .select()
+        .from(payments)
+        .where(eq(payments.id, params.paymentId));
+      const { gatewayRef } = requireFound(payment, 'payment', params.paymentId);
       await fakes.payment.completePayment(gatewayRef, body.paymentStatus, body);
       return {};
     },

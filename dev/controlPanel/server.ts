@@ -1,11 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
-import fastify from 'fastify';
-import {
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import type { HttpApp } from '../../server/src/http/app';
+import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
 import { registerControlRoutes } from './routes';
 
@@ -14,10 +9,7 @@ export async function startControlPanel(
   devContext: DevContext,
   port: number,
 ): Promise<HttpApp> {
-  const app = fastify({
-    forceCloseConnections: true,
-  }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
+  const app = await createHttpApp(devContext.context);
   await app.register(fastifyStatic, {
     root: fileURLToPath(new URL('page', import.meta.url)),
   });

@@ -6,11 +6,13 @@ import {
 } from '../../server/src/database/connection';
 import { setContractPassword } from '../../server/src/modules/auth/passwords';
 import {
+  updateMonthlyFees,
   upsertAccounts,
   upsertLedgerEntries,
   upsertProducts,
 } from '../../server/src/modules/billing/cacheWrites';
 import { linkOwner } from '../../server/src/modules/contracts/links';
+import { assignFlat } from '../../server/src/modules/contracts/queries';
 import { contracts } from '../../server/src/modules/contracts/tables';
 import { upsertUser } from '../../server/src/modules/users/queries';
 import type { DevContext } from '../DevContext';
@@ -89,10 +91,12 @@ export function createContract(
     const { id: contractId } = getOnlyRow(
       await transaction
         .update(contracts)
-        .set({ flatId, nextChargeAt })
+        .set({ nextChargeAt })
         .where(eq(contracts.billingAccountId, accountId))
         .returning(),
     );
+    await updateMonthlyFees(transaction, [accountId]);
+    await assignFlat(transaction, contractId, flatId);
     await setContractPassword(transaction, contractId, password, 'en');
     const userId = await upsertUser(transaction, { phone }, 'en');
     if (definition.isLinked) {

@@ -67,7 +67,7 @@ export async function startTestBackend(
 
   const { database } = backend.context;
   const control = createApiClient(backend.controlUrl);
-  return {
+  const testBackend: TestBackend = {
     ...backend,
     api: createApiClient(backend.apiUrl),
     control,
@@ -83,7 +83,7 @@ export async function startTestBackend(
       };
     },
     async createHouseholdUser({ contractId }, role) {
-      const user = await this.createSubscriber({ isLinked: false });
+      const user = await testBackend.createSubscriber({ isLinked: false });
       await database
         .insert(contractLinks)
         .values({ userId: user.userId, contractId, role });
@@ -101,4 +101,5 @@ export async function startTestBackend(
       return (await database.$client.query(text, values)).rows;
     },
   };
+  return testBackend;
 }

@@ -36,7 +36,8 @@ CREATE TABLE "flats" (
 	"building_id" uuid NOT NULL,
 	"entrance_id" uuid NOT NULL,
 	"number" text NOT NULL,
-	CONSTRAINT "flats_number_key" UNIQUE("building_id","number")
+	CONSTRAINT "flats_number_key" UNIQUE("building_id","number"),
+	CONSTRAINT "flats_address_key" UNIQUE("id","entrance_id","building_id")
 );
 --> statement-breakpoint
 CREATE TABLE "authorization_codes" (
@@ -72,7 +73,7 @@ CREATE TABLE "autopays" (
 --> statement-breakpoint
 CREATE TABLE "billing_synchronizations" (
 	"started_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
-	"completed_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"completed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "charges" (
@@ -118,10 +119,16 @@ CREATE TABLE "contracts" (
 	"currency" text NOT NULL,
 	"is_closed" boolean NOT NULL,
 	"next_charge_at" timestamp (3) with time zone,
+	"monthly_fee" bigint DEFAULT 0 NOT NULL,
 	"flat_id" uuid,
+	"entrance_id" uuid,
+	"building_id" uuid,
 	"synchronized_at" timestamp (3) with time zone NOT NULL,
 	"ledger_synchronized_at" timestamp (3) with time zone,
-	CONSTRAINT "contracts_billing_account_key" UNIQUE("billing_account_id")
+	"opening_balance" bigint,
+	"balance_changed_at" timestamp (3) with time zone,
+	CONSTRAINT "contracts_billing_account_key" UNIQUE("billing_account_id"),
+	CONSTRAINT "contracts_flat_check" CHECK (num_nulls("contracts"."flat_id", "contracts"."entrance_id", "contracts"."building_id") in (0, 3))
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -130,6 +137,7 @@ CREATE TABLE "idempotency_keys" (
 	"request_hash" text NOT NULL,
 	"response_status" integer,
 	"response_body" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
@@ -215,7 +223,7 @@ ALTER TABLE "charges" ADD CONSTRAINT "charges_service_id_services_id_fk" FOREIGN
 ALTER TABLE "services" ADD CONSTRAINT "services_contract_id_contracts_id_fk" FOREIGN KEY ("contract_id") REFERENCES "public"."contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contract_links" ADD CONSTRAINT "contract_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contract_links" ADD CONSTRAINT "contract_links_contract_id_contracts_id_fk" FOREIGN KEY ("contract_id") REFERENCES "public"."contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "contracts" ADD CONSTRAINT "contracts_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contracts" ADD CONSTRAINT "contracts_flat_fk" FOREIGN KEY ("flat_id","entrance_id","building_id") REFERENCES "public"."flats"("id","entrance_id","building_id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_contract_id_contracts_id_fk" FOREIGN KEY ("contract_id") REFERENCES "public"."contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -77,7 +77,7 @@ describe('logs', () => {
 
     const log = backend.logLines.join('');
     expect(log).toContain('"route":"/auth/verify","status":200');
-    expect(log).toContain('integration call failed');
+    expect(log).toContain('SMS gateway did not confirm a code');
     const { SECRET_KEY, SMS_PASSWORD } = backend.context.config;
     for (const secret of [
       phone.slice(1),

@@ -1,8 +1,8 @@
+import type { AutopayStatus } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../theme/colors';
 import { StatusChip } from './StatusChip';
-import type { AutopayStatus } from '@domivo/domain';
 
 const STATUS_TONES: Record<AutopayStatus, Tone> = {
   on: 'success',

@@ -1,6 +1,6 @@
+import type { PaymentStatus } from '@domivo/domain';
 import type { Tone } from '../theme/colors';
 import type { IconName } from './Icon';
-import type { PaymentStatus } from '@domivo/domain';
 
 export const PAYMENT_STATUS_STYLES: Record<
   PaymentStatus,

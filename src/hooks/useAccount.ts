@@ -1,6 +1,6 @@
+import type { BillingOverview, Contract, Home } from '@domivo/domain';
 import type { QueryResult } from '../services/queryResult';
 import { createRequiredContext } from '../utils/createRequiredContext';
-import type { BillingOverview, Contract, Home } from '@domivo/domain';
 
 /** The signed-in user and the selected contract. */
 export interface Account {

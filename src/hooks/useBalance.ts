@@ -1,5 +1,5 @@
-import { useAccount, useContract } from './useAccount';
 import { type PaymentSuggestion, suggestPayment } from '@domivo/domain';
+import { useAccount, useContract } from './useAccount';
 
 interface Balance {
   balance: number;

@@ -1,10 +1,10 @@
+import { hasPermission } from '@domivo/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Refresh } from '../components/screen/useScrollProps';
 import { useSynchronizeContractMutation } from '../services/endpoints/contractsApi';
 import type { QueryResult } from '../services/queryResult';
 import { useAppSelector } from '../store/hooks';
 import { useAccount, useContract } from './useAccount';
-import { hasPermission } from '@domivo/domain';
 
 export interface BillingRefresh extends Refresh {
   /** When billing was last read, if it did not answer the latest refresh. */

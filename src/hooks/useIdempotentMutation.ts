@@ -3,12 +3,11 @@ import { useRef } from 'react';
 import type { IdempotentRequest } from '../services/apiClient';
 import { type ApiErrorCode, toApiError } from '../services/apiError';
 
-/** After these errors the server may still have executed the request. */
+/** After these errors the server may hold a result for the key. */
 const UNKNOWN_OUTCOME_CODES: ApiErrorCode[] = [
   'network_error',
   'timeout',
   'request_in_progress',
-  'internal_error',
   'service_unavailable',
   'unexpected_error',
 ];

@@ -1,6 +1,6 @@
+import { formatPhone } from '@domivo/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from './useAccount';
-import { formatPhone } from '@domivo/domain/phone';
 
 /** Returns a line that says how the user signed in. */
 export function useSignedInLabel(): string {

@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
+import type { Language } from '@domivo/domain';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { TRANSLATIONS } from './translations';
-import type { Language } from '@domivo/domain';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

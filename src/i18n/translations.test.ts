@@ -1,5 +1,5 @@
-import { TRANSLATIONS } from './translations';
 import { INPUT_ERROR_CODES, PROBLEM_STATUSES } from '@domivo/domain';
+import { TRANSLATIONS } from './translations';
 
 /** Returns each key, without a plural suffix, with its text's placeholders. */
 function listSignatures(node, path = ''): string[] {

@@ -1,3 +1,4 @@
+import type { Home } from '@domivo/domain';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { QueryState } from '../components/QueryState';
 import { Screen } from '../components/screen/Screen';
@@ -5,12 +6,10 @@ import { SignOutButton } from '../components/SignOutButton';
 import { type Account, AccountContext } from '../hooks/useAccount';
 import { FormatterContext } from '../hooks/useFormatter';
 import { useLanguage } from '../hooks/useLanguage';
-import { LIVE_QUERY } from '../services/api';
 import { useGetHomeQuery } from '../services/endpoints/homeApi';
 import { useAppSelector } from '../store/hooks';
 import { selectContractId } from '../store/userDataSlice';
 import { createFormatter } from '../utils/formatter';
-import type { Home } from '@domivo/domain';
 
 function selectAccount(
   home: Home,
@@ -25,7 +24,7 @@ function selectAccount(
 
 /** Holds the one subscription to GET /home, which every screen reads. */
 export function AccountProvider({ children }: PropsWithChildren): ReactNode {
-  const query = useGetHomeQuery(undefined, LIVE_QUERY);
+  const query = useGetHomeQuery(undefined);
   const contractId = useAppSelector(selectContractId);
   const clockOffsetMs = useAppSelector(state => state.clock.offsetMs);
   const language = useLanguage();

@@ -1,3 +1,4 @@
+import { type Contract, hasPermission } from '@domivo/domain';
 import {
   DefaultTheme,
   type LinkingOptions,
@@ -18,7 +19,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { type Contract, hasPermission } from '@domivo/domain';
 
 const Stack = createStackNavigator<RootStackParamList>();
 

@@ -1,8 +1,8 @@
+import { APP_LINK_PREFIX } from '@domivo/domain';
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import type { Browser } from '../platform/PlatformServices';
 import type { RootStackParamList } from './routes';
-import { APP_LINK_PREFIX } from '@domivo/domain';
 
 export function createLinking(
   browser: Browser,

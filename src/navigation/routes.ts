@@ -1,6 +1,6 @@
+import type { Charge } from '@domivo/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { Charge } from '@domivo/domain';
 
 export type TabParamList = {
   Home: undefined;

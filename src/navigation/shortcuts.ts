@@ -1,3 +1,4 @@
+import { type ContractPermission, hasPermission } from '@domivo/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import {
   useContract,
 } from '../hooks/useAccount';
 import type { RootStackParamList } from './routes';
-import { type ContractPermission, hasPermission } from '@domivo/domain';
 
 /** Home's quick tiles, or the tiles of Menu. */
 type Placement = 'home' | 'menu';

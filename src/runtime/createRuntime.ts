@@ -1,3 +1,4 @@
+import { type Language, selectLanguage } from '@domivo/domain';
 import type { i18n as I18n } from 'i18next';
 import { persistStore } from 'redux-persist';
 import { createI18n } from '../i18n/createI18n';
@@ -8,7 +9,6 @@ import { createHttpClient } from '../services/httpClient';
 import { Session } from '../services/Session';
 import { type AppStore, createStore } from '../store/createStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
-import { type Language, selectLanguage } from '@domivo/domain';
 
 /** The objects that live as long as the app. */
 export interface Runtime {

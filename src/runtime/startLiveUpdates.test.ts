@@ -1,3 +1,4 @@
+import { UNAUTHORIZED_CLOSE_CODE } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import { FakeWebSocket } from '../../dev/testing/app/FakeWebSocket';
 import { CONTRACT_ID, createContract } from '../../dev/testing/app/fixtures';
@@ -6,7 +7,6 @@ import {
   runAndSettle,
   TestApp,
 } from '../../dev/testing/app/TestApp';
-import { UNAUTHORIZED_CLOSE_CODE } from '@domivo/domain';
 
 let app: TestApp;
 

@@ -1,10 +1,10 @@
-import type { Session } from './Session';
 import {
   type ServerEvent,
   serverEventSchema,
   type SocketAuthentication,
   UNAUTHORIZED_CLOSE_CODE,
 } from '@domivo/domain';
+import type { Session } from './Session';
 
 const INITIAL_RECONNECT_DELAY_MS = 2_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;

@@ -1,3 +1,4 @@
+import { homeSchema } from '@domivo/domain';
 import { AxiosError } from 'axios';
 import {
   failWithNetworkError,
@@ -10,7 +11,6 @@ import { OTHER_USER_ID, USER_ID } from '../../dev/testing/app/fixtures';
 import { createApiClient } from './apiClient';
 import { createHttpClient } from './httpClient';
 import { Session } from './Session';
-import { homeSchema } from '@domivo/domain';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,13 +1,13 @@
-import type { AxiosInstance } from 'axios';
-import { jwtDecode } from 'jwt-decode';
-import { z } from 'zod';
-import type { SecureStorage } from '../platform/PlatformServices';
-import { createApiError, toApiError } from './apiError';
 import {
   type AccessTokenClaims,
   type TokenPair,
   tokenPairSchema,
 } from '@domivo/domain';
+import type { AxiosInstance } from 'axios';
+import { jwtDecode } from 'jwt-decode';
+import { z } from 'zod';
+import type { SecureStorage } from '../platform/PlatformServices';
+import { createApiError, toApiError } from './apiError';
 
 const STORAGE_KEY = 'session';
 

@@ -11,13 +11,6 @@ type TagType = (typeof TAG_TYPES)[number];
 
 export type ApiTag = TagDescription<TagType>;
 
-/**
- * Options for every query hook: refetch on a return to the foreground and on a
- * reconnection. Set on the API instead, they would evict the entries without a
- * subscriber, which are the offline cache.
- */
-export const LIVE_QUERY = { refetchOnFocus: true, refetchOnReconnect: true };
-
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   request,
   { extra },
@@ -35,6 +28,8 @@ export const api = createApi({
   tagTypes: TAG_TYPES,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
   // The default lets one slow request delay every invalidation.
   invalidationBehavior: 'immediately',
   extractRehydrationInfo: action => extractPersistedCache<TagType>(action),

@@ -1,9 +1,9 @@
-import { isAxiosError } from 'axios';
 import {
   type FieldError,
   type ProblemCode,
   problemSchema,
 } from '@domivo/domain';
+import { isAxiosError } from 'axios';
 
 export type ApiErrorCode =
   ProblemCode | 'network_error' | 'timeout' | 'unexpected_error';

@@ -1,5 +1,5 @@
-import type { ApiTag } from './api';
 import type { ServerEvent } from '@domivo/domain';
+import type { ApiTag } from './api';
 
 /** Returns the tags of the queries that `event` makes obsolete. */
 export function getEventTags(event: ServerEvent): ApiTag[] {

@@ -1,5 +1,5 @@
-import axios, { type AxiosInstance } from 'axios';
 import { API_TIMEOUT_MS, type Language } from '@domivo/domain';
+import axios, { type AxiosInstance } from 'axios';
 
 /** Returns the axios instance for all requests. It adds no credentials. */
 export function createHttpClient(

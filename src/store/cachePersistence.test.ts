@@ -1,3 +1,4 @@
+import { API_TIMEOUT_MS } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import {
   failWithNetworkError,
@@ -11,7 +12,6 @@ import {
   runAndSettle,
   TestApp,
 } from '../../dev/testing/app/TestApp';
-import { API_TIMEOUT_MS } from '@domivo/domain';
 
 const LAST_UPDATED = 'Last updated 4 Mar, 12:12 UTC+3';
 

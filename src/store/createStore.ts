@@ -1,6 +1,7 @@
 import {
   combineReducers,
   configureStore,
+  type Middleware,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -37,6 +38,13 @@ export type RootState = {
 };
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/**
+ * RTK Query evicts outdated entries that no screen shows, but they are the
+ * offline cache. Keeping them is safe, because a screen refetches when it opens.
+ */
+const retainCacheEntries: Middleware = () => next => action =>
+  api.internalActions.removeQueryResult.match(action) ? action : next(action);
 
 /**
  * The cache, the preferences and the users' data are separate records, so a
@@ -84,6 +92,6 @@ export function createStore(
           ignoredActions: [FLUSH, PERSIST, REHYDRATE],
           ignoredPaths: [api.reducerPath],
         },
-      }).concat(api.middleware),
+      }).concat(retainCacheEntries, api.middleware),
   });
 }

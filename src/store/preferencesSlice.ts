@@ -1,5 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@domivo/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 

@@ -1,5 +1,5 @@
-import { createFormatter } from './formatter';
 import { parseAmount, PAYMENT_AMOUNT_RANGE } from '@domivo/domain';
+import { createFormatter } from './formatter';
 
 // jest.config.js puts the device in America/New_York.
 function createTestFormatter(overrides = {}) {

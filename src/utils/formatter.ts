@@ -1,11 +1,11 @@
 // All formatting is here, within the Intl subset that Hermes has on both
 // platforms: `format` of NumberFormat and DateTimeFormat, without signDisplay.
-import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
 import {
   getCurrencySign,
   type Language,
   toDecimalAmount,
 } from '@domivo/domain';
+import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 const MINUS_SIGN = '\u2212';

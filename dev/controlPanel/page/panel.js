@@ -18,7 +18,7 @@ async function sendCommand(method, path, body) {
   showStatus(
     response.ok
       ? `Done at ${formatTime(Date.now())}`
-      : (await response.json()).message,
+      : (await response.json()).detail,
   );
   await refreshOverview();
 }

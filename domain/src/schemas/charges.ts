@@ -35,7 +35,7 @@ export const chargeParamsSchema = z.object({ id: chargeIdSchema });
 
 export const chargeFilterSchema = contractScopeSchema.extend({
   /** Defaults to the current month in the contract's time zone. */
-  month: monthSchema.optional(),
+  month: monthSchema.regex(/^[12]/).optional(),
   serviceId: idSchema.optional(),
 });
 

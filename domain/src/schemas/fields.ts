@@ -28,7 +28,9 @@ function createParsedField<Value>(
 
 export const idSchema = z.guid();
 export const instantSchema = z.iso.datetime();
-export const monthSchema = z.string().regex(/^2\d{3}-(?:0[1-9]|1[0-2])$/);
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(?:0[1-9]|1[0-2])$/, { abort: true });
 export const contractNumberSchema = createParsedField(parseContractNumber);
 export const smsCodeSchema = createParsedField(parseSmsCode);
 export const newPasswordSchema = createParsedField(parseNewPassword);
@@ -48,7 +50,7 @@ export const amountSchema = z.codec(
       amount => toDecimalAmount(toMinorUnits(amount)) === amount,
       'amount_too_precise',
     ),
-  z.number(),
+  z.int(),
   { decode: toMinorUnits, encode: toDecimalAmount },
 );
 

@@ -19,6 +19,8 @@ export const PROBLEM_STATUSES = {
   unsupported_media_type: 415,
   idempotency_key_reused: 422,
   too_many_requests: 429,
+  /** A code was sent within the resend interval and is still valid. */
+  code_already_sent: 429,
   internal_error: 500,
   sms_unavailable: 503,
   payment_gateway_unavailable: 503,

@@ -1,8 +1,4 @@
-import {
-  type CodeDelivery,
-  parseSmsCode,
-  SMS_CODE_RESEND_SECONDS,
-} from '@domivo/domain';
+import { type CodeDelivery, parseSmsCode } from '@domivo/domain';
 import { useLayoutEffect, useState } from 'preact/hooks';
 import { getRequestFailure } from '../forms/postJson';
 import { type Field, useField } from '../forms/useField';
@@ -33,11 +29,8 @@ async function getResendDelaySeconds(
   try {
     return (await delivery).resendAfterSeconds;
   } catch (error) {
-    const { code, retryAfterSeconds = Infinity } = getRequestFailure(error);
-    if (
-      code === 'too_many_requests' &&
-      retryAfterSeconds <= SMS_CODE_RESEND_SECONDS
-    ) {
+    const { code, retryAfterSeconds } = getRequestFailure(error);
+    if (code === 'code_already_sent' && retryAfterSeconds) {
       return retryAfterSeconds;
     }
     throw error;

@@ -11,7 +11,12 @@ export type Transaction = Parameters<
 /** Runs a statement on the pool or inside a transaction. */
 export type Executor = Database | Transaction;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(
@@ -20,12 +25,11 @@ export function createPool(
   logger: Logger,
 ): pg.Pool {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A connection holds the plans of the prepared statements, so it stays open.
     idleTimeoutMillis: 0,
-    keepAlive: true,
   });
   // Without both listeners, a lost connection is an uncaught exception.
   const logError = (error: Error): void =>

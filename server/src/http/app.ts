@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
 import fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -8,13 +9,11 @@ import fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { ServerContext } from '../ServerContext';
 import { createValidationProblem, ProblemError, sendProblem } from './problems';
+import { compileSerializer } from './serializer';
 
 export type HttpApp = FastifyInstance<
   RawServerDefault,
@@ -25,6 +24,7 @@ export type HttpApp = FastifyInstance<
 >;
 
 export const MAX_BODY_BYTES = 64 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const RESPONSE_HEADERS = {
@@ -65,7 +65,9 @@ export async function createHttpApp({
       ? { value: result.data }
       : { error: createValidationProblem(result.error) };
   });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    compileSerializer(schema),
+  );
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(request => {
     throw new ProblemError(
@@ -91,6 +93,10 @@ export async function createHttpApp({
     done();
   });
 
+  // On the root instance, the plugin also closes upgrades to other routes.
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+  });
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: (_request, { max, ttl }) =>

@@ -16,7 +16,7 @@ declare module 'fastify' {
   }
 }
 
-type RouteHookName = 'onRequest' | 'preHandler' | 'onSend';
+type RouteHookName = 'onRequest' | 'preValidation' | 'preHandler' | 'onSend';
 
 /** Adds `hook` after the hooks that `route` already has. */
 export function appendRouteHook<Name extends RouteHookName>(

@@ -50,6 +50,11 @@ export async function startJobWorker(
         }
       : [],
   );
+  // graphile-worker does not await the statement that releases a job, so a lost
+  // connection would end the process with an unhandled rejection.
+  const logRejection = (error: unknown): void =>
+    logger.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
   const runner = await run({
     pgPool: pool,
     concurrency: config.JOB_CONCURRENCY,
@@ -65,6 +70,7 @@ export async function startJobWorker(
     async stop() {
       await runner.stop();
       await pool.end();
+      process.off('unhandledRejection', logRejection);
     },
   };
 }

@@ -1,10 +1,10 @@
+import { type AmountRange, getCurrencySign } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useContract } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { TextField, type TextFieldProps } from './TextField';
-import { type AmountRange, getCurrencySign } from '@domivo/domain';
 
 /** An amount in the contract's currency. The hint and the errors name `range`. */
 export function AmountField<Input extends FieldValues, Output>({

@@ -1,3 +1,4 @@
+import { isInputErrorCode, SMS_CODE_LENGTH } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Layout';
 import type { FieldProps } from './FieldProps';
-import { isInputErrorCode, SMS_CODE_LENGTH } from '@domivo/domain';
 
 export interface TextFieldProps<Input extends FieldValues, Output>
   extends

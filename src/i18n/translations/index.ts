@@ -1,6 +1,6 @@
+import type { Language } from '@domivo/domain';
 import * as en from './en';
 import * as ru from './ru';
-import type { Language } from '@domivo/domain';
 
 export const TRANSLATIONS: Record<Language, typeof en> = {
   en: { ...en },

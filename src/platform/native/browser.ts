@@ -1,12 +1,12 @@
-import { Linking } from 'react-native';
-import { authorize } from 'react-native-app-auth';
-import type { Browser, SignInRequest } from '../PlatformServices';
 import {
   OAUTH_CLIENT_ID,
   OAUTH_REDIRECT_URI,
   PAYMENT_RETURN_URI,
   type TokenPair,
 } from '@domivo/domain';
+import { Linking } from 'react-native';
+import { authorize } from 'react-native-app-auth';
+import type { Browser, SignInRequest } from '../PlatformServices';
 
 /** Message of AppAuth-Android's USER_CANCELED_AUTH_FLOW; never localized. */
 const ANDROID_CANCELLATION_MESSAGE = 'User cancelled flow';

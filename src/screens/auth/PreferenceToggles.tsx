@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { LANGUAGE_NAMES } from '../../i18n/translations';
 import { useAppDispatch } from '../../store/hooks';
 import { languageSelected, themeSelected } from '../../store/preferencesSlice';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LANGUAGES } from '@domivo/domain';
 
 /** Switches the language and the theme before Settings can be reached. */
 export function PreferenceToggles(): ReactNode {

@@ -1,3 +1,9 @@
+import {
+  type Autopay,
+  AUTOPAY_THRESHOLD_RANGE,
+  createAmountField,
+  PAYMENT_AMOUNT_RANGE,
+} from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +28,6 @@ import { useSaveAutopayMutation } from '../../services/endpoints/autopayApi';
 import type { QueryResult } from '../../services/queryResult';
 import { LastAttemptCard } from './LastAttemptCard';
 import { SavedCard } from './SavedCard';
-import {
-  type Autopay,
-  AUTOPAY_THRESHOLD_RANGE,
-  createAmountField,
-  PAYMENT_AMOUNT_RANGE,
-} from '@domivo/domain';
 
 interface AutopayFormProps {
   autopay: Autopay;

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { useContract } from '../../hooks/useAccount';
-import { LIVE_QUERY } from '../../services/api';
 import { useGetAutopayQuery } from '../../services/endpoints/autopayApi';
 import { getVisibleData } from '../../services/queryResult';
 import { AutopayForm } from './AutopayForm';
 
 export function AutopayScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useGetAutopayQuery(useContract().id, LIVE_QUERY);
+  const query = useGetAutopayQuery(useContract().id);
   const autopay = getVisibleData(query);
 
   return autopay ? (

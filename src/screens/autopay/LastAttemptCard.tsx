@@ -1,3 +1,4 @@
+import type { Autopay } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/DetailRow';
@@ -6,7 +7,6 @@ import { PAYMENT_STATUS_STYLES } from '../../components/paymentStatusStyles';
 import { SectionCard } from '../../components/SectionCard';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { Autopay } from '@domivo/domain';
 
 export function LastAttemptCard({
   attempt,

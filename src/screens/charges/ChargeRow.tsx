@@ -1,10 +1,10 @@
+import type { Charge } from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useChargeDisplay } from './useChargeDisplay';
-import type { Charge } from '@domivo/domain';
 
 export const ChargeRow = memo(({ charge }: { charge: Charge }): ReactNode => {
   const navigation = useNavigation();

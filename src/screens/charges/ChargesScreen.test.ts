@@ -1,13 +1,15 @@
+import { listMonths } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { failWithNetworkError } from '../../../dev/testing/app/FakeApi';
-import { createCharge } from '../../../dev/testing/app/fixtures';
+import { FakeWebSocket } from '../../../dev/testing/app/FakeWebSocket';
+import { CONTRACT_ID, createCharge } from '../../../dev/testing/app/fixtures';
 import {
+  advanceTime,
   pressControl,
   runAndSettle,
   TestApp,
 } from '../../../dev/testing/app/TestApp';
-import { listMonths } from '@domivo/domain';
 
 let app: TestApp;
 
@@ -97,4 +99,23 @@ it('opens cached rows and their details offline, after a foreground refetch', as
   await pressControl(/Card payment/);
 
   expect(screen.getByText('4 March 2025, 12:12 UTC+3')).toBeOnTheScreen();
+});
+
+it('keeps its offline data through an event and a return to the foreground', async () => {
+  await openCharges();
+  await pressControl('Back');
+  await advanceTime(1000);
+  await runAndSettle(() => {
+    FakeWebSocket.getLatest().emitEvent({
+      type: 'contract.updated',
+      contractId: CONTRACT_ID,
+    });
+  });
+  await app.emitAppState('active');
+
+  app.api.routes['GET /charges'] = failWithNetworkError;
+  await pressControl('Charges');
+
+  expect(screen.getByText('Card payment')).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
 });

@@ -10,7 +10,6 @@ import { useContract } from '../../hooks/useAccount';
 import { useBillingRefresh } from '../../hooks/useBillingRefresh';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
-import { LIVE_QUERY } from '../../services/api';
 import {
   useGetChargesInfiniteQuery,
   useGetChargeSummaryQuery,
@@ -33,14 +32,16 @@ export function ChargesScreen({
   const [month, setMonth] = useState(currentMonth);
   const [serviceId, setServiceId] = useState<string>();
 
-  const summaryQuery = useGetChargeSummaryQuery(
-    { contractId, serviceId, month: getChartEndMonth(month, currentMonth) },
-    LIVE_QUERY,
-  );
-  const chargesQuery = useGetChargesInfiniteQuery(
-    { contractId, serviceId, month },
-    LIVE_QUERY,
-  );
+  const summaryQuery = useGetChargeSummaryQuery({
+    contractId,
+    serviceId,
+    month: getChartEndMonth(month, currentMonth),
+  });
+  const chargesQuery = useGetChargesInfiniteQuery({
+    contractId,
+    serviceId,
+    month,
+  });
   const queries = [summaryQuery, chargesQuery];
   const refresh = useBillingRefresh(queries);
   const charges =

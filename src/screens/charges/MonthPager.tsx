@@ -1,10 +1,10 @@
+import { addMonths } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useFormatter } from '../../hooks/useFormatter';
-import { addMonths } from '@domivo/domain';
 
 interface MonthPagerProps {
   month: string;

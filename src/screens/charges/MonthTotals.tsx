@@ -1,3 +1,4 @@
+import type { MonthSummary } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,6 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { MonthSummary } from '@domivo/domain';
 
 /** A month's totals. The breakdown starts closed, to keep the rows in view. */
 export function MonthTotals({

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useContract } from '../../hooks/useAccount';
-import { LIVE_QUERY } from '../../services/api';
 import { useGetServicesQuery } from '../../services/endpoints/servicesApi';
 
 interface ServiceFilterProps {
@@ -16,7 +15,7 @@ export function ServiceFilter({
   onSelect,
 }: ServiceFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { currentData } = useGetServicesQuery(useContract().id, LIVE_QUERY);
+  const { currentData } = useGetServicesQuery(useContract().id);
   const services = currentData?.items ?? [];
 
   const serviceTabs = services.map(({ id, kind, tariffName }) => {

@@ -1,3 +1,4 @@
+import type { MonthSummary } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import type { MonthSummary } from '@domivo/domain';
 
 const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 3;

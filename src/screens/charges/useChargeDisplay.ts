@@ -1,8 +1,8 @@
+import type { Charge, ChargeType, ServiceKind } from '@domivo/domain';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName, Tone } from '../../theme/colors';
-import type { Charge, ChargeType, ServiceKind } from '@domivo/domain';
 
 const ICONS: Record<ServiceKind | ChargeType | 'discount', IconName> = {
   internet: 'wifi',

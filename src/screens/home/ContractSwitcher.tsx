@@ -1,3 +1,4 @@
+import type { Contract } from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import {
 } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSelectContract } from '../../hooks/useSelectContract';
-import type { Contract } from '@domivo/domain';
 
 /** Names the selected contract; a button when there can be another one. */
 export function ContractSwitcher(): ReactNode {

@@ -1,3 +1,4 @@
+import { API_TIMEOUT_MS } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
@@ -15,7 +16,6 @@ import {
   runAndSettle,
   TestApp,
 } from '../../../dev/testing/app/TestApp';
-import { API_TIMEOUT_MS } from '@domivo/domain';
 
 let app: TestApp;
 

@@ -1,3 +1,4 @@
+import { hasPermission } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { Column } from '../../components/Layout';
 import { RefreshButton } from '../../components/screen/RefreshButton';
@@ -9,7 +10,6 @@ import { BalanceCard } from './BalanceCard';
 import { ContractSwitcher } from './ContractSwitcher';
 import { Greeting } from './Greeting';
 import { QuickTiles } from './QuickTiles';
-import { hasPermission } from '@domivo/domain';
 
 export function HomeScreen(): ReactNode {
   const { query } = useAccount();

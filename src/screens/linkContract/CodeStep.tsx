@@ -1,3 +1,4 @@
+import { linkConfirmationSchema } from '@domivo/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import { useLinkContractMutation } from '../../services/endpoints/contractsApi';
 import { formatDuration } from '../../utils/formatter';
 import { LinkStep } from './LinkStep';
 import type { SentCode } from './useLinkCode';
-import { linkConfirmationSchema } from '@domivo/domain';
 
 const codeFormSchema = linkConfirmationSchema.pick({ code: true });
 

@@ -13,9 +13,9 @@ import {
 
 let app: TestApp;
 
-function refuseCodeRequests(retryAfterSeconds: number) {
+function refuseCodeRequests(code, retryAfterSeconds) {
   app.api.routes['POST /contracts/link/code'] = () => {
-    throw new ProblemResponse('too_many_requests', { retryAfterSeconds });
+    throw new ProblemResponse(code, { retryAfterSeconds });
   };
 }
 
@@ -82,7 +82,7 @@ it('allows a new code after the countdown', async () => {
 });
 
 it('asks for the code that was just sent when a new one is refused', async () => {
-  refuseCodeRequests(42);
+  refuseCodeRequests('code_already_sent', 42);
   await pressControl('Change the contract number');
   await pressControl('Send code');
 
@@ -91,7 +91,7 @@ it('asks for the code that was just sent when a new one is refused', async () =>
 });
 
 it('says how long to wait after too many codes', async () => {
-  refuseCodeRequests(7200);
+  refuseCodeRequests('too_many_requests', 7200);
   await pressControl('Change the contract number');
   await typeText('Contract number', '555');
   await pressControl('Send code');

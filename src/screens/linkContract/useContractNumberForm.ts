@@ -1,8 +1,8 @@
-import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
 import {
   type ContractCodeRequest,
   contractCodeRequestSchema,
 } from '@domivo/domain';
+import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
 
 export type ContractNumberForm = DraftForm<
   { contractNumber: string },

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { toApiError } from '../../services/apiError';
 import { useSendLinkCodeMutation } from '../../services/endpoints/contractsApi';
-import { SMS_CODE_RESEND_SECONDS } from '@domivo/domain';
 
 export interface SentCode {
   contractNumber: string;
@@ -15,13 +14,9 @@ interface LinkCode {
   sendCode(contractNumber: string): Promise<void>;
 }
 
-/** A refusal within the resend interval means that a code has just been sent. */
 function getResendSeconds(error: unknown): number | undefined {
-  const { code, retryAfterSeconds = Infinity } = toApiError(error);
-  return code === 'too_many_requests' &&
-    retryAfterSeconds <= SMS_CODE_RESEND_SECONDS
-    ? retryAfterSeconds
-    : undefined;
+  const { code, retryAfterSeconds } = toApiError(error);
+  return code === 'code_already_sent' ? retryAfterSeconds : undefined;
 }
 
 export function useLinkCode(): LinkCode {

@@ -1,3 +1,4 @@
+import { checkAmountRange, PAYMENT_AMOUNT_RANGE } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { useBalance } from '../../hooks/useBalance';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { checkAmountRange, PAYMENT_AMOUNT_RANGE } from '@domivo/domain';
 
 /** One-tap amounts: the debt, and one or three monthly fees. */
 export function AmountPresets({

@@ -1,3 +1,4 @@
+import { PAYMENT_RETURN_URI } from '@domivo/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   failWithNetworkError,
@@ -15,7 +16,6 @@ import {
   TestApp,
   typeText,
 } from '../../../dev/testing/app/TestApp';
-import { PAYMENT_RETURN_URI } from '@domivo/domain';
 
 let app: TestApp;
 

@@ -1,3 +1,8 @@
+import {
+  createAmountField,
+  hasPermission,
+  PAYMENT_AMOUNT_RANGE,
+} from '@domivo/domain';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -21,11 +26,6 @@ import { useCreatePaymentMutation } from '../../services/endpoints/paymentsApi';
 import { AmountPresets } from './AmountPresets';
 import { useIsAutopaySetup } from './useIsAutopaySetup';
 import { useOpenPaymentPage } from './useOpenPaymentPage';
-import {
-  createAmountField,
-  hasPermission,
-  PAYMENT_AMOUNT_RANGE,
-} from '@domivo/domain';
 
 export function PayScreen({
   navigation,

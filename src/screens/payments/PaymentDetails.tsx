@@ -1,3 +1,4 @@
+import type { Payment } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/DetailRow';
@@ -6,7 +7,6 @@ import { Column } from '../../components/Layout';
 import { SectionCard } from '../../components/SectionCard';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { Payment } from '@domivo/domain';
 
 export function PaymentDetails({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import type { Payment } from '@domivo/domain';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PAYMENT_STATUS_STYLES } from '../../components/paymentStatusStyles';
 import { Spinner } from '../../components/Spinner';
-import type { Payment } from '@domivo/domain';
 
 interface PaymentOutcomeProps {
   payment: Payment;

@@ -1,3 +1,4 @@
+import { PAYMENT_POLL_INTERVAL_MS, PAYMENT_RETURN_URI } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import {
   createContract,
@@ -9,7 +10,6 @@ import {
   pressControl,
   TestApp,
 } from '../../../dev/testing/app/TestApp';
-import { PAYMENT_POLL_INTERVAL_MS, PAYMENT_RETURN_URI } from '@domivo/domain';
 
 const PAYMENT_ROUTE = `GET /payments/${PAYMENT_ID}`;
 const RETURN_LINK = `${PAYMENT_RETURN_URI}?paymentId=${PAYMENT_ID}&status=succeeded`;

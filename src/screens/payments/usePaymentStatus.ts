@@ -1,5 +1,10 @@
+import {
+  type Payment,
+  PAYMENT_POLL_DURATION_MS,
+  PAYMENT_POLL_INTERVAL_MS,
+} from '@domivo/domain';
 import { useEffect, useState } from 'react';
-import { api, LIVE_QUERY } from '../../services/api';
+import { api } from '../../services/api';
 import {
   paymentsApi,
   useGetPaymentQuery,
@@ -7,11 +12,6 @@ import {
 import type { QueryResult } from '../../services/queryResult';
 import { useAppDispatch } from '../../store/hooks';
 import { subscribeToForeground } from '../../utils/subscribeToForeground';
-import {
-  type Payment,
-  PAYMENT_POLL_DURATION_MS,
-  PAYMENT_POLL_INTERVAL_MS,
-} from '@domivo/domain';
 
 interface PaymentStatusResult {
   query: QueryResult<Payment>;
@@ -48,7 +48,6 @@ export function usePaymentStatus(paymentId: string): PaymentStatusResult {
     paymentsApi.endpoints.getPayment.useQueryState(paymentId).currentData ?? {};
   const isPolling = !isPollingExpired && status !== 'failed' && !isCredited;
   const query = useGetPaymentQuery(paymentId, {
-    ...LIVE_QUERY,
     pollingInterval: isPolling ? PAYMENT_POLL_INTERVAL_MS : 0,
   });
 

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
@@ -13,7 +14,6 @@ import {
   themeSelected,
 } from '../../store/preferencesSlice';
 import { ChoiceSetting } from './ChoiceSetting';
-import { LANGUAGES } from '@domivo/domain';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

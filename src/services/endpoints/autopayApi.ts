@@ -1,11 +1,11 @@
-import type { Dispatch } from '@reduxjs/toolkit';
-import { api } from '../api';
 import {
   type Autopay,
   autopaySchema,
   type AutopaySettings,
   autopaySettingsSchema,
 } from '@domivo/domain';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { api } from '../api';
 
 const autopayApi = api.injectEndpoints({
   endpoints: build => ({

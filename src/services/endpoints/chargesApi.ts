@@ -1,4 +1,3 @@
-import { api, type ApiTag } from '../api';
 import {
   type Charge,
   type ChargeFilter,
@@ -7,6 +6,7 @@ import {
   chargeSummarySchema,
   type Page,
 } from '@domivo/domain';
+import { api, type ApiTag } from '../api';
 
 function getFilterTags(
   _result: unknown,

@@ -1,4 +1,3 @@
-import { api } from '../api';
 import {
   type CodeDelivery,
   codeDeliverySchema,
@@ -9,6 +8,7 @@ import {
   type SynchronizationResult,
   synchronizationResultSchema,
 } from '@domivo/domain';
+import { api } from '../api';
 
 export const {
   useSendLinkCodeMutation,

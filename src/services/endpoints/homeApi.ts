@@ -1,3 +1,4 @@
+import { type Home, homeSchema } from '@domivo/domain';
 import { clockSynchronized } from '../../store/clockSlice';
 import type { RootState } from '../../store/createStore';
 import {
@@ -5,7 +6,6 @@ import {
   selectContractId,
 } from '../../store/userDataSlice';
 import { api } from '../api';
-import { type Home, homeSchema } from '@domivo/domain';
 
 export const { useGetHomeQuery } = api.injectEndpoints({
   endpoints: build => ({

@@ -1,11 +1,11 @@
-import { api } from '../api';
-import type { IdempotentRequest } from '../apiClient';
 import {
   type Payment,
   type PaymentRequest,
   paymentRequestSchema,
   paymentSchema,
 } from '@domivo/domain';
+import { api } from '../api';
+import type { IdempotentRequest } from '../apiClient';
 
 export const paymentsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -1,5 +1,5 @@
-import { api } from '../api';
 import { type Page, type Service, servicePageSchema } from '@domivo/domain';
+import { api } from '../api';
 
 export const { useGetServicesQuery } = api.injectEndpoints({
   endpoints: build => ({

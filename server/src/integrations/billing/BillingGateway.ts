@@ -57,7 +57,6 @@ export interface PaymentCredit {
   accountId: string;
   amountMinorUnits: number;
   currency: string;
-  paidAt: Date;
 }
 
 /**
@@ -84,5 +83,6 @@ export interface BillingGateway {
   listBillSchedules(filter: ListFilter): AsyncIterable<BillSchedule[]>;
   /** Sends `credit` once and never rejects. */
   creditPayment(credit: PaymentCredit): Promise<CreditOutcome>;
+  /** Whether billing has completed `credit`; false while it is pending there. */
   hasCredit(credit: PaymentCredit): Promise<boolean>;
 }

@@ -23,7 +23,6 @@ const CREDIT = {
   accountId: 'a',
   amountMinorUnits: 350_00,
   currency: 'RUB',
-  paidAt: POSTED_AT,
 };
 
 function createGateway(environment) {
@@ -232,7 +231,7 @@ describe('reads from a server that ignores filters', () => {
 
   test.each([
     [{}, true],
-    [{ status: 'pending' }, true],
+    [{ status: 'pending' }, false],
     [{ totalAmount: null, paymentDate: null }, true],
     [{ status: 'Failed' }, false],
     [{ correlatorId: 'payment-2' }, false],
@@ -301,7 +300,26 @@ test("requests one account's ledger concurrently, with the configured names", as
   });
 });
 
+test('a closed account without a balance is still reported as closed', async () => {
+  const { gateway } = await createStubFixture(() => ({
+    json: { id: 'a', name: '1', state: 'closed' },
+  }));
+  expect(await gateway.getAccount('a')).toMatchObject({ isClosed: true });
+});
+
 describe('creditPayment', () => {
+  test.each([
+    ['done', 'credited'],
+    ['pending', 'unconfirmed'],
+    ['failed', 'rejected'],
+  ])('a 201 with status=%s is %s', async (status, expectedOutcome) => {
+    const { gateway } = await createStubFixture(() => ({
+      status: 201,
+      json: { status },
+    }));
+    expect(await gateway.creditPayment(CREDIT)).toBe(expectedOutcome);
+  });
+
   test.each([
     [false, 350_00],
     [true, 0],
@@ -367,7 +385,7 @@ describe('creditPayment', () => {
   test.each([
     ['unconfirmed', 'before', response => response.socket.resetAndDestroy()],
     [
-      'credited',
+      'unconfirmed',
       'after',
       response =>
         response.writeHead(201).write('{', () => response.socket.end()),

@@ -1,6 +1,6 @@
 import { toDecimalAmount } from '@domivo/domain';
 import type { Logger } from 'pino';
-import { isSuccessStatus, parseJson } from '../httpClient';
+import { parseJson } from '../httpClient';
 import { IntegrationError } from '../IntegrationError';
 import type {
   BillingAccount,
@@ -19,6 +19,7 @@ import {
 } from './tmForumClient';
 import type { TmForumConfig } from './tmForumConfig';
 import {
+  classifyCreditReply,
   isCreditRow,
   mapBillSchedule,
   mapCharge,
@@ -51,6 +52,8 @@ const LEDGER_MAPPERS: [ResourceName, RowMapper<LedgerEntry>][] = [
   ['refund', (row, context) => mapTransfer('refund', row, context)],
 ];
 
+const PAGE_RETRY_COUNT = 3;
+
 /** 408 can follow partial processing, and 409 can mean "already applied". */
 const AMBIGUOUS_CLIENT_STATUSES = [408, 409];
 
@@ -78,10 +81,6 @@ function classifyCreditError({
 }: IntegrationError): CreditOutcome {
   if (status === null) {
     return isConnectionFailure ? 'rejected' : 'unconfirmed';
-  }
-  // The status arrived, and only the response body was lost.
-  if (isSuccessStatus(status)) {
-    return 'credited';
   }
   const isRefusal =
     status >= 400 &&
@@ -124,7 +123,14 @@ export function createTmForumGateway(
   ): AsyncGenerator<Item[]> {
     const { accountId, signal } = filter;
     const query = createFilterQuery(config, resource, filter);
-    for await (const rows of listPages(config, resource, { query, signal })) {
+    // A list of every account has thousands of pages, so one failure must not end it.
+    const retryCount = accountId === undefined ? PAGE_RETRY_COUNT : 0;
+    for await (const rows of listPages(
+      config,
+      resource,
+      { query, signal },
+      retryCount,
+    )) {
       const items = rows
         .map(row => mapOrSkipRow(resource, row, mapRow))
         .filter(item => item !== null)
@@ -211,7 +217,7 @@ export function createTmForumGateway(
     async creditPayment(credit) {
       const { paymentId } = credit;
       try {
-        await requestResource(config, 'payment', {
+        const response = await requestResource(config, 'payment', {
           method: 'POST',
           jsonBody: {
             correlatorId: paymentId,
@@ -223,7 +229,7 @@ export function createTmForumGateway(
             paymentMethod: { id: config.BILLING_PAYMENT_METHOD_ID },
           },
         });
-        return 'credited';
+        return classifyCreditReply(parseJson(response.text), context);
       } catch (error) {
         const outcome =
           error instanceof IntegrationError

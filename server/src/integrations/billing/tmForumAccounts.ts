@@ -44,13 +44,15 @@ const contactSchema = z.object({
 
 const accountSchema = entitySchema.extend({
   state: keywordSchema.nullish(),
-  accountBalance: z.array(
-    z.object({
-      balanceType: keywordSchema.nullish(),
-      amount: moneySchema,
-      validFor: periodSchema,
-    }),
-  ),
+  accountBalance: z
+    .array(
+      z.object({
+        balanceType: keywordSchema.nullish(),
+        amount: moneySchema,
+        validFor: periodSchema,
+      }),
+    )
+    .nullish(),
   contact: z.array(contactSchema).nullish(),
   relatedParty: z
     .array(
@@ -80,7 +82,7 @@ function getBalance(
   account: AccountRow,
   { config, currency }: MappingContext,
 ): number {
-  const balances = account.accountBalance.filter(
+  const balances = (account.accountBalance ?? []).filter(
     balance => balance.balanceType === config.BILLING_BALANCE_TYPE,
   );
   // The period of a sole balance can be the instant of its calculation.
@@ -158,6 +160,7 @@ export function mapAccount(
   const holder = account.relatedParty?.find(party =>
     config.BILLING_HOLDER_ROLES.includes(party.role ?? ''),
   );
+  const isClosed = config.BILLING_CLOSED_STATES.includes(account.state ?? '');
   return {
     accountId: account.id,
     contractNumber: requireField(
@@ -167,8 +170,12 @@ export function mapAccount(
     holderName: holder?.name || contacts[0]?.contactName || null,
     address: formatAddress(media),
     phone: findPhone(media, defaultCountry),
-    balanceMinorUnits: getBalance(account, context),
+    // Skipping a closed account without a balance would leave its access open.
+    balanceMinorUnits:
+      isClosed && !account.accountBalance?.length
+        ? 0
+        : getBalance(account, context),
     currency,
-    isClosed: config.BILLING_CLOSED_STATES.includes(account.state ?? ''),
+    isClosed,
   };
 }

@@ -1,3 +1,4 @@
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import {
   assertSuccess,
@@ -24,6 +25,8 @@ export type ListRequest = Pick<HttpRequest, 'query' | 'signal'>;
 
 type ResourceRequest = ListRequest &
   Pick<HttpRequest, 'method' | 'jsonBody'> & { id?: string };
+
+const FIRST_RETRY_DELAY_MS = 400;
 
 const pageSchema = z.array(z.unknown());
 
@@ -60,16 +63,25 @@ export async function* listPages(
   config: TmForumConfig,
   resource: ResourceName,
   { query, signal }: ListRequest,
+  retryCount: number = 0,
 ): AsyncGenerator<unknown[]> {
   const limit = String(config.BILLING_PAGE_SIZE);
   let offset = 0;
   let totalCount: number | null = null;
   let previousText = '';
   while (totalCount === null || offset < totalCount) {
-    const response = await requestResource(config, resource, {
+    const request = {
       query: { ...query, offset: String(offset), limit },
       signal,
-    });
+    };
+    const response = await pRetry(
+      () => requestResource(config, resource, request),
+      {
+        retries: retryCount,
+        minTimeout: FIRST_RETRY_DELAY_MS,
+        shouldRetry: () => !signal?.aborted,
+      },
+    );
     const rows = parseResponseBody(response, pageSchema);
     const totalCountHeader = response.headers.get('x-total-count') ?? '';
     totalCount = /^\d+$/.test(totalCountHeader)

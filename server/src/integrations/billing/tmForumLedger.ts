@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type {
   BillSchedule,
+  CreditOutcome,
   LedgerEntry,
   PaymentCredit,
 } from './BillingGateway';
@@ -103,10 +104,7 @@ export function mapTransfer(
   { config, currency }: MappingContext,
 ): LedgerEntry | null {
   const { account, correlatorId, status } = parseRow(row, transferHeaderSchema);
-  if (
-    config.BILLING_FAILED_PAYMENT_STATUSES.includes(status ?? '') ||
-    config.BILLING_PENDING_PAYMENT_STATUSES.includes(status ?? '')
-  ) {
+  if (classifyTransferStatus(status, config) !== 'credited') {
     return null;
   }
   const transfer = parseRow(row, transferDetailsSchema);
@@ -149,7 +147,7 @@ export function isCreditRow(
   return (
     payment?.correlatorId === credit.paymentId &&
     payment.account.id === credit.accountId &&
-    !config.BILLING_FAILED_PAYMENT_STATUSES.includes(payment.status ?? '')
+    classifyTransferStatus(payment.status, config) === 'credited'
   );
 }
 
@@ -163,4 +161,25 @@ export function mapBillSchedule(
     return null;
   }
   return { accountId: billingAccount.id, nextChargeAt: nextBillDate };
+}
+
+function classifyTransferStatus(
+  status: string | null | undefined,
+  config: MappingContext['config'],
+): CreditOutcome {
+  if (config.BILLING_FAILED_PAYMENT_STATUSES.includes(status ?? '')) {
+    return 'rejected';
+  }
+  return config.BILLING_PENDING_PAYMENT_STATUSES.includes(status ?? '')
+    ? 'unconfirmed'
+    : 'credited';
+}
+
+/** Classifies the TMF676 payment in a 2xx reply, which can itself have failed. */
+export function classifyCreditReply(
+  row: unknown,
+  { config }: MappingContext,
+): CreditOutcome {
+  const { data } = transferHeaderSchema.pick({ status: true }).safeParse(row);
+  return classifyTransferStatus(data?.status, config);
 }

@@ -6,16 +6,15 @@ import {
 } from '@domivo/domain';
 import type { FastifyRequest } from 'fastify';
 import type { HttpApp } from '../../http/app';
-import { createNotFoundProblem, ProblemError } from '../../http/problems';
+import {
+  createFieldProblem,
+  ProblemError,
+  requireFound,
+} from '../../http/problems';
 import { appendRouteHook } from '../../http/routeConfig';
 import type { ServerContext } from '../../ServerContext';
 import { createAccessTokenVerifier, type Principal } from '../sessions/tokens';
-import { prepareAccessQueries } from './queries';
-
-export interface ContractAccess {
-  contractId: string;
-  role: ContractRole;
-}
+import { type ContractAccess, prepareAccessQueries } from './queries';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,6 +32,19 @@ function createUnauthorizedProblem(): ProblemError {
     'unauthorized',
     'the access token is missing, invalid, expired or revoked',
   );
+}
+
+/** Reads `contractId` from the query or the body, before their validation. */
+function readContractId({ query, body }: FastifyRequest): string | undefined {
+  const queryValue: unknown = (query as ContractScope).contractId || undefined;
+  const value = (body as ContractScope | null)?.contractId ?? queryValue;
+  if (value === undefined) {
+    return undefined;
+  }
+  if (typeof value !== 'string' || value !== (queryValue ?? value) || !value) {
+    throw createFieldProblem([{ field: 'contractId', code: 'invalid_value' }]);
+  }
+  return value.toLowerCase();
 }
 
 export function assertPermission(
@@ -74,24 +86,22 @@ export function enforceAccessRules(
 
   async function authorizeContractAccess(
     request: FastifyRequest,
-    { contractId }: ContractScope,
     permission: ContractPermission,
   ): Promise<void> {
-    const session = await queries.findSessionLink(
-      request.principal.sessionId,
-      contractId,
-    );
-    if (!session) {
+    const contractId = readContractId(request);
+    const links = await queries.listSessionLinks(request.principal.sessionId);
+    if (!links) {
       throw createUnauthorizedProblem();
     }
-    if (!session.contractId || !session.role) {
-      throw createNotFoundProblem('contract', contractId ?? 'default');
-    }
-    assertPermission(session.role, permission);
-    request.contractAccess = {
-      contractId: session.contractId,
-      role: session.role,
-    };
+    const link = contractId
+      ? links.find(candidate => candidate.contractId === contractId)
+      : links[0];
+    request.contractAccess = requireFound(
+      link,
+      'contract',
+      contractId ?? 'default',
+    );
+    assertPermission(request.contractAccess.role, permission);
   }
 
   app.decorateRequest('principal');
@@ -111,13 +121,8 @@ export function enforceAccessRules(
       appendRouteHook(route, 'onRequest', checkSession);
       return;
     }
-    const scopeSource = route.schema?.body ? 'body' : 'query';
-    appendRouteHook(route, 'preHandler', async request =>
-      authorizeContractAccess(
-        request,
-        request[scopeSource] as ContractScope,
-        access.permission,
-      ),
+    appendRouteHook(route, 'preValidation', async request =>
+      authorizeContractAccess(request, access.permission),
     );
   });
 }

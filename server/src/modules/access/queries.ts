@@ -1,58 +1,79 @@
 import type { ContractRole } from '@domivo/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { contractLinks } from '../contracts/tables';
 import { matchLiveSession } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
 
-interface SessionLink {
-  contractId: string | null;
-  role: ContractRole | null;
+const MAX_BATCH_SIZE = 100;
+
+export interface ContractAccess {
+  contractId: string;
+  role: ContractRole;
 }
 
 export interface AccessQueries {
   isSessionLive(sessionId: string): Promise<boolean>;
-  /**
-   * Returns the link of the session's user to `contractId`, or the user's first
-   * link. The result is undefined unless the session is live.
-   */
-  findSessionLink(
-    sessionId: string,
-    contractId?: string,
-  ): Promise<SessionLink | undefined>;
+  /** Returns the user's links, oldest first, or null unless the session is live. */
+  listSessionLinks(sessionId: string): Promise<ContractAccess[] | null>;
+}
+
+/**
+ * Answers the requests of one event loop iteration with one statement. Nothing
+ * is cached, so a revocation applies at the next request.
+ */
+function batchBySession<Row extends { sessionId: string }>(query: {
+  execute(parameters: { sessionIds: readonly string[] }): Promise<Row[]>;
+}): DataLoader<string, Row[]> {
+  return new DataLoader(
+    async sessionIds => {
+      const rows = await query.execute({ sessionIds });
+      return sessionIds.map(id => rows.filter(row => row.sessionId === id));
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    },
+  );
 }
 
 export function prepareAccessQueries(database: Database): AccessQueries {
-  const isLive = matchLiveSession(sql.placeholder('sessionId'));
-  const sessionQuery = database
-    .select({ one: sql`1` })
-    .from(authSessions)
-    .where(isLive)
-    .prepare('select_live_session');
-  const sessionLinkQuery = database
-    .select({ contractId: contractLinks.contractId, role: contractLinks.role })
-    .from(authSessions)
-    .leftJoin(
-      contractLinks,
-      and(
-        eq(contractLinks.userId, authSessions.userId),
-        sql`(${contractLinks.contractId} = ${sql.placeholder('contractId')}) is not false`,
-      ),
-    )
-    .where(isLive)
-    .orderBy(contractLinks.createdAt)
-    .prepare('select_session_link');
+  // The subquery hides the array's length, so PostgreSQL reuses one plan.
+  const isLive = matchLiveSession(
+    sql`any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`,
+  );
+  const sessionLoader = batchBySession(
+    database
+      .select({ sessionId: authSessions.id })
+      .from(authSessions)
+      .where(isLive)
+      .prepare('select_live_sessions'),
+  );
+  const linkLoader = batchBySession(
+    database
+      .select({
+        sessionId: authSessions.id,
+        link: {
+          contractId: contractLinks.contractId,
+          role: contractLinks.role,
+        },
+      })
+      .from(authSessions)
+      .leftJoin(contractLinks, eq(contractLinks.userId, authSessions.userId))
+      .where(isLive)
+      .orderBy(contractLinks.createdAt)
+      .prepare('select_session_links'),
+  );
 
   return {
     async isSessionLive(sessionId) {
-      return (await sessionQuery.execute({ sessionId })).length > 0;
+      return (await sessionLoader.load(sessionId)).length > 0;
     },
-    async findSessionLink(sessionId, contractId) {
-      const [sessionLink] = await sessionLinkQuery.execute({
-        sessionId,
-        contractId,
-      });
-      return sessionLink;
+    async listSessionLinks(sessionId) {
+      const rows = await linkLoader.load(sessionId);
+      return rows.length > 0 ? rows.flatMap(row => row.link ?? []) : null;
     },
   };
 }

@@ -53,6 +53,11 @@ export const flats = pgTable(
   },
   table => [
     unique('flats_number_key').on(table.buildingId, table.number),
+    unique('flats_address_key').on(
+      table.id,
+      table.entranceId,
+      table.buildingId,
+    ),
     foreignKey({
       name: 'flats_entrance_fk',
       columns: [table.entranceId, table.buildingId],

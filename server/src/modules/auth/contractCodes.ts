@@ -48,7 +48,7 @@ export function requestContractCode(
     await consumeAttempt(
       context,
       CONTRACT_DAILY_LIMIT,
-      delivery.contractNumber,
+      `${delivery.scope.purpose}:${delivery.contractNumber}`,
     );
     await enqueueJobs(context.database, contractCodeJob, [delivery]);
   });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { signIn } from '../../../../dev/testing/signIn';
+import { signIn, verifyCredentials } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 
 const backend = await startTestBackend();
@@ -143,4 +143,36 @@ test('closing a contract ends access, which reopening does not restore', async (
       [contractId],
     ),
   ).toEqual([]);
+});
+
+test("a change of billing's phone ends the password that the old phone set", async () => {
+  const { api, accountId, contractNumber, password } =
+    await backend.createSubscriber();
+  const passwordApi = await signIn(backend, { contractNumber, password });
+
+  store.updateAccount(accountId, { phone: '+79005557711' });
+  await api.post('/contracts/synchronize');
+
+  expect((await passwordApi.get('/home')).status).toBe(401);
+  expect(
+    (await verifyCredentials(backend, { contractNumber, password })).status,
+  ).toBe(401);
+});
+
+test("password codes use up neither the owner's sign-in codes nor link codes", async () => {
+  const { api, contractNumber, phone } = await backend.createSubscriber({
+    isLinked: false,
+  });
+  for (let index = 0; index < 10; index++) {
+    await backend.api.post('/auth/password/code', { contractNumber });
+    await backend.runSql(
+      `update attempt_counters set expires_at = expires_at - interval '61 seconds'`,
+    );
+  }
+  await backend.readSmsCode(phone);
+  expect(
+    (await backend.api.post('/auth/password/code', { contractNumber })).status,
+  ).toBe(429);
+  expect((await backend.api.post('/auth/code', { phone })).status).toBe(200);
+  expect((await linkContract(api, contractNumber, phone)).status).toBe(200);
 });

@@ -7,7 +7,7 @@ import { contractCodeJob, sendContractCode } from './contractCodes';
 import { registerLinkRoutes } from './linkRoutes';
 import { registerLoginRoutes } from './loginRoutes';
 import { registerOAuthRoutes } from './oauthRoutes';
-import { deleteClosedContractPasswords } from './passwords';
+import { deleteUnlinkedPasswords } from './passwords';
 import { authorizationCodes } from './tables';
 
 export const authModule: ServerModule = {
@@ -15,7 +15,7 @@ export const authModule: ServerModule = {
     handleJob(contractCodeJob, sendContractCode),
     scheduleExpiredRowDeletion(authorizationCodes),
   ],
-  hooks: [handleHook(accountsChangedHook, deleteClosedContractPasswords)],
+  hooks: [handleHook(accountsChangedHook, deleteUnlinkedPasswords)],
 
   async registerRoutes(app, context) {
     registerLoginRoutes(app, context);

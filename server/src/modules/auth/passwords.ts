@@ -1,11 +1,11 @@
 import type { Language, PasswordResetRequest } from '@domivo/domain';
 import { hash } from '@node-rs/argon2';
-import { and, inArray } from 'drizzle-orm';
+import { and, inArray, not } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
 import type { AccountChanges } from '../billing/hooks';
-import { linkOwner } from '../contracts/links';
-import { contracts } from '../contracts/tables';
+import { linkOwner, matchPermittedUser } from '../contracts/links';
+import { getContract } from '../contracts/queries';
 import { revokeUserSessions } from '../sessions/service';
 import { upsertUser } from '../users/queries';
 import {
@@ -48,7 +48,8 @@ export async function setContractPassword(
 ): Promise<string> {
   const passwordHash = await hash(password);
   const userId = await upsertUser(transaction, { contractId }, language);
-  await linkOwner(transaction, { userId, contractId }, null);
+  const { phone } = await getContract(transaction, contractId);
+  await linkOwner(transaction, { userId, contractId }, phone);
   await transaction
     .insert(contractPasswords)
     .values({ contractId, userId, passwordHash })
@@ -85,18 +86,21 @@ export async function resetPassword(
   await resetAttempts(context, PASSWORD_ATTEMPT_LIMIT, contractNumber);
 }
 
-/** Without this, the old password would open a contract that billing reopens. */
-export async function deleteClosedContractPasswords(
+/** A password ends with its user's link: at closure or a change of phone. */
+export async function deleteUnlinkedPasswords(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  const closedContractIds = transaction
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
+  const isLinked = matchPermittedUser(
+    contractPasswords.userId,
+    contractPasswords.contractId,
+    'billing',
+  );
   const deletedPasswords = await transaction
     .delete(contractPasswords)
-    .where(inArray(contractPasswords.contractId, closedContractIds))
+    .where(
+      and(inArray(contractPasswords.contractId, contractIds), not(isLinked)),
+    )
     .returning({ userId: contractPasswords.userId });
   if (deletedPasswords.length > 0) {
     await revokeGrants(

@@ -9,6 +9,7 @@ import { startTestBackend } from '../../../../dev/testing/testBackend';
 const DAILY_CODE_LIMIT = 15;
 const backend = await startTestBackend({
   SMS_DAILY_CODE_LIMIT: String(DAILY_CODE_LIMIT),
+  SMS_TIMEOUT_MS: '2000',
 });
 const { api, fakes } = backend;
 
@@ -157,6 +158,15 @@ describe('phone code', () => {
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(
       DAILY_CODE_LIMIT,
     );
+  });
+
+  test('a code that the gateway accepted without replying counts and works', async () => {
+    fakes.sms.faultMode = 'timeout';
+    const credentials = await receiveCode();
+    expect((await requestCode(credentials.phone)).body.code).toBe(
+      'code_already_sent',
+    );
+    expect((await verifyCredentials(backend, credentials)).status).toBe(200);
   });
 
   test('an SMS outage is reported and does not delay the next request', async () => {

@@ -225,12 +225,19 @@ describe('execution', () => {
     expect(countAttempts(subscriber)).toBe(0);
   });
 
-  test('a payment in progress counts as paid', async () => {
+  test('a pending payment counts as paid for three days', async () => {
     const subscriber = await createAutopaySubscriber();
     await createPendingPayment(subscriber, { amount: 450 });
     await setBalance(subscriber, -350_00);
     await runScheduler();
     expect(countAttempts(subscriber)).toBe(0);
+
+    await backend.runSql(
+      `update payments set created_at = now() - interval '73 hours' where contract_id = $1`,
+      [subscriber.contractId],
+    );
+    await runScheduler();
+    expect(countAttempts(subscriber)).toBe(1);
   });
 
   test('an attempt is skipped while billing is down, and made afterwards', async () => {

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { BATCH_SIZE, listIdBatches } from '../../database/batches';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
   type Executor,
@@ -21,7 +22,8 @@ import { type AttemptOutcome, getAttemptTitle } from './messages';
 import { autopays } from './tables';
 
 const ATTEMPT_INTERVAL_SECONDS = 24 * 60 * 60;
-const SCHEDULING_PAGE_SIZE = 1_000;
+/** A payment that is pending for longer no longer holds autopay back. */
+const MAX_PENDING_SECONDS = 3 * 24 * 60 * 60;
 
 interface ContractReference {
   contractId: string;
@@ -32,9 +34,12 @@ export const attemptAutopayJob = defineJob<ContractReference>(
   { priority: 'bulk', maxAttempts: 3, getKey: ({ contractId }) => contractId },
 );
 
+const IS_IN_PROGRESS = sql`${IS_CREDITING} or (${payments.status} = 'pending'
+  and ${payments.createdAt} > ${addSecondsToNow(-MAX_PENDING_SECONDS)})`;
+
 /** Payments in progress count as paid, so autopay does not duplicate them. */
 const EXPECTED_BALANCE = sql`(
-  select ${contracts.balance} + ${selectPaymentTotal(sql`${payments.status} = 'pending' or ${IS_CREDITING}`)}
+  select ${contracts.balance} + ${selectPaymentTotal(IS_IN_PROGRESS)}
   from ${contracts}
   where ${contracts.id} = ${autopays.contractId} and not ${contracts.isClosed}
 )`;
@@ -72,22 +77,21 @@ export async function enqueueAttemptIfDue(
 export async function enqueueDueAttempts({
   database,
 }: ServerContext): Promise<void> {
-  let lastContractId: string | undefined;
-  do {
-    const page = await database
-      .select({ contractId: autopays.contractId })
+  const batches = listIdBatches(lastId =>
+    database
+      .select({ id: autopays.contractId })
       .from(autopays)
-      .where(
-        and(
-          IS_DUE,
-          lastContractId ? gt(autopays.contractId, lastContractId) : undefined,
-        ),
-      )
+      .where(and(IS_DUE, gt(autopays.contractId, lastId)))
       .orderBy(autopays.contractId)
-      .limit(SCHEDULING_PAGE_SIZE);
-    await enqueueJobs(database, attemptAutopayJob, page);
-    lastContractId = page[SCHEDULING_PAGE_SIZE - 1]?.contractId;
-  } while (lastContractId);
+      .limit(BATCH_SIZE),
+  );
+  for await (const contractIds of batches) {
+    await enqueueJobs(
+      database,
+      attemptAutopayJob,
+      contractIds.map(contractId => ({ contractId })),
+    );
+  }
 }
 
 /**

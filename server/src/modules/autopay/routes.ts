@@ -6,11 +6,8 @@ import {
 import type { FastifyContextConfig } from 'fastify';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
-import {
-  getAutopay,
-  removeContractCard,
-  saveAutopaySettings,
-} from './settings';
+import { prepareAutopayQueries } from './queries';
+import { removeContractCard, saveAutopaySettings } from './settings';
 
 const config: FastifyContextConfig = { access: { permission: 'autopay' } };
 const response = { 200: autopaySchema };
@@ -19,6 +16,8 @@ export function registerAutopayRoutes(
   app: HttpApp,
   { database }: ServerContext,
 ): void {
+  const queries = prepareAutopayQueries(database);
+
   app.get(
     '/autopay',
     {
@@ -29,7 +28,7 @@ export function registerAutopayRoutes(
         response,
       },
     },
-    ({ contractAccess }) => getAutopay(database, contractAccess.contractId),
+    ({ contractAccess }) => queries.getAutopay(contractAccess.contractId),
   );
 
   app.put(
@@ -44,7 +43,7 @@ export function registerAutopayRoutes(
     },
     async ({ contractAccess: { contractId }, body }) => {
       await saveAutopaySettings(database, contractId, body);
-      return getAutopay(database, contractId);
+      return queries.getAutopay(contractId);
     },
   );
 
@@ -60,7 +59,7 @@ export function registerAutopayRoutes(
     },
     async ({ contractAccess: { contractId } }) => {
       await removeContractCard(database, contractId);
-      return getAutopay(database, contractId);
+      return queries.getAutopay(contractId);
     },
   );
 }

@@ -1,63 +1,10 @@
-import {
-  type Autopay,
-  type AutopaySettings,
-  PAYMENT_AMOUNT_RANGE,
-  suggestPayment,
-} from '@domivo/domain';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
-import { selectIsoInstant } from '../../database/columns';
-import {
-  type Database,
-  getOnlyRow,
-  runTransaction,
-} from '../../database/connection';
+import type { AutopaySettings } from '@domivo/domain';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { type Database, runTransaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
-import { contracts } from '../contracts/tables';
-import { payments } from '../payments/tables';
-import { selectMonthlyFee } from '../services/queries';
 import { publishAutopayUpdate, removeCards } from './cards';
 import { enqueueAttemptIfDue } from './execution';
 import { autopays } from './tables';
-
-export async function getAutopay(
-  database: Database,
-  contractId: string,
-): Promise<Autopay> {
-  const { autopay, monthlyFee } = getOnlyRow(
-    await database
-      .select({ autopay: autopays, monthlyFee: selectMonthlyFee() })
-      .from(contracts)
-      .leftJoin(autopays, eq(autopays.contractId, contracts.id))
-      .where(eq(contracts.id, contractId)),
-  );
-  const [lastAttempt = null] = await database
-    .select({
-      id: payments.id,
-      amount: payments.amount,
-      status: payments.status,
-      createdAt: selectIsoInstant(payments.createdAt),
-    })
-    .from(payments)
-    .where(
-      and(eq(payments.contractId, contractId), eq(payments.source, 'autopay')),
-    )
-    .orderBy(desc(payments.createdAt))
-    .limit(1);
-  // With one monthly fee as both amounts, the balance covers each next charge.
-  const suggestedAmount =
-    suggestPayment(-monthlyFee)?.amountMinorUnits ??
-    PAYMENT_AMOUNT_RANGE.minimum;
-  return {
-    id: autopay?.id ?? null,
-    contractId,
-    enabled: autopay?.status === 'on',
-    status: autopay?.status ?? 'off',
-    threshold: autopay?.threshold ?? suggestedAmount,
-    topUp: autopay?.topUp ?? suggestedAmount,
-    cardMask: autopay?.cardMask ?? null,
-    lastAttempt,
-  };
-}
 
 export function saveAutopaySettings(
   database: Database,

@@ -1,4 +1,8 @@
-import { runTransaction, type Transaction } from '../../database/connection';
+import {
+  type Executor,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
 import { attemptIntegration } from '../../integrations/attempt';
 import type { BillingAccount } from '../../integrations/billing/BillingGateway';
 import type { ServerContext } from '../../ServerContext';
@@ -15,12 +19,12 @@ import { accountsChangedHook } from './hooks';
 export const INTERACTIVE_TIMEOUT_MS = 4_000;
 
 export async function publishBillingChanges(
-  transaction: Transaction,
+  executor: Executor,
   contractIds: string[],
 ): Promise<void> {
   await publishContractUpdates(
-    transaction,
-    await listPermittedUsers(transaction, contractIds, 'billing'),
+    executor,
+    await listPermittedUsers(executor, contractIds, 'billing'),
   );
 }
 

@@ -52,6 +52,8 @@ export async function upsertAccounts(
         address = excluded.address,
         phone = excluded.phone,
         balance = excluded.balance,
+        balance_changed_at = case when contracts.balance = excluded.balance
+          then contracts.balance_changed_at else excluded.synchronized_at end,
         currency = excluded.currency,
         is_closed = excluded.is_closed,
         synchronized_at = excluded.synchronized_at
@@ -96,6 +98,22 @@ export function upsertProducts(
   );
 }
 
+/** Recomputes `monthly_fee`; call it after writing these accounts' services. */
+export async function updateMonthlyFees(
+  executor: Executor,
+  accountIds: string[],
+): Promise<void> {
+  const monthlyFee = sql`(
+    select coalesce(sum(monthly_price), 0) from services
+    where contract_id = contracts.id and status = 'active'
+  )`;
+  await executor.execute(sql`
+    update contracts set monthly_fee = ${monthlyFee}
+    where billing_account_id = any(${sql.param(accountIds)})
+      and monthly_fee <> ${monthlyFee}
+  `);
+}
+
 export function upsertLedgerEntries(
   executor: Executor,
   entries: LedgerEntry[],
@@ -122,10 +140,10 @@ export function upsertLedgerEntries(
   );
 }
 
-/** Keeps the latest date that any bill of an account announces. */
-export function upsertBillSchedules(
+function updateNextChargeTimes(
   executor: Executor,
   schedules: BillSchedule[],
+  comparison: '<' | '<>',
 ): Promise<number> {
   return countChangedRows(
     executor,
@@ -137,9 +155,26 @@ export function upsertBillSchedules(
         group by 1
       ) as latest
       where contracts.billing_account_id = latest."accountId"
-        and (contracts.next_charge_at < latest.next_charge_at) is not false
+        and (contracts.next_charge_at ${sql.raw(comparison)} latest.next_charge_at)
+          is not false
     `,
   );
+}
+
+/** Keeps the latest date, since an account's bills can span several pages. */
+export function upsertBillSchedules(
+  executor: Executor,
+  schedules: BillSchedule[],
+): Promise<number> {
+  return updateNextChargeTimes(executor, schedules, '<');
+}
+
+/** `schedules` holds every recent bill of the account, so the date can move back. */
+export function replaceBillSchedule(
+  executor: Executor,
+  schedules: BillSchedule[],
+): Promise<number> {
+  return updateNextChargeTimes(executor, schedules, '<>');
 }
 
 /** `products` is billing's complete list for the contract. */

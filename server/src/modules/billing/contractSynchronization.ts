@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { attemptIntegration } from '../../integrations/attempt';
 import type {
@@ -6,6 +6,8 @@ import type {
   BillSchedule,
   LedgerEntry,
 } from '../../integrations/billing/BillingGateway';
+import { collectPages } from '../../integrations/billing/collectPages';
+import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { getContract } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
@@ -17,19 +19,38 @@ import {
 import {
   deleteUnlistedCharges,
   terminateUnlistedServices,
-  upsertBillSchedules,
+  replaceBillSchedule,
+  updateMonthlyFees,
   upsertLedgerEntries,
   upsertProducts,
 } from './cacheWrites';
 import { contractSynchronizedHook } from './hooks';
+import { charges } from './tables';
 
 /** Billing backdates and corrects entries until it closes their month. */
 const LEDGER_LOOKBACK_MS = 45 * 24 * 60 * 60 * 1000;
+
+/** The balance before the cached charges. It is constant while they are complete. */
+export const OPENING_BALANCE = sql`${contracts.balance} + (
+  select coalesce(sum(${charges.amount}), 0) from ${charges}
+  where ${charges.contractId} = ${contracts.id}
+)`;
+
+export const synchronizeContractJob = defineJob<{ contractId: string }>(
+  'synchronize_contract',
+  {
+    priority: 'bulk',
+    maxAttempts: 10,
+    getKey: ({ contractId }) => contractId,
+  },
+);
 
 interface SynchronizationOptions {
   signal?: AbortSignal;
   /** Extends the period of the ledger that is read back to this time. */
   includedTime?: Date;
+  /** A payment that billing's balance is known to include. */
+  creditedPaymentId?: string;
 }
 
 interface LedgerSnapshot {
@@ -37,14 +58,6 @@ interface LedgerSnapshot {
   entries: LedgerEntry[];
   schedules: BillSchedule[];
   period: { since: Date | undefined; until: Date };
-}
-
-async function collectPages<Row>(pages: AsyncIterable<Row[]>): Promise<Row[]> {
-  const rows: Row[] = [];
-  for await (const page of pages) {
-    rows.push(...page);
-  }
-  return rows;
 }
 
 async function storeLedgerSnapshot(
@@ -73,7 +86,11 @@ async function storeLedgerSnapshot(
     (await terminateUnlistedServices(transaction, contractId, products)) +
     (await upsertLedgerEntries(transaction, entries)) +
     (await deleteUnlistedCharges(transaction, contractId, entries, period)) +
-    (await upsertBillSchedules(transaction, schedules));
+    (await replaceBillSchedule(transaction, schedules));
+  await transaction
+    .update(contracts)
+    .set({ openingBalance: OPENING_BALANCE })
+    .where(eq(contracts.id, contractId));
   if (changedRowCount > 0) {
     await publishBillingChanges(transaction, [contractId]);
   }
@@ -83,7 +100,11 @@ async function storeLedgerSnapshot(
 export async function synchronizeContract(
   context: ServerContext,
   contractId: string,
-  { signal, includedTime = new Date() }: SynchronizationOptions = {},
+  {
+    signal,
+    includedTime = new Date(),
+    creditedPaymentId,
+  }: SynchronizationOptions = {},
 ): Promise<void> {
   const { billingGateway, database } = context;
   const { billingAccountId: accountId, ledgerSynchronizedAt } =
@@ -117,9 +138,12 @@ export async function synchronizeContract(
       schedules,
       period,
     });
+    await updateMonthlyFees(transaction, [accountId]);
     await context.runHook(transaction, contractSynchronizedHook, {
       contractId,
-      creditedPaymentIds: entries.flatMap(entry => entry.correlationId ?? []),
+      creditedPaymentIds: entries
+        .flatMap(entry => entry.correlationId ?? [])
+        .concat(creditedPaymentId ?? []),
     });
   });
 }

@@ -1,18 +1,67 @@
-import { max } from 'drizzle-orm';
-import { getOnlyRow, runTransaction } from '../../database/connection';
-import { runUnlessLocked } from '../../database/locks';
-import type { ServerContext } from '../../ServerContext';
-import { storeAccounts } from './accounts';
+import { and, gt, gte, inArray, max, ne } from 'drizzle-orm';
+import { BATCH_SIZE, listIdBatches } from '../../database/batches';
 import {
+  type Database,
+  getOnlyRow,
+  runTransaction,
+} from '../../database/connection';
+import { runUnlessLocked } from '../../database/locks';
+import { enqueueJobs } from '../../jobs/definitions';
+import type { ServerContext } from '../../ServerContext';
+import { contracts } from '../contracts/tables';
+import { publishBillingChanges, storeAccounts } from './accounts';
+import {
+  updateMonthlyFees,
   upsertBillSchedules,
   upsertLedgerEntries,
   upsertProducts,
 } from './cacheWrites';
+import {
+  OPENING_BALANCE,
+  synchronizeContractJob,
+} from './contractSynchronization';
 import { billingSynchronizations } from './tables';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const INITIAL_HISTORY_MS = 400 * DAY_MS;
 const OVERLAP_MS = DAY_MS;
+
+/**
+ * Announces the new ledgers of the contracts whose balance has changed. Where the
+ * copied entries do not explain the change, billing has backdated or removed an
+ * entry, and the contract is synchronized alone.
+ */
+async function verifyChangedLedgers(
+  database: Database,
+  changedSince: Date,
+): Promise<void> {
+  const batches = listIdBatches(lastId =>
+    database
+      .select({ id: contracts.id })
+      .from(contracts)
+      .where(
+        and(
+          gt(contracts.id, lastId),
+          gte(contracts.balanceChangedAt, changedSince),
+        ),
+      )
+      .orderBy(contracts.id)
+      .limit(BATCH_SIZE),
+  );
+  for await (const contractIds of batches) {
+    const inconsistentContracts = await database
+      .select({ contractId: contracts.id })
+      .from(contracts)
+      .where(
+        and(
+          inArray(contracts.id, contractIds),
+          ne(contracts.openingBalance, OPENING_BALANCE),
+        ),
+      );
+    await enqueueJobs(database, synchronizeContractJob, inconsistentContracts);
+    await publishBillingChanges(database, contractIds);
+  }
+}
 
 async function copyBillingPages(
   context: ServerContext,
@@ -20,9 +69,12 @@ async function copyBillingPages(
 ): Promise<void> {
   const { billingGateway, database } = context;
   const startedAt = new Date();
-  const { previousStart } = getOnlyRow(
+  const { previousStart, previousEnd } = getOnlyRow(
     await database
-      .select({ previousStart: max(billingSynchronizations.startedAt) })
+      .select({
+        previousStart: max(billingSynchronizations.startedAt),
+        previousEnd: max(billingSynchronizations.completedAt),
+      })
       .from(billingSynchronizations),
   );
   const since = new Date(
@@ -40,6 +92,10 @@ async function copyBillingPages(
   }
   for await (const products of billingGateway.listProducts({ signal })) {
     await upsertProducts(database, products);
+    await updateMonthlyFees(
+      database,
+      products.map(product => product.accountId),
+    );
   }
   const filter = { since, signal };
   for await (const entries of billingGateway.listLedgerEntries(filter)) {
@@ -48,7 +104,10 @@ async function copyBillingPages(
   for await (const schedules of billingGateway.listBillSchedules(filter)) {
     await upsertBillSchedules(database, schedules);
   }
-  await database.insert(billingSynchronizations).values({ startedAt });
+  await verifyChangedLedgers(database, previousEnd ?? startedAt);
+  await database
+    .insert(billingSynchronizations)
+    .values({ startedAt, completedAt: new Date() });
   context.logger.info(
     { durationMs: Date.now() - startedAt.getTime() },
     'billing synchronized',

@@ -2,13 +2,17 @@ import {
   contractScopeSchema,
   synchronizationResultSchema,
 } from '@domivo/domain';
-import { scheduleJob } from '../../jobs/definitions';
+import { handleJob, scheduleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
 import {
   type AttemptLimit,
   consumeAttempt,
 } from '../verification/attemptLimits';
-import { refreshContract } from './contractSynchronization';
+import {
+  refreshContract,
+  synchronizeContract,
+  synchronizeContractJob,
+} from './contractSynchronization';
 import { synchronizeAllContracts } from './fullSynchronization';
 
 const REFRESH_LIMIT: AttemptLimit = {
@@ -19,6 +23,9 @@ const REFRESH_LIMIT: AttemptLimit = {
 
 export const billingModule: ServerModule = {
   jobs: [
+    handleJob(synchronizeContractJob, (context, { contractId }) =>
+      synchronizeContract(context, contractId),
+    ),
     scheduleJob(
       'synchronize_billing',
       config => config.BILLING_SYNC_SCHEDULE,

@@ -158,6 +158,35 @@ describe('every contract', () => {
     expect(await readTotals()).toEqual(totals);
   });
 
+  test('a backdated and a cancelled entry are found through the balance', async () => {
+    const { api, accountId } = await backend.createSubscriber();
+    const cancelledEntry = postCharge(accountId, 100);
+    await api.post('/contracts/synchronize');
+    await synchronizeAllContracts(context);
+
+    store.removeEntry(accountId, cancelledEntry.entryId);
+    postCharge(accountId, 500_00, {
+      postedAt: new Date(Date.now() - 5 * 86_400_000),
+    });
+    await synchronizeAllContracts(context);
+
+    await expect
+      .poll(async () =>
+        (await api.get('/charges/summary')).body.months.flatMap(
+          ({ charged }) => charged || [],
+        ),
+      )
+      .toEqual([500]);
+  });
+
+  test('a page is retried after a short outage', async () => {
+    const runCount = await countRuns();
+    fakes.billing.faultMode = 'error';
+    setTimeout(() => (fakes.billing.faultMode = 'none'), 200);
+    await synchronizeAllContracts(context);
+    expect(await countRuns()).toBe(runCount + 1);
+  });
+
   test('a failed run is not recorded, so the next one covers its period', async () => {
     const runCount = await countRuns();
     fakes.billing.faultMode = 'error';

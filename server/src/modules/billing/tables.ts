@@ -67,5 +67,5 @@ export const charges = pgTable(
 /** One row per completed synchronization of every contract. */
 export const billingSynchronizations = pgTable('billing_synchronizations', {
   startedAt: defineInstantColumn().primaryKey(),
-  completedAt: defineInstantColumn().notNull().defaultNow(),
+  completedAt: defineInstantColumn().notNull(),
 });

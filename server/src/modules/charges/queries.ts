@@ -6,7 +6,7 @@ import {
   type Page,
   SPENDING_MONTH_COUNT,
 } from '@domivo/domain';
-import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, min, type SQL, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
@@ -18,7 +18,6 @@ import {
 import { charges, services } from '../billing/tables';
 import { matchPermittedUser } from '../contracts/links';
 import { selectContractTimeZone } from '../contracts/queries';
-import { contracts } from '../contracts/tables';
 import { buildChargeSummary } from './summary';
 
 export interface ChargeQueries {
@@ -46,65 +45,81 @@ export function prepareChargeQueries(
   config: Config,
 ): ChargeQueries {
   const contractId = sql.placeholder('contractId');
-  // The limit keeps the planner from repeating this subquery at each reference.
-  const zone = database
-    .select({ name: selectContractTimeZone(config).as('zone_name') })
-    .from(contracts)
-    .where(eq(contracts.id, contractId))
-    .limit(1)
-    .as('zone');
-  const monthStart = sql`coalesce(
-    (${sql.placeholder('month')} || '-01')::timestamp,
-    date_trunc('month', now() at time zone ${zone.name})
-  )`;
+  const serviceId = sql.placeholder('serviceId');
+  // OFFSET 0 keeps the planner from repeating a subquery at each reference.
+  const requestedMonth = sql`(
+    select zone, coalesce(
+      (${sql.placeholder('month')} || '-01')::timestamp,
+      date_trunc('month', now() at time zone zone)
+    ) as month_start
+    from (select ${selectContractTimeZone(config, contractId)} as zone offset 0) as contract
+    offset 0
+  ) as requested_month`;
 
-  function selectMonth(instant: SQLWrapper): SQL<string | null> {
-    return sql`to_char(${instant} at time zone ${zone.name}, 'YYYY-MM')`;
+  /** The start of the month that is `monthOffset` after the requested one. */
+  function selectMonthStart(monthOffset: number): SQL {
+    return sql.raw(
+      `((month_start + interval '${monthOffset} months') at time zone zone)`,
+    );
   }
 
-  /** Matches the `monthCount` months that end with the requested month. */
-  function matchFilter(monthCount: number): SQL | undefined {
-    const earlierMonths = sql.raw(`interval '${monthCount - 1} months'`);
+  function matchFilter(startOffset: number): SQL | undefined {
     return and(
       eq(charges.contractId, contractId),
-      sql`${charges.postedAt} >= (${monthStart} - ${earlierMonths}) at time zone ${zone.name}`,
-      sql`${charges.postedAt} < (${monthStart} + interval '1 month') at time zone ${zone.name}`,
-      sql`(${sql.placeholder('serviceId')}::uuid is null or ${charges.serviceId} = ${sql.placeholder('serviceId')})`,
+      gte(charges.postedAt, selectMonthStart(startOffset)),
+      lt(charges.postedAt, selectMonthStart(1)),
+      sql`(${serviceId}::uuid is null or ${charges.serviceId} = ${serviceId})`,
     );
   }
 
   const pageQuery = database
     .select(CHARGE_COLUMNS)
-    .from(zone)
-    .innerJoin(charges, matchFilter(1))
+    .from(requestedMonth)
+    .innerJoin(charges, matchFilter(0))
     .leftJoin(services, eq(services.id, charges.serviceId))
     .where(matchRowsAfterCursor(charges.postedAt, charges.id))
     .orderBy(desc(charges.postedAt), desc(charges.id))
     .limit(sql.placeholder('rowLimit'))
     .prepare('select_charge_page');
 
+  const firstMonthOffset = 1 - SPENDING_MONTH_COUNT;
+  const monthStarts = Array.from({ length: SPENDING_MONTH_COUNT }, (_, index) =>
+    selectMonthStart(firstMonthOffset + index),
+  );
+  // Comparing with 12 bounds is far cheaper than converting each row's zone.
+  const totals = database
+    .select({
+      monthIndex: sql<
+        number | null
+      >`width_bucket(${charges.postedAt}, (select array[${sql.join(monthStarts, sql`, `)}])) - 1`.as(
+        'month_index',
+      ),
+      type: charges.type,
+      serviceId: charges.serviceId,
+      amount: sql`sum(${charges.amount})`.mapWith(Number).as('amount'),
+    })
+    .from(charges)
+    .where(matchFilter(firstMonthOffset))
+    .groupBy(sql`1, 2, 3`)
+    .as('totals');
   const earliestPostedAt = database
-    .select({ postedAt: sql`min(${charges.postedAt})` })
+    .select({ postedAt: min(charges.postedAt) })
     .from(charges)
     .where(eq(charges.contractId, contractId));
   const totalsQuery = database
     .select({
-      lastMonth: sql<string>`to_char(${monthStart}, 'YYYY-MM')`,
-      earliestMonth: selectMonth(earliestPostedAt),
-      month: selectMonth(charges.postedAt),
-      type: charges.type,
+      lastMonth: sql<string>`to_char(month_start, 'YYYY-MM')`,
+      earliestMonth: sql<
+        string | null
+      >`to_char(${earliestPostedAt} at time zone zone, 'YYYY-MM')`,
+      monthIndex: totals.monthIndex,
+      type: totals.type,
       serviceKind: services.kind,
-      amount: sql`coalesce(sum(${charges.amount}), 0)`.mapWith(Number),
+      amount: totals.amount,
     })
-    .from(zone)
-    .leftJoin(charges, matchFilter(SPENDING_MONTH_COUNT))
-    .leftJoin(services, eq(services.id, charges.serviceId))
-    .groupBy(
-      zone.name,
-      selectMonth(charges.postedAt),
-      charges.type,
-      services.kind,
-    )
+    .from(requestedMonth)
+    .leftJoinLateral(totals, sql`true`)
+    .leftJoin(services, eq(services.id, totals.serviceId))
     .prepare('select_charge_totals');
 
   const detailQuery = database
@@ -133,12 +148,12 @@ export function prepareChargeQueries(
       });
       return createPage(items, query.limit, item => item.postedAt);
     },
-    async summarizeCharges(accessibleContractId, { month, serviceId }) {
+    async summarizeCharges(accessibleContractId, filter) {
       return buildChargeSummary(
         await totalsQuery.execute({
           contractId: accessibleContractId,
-          month,
-          serviceId,
+          month: filter.month,
+          serviceId: filter.serviceId,
         }),
       );
     },

@@ -8,28 +8,37 @@ import {
 } from '@domivo/domain';
 import { getOnlyRow } from '../../database/connection';
 
-/** Sum for one month, type and kind. A period without charges has one null row. */
+/** Sum for one month, type and service. A period without charges has one null row. */
 interface ChargeTotal {
   lastMonth: string;
   earliestMonth: string | null;
-  month: string | null;
+  monthIndex: number | null;
   type: ChargeType | null;
   serviceKind: ServiceKind | null;
   amount: number;
 }
 
 function summarizeMonth(month: string, totals: ChargeTotal[]): MonthSummary {
-  const selectTotals = (type: ChargeType): ChargeTotal[] =>
-    totals.filter(total => total.month === month && total.type === type);
-  const sumAmounts = (type: ChargeType): number =>
-    selectTotals(type).reduce((sum, total) => sum + total.amount, 0);
+  const amountsByType = { charge: 0, payment: 0, refund: 0 };
+  const amountsByKind = new Map<ServiceKind | null, number>();
+  for (const { type, serviceKind, amount } of totals) {
+    if (type) {
+      amountsByType[type] += amount;
+    }
+    if (type === 'charge') {
+      amountsByKind.set(
+        serviceKind,
+        (amountsByKind.get(serviceKind) ?? 0) + amount,
+      );
+    }
+  }
   return {
     month,
-    charged: sumAmounts('charge'),
-    paid: -sumAmounts('payment'),
-    refunded: sumAmounts('refund'),
-    services: selectTotals('charge')
-      .map(({ serviceKind, amount }) => ({ serviceKind, charged: amount }))
+    charged: amountsByType.charge,
+    paid: -amountsByType.payment,
+    refunded: amountsByType.refund,
+    services: [...amountsByKind]
+      .map(([serviceKind, charged]) => ({ serviceKind, charged }))
       .sort((left, right) => right.charged - left.charged),
   };
 }
@@ -37,8 +46,11 @@ function summarizeMonth(month: string, totals: ChargeTotal[]): MonthSummary {
 export function buildChargeSummary(totals: ChargeTotal[]): ChargeSummary {
   const { lastMonth, earliestMonth } = getOnlyRow(totals.slice(0, 1));
   return {
-    months: listMonths(lastMonth, SPENDING_MONTH_COUNT).map(month =>
-      summarizeMonth(month, totals),
+    months: listMonths(lastMonth, SPENDING_MONTH_COUNT).map((month, index) =>
+      summarizeMonth(
+        month,
+        totals.filter(total => total.monthIndex === index),
+      ),
     ),
     earliestMonth,
   };

@@ -1,18 +1,21 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { type Executor, getOnlyRow } from '../../database/connection';
+import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
 import { contracts } from './tables';
 
 export type ContractRecord = typeof contracts.$inferSelect;
 
-/** The time zone of the `contracts` row of the enclosing query. */
-export function selectContractTimeZone(config: Config): SQL<string> {
-  const buildingTimeZone = sql`
-    select ${buildings.timeZone}
-    from ${flats} join ${buildings} on ${buildings.id} = ${flats.buildingId}
-    where ${flats.id} = ${contracts.flatId}`;
-  return sql`coalesce((${buildingTimeZone}), ${config.OPERATOR_TIME_ZONE})`;
+export function selectContractTimeZone(
+  config: Config,
+  contractId: string | SQLWrapper,
+): SQL<string> {
+  return sql`(
+    select ${selectBuildingTimeZone(config)} from ${contracts}
+    left join ${buildings} on ${buildings.id} = ${contracts.buildingId}
+    where ${contracts.id} = ${contractId}
+  )`;
 }
 
 export async function getContract(
@@ -46,4 +49,22 @@ export async function findOpenContract(
     .where(eq(contracts.id, selectOpenContractId(contractNumber)))
     .for('share');
   return contract && !contract.isClosed ? contract : null;
+}
+
+/** Assigns the contract to a flat, or with a null `flatId` to none. */
+export async function assignFlat(
+  executor: Executor,
+  contractId: string,
+  flatId: string | null,
+): Promise<void> {
+  const selectParent = (column: SQLWrapper): SQL =>
+    sql`(select ${column} from ${flats} where ${flats.id} = ${flatId})`;
+  await executor
+    .update(contracts)
+    .set({
+      flatId,
+      entranceId: selectParent(flats.entranceId),
+      buildingId: selectParent(flats.buildingId),
+    })
+    .where(eq(contracts.id, contractId));
 }

@@ -1,7 +1,9 @@
 import { CONTRACT_ROLES } from '@domivo/domain';
-import type { NotNull } from 'drizzle-orm';
+import { type NotNull, sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
+  foreignKey,
   index,
   pgEnum,
   pgTable,
@@ -18,7 +20,7 @@ import {
 import { flats } from '../addresses/tables';
 import { defineUserColumn } from '../users/tables';
 
-/** A billing account. Synchronization writes every column except `flatId`. */
+/** A billing account. Synchronization writes every column except the flat's. */
 export const contracts = pgTable(
   'contracts',
   {
@@ -33,15 +35,32 @@ export const contracts = pgTable(
     currency: text().notNull(),
     isClosed: boolean().notNull(),
     nextChargeAt: defineInstantColumn(),
-    flatId: uuid().references(() => flats.id),
+    /** Sum of the active services' prices. */
+    monthlyFee: defineAmountColumn().notNull().default(0),
+    /** With copies of the flat's parents, which save frequent reads a join. */
+    flatId: uuid(),
+    entranceId: uuid(),
+    buildingId: uuid(),
     /** When the account, with its balance, was requested from billing. */
     synchronizedAt: defineInstantColumn().notNull(),
     /** Start of the latest synchronization of this contract alone. */
     ledgerSynchronizedAt: defineInstantColumn(),
+    /** The balance before the oldest cached charge, at that synchronization. */
+    openingBalance: defineAmountColumn(),
+    balanceChangedAt: defineInstantColumn(),
   },
   table => [
     index('contracts_number_index').on(table.number),
     index('contracts_flat_index').on(table.flatId),
+    foreignKey({
+      name: 'contracts_flat_fk',
+      columns: [table.flatId, table.entranceId, table.buildingId],
+      foreignColumns: [flats.id, flats.entranceId, flats.buildingId],
+    }).onUpdate('cascade'),
+    check(
+      'contracts_flat_check',
+      sql`num_nulls(${table.flatId}, ${table.entranceId}, ${table.buildingId}) in (0, 3)`,
+    ),
   ],
 );
 
@@ -60,7 +79,7 @@ export const contractLinks = pgTable(
     userId: defineUserColumn(),
     contractId: defineContractColumn(),
     role: contractRoleEnum().notNull(),
-    /** The contract's phone that received the link code, if one was used. */
+    /** The contract's phone when an owner's link was confirmed. */
     confirmedPhone: text(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },

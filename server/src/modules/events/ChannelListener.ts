@@ -1,10 +1,9 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from '../../database/connection';
 import { type ChannelMessage, EVENT_CHANNEL } from './channel';
 
 const RECONNECT_DELAY_MS = 1_000;
-const CONNECTION_TIMEOUT_MS = 10_000;
-const KEEP_ALIVE_DELAY_MS = 30_000;
 
 interface ChannelCallbacks {
   onMessage(message: ChannelMessage): void;
@@ -27,11 +26,9 @@ export class ChannelListener {
 
   async start(): Promise<void> {
     const client = new pg.Client({
+      ...CONNECTION_OPTIONS,
       connectionString: this.databaseUrl,
       application_name: EVENT_CHANNEL,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     this.client = client;
     client.on('error', error => this.scheduleReconnection(client, error));

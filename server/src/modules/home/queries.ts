@@ -4,31 +4,24 @@ import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { createNotFoundProblem } from '../../http/problems';
+import { selectBuildingTimeZone } from '../addresses/queries';
+import { buildings } from '../addresses/tables';
 import { autopays } from '../autopay/tables';
-import { selectContractTimeZone } from '../contracts/queries';
 import { contractLinks, contracts } from '../contracts/tables';
-import { formatLocalDate, getUtcOffsetMinutes } from '../contracts/timeZones';
 import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
-import { selectMonthlyFee } from '../services/queries';
 import { users } from '../users/tables';
 
 export interface HomeQueries {
   getHome(userId: string, contractId?: string): Promise<Home>;
 }
 
-function getUpcomingDate(
-  instant: Date | null,
-  now: Date,
-  timeZone: string,
-): string | null {
-  const date = instant && formatLocalDate(instant, timeZone);
-  return date && date >= formatLocalDate(now, timeZone) ? date : null;
-}
-
 export function prepareHomeQueries(
   database: Database,
   config: Config,
 ): HomeQueries {
+  const zoneName = selectBuildingTimeZone(config);
+  const localTime = sql`(now() at time zone ${zoneName})`;
+  const chargeDate = sql`(${contracts.nextChargeAt} at time zone ${zoneName})::date`;
   // One row per linked contract, or one row without a contract.
   const homeQuery = database
     .select({
@@ -42,11 +35,14 @@ export function prepareHomeQueries(
         phone: contracts.phone,
         balance: contracts.balance,
         currency: contracts.currency,
-        nextChargeAt: contracts.nextChargeAt,
+        monthlyFee: contracts.monthlyFee,
       },
       synchronizedAt: selectIsoInstant(contracts.synchronizedAt),
-      timeZone: selectContractTimeZone(config),
-      monthlyFee: selectMonthlyFee(),
+      timeZone: zoneName,
+      utcOffsetMinutes: sql<number>`date_part('epoch', ${localTime} - now() at time zone 'UTC')::int / 60`,
+      nextChargeDate: sql<
+        string | null
+      >`case when ${chargeDate} >= ${localTime}::date then ${chargeDate} end`,
       creditingAmount: selectPaymentTotal(IS_CREDITING),
       autopayId: autopays.id,
       autopayStatus: autopays.status,
@@ -54,6 +50,7 @@ export function prepareHomeQueries(
     .from(users)
     .leftJoin(contractLinks, eq(contractLinks.userId, users.id))
     .leftJoin(contracts, eq(contracts.id, contractLinks.contractId))
+    .leftJoin(buildings, eq(buildings.id, contracts.buildingId))
     .leftJoin(autopays, eq(autopays.contractId, contracts.id))
     .where(eq(users.id, sql.placeholder('userId')))
     .orderBy(contractLinks.createdAt)
@@ -62,7 +59,6 @@ export function prepareHomeQueries(
   return {
     async getHome(userId, contractId) {
       const rows = await homeQuery.execute({ userId });
-      const now = new Date();
       const { userPhone, account: firstAccount } = rows[0] ?? {};
       const selectedId = contractId?.toLowerCase() ?? firstAccount?.id;
       const home: Home = {
@@ -74,7 +70,7 @@ export function prepareHomeQueries(
         contract: null,
         contracts: [],
         billing: null,
-        serverTime: now.toISOString(),
+        serverTime: new Date().toISOString(),
       };
       for (const row of rows) {
         const { account, role, timeZone } = row;
@@ -91,7 +87,7 @@ export function prepareHomeQueries(
           currency: account.currency,
           autopayId: canReadBilling ? row.autopayId : null,
           timeZone,
-          utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
+          utcOffsetMinutes: row.utcOffsetMinutes,
           synchronizedAt: row.synchronizedAt,
         };
         home.contracts.push(contract);
@@ -100,12 +96,8 @@ export function prepareHomeQueries(
           home.billing = canReadBilling
             ? {
                 holderName: account.holderName,
-                nextChargeDate: getUpcomingDate(
-                  account.nextChargeAt,
-                  now,
-                  timeZone,
-                ),
-                monthlyFee: row.monthlyFee,
+                nextChargeDate: row.nextChargeDate,
+                monthlyFee: account.monthlyFee,
                 creditingAmount: row.creditingAmount,
                 autopayStatus: row.autopayStatus ?? 'off',
               }

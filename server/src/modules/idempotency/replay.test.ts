@@ -65,3 +65,15 @@ test('an overlong key is refused', async () => {
   );
   expect(body.errors).toMatchObject([{ field: 'Idempotency-Key' }]);
 });
+
+test('a request that a crash interrupted is not run again', async () => {
+  const subscriber = await backend.createSubscriber();
+  await postPayment(subscriber, 350);
+  await backend.runSql(
+    `update idempotency_keys set response_status = null, created_at = now() - interval '2 minutes'`,
+  );
+  expect((await postPayment(subscriber, 350)).body.detail).toContain(
+    'was interrupted',
+  );
+  expect(await countPendingPayments(subscriber)).toBe(1);
+});

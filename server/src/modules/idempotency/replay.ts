@@ -14,6 +14,7 @@ const KEY_PATTERN = /^[\x20-\x7e]{1,128}$/;
 const KEY_TTL_SECONDS = 24 * 60 * 60;
 const RESULT_POLL_INTERVAL_MS = 100;
 const RESULT_TIMEOUT_MS = 12_000;
+const MAX_REQUEST_DURATION_MS = 60_000;
 
 interface KeyClaim {
   userId: string;
@@ -75,6 +76,15 @@ async function claimKey(
     }
     if (storedKey?.responseStatus) {
       return { status: storedKey.responseStatus, body: storedKey.responseBody };
+    }
+    if (
+      storedKey &&
+      Date.now() - storedKey.createdAt.getTime() > MAX_REQUEST_DURATION_MS
+    ) {
+      throw new ProblemError(
+        'internal_error',
+        `the first request with Idempotency-Key=${claim.key} was interrupted`,
+      );
     }
     await sleep(RESULT_POLL_INTERVAL_MS);
   }

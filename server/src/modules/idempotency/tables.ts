@@ -11,6 +11,7 @@ export const idempotencyKeys = pgTable(
     /** Null while the first request runs, and after a crash interrupted it. */
     responseStatus: integer(),
     responseBody: text(),
+    createdAt: defineInstantColumn().notNull().defaultNow(),
     expiresAt: defineInstantColumn().notNull(),
   },
   table => [primaryKey({ columns: [table.userId, table.key] })],

@@ -14,6 +14,8 @@ import { paymentCompletedHook } from './hooks';
 import { hasExpired, scheduleCheck } from './schedule';
 import { type PaymentRecord, payments } from './tables';
 
+type GatewayState = GatewayPayment['state'] | 'absent' | 'unavailable';
+
 export function publishPaymentUpdate(
   executor: Executor,
   { id: paymentId, contractId }: PaymentRecord,
@@ -99,17 +101,20 @@ export async function applyGatewayPayment(
   }
 }
 
-/** Applies the gateway's status. Returns false when the gateway is unavailable. */
-export function refreshPayment(
+/** Reads, applies and returns the state of `payment` at the gateway. */
+export async function refreshPayment(
   context: ServerContext,
   payment: PaymentRecord,
   signal?: AbortSignal,
-): Promise<boolean> {
-  return attemptIntegration(context.logger, async () =>
-    applyGatewayPayment(
-      context,
-      payment,
-      await context.paymentGateway.findPayment(payment.gatewayRef, signal),
-    ),
-  );
+): Promise<GatewayState> {
+  let state: GatewayState = 'unavailable';
+  await attemptIntegration(context.logger, async () => {
+    const gatewayPayment = await context.paymentGateway.findPayment(
+      payment.gatewayRef,
+      signal,
+    );
+    await applyGatewayPayment(context, payment, gatewayPayment);
+    state = gatewayPayment?.state ?? 'absent';
+  });
+  return state;
 }

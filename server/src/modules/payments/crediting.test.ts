@@ -103,3 +103,20 @@ test('a payment whose job was lost is recovered from its nextCheckAt', async () 
   await waitUntilCredited(subscriber, paymentId);
   expect(listBillingCredits(backend, subscriber)).toHaveLength(1);
 });
+
+test('a confirmed credit that the ledger never identifies stops counting after 10 minutes', async () => {
+  vi.spyOn(context.billingGateway, 'creditPayment').mockResolvedValue(
+    'credited',
+  );
+  const { subscriber, paymentId } = await createSucceededPayment();
+  await reconcileConcurrently(paymentId);
+  expect((await subscriber.api.get('/home')).body.billing.creditingAmount).toBe(
+    350,
+  );
+
+  await backend.runSql(
+    `update payments set credit_requested_at = now() - interval '11 minutes' where id = $1`,
+    [paymentId],
+  );
+  await waitUntilCredited(subscriber, paymentId);
+});

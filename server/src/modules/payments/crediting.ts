@@ -1,7 +1,7 @@
 // Credits each succeeded payment to billing exactly once.
-import { and, eq, sql } from 'drizzle-orm';
-import { NOW } from '../../database/columns';
-import type { Database, Transaction } from '../../database/connection';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import pRetry from 'p-retry';
+import type { Transaction } from '../../database/connection';
 import type { PaymentCredit } from '../../integrations/billing/BillingGateway';
 import type { ServerContext } from '../../ServerContext';
 import { synchronizeContract } from '../billing/contractSynchronization';
@@ -11,28 +11,18 @@ import { publishPaymentUpdate } from './completion';
 import { IS_CREDITING } from './queries';
 import { type PaymentRecord, payments } from './tables';
 
-type CreditStatus = NonNullable<PaymentRecord['creditStatus']>;
+const STATUS_WRITE_RETRY_COUNT = 6;
+/** Time that billing may take to apply a credit to its balance and ledger. */
+const CREDIT_PROCESSING_MS = 10 * 60 * 1000;
 
-/** Returns false when the payment's credit status is not `expectedStatus`. */
-async function updateCreditStatus(
-  database: Database,
+function matchCreditStatus(
   paymentId: string,
-  expectedStatus: CreditStatus,
-  creditStatus: CreditStatus,
-): Promise<boolean> {
-  const { rowCount } = await database
-    .update(payments)
-    .set({
-      creditStatus,
-      creditRequestedAt: creditStatus === 'unconfirmed' ? NOW : undefined,
-    })
-    .where(
-      and(
-        eq(payments.id, paymentId),
-        eq(payments.creditStatus, expectedStatus),
-      ),
-    );
-  return rowCount === 1;
+  creditStatus: NonNullable<PaymentRecord['creditStatus']>,
+): SQL | undefined {
+  return and(
+    eq(payments.id, paymentId),
+    eq(payments.creditStatus, creditStatus),
+  );
 }
 
 /** Returns whether billing has the credit. */
@@ -43,14 +33,31 @@ async function sendQueuedCredit(
   const { paymentId } = credit;
   // `unconfirmed` commits before the request: one worker wins, and after a
   // crash the credit is looked up instead of being sent again.
-  if (
-    !(await updateCreditStatus(database, paymentId, 'queued', 'unconfirmed'))
-  ) {
+  const creditRequestedAt = new Date();
+  const { rowCount } = await database
+    .update(payments)
+    .set({ creditStatus: 'unconfirmed', creditRequestedAt })
+    .where(matchCreditStatus(paymentId, 'queued'));
+  if (rowCount === 0) {
     return false;
   }
   const outcome = await billingGateway.creditPayment(credit);
   if (outcome === 'rejected') {
-    await updateCreditStatus(database, paymentId, 'unconfirmed', 'queued');
+    // Only this process knows of the refusal, so the write is retried. A repeat
+    // must not match a later request, which has another creditRequestedAt.
+    await pRetry(
+      () =>
+        database
+          .update(payments)
+          .set({ creditStatus: 'queued' })
+          .where(
+            and(
+              matchCreditStatus(paymentId, 'unconfirmed'),
+              eq(payments.creditRequestedAt, creditRequestedAt),
+            ),
+          ),
+      { retries: STATUS_WRITE_RETRY_COUNT },
+    );
   }
   return outcome === 'credited';
 }
@@ -77,25 +84,37 @@ export async function advanceCredit(
 ): Promise<void> {
   const { database } = context;
   const { id: paymentId, contractId, creditStatus } = payment;
+  const isOverdue =
+    Date.now() - (payment.creditRequestedAt?.getTime() ?? Infinity) >
+    CREDIT_PROCESSING_MS;
   if (creditStatus === 'queued' || creditStatus === 'unconfirmed') {
     const credit: PaymentCredit = {
       paymentId,
       accountId: (await getContract(database, contractId)).billingAccountId,
       amountMinorUnits: payment.amount,
       currency: payment.currency,
-      paidAt: payment.completedAt ?? payment.createdAt,
     };
     const isCredited =
       creditStatus === 'queued'
         ? await sendQueuedCredit(context, credit)
         : await confirmCredit(context, credit);
     if (!isCredited) {
+      context.logger[isOverdue ? 'error' : 'info'](
+        { paymentId, creditStatus },
+        'payment is not credited yet',
+      );
       return;
     }
-    await updateCreditStatus(database, paymentId, 'unconfirmed', 'credited');
+    await database
+      .update(payments)
+      .set({ creditStatus: 'credited' })
+      .where(matchCreditStatus(paymentId, 'unconfirmed'));
   }
   await synchronizeContract(context, contractId, {
     includedTime: payment.createdAt,
+    // Billing's ledger can omit the correlation id of a credit that it confirmed.
+    creditedPaymentId:
+      creditStatus === 'credited' && isOverdue ? paymentId : undefined,
   });
 }
 

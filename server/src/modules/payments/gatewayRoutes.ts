@@ -45,7 +45,7 @@ export async function registerGatewayRoutes(
       if (
         payment &&
         payment.status !== 'succeeded' &&
-        !(await refreshPayment(context, payment))
+        (await refreshPayment(context, payment)) === 'unavailable'
       ) {
         throw new ProblemError(
           'payment_gateway_unavailable',

@@ -83,6 +83,26 @@ describe('creation', () => {
     ]);
   });
 
+  test('contractId selects the contract from the query or the body', async () => {
+    const {
+      api,
+      phone,
+      contractId: firstId,
+    } = await backend.createSubscriber();
+    const { contractId } = await backend.createSubscriber({ phone });
+    const path = `/payments?contractId=${contractId}`;
+    expect((await api.post(path, { amount: 350 })).body.contractId).toBe(
+      contractId,
+    );
+    expect(
+      (await api.post('/payments', { amount: 350, contractId })).body
+        .contractId,
+    ).toBe(contractId);
+    expect(
+      (await api.post(path, { amount: 350, contractId: firstId })).status,
+    ).toBe(400);
+  });
+
   test('a member neither saves a card nor receives the page of another payer', async () => {
     const { subscriber, payment } = await createDebtorWithPayment();
     const { api } = await backend.createHouseholdUser(subscriber, 'member');
@@ -182,6 +202,13 @@ describe('completion', () => {
     expect(backend.logLines.join('')).toContain(
       '"expectedAmount":"35000 RUB","receivedAmount":"100 RUB"',
     );
+  });
+
+  test('a declined payment that the bank is processing again is still reconciled', async () => {
+    const { payment } = await createDebtorWithPayment();
+    await fakes.payment.completePayment(payment.gatewayRef, 'failed');
+    fakes.payment.payments.get(payment.gatewayRef).status = 'processing';
+    expect(await reconcileAfterExpiry(payment)).toBeInstanceOf(Date);
   });
 
   test('an abandoned page expires', async () => {

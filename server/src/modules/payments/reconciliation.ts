@@ -32,8 +32,9 @@ export async function reconcilePayment(
     );
   } else {
     const wasExpired = hasExpired(payment);
+    const state = await refreshPayment(context, payment);
     isCheckedAfterExpiry =
-      (await refreshPayment(context, payment)) && wasExpired;
+      wasExpired && state !== 'unavailable' && state !== 'processing';
   }
 
   await runTransaction(context.database, async transaction => {

@@ -3,7 +3,7 @@ import {
   socketAuthenticationSchema,
   UNAUTHORIZED_CLOSE_CODE,
 } from '@domivo/domain';
-import websocket, { type WebSocket } from '@fastify/websocket';
+import type { WebSocket } from '@fastify/websocket';
 import type { ServerModule } from '../../ServerModule';
 import { prepareAccessQueries } from '../access/queries';
 import { ChannelListener } from '../events/ChannelListener';
@@ -12,7 +12,6 @@ import { startHeartbeat } from './heartbeat';
 import { RETRY_CLOSE_CODE, SocketRegistry } from './SocketRegistry';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
-const MAX_MESSAGE_BYTES = 4096;
 const READY_EVENT: ServerEvent = { type: 'ready' };
 
 function readAccessToken(message: string): string {
@@ -53,9 +52,6 @@ export const socketModule: ServerModule = {
       socket.send(JSON.stringify(READY_EVENT));
     }
 
-    await app.register(websocket, {
-      options: { maxPayload: MAX_MESSAGE_BYTES },
-    });
     app.addHook('onReady', () => listener.start());
     app.addHook('onClose', () => listener.stop());
 

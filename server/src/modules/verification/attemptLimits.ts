@@ -1,3 +1,4 @@
+import type { ProblemCode } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
@@ -12,6 +13,8 @@ export interface AttemptLimit {
   name: string;
   maxAttempts: number;
   windowSeconds: number;
+  /** Defaults to `too_many_requests`. */
+  problemCode?: ProblemCode;
 }
 
 function computeCounterKey(
@@ -22,7 +25,7 @@ function computeCounterKey(
   return computeKeyedHash(config.SECRET_KEY, ['counter', limit.name, subject]);
 }
 
-/** Counts an attempt by `subject`, and throws `too_many_requests` past `limit`. */
+/** Counts an attempt by `subject`, and throws a ProblemError past `limit`. */
 export async function consumeAttempt(
   context: ServerContext,
   limit: AttemptLimit,
@@ -59,7 +62,7 @@ export async function consumeAttempt(
       .where(eq(attemptCounters.key, key)),
   );
   throw new ProblemError(
-    'too_many_requests',
+    limit.problemCode ?? 'too_many_requests',
     `limit=${limit.name} allows maxAttempts=${limit.maxAttempts} in windowSeconds=${limit.windowSeconds}`,
     retryDelay,
   );
@@ -78,15 +81,15 @@ async function releaseAttempt(
 }
 
 /** Runs `operation` as one attempt, which does not count when it fails. */
-export async function runWithinLimit(
+export async function runWithinLimit<Result>(
   context: ServerContext,
   limit: AttemptLimit,
   subject: string,
-  operation: () => Promise<void>,
-): Promise<void> {
+  operation: () => Promise<Result>,
+): Promise<Result> {
   await consumeAttempt(context, limit, subject);
   try {
-    await operation();
+    return await operation();
   } catch (error) {
     await releaseAttempt(context, limit, subject);
     throw error;

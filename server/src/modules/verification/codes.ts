@@ -10,7 +10,7 @@ import {
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import { ProblemError } from '../../http/problems';
-import { attemptIntegration } from '../../integrations/attempt';
+import { IntegrationError } from '../../integrations/IntegrationError';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import {
@@ -36,8 +36,10 @@ const RESEND_LIMIT: AttemptLimit = {
   name: 'code_resend',
   maxAttempts: 1,
   windowSeconds: SMS_CODE_RESEND_SECONDS,
+  problemCode: 'code_already_sent',
 };
 
+/** Counted per purpose, so that requests for one cannot block the others. */
 const PHONE_DAILY_LIMIT: AttemptLimit = {
   name: 'codes_per_phone',
   maxAttempts: 10,
@@ -77,13 +79,22 @@ async function deliverCode(
     '0',
   );
   const text = CODE_MESSAGES[scope.purpose](context.config.OPERATOR_NAME, code);
-  const isSent = await attemptIntegration(context.logger, () =>
-    context.smsGateway.sendSms(phone, text[language]),
-  );
-  if (!isSent) {
-    throw new ProblemError('sms_unavailable', 'the SMS gateway is unavailable');
+  try {
+    await context.smsGateway.sendSms(phone, text[language]);
+  } catch (error) {
+    if (!(error instanceof IntegrationError)) {
+      throw error;
+    }
+    context.logger.warn({ err: error }, 'SMS gateway did not confirm a code');
+    // Without a reply the message may have been sent, so it counts as sent.
+    if (error.isConnectionFailure || error.responseStatus !== null) {
+      throw new ProblemError(
+        'sms_unavailable',
+        'the SMS gateway is unavailable',
+      );
+    }
   }
-  // A failed delivery counts against no limit, so it must not store a code:
+  // A refused delivery counts against no limit, so it must not store a code:
   // that would allow unlimited guesses during an SMS outage.
   const key = computeScopeKey(context, scope);
   const values = {
@@ -110,10 +121,14 @@ export function sendCode(
     maxAttempts: context.config.SMS_DAILY_CODE_LIMIT,
     windowSeconds: SECONDS_PER_DAY,
   };
-  return runWithinLimit(context, PHONE_DAILY_LIMIT, phone, () =>
-    runWithinLimit(context, overallLimit, '', () =>
-      deliverCode(context, scope, phone, language),
-    ),
+  return runWithinLimit(
+    context,
+    PHONE_DAILY_LIMIT,
+    `${scope.purpose}:${phone}`,
+    () =>
+      runWithinLimit(context, overallLimit, '', () =>
+        deliverCode(context, scope, phone, language),
+      ),
   );
 }
 
