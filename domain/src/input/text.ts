@@ -5,6 +5,7 @@ export const MAX_FIELD_LENGTH = 200;
 export const INPUT_ERROR_CODES = [
   'required',
   'invalid_value',
+  'too_short',
   'too_long',
   'amount_format',
   'amount_ambiguous',
@@ -39,4 +40,36 @@ export function normalizeInput(text: string): string {
     .replace(/[\p{Pd}\u2212]/gu, '-')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Lengths count code points after trimming. With `minLength: 0` it can be empty. */
+export interface TextRules {
+  minLength: number;
+  maxLength: number;
+  isMultiline?: boolean;
+}
+
+/** Joiners and emoji tags are kept, because they change how text is drawn. */
+const NON_PRINTING_CHARACTERS =
+  /(?![\n\t\u200C\u200D]|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+
+/** Parses a name or a message. Punctuation and markup stay as typed. */
+export function parseText(
+  text: string,
+  { minLength, maxLength, isMultiline }: TextRules,
+): ParseResult<string> {
+  const printableText = text
+    .replace(/\r\n?/g, '\n')
+    .replace(NON_PRINTING_CHARACTERS, '')
+    .trim();
+  const value = isMultiline
+    ? printableText
+    : printableText.replace(/\s+/g, ' ');
+  const codePointCount = [...value].length;
+  if (codePointCount < minLength) {
+    return { ok: false, error: minLength === 1 ? 'required' : 'too_short' };
+  }
+  return codePointCount > maxLength
+    ? { ok: false, error: 'too_long' }
+    : { ok: true, value };
 }

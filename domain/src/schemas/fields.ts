@@ -5,25 +5,40 @@ import {
   parseNewPassword,
   parseSmsCode,
 } from '../input/credentials';
-import { MAX_FIELD_LENGTH, type ParseResult } from '../input/text';
+import {
+  MAX_FIELD_LENGTH,
+  type ParseResult,
+  parseText,
+  type TextRules,
+} from '../input/text';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../limits';
 import { type AmountRange, toDecimalAmount, toMinorUnits } from '../money';
 
 /** Wraps a parser of typed text. The issue's message is the InputErrorCode. */
-function createParsedField<Value>(
-  parseText: (text: string) => ParseResult<Value>,
+export function createParsedField<Value>(
+  parseInput: (text: string) => ParseResult<Value>,
+  maxRawLength: number = MAX_FIELD_LENGTH,
 ): z.ZodType<Value, string> {
   return z
     .string()
-    .max(MAX_FIELD_LENGTH, 'too_long')
+    .max(maxRawLength, 'too_long')
     .transform((text, context) => {
-      const result = parseText(text);
+      const result = parseInput(text);
       if (result.ok) {
         return result.value;
       }
       context.addIssue(result.error);
       return z.NEVER;
     });
+}
+
+/** A name or a message that a person types. */
+export function createTextField(rules: TextRules): z.ZodType<string, string> {
+  // A code point is up to two UTF-16 units, and trimming can shorten the text.
+  return createParsedField(
+    text => parseText(text, rules),
+    2 * rules.maxLength + MAX_FIELD_LENGTH,
+  );
 }
 
 export const idSchema = z.guid();
