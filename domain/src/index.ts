@@ -6,6 +6,7 @@ export * from './language';
 export * from './limits';
 export * from './money';
 export * from './months';
+export * from './notificationRefTypes';
 export * from './paymentRules';
 export * from './roles';
 export * from './schemas/auth';

@@ -17,6 +17,7 @@ import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
 import { notificationsModule } from './modules/notifications/module';
+import { createSocketPushSender } from './modules/notifications/push';
 import { pagesModule } from './modules/pages/module';
 import { paymentsModule } from './modules/payments/module';
 import { servicesModule } from './modules/services/module';
@@ -62,11 +63,13 @@ export async function createServer(
     config.DATABASE_POOL_SIZE,
     logger,
   );
+  const database = createDatabase(pool);
   const context: ServerContext = {
     ...adapters,
     config,
     logger,
-    database: createDatabase(pool),
+    database,
+    pushSender: createSocketPushSender(database),
     runHook: createHookRunner(MODULES.flatMap(module => module.hooks ?? [])),
   };
   await migrateDatabase(context.database, logger);

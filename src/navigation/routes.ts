@@ -21,6 +21,13 @@ export type RootStackParamList = {
   Settings: undefined;
 };
 
+export type RouteTarget = {
+  [Name in keyof RootStackParamList]: {
+    name: Name;
+    params?: RootStackParamList[Name];
+  };
+}[keyof RootStackParamList];
+
 export type RootScreenProps<RouteName extends keyof RootStackParamList> =
   StackScreenProps<RootStackParamList, RouteName>;
 

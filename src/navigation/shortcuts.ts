@@ -9,17 +9,10 @@ import {
   useAccount,
   useContract,
 } from '../hooks/useAccount';
-import type { RootStackParamList } from './routes';
+import type { RouteTarget } from './routes';
 
 /** Home's quick tiles, or the tiles of Menu. */
 type Placement = 'home' | 'menu';
-
-type RouteTarget = {
-  [Name in keyof RootStackParamList]: {
-    name: Name;
-    params?: RootStackParamList[Name];
-  };
-}[keyof RootStackParamList];
 
 interface ShortcutDefinition {
   id: string;

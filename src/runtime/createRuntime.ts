@@ -1,4 +1,8 @@
-import { type Language, selectLanguage } from '@domivo/domain';
+import {
+  type Language,
+  selectLanguage,
+  type ServerEvent,
+} from '@domivo/domain';
 import type { i18n as I18n } from 'i18next';
 import { persistStore } from 'redux-persist';
 import { createI18n } from '../i18n/createI18n';
@@ -9,6 +13,7 @@ import { createHttpClient } from '../services/httpClient';
 import { Session } from '../services/Session';
 import { type AppStore, createStore } from '../store/createStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
+import { Emitter } from '../utils/Emitter';
 
 /** The objects that live as long as the app. */
 export interface Runtime {
@@ -17,6 +22,8 @@ export interface Runtime {
   store: AppStore;
   session: Session;
   i18n: I18n;
+  /** Events of the socket. `ready` is emitted only after a reconnection. */
+  serverEvents: Emitter<ServerEvent>;
   /** Restores the persisted state and the session. Returns the stop function. */
   start(): () => void;
 }
@@ -43,6 +50,7 @@ export function createRuntime(
     createApiClient(httpClient, session),
   );
   const i18n = createI18n(getLanguage());
+  const serverEvents = new Emitter<ServerEvent>();
 
   function getLanguage(): Language {
     return (
@@ -67,5 +75,5 @@ export function createRuntime(
     };
   }
 
-  return { platform, apiUrl, store, session, i18n, start };
+  return { platform, apiUrl, store, session, i18n, serverEvents, start };
 }

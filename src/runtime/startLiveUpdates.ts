@@ -14,13 +14,20 @@ import type { Runtime } from './createRuntime';
 export function startLiveUpdates({
   apiUrl,
   platform,
+  serverEvents,
   session,
   store,
 }: Runtime): () => void {
   return setupListeners(store.dispatch, (dispatch, { onFocus, onOnline }) => {
     const socket = new EventSocket(apiUrl, session, {
-      onEvent: event => dispatch(api.util.invalidateTags(getEventTags(event))),
-      onReconnect: () => dispatch(onOnline()),
+      onEvent(event) {
+        dispatch(api.util.invalidateTags(getEventTags(event)));
+        serverEvents.emit(event);
+      },
+      onReconnect() {
+        dispatch(onOnline());
+        serverEvents.emit({ type: 'ready' });
+      },
     });
     socket.connect();
 

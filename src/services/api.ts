@@ -5,7 +5,15 @@ import type { ApiClient, ApiRequest } from './apiClient';
 import { type ApiError, toApiError } from './apiError';
 
 /** `Billing` and `Autopay` are identified by contract, `Payment` by payment. */
-const TAG_TYPES = ['Home', 'Billing', 'Payment', 'Autopay'] as const;
+const TAG_TYPES = [
+  'Home',
+  'Billing',
+  'Payment',
+  'Autopay',
+  'Inbox',
+  'Offer',
+  'Profile',
+] as const;
 
 type TagType = (typeof TAG_TYPES)[number];
 

@@ -16,6 +16,8 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
         { type: 'Autopay', id: event.contractId },
       ];
     case 'notification.created':
+    case 'notification.read':
+      return ['Home', 'Inbox'];
     case 'ready':
       return [];
   }

@@ -20,7 +20,12 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     contractId: idSchema,
     paymentId: idSchema,
   }),
-  z.object({ type: z.literal('notification.created'), contractId: idSchema }),
+  z.object({
+    type: z.literal('notification.created'),
+    contractId: idSchema,
+    sequence: z.int(),
+  }),
+  z.object({ type: z.literal('notification.read') }),
 ]);
 
 export type SocketAuthentication = z.output<typeof socketAuthenticationSchema>;

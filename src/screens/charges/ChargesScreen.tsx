@@ -14,7 +14,7 @@ import {
   useGetChargesInfiniteQuery,
   useGetChargeSummaryQuery,
 } from '../../services/endpoints/chargesApi';
-import { getVisibleData } from '../../services/queryResult';
+import { listPageItems } from '../../services/paging';
 import { BalanceSummary } from './BalanceSummary';
 import { ChargeRow } from './ChargeRow';
 import { getChartEndMonth } from './chartPeriod';
@@ -44,8 +44,7 @@ export function ChargesScreen({
   });
   const queries = [summaryQuery, chargesQuery];
   const refresh = useBillingRefresh(queries);
-  const charges =
-    getVisibleData(chargesQuery)?.pages.flatMap(page => page.items) ?? [];
+  const charges = listPageItems(chargesQuery);
 
   const emptyAction = serviceId
     ? {

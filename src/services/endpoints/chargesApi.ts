@@ -7,6 +7,7 @@ import {
   type Page,
 } from '@domivo/domain';
 import { api, type ApiTag } from '../api';
+import { definePagedQuery, type PageCursor } from '../paging';
 
 function getFilterTags(
   _result: unknown,
@@ -19,20 +20,12 @@ function getFilterTags(
 export const { useGetChargesInfiniteQuery, useGetChargeSummaryQuery } =
   api.injectEndpoints({
     endpoints: build => ({
-      getCharges: build.infiniteQuery<
-        Page<Charge>,
-        ChargeFilter,
-        string | null
-      >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
-        query: ({ queryArg, pageParam }) => ({
+      getCharges: build.infiniteQuery<Page<Charge>, ChargeFilter, PageCursor>({
+        ...definePagedQuery((params: ChargeFilter) => ({
           url: '/charges',
-          params: { ...queryArg, cursor: pageParam },
+          params,
           responseSchema: chargePageSchema,
-        }),
+        })),
         providesTags: getFilterTags,
       }),
       getChargeSummary: build.query<ChargeSummary, ChargeFilter>({

@@ -5,6 +5,7 @@ import type { ServerContext } from '../../ServerContext';
 import type { AccountChanges } from '../billing/hooks';
 import { matchPermittedUser, publishContractEvent } from '../contracts/links';
 import type { PaymentCompletion } from '../payments/hooks';
+import type { UserErasure } from '../users/hooks';
 import { autopays } from './tables';
 
 export const deleteGatewayCardJob = defineJob<{ cardToken: string }>(
@@ -79,6 +80,13 @@ export function removeCardsOfFormerOwners(
       ),
     ),
   );
+}
+
+export function removeCardsOfErasedUser(
+  transaction: Transaction,
+  { userId }: UserErasure,
+): Promise<void> {
+  return removeCards(transaction, eq(autopays.cardUserId, userId));
 }
 
 /** Makes the card of a succeeded payment the contract's card, given consent. */

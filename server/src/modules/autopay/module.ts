@@ -6,9 +6,11 @@ import {
   contractSynchronizedHook,
 } from '../billing/hooks';
 import { paymentCompletedHook } from '../payments/hooks';
+import { userErasureHook } from '../users/hooks';
 import {
   deleteGatewayCardJob,
   deleteUnusedGatewayCard,
+  removeCardsOfErasedUser,
   removeCardsOfFormerOwners,
   saveConsentedCard,
 } from './cards';
@@ -32,6 +34,7 @@ export const autopayModule: ServerModule = {
     handleHook(contractSynchronizedHook, enqueueAttemptIfDue),
     handleHook(paymentCompletedHook, saveConsentedCard),
     handleHook(paymentCompletedHook, reportAttempt),
+    handleHook(userErasureHook, removeCardsOfErasedUser),
   ],
   registerRoutes: registerAutopayRoutes,
 };

@@ -5,6 +5,7 @@ import {
   check,
   foreignKey,
   index,
+  integer,
   pgEnum,
   pgTable,
   type PgUUIDBuilderInitial,
@@ -81,6 +82,8 @@ export const contractLinks = pgTable(
     role: contractRoleEnum().notNull(),
     /** The contract's phone when an owner's link was confirmed. */
     confirmedPhone: text(),
+    /** Stored on the link, with which its notifications are deleted. */
+    unreadNotificationCount: integer().notNull().default(0),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   table => [

@@ -1,51 +1,80 @@
-import type { Language, Notification, Page, PageQuery } from '@domivo/domain';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../database/connection';
+import type { InboxQuery, Language, Notification, Page } from '@domivo/domain';
 import {
-  createPage,
-  getPageParameters,
-  matchRowsAfterCursor,
-} from '../../http/paging';
+  and,
+  desc,
+  eq,
+  gt,
+  lt,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { selectIsoInstant } from '../../database/columns';
+import type { Database } from '../../database/connection';
 import { notifications } from './tables';
+
+const MAX_SEQUENCE = 2 ** 31 - 1;
+
+type NotificationSelection = {
+  [Field in Exclude<keyof Notification, 'userId'>]: SQL<Notification[Field]>;
+};
 
 export interface NotificationQueries {
   listNotifications(
     userId: string,
     language: Language,
-    page: PageQuery,
+    query: InboxQuery,
   ): Promise<Page<Notification>>;
+}
+
+export function selectNotification(
+  language: SQLWrapper,
+): NotificationSelection {
+  return {
+    id: sql`${notifications.id}`,
+    contractId: sql`${notifications.contractId}`,
+    sequence: sql`${notifications.sequence}`,
+    kind: sql`${notifications.kind}`,
+    refType: sql`${notifications.refType}`,
+    refId: sql`${notifications.refId}`,
+    title: sql`${notifications.title} ->> ${language}::text`,
+    read: sql`${notifications.isRead}`,
+    at: selectIsoInstant(notifications.createdAt),
+  };
 }
 
 export function prepareNotificationQueries(
   database: Database,
 ): NotificationQueries {
   const pageQuery = database
-    .select()
+    .select(selectNotification(sql.placeholder('language')))
     .from(notifications)
     .where(
       and(
         eq(notifications.userId, sql.placeholder('userId')),
-        matchRowsAfterCursor(notifications.createdAt, notifications.id),
+        lt(notifications.sequence, sql.placeholder('beforeSequence')),
+        gt(notifications.sequence, sql.placeholder('afterSequence')),
       ),
     )
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .orderBy(desc(notifications.sequence))
     .limit(sql.placeholder('rowLimit'))
     .prepare('select_notification_page');
 
   return {
-    async listNotifications(userId, language, page) {
+    async listNotifications(userId, language, query) {
+      const { cursor, limit, afterSequence = 0 } = query;
       const rows = await pageQuery.execute({
         userId,
-        ...getPageParameters(page),
+        language,
+        afterSequence,
+        beforeSequence: cursor ?? MAX_SEQUENCE,
+        rowLimit: limit + 1,
       });
-      const items = rows.map(row => ({
-        ...row,
-        id: String(row.id),
-        title: row.title[language],
-        read: row.isRead,
-        at: row.createdAt.toISOString(),
-      }));
-      return createPage(items, page.limit, item => item.at);
+      const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+      return {
+        items: rows.slice(0, limit).map(row => Object.assign(row, { userId })),
+        nextCursor: lastRow ? String(lastRow.sequence) : null,
+      };
     },
   };
 }

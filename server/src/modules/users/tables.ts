@@ -1,6 +1,7 @@
-import { LANGUAGES } from '@domivo/domain';
+import { LANGUAGES, type NotificationTopic } from '@domivo/domain';
 import type { NotNull } from 'drizzle-orm';
 import {
+  integer,
   pgTable,
   type PgUUIDBuilderInitial,
   text,
@@ -16,6 +17,13 @@ export const users = pgTable('users', {
   phone: text(),
   /** Language of the latest sign-in. */
   language: text({ enum: LANGUAGES }).notNull(),
+  mutedNotificationTopics: text()
+    .$type<NotificationTopic>()
+    .array()
+    .notNull()
+    .default([]),
+  /** The `sequence` of the user's newest notification. */
+  notificationSequence: integer().notNull().default(0),
   createdAt: defineInstantColumn().notNull().defaultNow(),
 });
 

@@ -1,0 +1,119 @@
+import { type ContractPermission, PERMITTED_ROLES } from '@domivo/domain';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { NOW } from '../../database/columns';
+import {
+  getOnlyRow,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
+import { defineJob, enqueueJobs } from '../../jobs/definitions';
+import type { ServerContext } from '../../ServerContext';
+import { buildings } from '../addresses/tables';
+import type { ContractUser } from '../contracts/links';
+import { contractLinks, contracts } from '../contracts/tables';
+import { type NotificationContent, notifyUsers } from './service';
+import { type BroadcastRecord, broadcasts } from './tables';
+
+/** A batch locks its users' rows, so it is kept short. */
+export const BROADCAST_BATCH_SIZE = 500;
+
+/** The users of a building, of a complex, or with neither id all users. */
+export interface Audience {
+  complexId?: string | null;
+  buildingId?: string | null;
+  /** Limits the audience to the roles that have it. */
+  permission?: ContractPermission;
+}
+
+interface BroadcastReference {
+  broadcastId: string;
+}
+
+export const continueBroadcastJob = defineJob<BroadcastReference>(
+  'continue_broadcast',
+  { priority: 'bulk', getKey: ({ broadcastId }) => broadcastId },
+);
+
+/**
+ * Notifies each user of `audience` once, by a job that starts when the
+ * transaction commits. Returns the id of the broadcast.
+ */
+export async function notifyAudience(
+  transaction: Transaction,
+  { complexId, buildingId, permission }: Audience,
+  content: NotificationContent & { smsText?: string },
+): Promise<string> {
+  const { broadcastId } = getOnlyRow(
+    await transaction
+      .insert(broadcasts)
+      .values({ complexId, buildingId, permission, ...content })
+      .returning({ broadcastId: broadcasts.id }),
+  );
+  await enqueueJobs(transaction, continueBroadcastJob, [{ broadcastId }]);
+  return broadcastId;
+}
+
+/** Pairs each user of the next batch with their first matching contract. */
+function listNextRecipients(
+  transaction: Transaction,
+  { complexId, buildingId, permission, lastUserId }: BroadcastRecord,
+): Promise<ContractUser[]> {
+  const { userId, contractId, role, createdAt } = contractLinks;
+  const contractQuery = transaction
+    .select({ id: contracts.id })
+    .from(contracts)
+    .innerJoin(buildings, eq(buildings.id, contracts.buildingId))
+    .where(
+      and(
+        complexId ? eq(buildings.complexId, complexId) : undefined,
+        buildingId ? eq(buildings.id, buildingId) : undefined,
+      ),
+    );
+  return transaction
+    .selectDistinctOn([userId], { userId, contractId })
+    .from(contractLinks)
+    .where(
+      and(
+        lastUserId ? gt(userId, lastUserId) : undefined,
+        permission ? inArray(role, PERMITTED_ROLES[permission]) : undefined,
+        inArray(contractId, contractQuery).if(complexId ?? buildingId),
+      ),
+    )
+    .orderBy(userId, createdAt)
+    .limit(BROADCAST_BATCH_SIZE);
+}
+
+/**
+ * Notifies one batch and enqueues the next. The notifications commit with the
+ * cursor, so a repeated or concurrent run notifies nobody twice.
+ */
+export function continueBroadcast(
+  { database }: ServerContext,
+  { broadcastId }: BroadcastReference,
+): Promise<void> {
+  return runTransaction(database, async transaction => {
+    const isTarget = eq(broadcasts.id, broadcastId);
+    const [broadcast] = await transaction
+      .select()
+      .from(broadcasts)
+      .where(and(isTarget, isNull(broadcasts.notifiedAt)))
+      .for('no key update');
+    if (!broadcast) {
+      return;
+    }
+    const recipients = await listNextRecipients(transaction, broadcast);
+    const notifiedCount = await notifyUsers(transaction, recipients, broadcast);
+    const lastUserId = recipients[BROADCAST_BATCH_SIZE - 1]?.userId ?? null;
+    await transaction
+      .update(broadcasts)
+      .set({
+        lastUserId,
+        recipientCount: sql`${broadcasts.recipientCount} + ${notifiedCount}`,
+        notifiedAt: lastUserId ? null : NOW,
+      })
+      .where(isTarget);
+    if (lastUserId) {
+      await enqueueJobs(transaction, continueBroadcastJob, [{ broadcastId }]);
+    }
+  });
+}

@@ -1,0 +1,18 @@
+import type { Notification, NotificationRefType } from '@domivo/domain';
+import type { RouteTarget } from './routes';
+
+type TargetFactory = (refId: string) => RouteTarget;
+
+/** The screen that a tap opens, once the notification's contract is selected. */
+const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
+  payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
+};
+
+/** Returns undefined for a `refType` that only a later version of the app knows. */
+export function getNotificationTarget({
+  refType,
+  refId,
+}: Notification): RouteTarget | undefined {
+  const targets: Partial<Record<string, TargetFactory>> = NOTIFICATION_TARGETS;
+  return targets[refType]?.(refId);
+}
