@@ -7,11 +7,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/app/**'];
 
 const NATIVE_ONLY_LIBRARIES = [
   '@react-native-async-storage/async-storage',
+  '@react-native-camera-roll/camera-roll',
   '@react-native-community/netinfo',
   'react-native-app-auth',
   'react-native-device-info',
+  'react-native-fs',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-permissions',
+  'react-native-share',
+  'react-native-vision-camera',
 ];
 
 /** A server module imports only modules listed before it: there is no cycle. */

@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'immer',
+  'qr/',
   'react-redux',
 ];
 

@@ -96,13 +96,29 @@ describe('Android project', () => {
     ]);
   });
 
-  it('requests only network permissions', () => {
+  it('requests only the permissions that the app uses', () => {
     expect(
       findCaptures(
         manifest,
         /"android\.permission\.(\w+)"(?!\s+tools:node="remove")/g,
       ),
-    ).toEqual(['INTERNET', 'ACCESS_NETWORK_STATE']);
+    ).toEqual([
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'RECORD_AUDIO',
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('limits the storage permissions to Android 9 and earlier', () => {
+    expect(
+      findCaptures(
+        manifest,
+        /_EXTERNAL_STORAGE" android:maxSdkVersion="(\d+)"/g,
+      ),
+    ).toEqual(['28', '28']);
   });
 
   it('declares the supported languages', () => {
@@ -201,13 +217,21 @@ describe('iOS project', () => {
     );
   });
 
-  it('has no cleartext exception and no usage description in release', () => {
+  it('has no cleartext exception in release', () => {
     expect(findBuildSetting('INFOPLIST_FILE')).toEqual([
       'Domivo/Debug/Info.plist',
       'Domivo/Info.plist',
     ]);
     expect(releasePlist).not.toContain('NSAppTransportSecurity');
-    expect(releasePlist).not.toContain('UsageDescription');
+  });
+
+  it.each(LANGUAGES)('words every usage description in %s', language => {
+    const filePath = `Domivo/${language}.lproj/InfoPlist.strings`;
+
+    expect(project).toContain(`path = ${filePath};`);
+    expect(
+      findCaptures(readProjectFile(`ios/${filePath}`), /^"(\w+)" = ".+";$/gm),
+    ).toEqual(findCaptures(releasePlist, /<key>(\w+UsageDescription)</g));
   });
 
   it('adds only local network access in debug', () => {

@@ -3,6 +3,10 @@ import type {
   KeyValueStorage,
   PlatformServices,
 } from '../../src/platform/PlatformServices';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
+import { browserDownloads } from './browserDownloads';
+import { browserPermissions } from './browserPermissions';
+import { browserGallery, browserShare } from './browserShare';
 import { CALLBACK_URI, openBrowserSheet } from './browserSheet';
 import { signIn } from './browserSignIn';
 
@@ -45,4 +49,9 @@ export const browserPlatform: PlatformServices = {
     getAppVersion: () => version,
     getLanguageTags: () => [...navigator.languages],
   },
+  permissions: browserPermissions,
+  share: browserShare,
+  downloads: browserDownloads,
+  gallery: browserGallery,
+  BarcodeScanner: BrowserBarcodeScanner,
 };

@@ -1,4 +1,8 @@
 import type { Language, TokenPair } from '@domivo/domain';
+import type { BarcodeScanner } from './BarcodeScanner';
+import type { Downloads, Gallery } from './Downloads';
+import type { Permissions } from './Permissions';
+import type { Share } from './Share';
 
 export interface SignInRequest {
   authorizationEndpoint: string;
@@ -55,4 +59,9 @@ export interface PlatformServices {
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
+  permissions: Permissions;
+  share: Share;
+  downloads: Downloads;
+  gallery: Gallery;
+  BarcodeScanner: BarcodeScanner;
 }

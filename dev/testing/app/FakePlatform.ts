@@ -1,5 +1,7 @@
 import { PAYMENT_RETURN_URI } from '@domivo/domain';
+import type { PermissionStatus } from '../../../src/platform/Permissions';
 import type { PlatformServices } from '../../../src/platform/PlatformServices';
+import { FakeDownloads } from './FakeDownloads';
 
 /** In-memory adapters. Their storage outlasts a restart of the app. */
 export class FakePlatform implements PlatformServices {
@@ -48,6 +50,23 @@ export class FakePlatform implements PlatformServices {
     getAppVersion: () => '1.2.3',
     getLanguageTags: () => this.languageTags,
   };
+
+  permissions = {
+    requestPermission: jest.fn(
+      async (): Promise<PermissionStatus> => 'granted',
+    ),
+    openSettings: jest.fn(async () => {}),
+  };
+
+  share = {
+    shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+  };
+
+  downloads = new FakeDownloads();
+  gallery = { saveVideo: jest.fn(async () => {}) };
+  /** A test scans by calling `onScan` of the last props. */
+  BarcodeScanner = jest.fn(() => null);
 
   setConnected(isConnected: boolean) {
     this.isConnected = isConnected;

@@ -2,8 +2,13 @@ import type { PlatformServices } from '../PlatformServices';
 import { createBrowser } from './browser';
 import { createConnectivity } from './connectivity';
 import { createDeviceInfo } from './deviceInfo';
+import { createDownloads } from './downloads';
+import { createGallery } from './gallery';
 import { createKeyValueStorage } from './keyValueStorage';
+import { NativeBarcodeScanner } from './NativeBarcodeScanner';
+import { createPermissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
+import { createShare } from './share';
 
 export function createNativePlatform(): PlatformServices {
   return {
@@ -12,5 +17,10 @@ export function createNativePlatform(): PlatformServices {
     keyValueStorage: createKeyValueStorage(),
     connectivity: createConnectivity(),
     deviceInfo: createDeviceInfo(),
+    permissions: createPermissions(),
+    share: createShare(),
+    downloads: createDownloads(),
+    gallery: createGallery(),
+    BarcodeScanner: NativeBarcodeScanner,
   };
 }
