@@ -1,0 +1,162 @@
+import {
+  createPageSchema,
+  hasStaffPermission,
+  idSchema,
+  isComplexRole,
+  MAX_PAGE_SIZE,
+  type PageQuery,
+  pageQuerySchema,
+  STAFF_ROLES,
+} from '@domivo/domain';
+import { inArray } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Transaction } from '../../database/connection';
+import type { HttpApp } from '../../http/app';
+import type { ServerContext } from '../../ServerContext';
+import {
+  type ChangeOptions,
+  registerStaffChange,
+  type StaffRequest,
+} from './changes';
+import { defineFilter } from './filters';
+import {
+  createRecordQueries,
+  matchAll,
+  type RecordQueries,
+  type RecordTable,
+  type ResourceDefinition,
+} from './records';
+
+const MAX_CURSOR_LENGTH = 4000;
+
+export interface RecordParams {
+  id: string;
+}
+
+export interface StaffResource<Table extends RecordTable, Item>
+  extends ResourceDefinition<Table, Item>, RecordQueries<Item> {
+  app: HttpApp;
+  context: ServerContext;
+  paramsSchema: z.ZodType<RecordParams>;
+}
+
+/** Registers GET /staff/NAME and GET /staff/NAME/:id. */
+export function registerStaffResource<Table extends RecordTable, Item>(
+  app: HttpApp,
+  context: ServerContext,
+  definition: ResourceDefinition<Table, Item>,
+): StaffResource<Table, Item> {
+  const { name, table } = definition;
+  const itemSchema: z.ZodType = definition.itemSchema;
+  const isScopeRequired = STAFF_ROLES.some(
+    role => isComplexRole(role) && hasStaffPermission(role, name, 'read'),
+  );
+  if (isScopeRequired && !definition.complexId) {
+    throw new Error(
+      `resource=${name} is open to a dispatcher or a guard and has no complexId`,
+    );
+  }
+  const queries = createRecordQueries(context, definition);
+  const recordIdSchema: z.ZodType<string, string> =
+    table.id.dataType === 'number' ? z.string().regex(/^\d{1,15}$/) : idSchema;
+  const paramsSchema = z.object({ id: recordIdSchema });
+  const filters = Object.entries({
+    ids: defineFilter(
+      z
+        .string()
+        .transform(text => text.split(','))
+        .pipe(z.array(recordIdSchema).max(MAX_PAGE_SIZE)),
+      ids => inArray(table.id, ids),
+    ),
+    ...definition.filters,
+  });
+  const querySchema: z.ZodType<PageQuery & Record<string, unknown>> = z.object({
+    ...Object.fromEntries(
+      filters.map(([key, { schema }]) => [key, schema.optional()]),
+    ),
+    cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
+    limit: pageQuerySchema.shape.limit,
+  });
+
+  app.get(
+    `/staff/${name}`,
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: `List the records of ${name}`,
+        querystring: querySchema,
+        response: { 200: createPageSchema(itemSchema) },
+      },
+    },
+    ({ staff, query }) => {
+      const conditions = filters
+        .filter(([key]) => query[key] !== undefined)
+        .map(([key, filter]) => filter.match(query[key]));
+      return queries.listRecords(staff, matchAll(conditions), query);
+    },
+  );
+
+  app.get(
+    `/staff/${name}/:id`,
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: `Read a record of ${name}`,
+        params: paramsSchema,
+        response: { 200: itemSchema },
+      },
+    },
+    ({ staff, params }) =>
+      queries.getRecord(context.database, staff, params.id),
+  );
+
+  return { ...definition, ...queries, app, context, paramsSchema };
+}
+
+interface RecordAction<Item, Body, Prepared, Result> extends ChangeOptions<
+  RecordParams,
+  Body,
+  Prepared
+> {
+  /** The last path segment, and the audit entry's verb. */
+  action: string;
+  /** Describes the result. Without it, the route answers the changed record. */
+  response?: z.ZodType;
+  /** `record` is locked, and within the complex of `staff`. */
+  apply(
+    transaction: Transaction,
+    input: StaffRequest<RecordParams, Body> & {
+      record: Item;
+      prepared: Prepared;
+    },
+  ): Promise<Result>;
+  /** Runs after the commit and returns what `response` describes. */
+  complete?(result: Result, input: StaffRequest<RecordParams, Body>): unknown;
+}
+
+/** Registers POST /staff/NAME/:id/ACTION. */
+export function registerStaffAction<Item, Body, Prepared, Result>(
+  resource: StaffResource<RecordTable, Item>,
+  recordAction: RecordAction<Item, Body, Prepared, Result>,
+): void {
+  const { app, context, name } = resource;
+  const { action, response, complete } = recordAction;
+  registerStaffChange<RecordParams, Body, Prepared, Result>(app, context, {
+    ...recordAction,
+    method: 'POST',
+    url: `/staff/${name}/:id/${action}`,
+    params: resource.paramsSchema,
+    response: response ?? resource.itemSchema,
+    async apply(transaction, input) {
+      const { staff, params } = input;
+      const record = await resource.lockRecord(transaction, staff, params.id);
+      return recordAction.apply(transaction, { ...input, record });
+    },
+    async complete(result, input) {
+      const payload = complete ? await complete(result, input) : result;
+      return response
+        ? payload
+        : resource.getRecord(context.database, input.staff, input.params.id);
+    },
+  });
+}
