@@ -28,6 +28,7 @@ const SERVER_MODULE_ORDER = [
   'events',
   'sessions',
   'verification',
+  'staff',
   'contracts',
   'access',
   'idempotency',

@@ -21,6 +21,9 @@ import { createFlat, type FlatDefinition } from './addresses';
 import { createHistory, getNextChargeTime } from './history';
 import { TARIFFS } from './tariffs';
 
+/** Precedes all seeded history, which the household would otherwise not see. */
+const FLAT_ASSIGNMENT_TIME = new Date('2020-09-01T09:00:00Z');
+
 export interface ContractDefinition {
   contractNumber: string;
   password: string;
@@ -96,7 +99,7 @@ export function createContract(
         .returning(),
     );
     await updateMonthlyFees(transaction, [accountId]);
-    await assignFlat(transaction, contractId, flatId);
+    await assignFlat(transaction, contractId, flatId, FLAT_ASSIGNMENT_TIME);
     await setContractPassword(transaction, contractId, password, 'en');
     const userId = await upsertUser(transaction, { phone }, 'en');
     if (definition.isLinked) {

@@ -1,6 +1,7 @@
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import type { DevContext } from '../DevContext';
 import { createContract } from './contracts';
+import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
 
 /** Creates each test login that the database lacks. */
@@ -15,4 +16,5 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
       await createContract(devContext, login);
     }
   }
+  await seedStaffLogins(devContext);
 }

@@ -29,6 +29,7 @@ export type ApiClient = Record<
 export function createApiClient(
   baseUrl: string,
   accessToken?: string,
+  defaultHeaders?: Record<string, string>,
 ): ApiClient {
   async function sendRequest({
     method,
@@ -41,6 +42,7 @@ export function createApiClient(
       headers: {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...defaultHeaders,
         ...headers,
       },
       body: JSON.stringify(body),

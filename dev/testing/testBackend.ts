@@ -1,8 +1,9 @@
-import type { ContractRole } from '@domivo/domain';
+import type { ContractRole, StaffRole } from '@domivo/domain';
 import { afterAll, afterEach } from 'vitest';
 import type { z } from 'zod';
 import { contractLinks } from '../../server/src/modules/contracts/tables';
 import { UNMATCHED_SCHEDULE } from '../environment';
+import { type ContractAddress, getContractAddress } from '../seed/staff';
 import {
   createSubscriber,
   type Subscriber,
@@ -10,6 +11,7 @@ import {
 } from '../seed/subscribers';
 import { type Backend, startBackend } from '../startBackend';
 import { type ApiClient, createApiClient } from './apiClient';
+import { createTestStaff, type TestStaff } from './staffClient';
 import { createTestDatabase } from './testDatabase';
 
 const TEST_ENVIRONMENT = {
@@ -36,6 +38,9 @@ export interface TestBackend extends Backend {
     owner: Subscriber,
     role: ContractRole,
   ): Promise<TestSubscriber>;
+  /** A dispatcher or a guard works in the complex of `resident`, or in a new one. */
+  createStaff(role: StaffRole, resident?: Subscriber): Promise<TestStaff>;
+  getAddress(resident: Subscriber): Promise<ContractAddress>;
   /** Returns the code of the latest SMS to `phone`. */
   readSmsCode(phone: string): Promise<string | undefined>;
   runSql(text: string, values?: unknown[]): Promise<unknown[]>;
@@ -89,6 +94,9 @@ export async function startTestBackend(
         .values({ userId: user.userId, contractId, role });
       return { ...user, contractId };
     },
+    createStaff: (role, resident) =>
+      createTestStaff(backend, { role, contractId: resident?.contractId }),
+    getAddress: ({ contractId }) => getContractAddress(database, contractId),
     async readSmsCode(phone) {
       const { body } = await control.get(
         `/sms?phone=${encodeURIComponent(phone)}`,

@@ -23,6 +23,7 @@ import { paymentsModule } from './modules/payments/module';
 import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
 import { socketModule } from './modules/socket/module';
+import { staffModule } from './modules/staff/module';
 import { verificationModule } from './modules/verification/module';
 import type { ServerContext } from './ServerContext';
 import type { ServerModule } from './ServerModule';
@@ -33,6 +34,7 @@ const MODULES: ServerModule[] = [
   pagesModule,
   sessionsModule,
   verificationModule,
+  staffModule,
   idempotencyModule,
   socketModule,
   notificationsModule,

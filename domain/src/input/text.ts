@@ -18,6 +18,11 @@ export const INPUT_ERROR_CODES = [
   'code_format',
   'password_too_short',
   'password_too_long',
+  'password_wrong',
+  'username_format',
+  'time_zone_unknown',
+  'flat_format',
+  'already_exists',
 ] as const;
 
 export type InputErrorCode = (typeof INPUT_ERROR_CODES)[number];

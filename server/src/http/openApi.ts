@@ -1,4 +1,8 @@
-import { problemSchema } from '@domivo/domain';
+import {
+  problemSchema,
+  STAFF_COOKIE_NAME,
+  STAFF_CSRF_HEADER,
+} from '@domivo/domain';
 import swagger from '@fastify/swagger';
 import type { FastifySchema, RouteOptions } from 'fastify';
 import { z } from 'zod';
@@ -32,6 +36,8 @@ function describeRoute({ schema, config }: RouteOptions): FastifySchema {
       { description: 'Success', ...convertSchema(responseSchema) },
     ],
   );
+  const securityScheme =
+    config?.access === 'staff' ? 'staffSession' : 'accessToken';
   return {
     ...schema,
     params: convertSchema(schema.params),
@@ -39,7 +45,7 @@ function describeRoute({ schema, config }: RouteOptions): FastifySchema {
     body: convertSchema(schema.body),
     headers: config?.isIdempotent ? IDEMPOTENCY_HEADERS : undefined,
     response: { ...Object.fromEntries(responses), default: PROBLEM_RESPONSE },
-    security: config?.access === 'public' ? [] : [{ accessToken: [] }],
+    security: config?.access === 'public' ? [] : [{ [securityScheme]: [] }],
   };
 }
 
@@ -53,6 +59,12 @@ export async function registerOpenApi(app: HttpApp): Promise<void> {
       components: {
         securitySchemes: {
           accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
+          staffSession: {
+            type: 'apiKey',
+            in: 'cookie',
+            name: STAFF_COOKIE_NAME,
+            description: `A request other than GET also needs the header ${STAFF_CSRF_HEADER}: 1.`,
+          },
         },
       },
     },

@@ -4,8 +4,10 @@ import type { RouteOptions } from 'fastify';
 /**
  * `public`: no token. `user`: a live auth session. `{ permission }`: also a
  * role with that permission in the contract that `contractId` selects.
+ * `staff`: a staff session whose role has the path's resource in STAFF_RESOURCES.
  */
-export type AccessRule = 'public' | 'user' | { permission: ContractPermission };
+export type AccessRule =
+  'public' | 'user' | 'staff' | { permission: ContractPermission };
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -14,11 +14,12 @@ import {
 import { appendRouteHook } from '../../http/routeConfig';
 import type { ServerContext } from '../../ServerContext';
 import { createAccessTokenVerifier, type Principal } from '../sessions/tokens';
+import { protectStaffRoute } from '../staff/authorization';
 import { type ContractAccess, prepareAccessQueries } from './queries';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set unless the route's access rule is `public`. */
+    /** Set unless the route's access rule is `public` or `staff`. */
     principal: Principal;
     /** Set when the route's access rule names a permission. */
     contractAccess: ContractAccess;
@@ -60,10 +61,8 @@ export function assertPermission(
 }
 
 /** Applies each later route's access rule, and throws for a route without one. */
-export function enforceAccessRules(
-  app: HttpApp,
-  { database, config }: ServerContext,
-): void {
+export function enforceAccessRules(app: HttpApp, context: ServerContext): void {
+  const { database, config } = context;
   const verifyAccessToken = createAccessTokenVerifier(config.SECRET_KEY);
   const queries = prepareAccessQueries(database);
 
@@ -106,6 +105,7 @@ export function enforceAccessRules(
 
   app.decorateRequest('principal');
   app.decorateRequest('contractAccess');
+  app.decorateRequest('staff');
   app.addHook('onRoute', route => {
     const access = route.config?.access;
     if (!access) {
@@ -114,6 +114,10 @@ export function enforceAccessRules(
       );
     }
     if (access === 'public') {
+      return;
+    }
+    if (access === 'staff') {
+      protectStaffRoute(route, context);
       return;
     }
     appendRouteHook(route, 'onRequest', authenticateRequest);

@@ -1,15 +1,20 @@
+import { PASS_LIMIT_SCOPES } from '@domivo/domain';
 import {
   boolean,
   foreignKey,
+  pgEnum,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
+export const passLimitScopeEnum = pgEnum('pass_limit_scope', PASS_LIMIT_SCOPES);
+
 export const complexes = pgTable('complexes', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull().unique(),
+  passLimitScope: passLimitScopeEnum().notNull().default('contract'),
 });
 
 export const buildings = pgTable(

@@ -1,5 +1,6 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
+import { NOW } from '../../database/columns';
 import { type Executor, getOnlyRow } from '../../database/connection';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
@@ -56,6 +57,7 @@ export async function assignFlat(
   executor: Executor,
   contractId: string,
   flatId: string | null,
+  flatAssignedAt: Date | SQL = NOW,
 ): Promise<void> {
   const selectParent = (column: SQLWrapper): SQL =>
     sql`(select ${column} from ${flats} where ${flats.id} = ${flatId})`;
@@ -63,6 +65,7 @@ export async function assignFlat(
     .update(contracts)
     .set({
       flatId,
+      flatAssignedAt,
       entranceId: selectParent(flats.entranceId),
       buildingId: selectParent(flats.buildingId),
     })

@@ -20,6 +20,7 @@ import {
 } from '../../database/columns';
 import { flats } from '../addresses/tables';
 import { defineUserColumn } from '../users/tables';
+import { selectSearchVector } from './searchVector';
 
 /** A billing account. Synchronization writes every column except the flat's. */
 export const contracts = pgTable(
@@ -42,6 +43,8 @@ export const contracts = pgTable(
     flatId: uuid(),
     entranceId: uuid(),
     buildingId: uuid(),
+    /** The household sees nothing of the flat from before this time. */
+    flatAssignedAt: defineInstantColumn().notNull().defaultNow(),
     /** When the account, with its balance, was requested from billing. */
     synchronizedAt: defineInstantColumn().notNull(),
     /** Start of the latest synchronization of this contract alone. */
@@ -52,6 +55,11 @@ export const contracts = pgTable(
   },
   table => [
     index('contracts_number_index').on(table.number),
+    index('contracts_number_prefix_index').on(
+      table.number.op('text_pattern_ops'),
+    ),
+    index('contracts_phone_index').on(table.phone),
+    index('contracts_search_index').using('gin', selectSearchVector(table)),
     index('contracts_flat_index').on(table.flatId),
     foreignKey({
       name: 'contracts_flat_fk',
