@@ -22,7 +22,10 @@ async function runDevEnvironment(): Promise<void> {
     apiPort: basePort,
     controlPort: basePort + 2,
     previewUrl: `http://127.0.0.1:${previewPort}`,
-    environment: { LOG_LEVEL: process.env.LOG_LEVEL || 'warn' },
+    environment: {
+      LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+      FILE_STORAGE_DIRECTORY: 'data/dev-files',
+    },
   });
   const saveFakeBilling = await persistFakeBilling(backend);
   await seedDatabase(backend);

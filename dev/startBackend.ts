@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { OAUTH_REDIRECT_URI, PAYMENT_RETURN_URI } from '@domivo/domain';
 import type { DestinationStream } from 'pino';
 import { loadConfig } from '../server/src/config';
@@ -35,6 +38,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const runningFakes = await startFakes(host);
   const { fakes } = runningFakes;
   const previewUris = previewUrl ? [`${previewUrl}/callback.html`] : [];
+  const temporaryDirectory = await mkdtemp(
+    path.join(tmpdir(), 'domivo-files-'),
+  );
   const config = loadConfig({
     ...DEV_ENVIRONMENT,
     ...runningFakes.environment,
@@ -44,6 +50,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     PUBLIC_URL: `http://${host}:${apiPort}`,
     AUTH_REDIRECT_URIS: [OAUTH_REDIRECT_URI, ...previewUris].join(),
     PAYMENT_RETURN_URIS: [PAYMENT_RETURN_URI, ...previewUris].join(),
+    FILE_STORAGE_DIRECTORY: temporaryDirectory,
     ...options.environment,
   });
   const logger = createLogger(config.LOG_LEVEL, options.logDestination);
@@ -71,6 +78,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       // Closing the fakes ends the calls that a fault has left unanswered.
       logger.level = 'silent';
       await Promise.all([server.close(), runningFakes.close()]);
+      await rm(temporaryDirectory, { recursive: true });
     },
   };
 }

@@ -5,6 +5,7 @@ import type {
 } from '../../src/platform/PlatformServices';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { browserDownloads } from './browserDownloads';
+import { browserImagePicker } from './browserImagePicker';
 import { browserPermissions } from './browserPermissions';
 import { browserGallery, browserShare } from './browserShare';
 import { CALLBACK_URI, openBrowserSheet } from './browserSheet';
@@ -28,6 +29,7 @@ export const browserPlatform: PlatformServices = {
     },
   },
   keyValueStorage,
+  imagePicker: browserImagePicker,
   secureStorage: {
     getSecret: key => keyValueStorage.getItem(`secret:${key}`),
     setSecret: (key, value) => keyValueStorage.setItem(`secret:${key}`, value),

@@ -37,15 +37,16 @@ export function createApiClient(
     body,
     headers,
   }: ApiRequest): Promise<ApiResponse> {
+    const isJsonBody = body !== undefined && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
       method,
       headers: {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(isJsonBody && { 'content-type': 'application/json' }),
         ...defaultHeaders,
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: isJsonBody ? JSON.stringify(body) : (body as FormData | undefined),
     });
     const text = await response.text();
     const isJson =

@@ -23,4 +23,5 @@ export * from './schemas/payments';
 export * from './schemas/problems';
 export * from './schemas/services';
 export * from './schemas/staff';
+export * from './schemas/uploads';
 export * from './staffRoles';

@@ -8,6 +8,7 @@ import {
   createListSchema,
   positiveIntegerSchema,
 } from './integrations/configFields';
+import { localDiskConfigSchema } from './integrations/files/localDisk';
 import { hyperswitchConfigSchema } from './integrations/payments/hyperswitch';
 import { kannelConfigSchema } from './integrations/sms/kannel';
 
@@ -63,6 +64,7 @@ export const configSchema = z.object({
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,
   ...kannelConfigSchema.shape,
+  ...localDiskConfigSchema.shape,
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -12,6 +12,7 @@ import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
 import { chargesModule } from './modules/charges/module';
+import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
@@ -24,6 +25,7 @@ import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
 import { socketModule } from './modules/socket/module';
 import { staffModule } from './modules/staff/module';
+import { uploadsModule } from './modules/uploads/module';
 import { verificationModule } from './modules/verification/module';
 import type { ServerContext } from './ServerContext';
 import type { ServerModule } from './ServerModule';
@@ -36,8 +38,10 @@ const MODULES: ServerModule[] = [
   verificationModule,
   staffModule,
   idempotencyModule,
+  filesModule,
   socketModule,
   notificationsModule,
+  uploadsModule,
   billingModule,
   authModule,
   servicesModule,

@@ -1,6 +1,7 @@
 import type { Language, TokenPair } from '@domivo/domain';
 import type { BarcodeScanner } from './BarcodeScanner';
 import type { Downloads, Gallery } from './Downloads';
+import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
 import type { Share } from './Share';
 
@@ -59,6 +60,7 @@ export interface PlatformServices {
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
+  imagePicker: ImagePicker;
   permissions: Permissions;
   share: Share;
   downloads: Downloads;

@@ -1,9 +1,12 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { toApiError } from './apiError';
 import type { Session } from './Session';
 
-export interface ApiRequest {
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'timeout' | 'signal' | 'onUploadProgress'
+> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   params?: object;

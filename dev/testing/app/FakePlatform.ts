@@ -46,6 +46,8 @@ export class FakePlatform implements PlatformServices {
     },
   };
 
+  imagePicker = { pickPhotos: jest.fn() };
+
   deviceInfo = {
     getAppVersion: () => '1.2.3',
     getLanguageTags: () => this.languageTags,

@@ -18,6 +18,8 @@ export const INPUT_ERROR_CODES = [
   'code_format',
   'password_too_short',
   'password_too_long',
+  'too_many_photos',
+  'photo_expired',
   'password_wrong',
   'username_format',
   'time_zone_unknown',

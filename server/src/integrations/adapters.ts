@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { BillingGateway } from './billing/BillingGateway';
 import { createTmForumGateway } from './billing/tmForum';
+import type { FileStorage } from './files/FileStorage';
+import { createLocalDiskStorage } from './files/localDisk';
 import { createHyperswitchGateway } from './payments/hyperswitch';
 import type { PaymentGateway } from './payments/PaymentGateway';
 import { createKannelGateway } from './sms/kannel';
@@ -11,6 +13,7 @@ export interface Adapters {
   billingGateway: BillingGateway;
   paymentGateway: PaymentGateway;
   smsGateway: SmsGateway;
+  fileStorage: FileStorage;
 }
 
 export function createAdapters(config: Config, logger: Logger): Adapters {
@@ -22,5 +25,6 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     }),
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
+    fileStorage: createLocalDiskStorage(config),
   };
 }

@@ -1,14 +1,13 @@
-import { isInputErrorCode, SMS_CODE_LENGTH } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import type { ApiErrorCode } from '../../services/apiError';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
-import { Column, Row } from '../Layout';
+import { Row } from '../Layout';
+import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
+import { useFieldErrorMessage } from './useFieldErrorMessage';
 
 export interface TextFieldProps<Input extends FieldValues, Output>
   extends
@@ -18,6 +17,7 @@ export interface TextFieldProps<Input extends FieldValues, Output>
   /** Shown below the field until an error replaces it. */
   hint?: string;
   suffix?: string;
+  counter?: string;
   isLarge?: boolean;
   /** By default an error appears once the field has been left or submitted. */
   showsErrorWhileTyping?: boolean;
@@ -31,45 +31,34 @@ export function TextField<Input extends FieldValues, Output>({
   label,
   hint,
   suffix,
+  counter,
   isLarge,
   showsErrorWhileTyping,
   errorValues,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactNode {
-  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const { field, fieldState, formState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
 
-  function getErrorMessage(): string | undefined {
-    const { error, isTouched } = fieldState;
-    const isErrorVisible =
-      isTouched ||
-      formState.isSubmitted ||
-      (showsErrorWhileTyping && field.value !== '');
-    if (!error || !isErrorVisible) {
-      return undefined;
-    }
-    if (isInputErrorCode(error.message)) {
-      return t(`inputErrors.${error.message}`, {
-        codeLength: SMS_CODE_LENGTH,
-        ...errorValues,
-      });
-    }
-    return t([
-      `errors.${error.message as ApiErrorCode}`,
-      'inputErrors.invalid_value',
-    ]);
-  }
-
-  const errorMessage = getErrorMessage();
-  const helperText = errorMessage ?? hint;
+  const isErrorVisible =
+    fieldState.isTouched ||
+    formState.isSubmitted ||
+    (showsErrorWhileTyping && field.value !== '');
+  const errorMessage = useFieldErrorMessage(
+    isErrorVisible ? fieldState.error : undefined,
+    errorValues,
+  );
   const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = errorMessage ? colors.error : validBorderColor;
 
   return (
-    <Column gap="sm">
-      <AppText variant="label">{label}</AppText>
+    <FieldFrame
+      label={label}
+      counter={counter}
+      hint={hint}
+      errorMessage={errorMessage}
+    >
       <Row
         style={[
           styles.box,
@@ -81,7 +70,7 @@ export function TextField<Input extends FieldValues, Output>({
           {...inputProps}
           ref={field.ref}
           aria-label={label}
-          accessibilityHint={helperText}
+          accessibilityHint={errorMessage ?? hint}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
@@ -94,6 +83,7 @@ export function TextField<Input extends FieldValues, Output>({
           style={[
             styles.input,
             isLarge && styles.largeInput,
+            inputProps.multiline && styles.multilineInput,
             { color: colors.text },
           ]}
         />
@@ -107,12 +97,7 @@ export function TextField<Input extends FieldValues, Output>({
           </AppText>
         )}
       </Row>
-      {helperText !== undefined && (
-        <AppText aria-live="polite" color={errorMessage ? 'error' : 'muted'}>
-          {helperText}
-        </AppText>
-      )}
-    </Column>
+    </FieldFrame>
   );
 }
 
@@ -132,6 +117,12 @@ const styles = StyleSheet.create({
     minHeight: 60,
     fontSize: TYPOGRAPHY.pageTitle.fontSize,
     fontWeight: '700',
+  },
+  multilineInput: {
+    minHeight: 132,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    textAlignVertical: 'top',
   },
   suffix: { paddingRight: SPACING.lg },
 });

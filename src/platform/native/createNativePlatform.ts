@@ -4,6 +4,7 @@ import { createConnectivity } from './connectivity';
 import { createDeviceInfo } from './deviceInfo';
 import { createDownloads } from './downloads';
 import { createGallery } from './gallery';
+import { createImagePicker } from './imagePicker';
 import { createKeyValueStorage } from './keyValueStorage';
 import { NativeBarcodeScanner } from './NativeBarcodeScanner';
 import { createPermissions } from './permissions';
@@ -17,6 +18,7 @@ export function createNativePlatform(): PlatformServices {
     keyValueStorage: createKeyValueStorage(),
     connectivity: createConnectivity(),
     deviceInfo: createDeviceInfo(),
+    imagePicker: createImagePicker(),
     permissions: createPermissions(),
     share: createShare(),
     downloads: createDownloads(),

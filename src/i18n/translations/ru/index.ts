@@ -9,4 +9,5 @@ export { default as linkContract } from './linkContract.json';
 export { default as menu } from './menu.json';
 export { default as pay } from './pay.json';
 export { default as paymentResult } from './paymentResult.json';
+export { default as photos } from './photos.json';
 export { default as settings } from './settings.json';

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import type { ApiErrorCode } from '../../services/apiError';
+import { RADIUS } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
+import type { PendingUpload } from './usePhotoUploads';
+
+/** Sending the same file again cannot succeed after these errors. */
+const PERMANENT_ERROR_CODES: ApiErrorCode[] = [
+  'photo_too_large',
+  'photo_resolution_too_high',
+  'photo_unsupported',
+];
+
+interface UploadRowProps {
+  upload: PendingUpload;
+  onRetry(): void;
+  onRemove(): void;
+}
+
+export function UploadRow({
+  upload: { photo, progress, error },
+  onRetry,
+  onRemove,
+}: UploadRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getErrorMessage = useErrorMessage();
+  const percent = Math.round(progress * 100);
+
+  return (
+    <Row>
+      <Image
+        aria-hidden
+        source={{ uri: photo.uri }}
+        style={[styles.preview, { backgroundColor: colors.mutedTint }]}
+      />
+      <Column isFlexible gap="sm">
+        {error ? (
+          <AppText role="alert" color="error">
+            {getErrorMessage(error)}
+          </AppText>
+        ) : (
+          <>
+            <AppText color="muted">
+              {t('photos.uploading', { percent })}
+            </AppText>
+            <View style={[styles.bar, { backgroundColor: colors.mutedTint }]}>
+              <View
+                style={[
+                  styles.bar,
+                  { width: `${percent}%`, backgroundColor: colors.primary },
+                ]}
+              />
+            </View>
+          </>
+        )}
+        {error && !PERMANENT_ERROR_CODES.includes(error.code) && (
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+        )}
+      </Column>
+      <IconButton icon="close" label={t('photos.discard')} onPress={onRemove} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: 52, height: 52, borderRadius: RADIUS.sm },
+  bar: { height: 6, borderRadius: RADIUS.round },
+});
