@@ -15,6 +15,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-fs',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-video',
   'react-native-permissions',
   'react-native-share',
   'react-native-vision-camera',
@@ -43,6 +44,8 @@ const SERVER_MODULE_ORDER = [
   'charges',
   'payments',
   'autopay',
+  'media',
+  'tv',
   'home',
 ];
 

@@ -1,4 +1,5 @@
 import { FakeBillingServer } from './FakeBillingServer';
+import { FakeMediaServer } from './FakeMediaServer';
 import { FakePaymentServer } from './FakePaymentServer';
 import type { FakeServer } from './FakeServer';
 import { FakeSmsServer } from './FakeSmsServer';
@@ -8,6 +9,7 @@ export interface Fakes {
   billing: FakeBillingServer;
   payment: FakePaymentServer;
   sms: FakeSmsServer;
+  media: FakeMediaServer;
 }
 
 export interface RunningFakes {
@@ -23,10 +25,12 @@ export async function startFakes(publicHost?: string): Promise<RunningFakes> {
     billing: new FakeBillingServer(),
     payment: new FakePaymentServer(),
     sms: new FakeSmsServer(),
+    media: new FakeMediaServer(),
   };
   await fakes.billing.start();
   await fakes.payment.start({ host: publicHost });
   await fakes.sms.start();
+  await fakes.media.start({ host: publicHost });
 
   const servers: FakeServer[] = Object.values(fakes);
   return {

@@ -1,4 +1,5 @@
 export * from './appLinks';
+export * from './features';
 export * from './input/amount';
 export * from './input/credentials';
 export * from './input/flat';
@@ -20,6 +21,7 @@ export * from './schemas/fields';
 export * from './schemas/home';
 export * from './schemas/notifications';
 export * from './schemas/payments';
+export * from './schemas/playback';
 export * from './schemas/problems';
 export * from './schemas/services';
 export * from './schemas/staff';

@@ -20,6 +20,7 @@ const PUBLIC_OPERATIONS = [
   'GET /auth/authorize',
   'GET /files/{directory}/{name}',
   'GET /health',
+  'GET /media/authorize',
   'GET /payments/return',
   'POST /auth/code',
   'POST /auth/password/code',

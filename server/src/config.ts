@@ -9,6 +9,7 @@ import {
   positiveIntegerSchema,
 } from './integrations/configFields';
 import { localDiskConfigSchema } from './integrations/files/localDisk';
+import { mediaConfigSchema } from './integrations/media/mediaConfig';
 import { hyperswitchConfigSchema } from './integrations/payments/hyperswitch';
 import { kannelConfigSchema } from './integrations/sms/kannel';
 
@@ -64,6 +65,7 @@ export const configSchema = z.object({
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,
   ...kannelConfigSchema.shape,
+  ...mediaConfigSchema.shape,
   ...localDiskConfigSchema.shape,
 });
 

@@ -17,6 +17,7 @@ import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
+import { mediaModule } from './modules/media/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
 import { pagesModule } from './modules/pages/module';
@@ -48,6 +49,7 @@ const MODULES: ServerModule[] = [
   chargesModule,
   paymentsModule,
   autopayModule,
+  mediaModule,
   homeModule,
 ];
 

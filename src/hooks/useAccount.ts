@@ -1,4 +1,9 @@
-import type { BillingOverview, Contract, Home } from '@domivo/domain';
+import type {
+  BillingOverview,
+  Contract,
+  FeatureId,
+  Home,
+} from '@domivo/domain';
 import type { QueryResult } from '../services/queryResult';
 import { createRequiredContext } from '../utils/createRequiredContext';
 
@@ -29,4 +34,9 @@ export function useContract(): Contract {
 /** A contract's password opens that contract only. */
 export function canLinkContracts({ user }: Account): boolean {
   return user.signInMethod === 'phone';
+}
+
+/** False when the server lacks the integration that `featureId` needs. */
+export function hasFeature({ query }: Account, featureId: FeatureId): boolean {
+  return !query.currentData?.unavailableFeatures.includes(featureId);
 }

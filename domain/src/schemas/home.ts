@@ -28,6 +28,8 @@ export const homeSchema = z.object({
   contracts: z.array(contractSchema),
   /** Null without a contract or without the billing permission. */
   billing: billingOverviewSchema.nullable(),
+  /** Each FeatureId that this server lacks. An app ignores unknown ids. */
+  unavailableFeatures: z.array(z.string()).default([]),
   serverTime: instantSchema,
 });
 

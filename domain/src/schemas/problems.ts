@@ -11,6 +11,8 @@ export const PROBLEM_STATUSES = {
   invalid_credentials: 401,
   unauthorized: 401,
   forbidden: 403,
+  service_suspended: 403,
+  service_not_connected: 403,
   not_found: 404,
   card_required: 409,
   phone_sign_in_required: 409,
@@ -31,6 +33,7 @@ export const PROBLEM_STATUSES = {
   internal_error: 500,
   sms_unavailable: 503,
   payment_gateway_unavailable: 503,
+  media_unavailable: 503,
   service_unavailable: 503,
 } as const;
 

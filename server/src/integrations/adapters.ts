@@ -4,6 +4,8 @@ import type { BillingGateway } from './billing/BillingGateway';
 import { createTmForumGateway } from './billing/tmForum';
 import type { FileStorage } from './files/FileStorage';
 import { createLocalDiskStorage } from './files/localDisk';
+import { createFlussonicServer } from './media/flussonic';
+import type { MediaServer } from './media/MediaServer';
 import { createHyperswitchGateway } from './payments/hyperswitch';
 import type { PaymentGateway } from './payments/PaymentGateway';
 import { createKannelGateway } from './sms/kannel';
@@ -13,6 +15,8 @@ export interface Adapters {
   billingGateway: BillingGateway;
   paymentGateway: PaymentGateway;
   smsGateway: SmsGateway;
+  /** Null when the operator has none. */
+  mediaServer: MediaServer | null;
   fileStorage: FileStorage;
 }
 
@@ -25,6 +29,7 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     }),
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
+    mediaServer: createFlussonicServer(config),
     fileStorage: createLocalDiskStorage(config),
   };
 }

@@ -4,7 +4,7 @@ import { IntegrationError } from './IntegrationError';
 export interface HttpRequest {
   /** Names the call in error messages, which never contain `url`. */
   operation: string;
-  method?: 'GET' | 'POST' | 'DELETE';
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   query?: Record<string, string | undefined>;
   headers?: Record<string, string>;

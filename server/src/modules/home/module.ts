@@ -7,8 +7,8 @@ import type { ServerModule } from '../../ServerModule';
 import { prepareHomeQueries } from './queries';
 
 export const homeModule: ServerModule = {
-  registerRoutes(app, { database, config }) {
-    const queries = prepareHomeQueries(database, config);
+  registerRoutes(app, context) {
+    const queries = prepareHomeQueries(context);
 
     app.get(
       '/home',

@@ -1,24 +1,23 @@
 import { type Contract, hasPermission, type Home } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
-import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
-import type { Database } from '../../database/connection';
 import { createNotFoundProblem } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';
 import { autopays } from '../autopay/tables';
 import { contractLinks, contracts } from '../contracts/tables';
 import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
 import { users } from '../users/tables';
+import { listUnavailableFeatures } from './features';
 
 export interface HomeQueries {
   getHome(userId: string, contractId?: string): Promise<Home>;
 }
 
-export function prepareHomeQueries(
-  database: Database,
-  config: Config,
-): HomeQueries {
+export function prepareHomeQueries(context: ServerContext): HomeQueries {
+  const { database, config } = context;
+  const unavailableFeatures = listUnavailableFeatures(context);
   const zoneName = selectBuildingTimeZone(config);
   const localTime = sql`(now() at time zone ${zoneName})`;
   const chargeDate = sql`(${contracts.nextChargeAt} at time zone ${zoneName})::date`;
@@ -70,6 +69,7 @@ export function prepareHomeQueries(
         contract: null,
         contracts: [],
         billing: null,
+        unavailableFeatures,
         serverTime: new Date().toISOString(),
       };
       for (const row of rows) {

@@ -1,0 +1,53 @@
+import { intersectRanges, type TimeRange } from '@domivo/domain';
+import { CAMERA_SCENES, type Scene, SCENES } from './loopFormat';
+import { getLiveRange } from './playlists';
+
+const MINUTE_MS = 60_000;
+/** A camera records nothing from 04:05 to 04:15 UTC, and so every six hours. */
+const GAP_INTERVAL_MS = 360 * MINUTE_MS;
+const GAP_END_OFFSET_MS = 255 * MINUTE_MS;
+const GAP_DURATION_MS = 10 * MINUTE_MS;
+
+export interface FakeStreamSettings {
+  sourceUrl: string;
+  retentionSeconds: number;
+  authorizationUrl: string;
+}
+
+export class FakeStream {
+  /** A new stream starts with one live playlist, so that it plays at once. */
+  recordingStartMs = getLiveRange().startMs;
+
+  constructor(public settings: FakeStreamSettings) {}
+
+  /** The scene that the source URL names, or else a camera's. */
+  getScene(): Scene {
+    return (
+      SCENES.find(scene => this.settings.sourceUrl.includes(scene)) ??
+      CAMERA_SCENES[0]
+    );
+  }
+
+  listRecordedRanges(): TimeRange[] {
+    const endMs = Date.now();
+    const startMs = Math.max(
+      this.recordingStartMs,
+      endMs - this.settings.retentionSeconds * 1000,
+    );
+    if (!CAMERA_SCENES.some(scene => scene === this.getScene())) {
+      return [{ startMs, endMs }];
+    }
+    const ranges: TimeRange[] = [];
+    for (
+      let timeMs = startMs - ((startMs - GAP_END_OFFSET_MS) % GAP_INTERVAL_MS);
+      timeMs < endMs;
+      timeMs += GAP_INTERVAL_MS
+    ) {
+      ranges.push({
+        startMs: timeMs,
+        endMs: timeMs + GAP_INTERVAL_MS - GAP_DURATION_MS,
+      });
+    }
+    return intersectRanges(ranges, { startMs, endMs });
+  }
+}
