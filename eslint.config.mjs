@@ -8,6 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/app/**'];
 const NATIVE_ONLY_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-camera-roll/camera-roll',
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   'react-native-app-auth',
   'react-native-device-info',
@@ -44,6 +45,7 @@ const SERVER_MODULE_ORDER = [
   'charges',
   'payments',
   'autopay',
+  'doors',
   'media',
   'tv',
   'home',

@@ -4,6 +4,7 @@ import type {
   PlatformServices,
 } from '../../src/platform/PlatformServices';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDownloads } from './browserDownloads';
 import { browserImagePicker } from './browserImagePicker';
 import { browserPermissions } from './browserPermissions';
@@ -47,6 +48,7 @@ export const browserPlatform: PlatformServices = {
       };
     },
   },
+  dateTimePicker: { isModal: false, Picker: BrowserDateTimePicker },
   deviceInfo: {
     getAppVersion: () => version,
     getLanguageTags: () => [...navigator.languages],

@@ -5,6 +5,7 @@ import { configSchema } from '../../server/src/config';
 import { createSession } from '../../server/src/modules/sessions/service';
 import type { DevContext } from '../DevContext';
 import { createContract, type CreatedContract } from './contracts';
+import { seedDoors } from './doors';
 
 export const subscriberOptionsSchema = z.object({
   balance: amountSchema.default(0),
@@ -49,6 +50,7 @@ export async function createSubscriber(
       isBuildingConnected: options.isBuildingConnected,
     },
   });
+  await seedDoors(devContext, contract.contractId);
   const { tokens } = await createSession(
     database,
     config.SECRET_KEY,

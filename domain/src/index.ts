@@ -16,6 +16,7 @@ export * from './schemas/auth';
 export * from './schemas/autopay';
 export * from './schemas/charges';
 export * from './schemas/contracts';
+export * from './schemas/doors';
 export * from './schemas/events';
 export * from './schemas/fields';
 export * from './schemas/home';

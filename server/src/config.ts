@@ -58,6 +58,7 @@ export const configSchema = z.object({
   PAYMENT_RETURN_URIS: createListSchema(z.url()).default([PAYMENT_RETURN_URI]),
   SMS_ALLOWED_COUNTRIES: createListSchema(countrySchema).optional(),
   SMS_DAILY_CODE_LIMIT: positiveIntegerSchema.default(20_000),
+  DOOR_COMMANDS_PER_MINUTE: positiveIntegerSchema.default(60),
   BILLING_SYNC_SCHEDULE: createCheckedSchema(
     match => parseCronItem({ task: 'validation', match }),
     'expected a five-field cron expression',

@@ -12,6 +12,7 @@ import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
 import { chargesModule } from './modules/charges/module';
+import { doorsModule } from './modules/doors/module';
 import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
@@ -49,6 +50,7 @@ const MODULES: ServerModule[] = [
   chargesModule,
   paymentsModule,
   autopayModule,
+  doorsModule,
   mediaModule,
   homeModule,
 ];

@@ -1,5 +1,6 @@
 import type { Language, TokenPair } from '@domivo/domain';
 import type { BarcodeScanner } from './BarcodeScanner';
+import type { DateTimePicker } from './DateTimePicker';
 import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
@@ -59,6 +60,7 @@ export interface PlatformServices {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   connectivity: Connectivity;
+  dateTimePicker: DateTimePicker;
   deviceInfo: DeviceInfo;
   imagePicker: ImagePicker;
   permissions: Permissions;

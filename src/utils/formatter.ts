@@ -7,7 +7,7 @@ import {
 } from '@domivo/domain';
 import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
 
-const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
+export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
 

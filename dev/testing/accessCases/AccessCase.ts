@@ -22,3 +22,18 @@ export interface AccessCase {
 
 /** The keys are operations of the OpenAPI document, as in "GET /charges/{id}". */
 export type AccessCases = Record<string, AccessCase>;
+
+/** A request that names the owner's contract in its body, or else in its query. */
+export function createContractCase(
+  permittedRoles: AccessCase['permittedRoles'],
+  path: string,
+  body?: object,
+): AccessCase {
+  return {
+    permittedRoles,
+    prepareRequest: ({ contractId }) =>
+      body
+        ? { path, body: { ...body, contractId } }
+        : { path: `${path}?contractId=${contractId}` },
+  };
+}

@@ -1,23 +1,8 @@
 import type { Charge, Page } from '@domivo/domain';
 import { createPendingPayment } from '../payments';
-import type { AccessCase, AccessCases } from './AccessCase';
+import { type AccessCases, createContractCase } from './AccessCase';
 
 const BILLING_ROLES = ['owner', 'member'] as const;
-
-/** A request that names the owner's contract in its body, or else in its query. */
-function createContractCase(
-  permittedRoles: AccessCase['permittedRoles'],
-  path: string,
-  body?: object,
-): AccessCase {
-  return {
-    permittedRoles,
-    prepareRequest: ({ contractId }) =>
-      body
-        ? { path, body: { ...body, contractId } }
-        : { path: `${path}?contractId=${contractId}` },
-  };
-}
 
 export const accessCases: AccessCases = {
   'POST /contracts/synchronize': createContractCase(

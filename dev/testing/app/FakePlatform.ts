@@ -1,6 +1,7 @@
 import { PAYMENT_RETURN_URI } from '@domivo/domain';
 import type { PermissionStatus } from '../../../src/platform/Permissions';
 import type { PlatformServices } from '../../../src/platform/PlatformServices';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDownloads } from './FakeDownloads';
 
 /** In-memory adapters. Their storage outlasts a restart of the app. */
@@ -47,6 +48,8 @@ export class FakePlatform implements PlatformServices {
   };
 
   imagePicker = { pickPhotos: jest.fn() };
+
+  dateTimePicker = { isModal: true, Picker: FakeDateTimePicker };
 
   deviceInfo = {
     getAppVersion: () => '1.2.3',

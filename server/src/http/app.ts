@@ -102,7 +102,7 @@ export async function createHttpApp({
     errorResponseBuilder: (_request, { max, ttl }) =>
       new ProblemError(
         'too_many_requests',
-        `requests from one address exceed max=${max}`,
+        `requests from one client exceed max=${max}`,
         { retryAfterSeconds: Math.ceil(ttl / 1000) },
       ),
   });

@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { BillingGateway } from './billing/BillingGateway';
 import { createTmForumGateway } from './billing/tmForum';
+import type { DoorController } from './doors/DoorController';
+import { createHttpDoorController } from './doors/httpDoorController';
 import type { FileStorage } from './files/FileStorage';
 import { createLocalDiskStorage } from './files/localDisk';
 import { createFlussonicServer } from './media/flussonic';
@@ -13,6 +15,7 @@ import type { SmsGateway } from './sms/SmsGateway';
 
 export interface Adapters {
   billingGateway: BillingGateway;
+  doorController: DoorController;
   paymentGateway: PaymentGateway;
   smsGateway: SmsGateway;
   /** Null when the operator has none. */
@@ -27,6 +30,7 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
       currency: config.OPERATOR_CURRENCY,
       logger,
     }),
+    doorController: createHttpDoorController(),
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
     mediaServer: createFlussonicServer(config),

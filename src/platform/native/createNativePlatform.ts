@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../PlatformServices';
 import { createBrowser } from './browser';
 import { createConnectivity } from './connectivity';
+import { createDateTimePicker } from './dateTimePicker';
 import { createDeviceInfo } from './deviceInfo';
 import { createDownloads } from './downloads';
 import { createGallery } from './gallery';
@@ -17,6 +18,7 @@ export function createNativePlatform(): PlatformServices {
     secureStorage: createSecureStorage(),
     keyValueStorage: createKeyValueStorage(),
     connectivity: createConnectivity(),
+    dateTimePicker: createDateTimePicker(),
     deviceInfo: createDeviceInfo(),
     imagePicker: createImagePicker(),
     permissions: createPermissions(),

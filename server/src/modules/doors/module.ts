@@ -1,0 +1,6 @@
+import type { ServerModule } from '../../ServerModule';
+import { registerDoorRoutes } from './routes';
+
+export const doorsModule: ServerModule = {
+  registerRoutes: registerDoorRoutes,
+};

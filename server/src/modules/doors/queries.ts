@@ -1,0 +1,142 @@
+import {
+  type Barrier,
+  type DoorKind,
+  type Intercom,
+  PERMITTED_ROLES,
+} from '@domivo/domain';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import type { DoorDevice } from '../../integrations/doors/DoorController';
+import { buildings } from '../addresses/tables';
+import { contractLinks, contracts } from '../contracts/tables';
+import { barriers, intercoms } from './tables';
+
+export interface Door extends Omit<DoorDevice, 'password'> {
+  /** An intercom's doorId or a barrier's id. */
+  id: string;
+  name: string;
+  encryptedPassword: string;
+}
+
+export interface DoorSelector {
+  kind: DoorKind;
+  doorId: string;
+  userId: string;
+  /** Defaults to the user's first contract that has the door. */
+  contractId?: string;
+}
+
+type PermittedDoor = Door & { contractId: string };
+
+export interface DoorQueries {
+  listIntercoms(contractId: string): Promise<Intercom[]>;
+  listBarriers(contractId: string): Promise<Barrier[]>;
+  findPermittedDoor(selector: DoorSelector): Promise<PermittedDoor | undefined>;
+}
+
+/** The complex of the query's `contracts` row; null without a flat. */
+export const CONTRACT_COMPLEX_ID: SQL<string | null> = sql`(
+  select ${buildings.complexId} from ${buildings}
+  where ${eq(buildings.id, contracts.buildingId)}
+)`;
+
+// Only the flat decides access: neither the balance nor a service's status does.
+const IS_CONTRACT_INTERCOM = sql`${intercoms.buildingId} = ${contracts.buildingId}
+  and (${intercoms.isShared} or ${intercoms.entranceId} = ${contracts.entranceId})`;
+const IS_CONTRACT_BARRIER = eq(barriers.complexId, CONTRACT_COMPLEX_ID);
+
+const DOOR_SOURCES = {
+  intercom: {
+    table: intercoms,
+    idColumn: intercoms.doorId,
+    isContractDoor: IS_CONTRACT_INTERCOM,
+  },
+  barrier: {
+    table: barriers,
+    idColumn: barriers.id,
+    isContractDoor: IS_CONTRACT_BARRIER,
+  },
+};
+
+const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+/** Puts "Gate 2" before "Gate 10". */
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return items.sort((left, right) =>
+    NAME_COLLATOR.compare(left.name, right.name),
+  );
+}
+
+function preparePermittedDoorQuery(
+  database: Database,
+  kind: DoorKind,
+): { execute(parameters: Record<string, unknown>): Promise<PermittedDoor[]> } {
+  const { table, idColumn, isContractDoor } = DOOR_SOURCES[kind];
+  return database
+    .select({
+      id: idColumn,
+      name: table.name,
+      model: table.model,
+      url: table.url,
+      username: table.username,
+      encryptedPassword: table.encryptedPassword,
+      relayNumber: table.relayNumber,
+      contractId: contracts.id,
+    })
+    .from(contractLinks)
+    .innerJoin(contracts, eq(contracts.id, contractLinks.contractId))
+    .innerJoin(table, isContractDoor)
+    .where(
+      and(
+        eq(idColumn, sql.placeholder('doorId')),
+        eq(contractLinks.userId, sql.placeholder('userId')),
+        inArray(contractLinks.role, PERMITTED_ROLES.doors),
+      ),
+    )
+    .orderBy(contractLinks.createdAt)
+    .prepare(`select_permitted_${kind}`);
+}
+
+export function prepareDoorQueries(database: Database): DoorQueries {
+  const isRequestedContract = eq(contracts.id, sql.placeholder('contractId'));
+  const intercomQuery = database
+    .select({
+      id: intercoms.id,
+      name: intercoms.name,
+      doorId: intercoms.doorId,
+    })
+    .from(contracts)
+    .innerJoin(intercoms, IS_CONTRACT_INTERCOM)
+    .where(isRequestedContract)
+    .prepare('select_intercoms');
+  const barrierQuery = database
+    .select({
+      id: barriers.id,
+      name: barriers.name,
+      complexId: barriers.complexId,
+    })
+    .from(contracts)
+    .innerJoin(barriers, IS_CONTRACT_BARRIER)
+    .where(isRequestedContract)
+    .prepare('select_barriers');
+  const permittedDoorQueries = {
+    intercom: preparePermittedDoorQuery(database, 'intercom'),
+    barrier: preparePermittedDoorQuery(database, 'barrier'),
+  };
+
+  return {
+    listIntercoms: async contractId =>
+      sortByName(await intercomQuery.execute({ contractId })),
+    listBarriers: async contractId =>
+      sortByName(await barrierQuery.execute({ contractId })),
+    async findPermittedDoor({ kind, doorId, userId, contractId }) {
+      const doors = await permittedDoorQueries[kind].execute({
+        doorId,
+        userId,
+      });
+      return doors.find(
+        door => !contractId || door.contractId === contractId.toLowerCase(),
+      );
+    },
+  };
+}
