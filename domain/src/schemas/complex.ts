@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { parseSmsCode } from '../input/credentials';
+import { normalizeInput, type ParseResult } from '../input/text';
+import { flatNumberSchema } from './addresses';
+import {
+  contractScopeSchema,
+  createPageSchema,
+  createParsedField,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './fields';
+
+export const MEMBERSHIP_STATUSES = ['pending', 'confirmed'] as const;
+export const FLAT_CODE_TTL_DAYS = 7;
+
+/** A flat's code has the form of an SMS code. Empty text stands for no code. */
+function parseFlatCode(text: string): ParseResult<string> {
+  if (normalizeInput(text) === '') {
+    return { ok: true, value: '' };
+  }
+  const result = parseSmsCode(text);
+  return result.ok ? result : { ok: false, error: 'flat_code_format' };
+}
+
+export const registrationSchema = contractScopeSchema.extend({
+  flat: flatNumberSchema,
+  /** Without a code, the membership is `pending`. */
+  code: createParsedField(parseFlatCode).optional(),
+});
+
+const membershipSchema = z.object({
+  id: idSchema,
+  /** The caller: all users of a contract share one membership. */
+  userId: idSchema,
+  complexId: idSchema,
+  flat: z.string(),
+  status: z.enum(MEMBERSHIP_STATUSES),
+});
+
+const managementContactSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+});
+
+const residentComplexSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  buildingAddress: z.string(),
+  contact: managementContactSchema.nullable(),
+});
+
+export const complexStateSchema = z.object({
+  contractId: idSchema,
+  /** Null unless the contract's flat is in a connected building. */
+  complex: residentComplexSchema.nullable(),
+  membership: membershipSchema.nullable(),
+  connectionRequestedAt: instantSchema.nullable(),
+});
+
+const noticeIdSchema = z.string().regex(/^\d{1,15}$/);
+
+export const noticeSchema = z.object({
+  id: noticeIdSchema,
+  complexId: idSchema,
+  title: z.string(),
+  body: z.string(),
+  publishedAt: instantSchema,
+});
+
+export const noticePageSchema = createPageSchema(noticeSchema);
+export const noticeParamsSchema = z.object({ id: noticeIdSchema });
+export const noticeQuerySchema = contractScopeSchema.extend(
+  pageQuerySchema.shape,
+);
+
+export type Registration = z.output<typeof registrationSchema>;
+export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
+export type ManagementContact = z.output<typeof managementContactSchema>;
+export type ResidentComplex = z.output<typeof residentComplexSchema>;
+export type ComplexState = z.output<typeof complexStateSchema>;
+export type Notice = z.output<typeof noticeSchema>;

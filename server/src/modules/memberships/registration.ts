@@ -1,0 +1,127 @@
+import { FLAT_CODE_TTL_DAYS, type Registration } from '@domivo/domain';
+import { and, eq, inArray, not } from 'drizzle-orm';
+import {
+  type Executor,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
+import { createFieldProblem, ProblemError } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { buildings, flats } from '../addresses/tables';
+import type { AccountChanges } from '../billing/hooks';
+import { contracts } from '../contracts/tables';
+import { SECONDS_PER_DAY } from '../verification/attemptLimits';
+import {
+  type CodeScope,
+  createInvalidCodeProblem,
+  generateCode,
+  redeemCode,
+  storeCode,
+} from '../verification/codes';
+import { publishComplexUpdates } from './members';
+import { connectionRequests, memberships } from './tables';
+
+function getCodeScope(flatId: string): CodeScope<string> {
+  return { purpose: 'flat_registration', subject: flatId };
+}
+
+/** Returns a new code for the flat, which voids its previous one. */
+export async function issueFlatCode(
+  context: ServerContext,
+  executor: Executor,
+  flatId: string,
+): Promise<string> {
+  const code = generateCode();
+  await storeCode(context, executor, getCodeScope(flatId), {
+    code,
+    ttlSeconds: FLAT_CODE_TTL_DAYS * SECONDS_PER_DAY,
+  });
+  return code;
+}
+
+/** In a transaction, this delays a concurrent move or closure of the contract. */
+async function getMatchingFlatId(
+  executor: Executor,
+  contractId: string,
+  flatNumber: string,
+): Promise<string> {
+  const [flat] = await executor
+    .select({ id: flats.id, number: flats.number })
+    .from(contracts)
+    .innerJoin(flats, eq(flats.id, contracts.flatId))
+    .innerJoin(buildings, eq(buildings.id, flats.buildingId))
+    .where(
+      and(
+        eq(contracts.id, contractId),
+        not(contracts.isClosed),
+        buildings.isConnected,
+      ),
+    )
+    .for('share', { of: contracts });
+  if (!flat) {
+    throw new ProblemError(
+      'building_not_connected',
+      `contractId=${contractId} has no flat in a connected building`,
+    );
+  }
+  if (flat.number !== flatNumber) {
+    throw createFieldProblem([{ field: 'flat', code: 'flat_mismatch' }]);
+  }
+  return flat.id;
+}
+
+/** Confirms the membership with a code; without one, it is `pending` if new. */
+export async function registerMembership(
+  context: ServerContext,
+  contractId: string,
+  { flat, code }: Registration,
+): Promise<void> {
+  const flatId = await getMatchingFlatId(context.database, contractId, flat);
+  if (code) {
+    // Outside the transaction, whose rollback would undo a counted attempt.
+    await redeemCode(context, getCodeScope(flatId), code);
+  }
+  await runTransaction(context.database, async transaction => {
+    if ((await getMatchingFlatId(transaction, contractId, flat)) !== flatId) {
+      throw createInvalidCodeProblem();
+    }
+    const status = code ? 'confirmed' : 'pending';
+    await transaction
+      .insert(memberships)
+      .values({ contractId, flatId, status })
+      .onConflictDoUpdate({
+        target: memberships.contractId,
+        set: { status },
+        setWhere: eq(memberships.status, 'pending'),
+      });
+    await publishComplexUpdates(transaction, [{ contractId }]);
+  });
+}
+
+/** Deletes what the contracts registered or requested for their flats. */
+export async function endResidence(
+  transaction: Transaction,
+  contractIds: string[],
+): Promise<void> {
+  for (const table of [memberships, connectionRequests]) {
+    await transaction
+      .delete(table)
+      .where(inArray(table.contractId, contractIds));
+  }
+}
+
+export async function endClosedResidences(
+  transaction: Transaction,
+  { contractIds }: AccountChanges,
+): Promise<void> {
+  const closedContracts = await transaction
+    .select({ id: contracts.id })
+    .from(contracts)
+    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
+  if (closedContracts.length > 0) {
+    await endResidence(
+      transaction,
+      closedContracts.map(({ id }) => id),
+    );
+  }
+}

@@ -1,0 +1,190 @@
+import {
+  connectionRequestRecordSchema,
+  flatCodeRecordSchema,
+  issuedFlatCodeSchema,
+  type LocalizedText,
+  managementContactInputSchema,
+  managementContactRecordSchema,
+  MEMBERSHIP_STATUSES,
+  type MembershipRecord,
+  membershipRecordSchema,
+} from '@domivo/domain';
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Transaction } from '../../database/connection';
+import type { HttpApp } from '../../http/app';
+import type { ServerContext } from '../../ServerContext';
+import { buildings, complexes, flats } from '../addresses/tables';
+import { contracts } from '../contracts/tables';
+import { notifyUsers } from '../notifications/service';
+import { registerStaffCrud } from '../staff/crud';
+import { filterByText, filterByValue } from '../staff/filters';
+import { registerStaffAction, registerStaffResource } from '../staff/resources';
+import {
+  createFlatFilters,
+  FLAT_ADDRESS_FIELDS,
+  FLAT_ADDRESS_JOINS,
+  FLAT_ORDER,
+} from './flatAddress';
+import { publishComplexRecordChange, publishComplexUpdates } from './members';
+import { issueFlatCode } from './registration';
+import { connectionRequests, managementContacts, memberships } from './tables';
+
+const HOLDER_FIELDS = {
+  contractNumber: contracts.number,
+  holderName: contracts.holderName,
+  phone: contracts.phone,
+};
+
+const DECISION_TITLES = {
+  approved: {
+    en: 'Your flat is confirmed in My Complex',
+    ru: 'Квартира подтверждена в разделе «Мой ЖК»',
+  },
+  declined: {
+    en: 'The management company declined your registration in My Complex',
+    ru: 'Управляющая компания отклонила регистрацию в разделе «Мой ЖК»',
+  },
+  ended: {
+    en: 'The management company closed your access to My Complex',
+    ru: 'Управляющая компания закрыла доступ к разделу «Мой ЖК»',
+  },
+} satisfies Record<string, LocalizedText>;
+
+async function announceDecision(
+  transaction: Transaction,
+  membership: MembershipRecord,
+  decision: keyof typeof DECISION_TITLES,
+): Promise<void> {
+  const recipients = await publishComplexUpdates(transaction, [membership]);
+  await notifyUsers(transaction, recipients, {
+    kind: 'request_status',
+    refType: 'membership',
+    refId: membership.id,
+    title: DECISION_TITLES[decision],
+  });
+}
+
+function registerMemberships(app: HttpApp, context: ServerContext): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'memberships',
+    table: memberships,
+    itemSchema: membershipRecordSchema,
+    fields: { ...FLAT_ADDRESS_FIELDS, ...HOLDER_FIELDS },
+    joins: [
+      [contracts, eq(contracts.id, memberships.contractId)],
+      [flats, eq(flats.id, memberships.flatId)],
+      ...FLAT_ADDRESS_JOINS,
+    ],
+    complexId: buildings.complexId,
+    orderBy: [sql`(${memberships.status} = 'pending')`, memberships.createdAt],
+    isDescending: true,
+    filters: {
+      ...createFlatFilters(...Object.values(HOLDER_FIELDS)),
+      status: filterByValue(memberships.status, z.enum(MEMBERSHIP_STATUSES)),
+    },
+  });
+
+  registerStaffAction(resource, {
+    action: 'approve',
+    summary: 'Confirm a pending membership',
+    async apply(transaction, { record }) {
+      if (record.status === 'pending') {
+        await transaction
+          .update(memberships)
+          .set({ status: 'confirmed' })
+          .where(eq(memberships.id, record.id));
+        await announceDecision(transaction, record, 'approved');
+      }
+    },
+  });
+
+  registerStaffCrud(resource, {
+    isDeletable: true,
+    async onChange({ transaction, previous }) {
+      if (previous) {
+        const decision = previous.status === 'pending' ? 'declined' : 'ended';
+        await announceDecision(transaction, previous, decision);
+      }
+    },
+  });
+}
+
+function registerFlatCodes(app: HttpApp, context: ServerContext): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'flat-codes',
+    table: flats,
+    itemSchema: flatCodeRecordSchema,
+    fields: {
+      ...FLAT_ADDRESS_FIELDS,
+      isRegistered: sql`exists (
+        select from ${memberships}
+        where ${memberships.flatId} = ${flats.id} and ${memberships.status} = 'confirmed'
+      )`,
+    },
+    joins: FLAT_ADDRESS_JOINS,
+    where: eq(buildings.isConnected, true),
+    complexId: buildings.complexId,
+    orderBy: [buildings.address, ...FLAT_ORDER],
+    filters: createFlatFilters(),
+  });
+
+  registerStaffAction(resource, {
+    action: 'issue',
+    summary: "Issue a flat's confirmation code, which is shown only once",
+    response: issuedFlatCodeSchema,
+    apply: async (transaction, { record }) => ({
+      code: await issueFlatCode(context, transaction, record.id),
+    }),
+  });
+}
+
+function registerContacts(app: HttpApp, context: ServerContext): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'management-contacts',
+    table: managementContacts,
+    itemSchema: managementContactRecordSchema,
+    fields: { complexName: complexes.name },
+    joins: [[complexes, eq(complexes.id, managementContacts.complexId)]],
+    complexId: managementContacts.complexId,
+    orderBy: [complexes.name],
+  });
+
+  registerStaffCrud(resource, {
+    creationSchema: managementContactInputSchema,
+    updateSchema: managementContactInputSchema,
+    isDeletable: true,
+    async onChange({ transaction, previous, current }) {
+      await publishComplexRecordChange(transaction, [previous, current]);
+    },
+  });
+}
+
+export function registerMembershipStaffRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  registerMemberships(app, context);
+  registerFlatCodes(app, context);
+  registerContacts(app, context);
+  registerStaffResource(app, context, {
+    name: 'building-requests',
+    table: connectionRequests,
+    itemSchema: connectionRequestRecordSchema,
+    fields: {
+      ...HOLDER_FIELDS,
+      address: contracts.address,
+      complexName: complexes.name,
+    },
+    joins: [
+      [contracts, eq(contracts.id, connectionRequests.contractId)],
+      [flats, eq(flats.id, contracts.flatId)],
+      ...FLAT_ADDRESS_JOINS,
+    ],
+    where: sql`${buildings.isConnected} is not true`,
+    complexId: buildings.complexId,
+    orderBy: [connectionRequests.createdAt],
+    isDescending: true,
+    filters: { q: filterByText(contracts.address, contracts.number) },
+  });
+}

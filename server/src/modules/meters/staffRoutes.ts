@@ -1,0 +1,119 @@
+import {
+  METER_KINDS,
+  meterCreationSchema,
+  meterRecordSchema,
+  meterUpdateSchema,
+  readingExportQuerySchema,
+  staffReadingSchema,
+} from '@domivo/domain';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { selectIsoInstant } from '../../database/columns';
+import { getOnlyRow } from '../../database/connection';
+import type { HttpApp } from '../../http/app';
+import { sendCsv } from '../../http/csv';
+import type { ServerContext } from '../../ServerContext';
+import { buildings, flats } from '../addresses/tables';
+import {
+  createFlatFilters,
+  FLAT_ADDRESS_FIELDS,
+  FLAT_ADDRESS_JOINS,
+  FLAT_ORDER,
+} from '../memberships/flatAddress';
+import { members, publishToMembers } from '../memberships/members';
+import { registerStaffChange } from '../staff/changes';
+import { registerStaffCrud } from '../staff/crud';
+import { filterByValue } from '../staff/filters';
+import { registerStaffAction, registerStaffResource } from '../staff/resources';
+import { matchStaffComplex } from '../staff/scope';
+import { listReadingRows } from './export';
+import { saveReading } from './readings';
+import { meterReadings, meters } from './tables';
+
+/** Unlike a join, this runs only for the rows of the returned page. */
+function selectLastReading(column: SQLWrapper): SQL {
+  return sql`(
+    select ${column} from ${meterReadings}
+    where ${meterReadings.meterId} = ${meters.id}
+    order by ${meterReadings.id} desc limit 1
+  )`;
+}
+
+export function registerMeterStaffRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'meters',
+    table: meters,
+    itemSchema: meterRecordSchema,
+    fields: {
+      ...FLAT_ADDRESS_FIELDS,
+      lastReadingId: sql`${selectLastReading(meterReadings.id)}::text`,
+      lastValue: selectLastReading(meterReadings.value).mapWith(Number),
+      lastTakenAt: selectIsoInstant(selectLastReading(meterReadings.takenAt)),
+    },
+    joins: [[flats, eq(flats.id, meters.flatId)], ...FLAT_ADDRESS_JOINS],
+    complexId: buildings.complexId,
+    orderBy: [buildings.address, ...FLAT_ORDER, meters.kind],
+    filters: {
+      ...createFlatFilters(meters.serial),
+      kind: filterByValue(meters.kind, z.enum(METER_KINDS)),
+    },
+  });
+
+  registerStaffChange(app, context, {
+    method: 'POST',
+    url: '/staff/meters',
+    action: 'create',
+    summary: 'Register a meter with its current reading',
+    body: meterCreationSchema,
+    auditedFields: ['flatId', 'kind', 'serial'],
+    response: meterRecordSchema,
+    statusCode: 201,
+    async apply(transaction, { staff, body: { value, ...meter } }) {
+      const { id: meterId } = getOnlyRow(
+        await transaction.insert(meters).values(meter).returning(),
+      );
+      await saveReading(transaction, meterId, null, { value });
+      return resource.getRecord(transaction, staff, meterId);
+    },
+  });
+
+  registerStaffCrud(resource, {
+    updateSchema: meterUpdateSchema,
+    async onChange({ transaction, current }) {
+      if (current) {
+        await publishToMembers(transaction, eq(members.flatId, current.flatId));
+      }
+    },
+  });
+
+  registerStaffAction(resource, {
+    action: 'record-reading',
+    summary: 'Add a reading, or correct the latest one',
+    body: staffReadingSchema,
+    auditedFields: ['correctedReadingId'],
+    apply: (transaction, { record, body }) =>
+      saveReading(transaction, record.id, null, body),
+  });
+
+  app.get(
+    '/staff/meters/readings.csv',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Download the readings submitted or corrected in a month',
+        querystring: readingExportQuerySchema,
+      },
+    },
+    ({ staff, query: { month, language } }, reply) => {
+      const isInScope = matchStaffComplex(staff, buildings.complexId);
+      return sendCsv(reply, {
+        fileName: `readings-${month}`,
+        language,
+        rows: listReadingRows(context, isInScope, month, language),
+      });
+    },
+  );
+}

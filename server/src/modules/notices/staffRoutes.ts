@@ -1,0 +1,52 @@
+import {
+  noticeCreationSchema,
+  noticeRecordSchema,
+  noticeUpdateSchema,
+} from '@domivo/domain';
+import { eq } from 'drizzle-orm';
+import type { HttpApp } from '../../http/app';
+import type { ServerContext } from '../../ServerContext';
+import { complexes } from '../addresses/tables';
+import { publishComplexRecordChange } from '../memberships/members';
+import { notifyUsers } from '../notifications/service';
+import { registerStaffCrud } from '../staff/crud';
+import { filterByText } from '../staff/filters';
+import { registerStaffResource } from '../staff/resources';
+import { notices } from './tables';
+
+export function registerNoticeStaffRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'notices',
+    table: notices,
+    itemSchema: noticeRecordSchema,
+    fields: { complexName: complexes.name },
+    joins: [[complexes, eq(complexes.id, notices.complexId)]],
+    complexId: notices.complexId,
+    orderBy: [notices.publishedAt],
+    isDescending: true,
+    filters: { q: filterByText(notices.title, notices.body, complexes.name) },
+  });
+
+  registerStaffCrud(resource, {
+    creationSchema: noticeCreationSchema,
+    updateSchema: noticeUpdateSchema,
+    isDeletable: true,
+    async onChange({ transaction, previous, current }) {
+      const recipients = await publishComplexRecordChange(transaction, [
+        previous,
+        current,
+      ]);
+      if (current && !previous) {
+        await notifyUsers(transaction, recipients, {
+          kind: 'important',
+          refType: 'notice',
+          refId: current.id,
+          title: { en: current.title, ru: current.title },
+        });
+      }
+    },
+  });
+}

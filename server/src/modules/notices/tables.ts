@@ -1,0 +1,23 @@
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineInstantColumn } from '../../database/columns';
+import { complexes } from '../addresses/tables';
+
+export const notices = pgTable(
+  'notices',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    complexId: uuid()
+      .notNull()
+      .references(() => complexes.id),
+    title: text().notNull(),
+    body: text().notNull(),
+    publishedAt: defineInstantColumn().notNull().defaultNow(),
+  },
+  table => [
+    index('notices_complex_index').on(
+      table.complexId,
+      table.publishedAt,
+      table.id,
+    ),
+  ],
+);
