@@ -48,6 +48,9 @@ const SERVER_MODULE_ORDER = [
   'doors',
   'media',
   'tv',
+  'memberships',
+  'notices',
+  'meters',
   'home',
 ];
 

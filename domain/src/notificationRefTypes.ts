@@ -2,6 +2,10 @@
  * Types of the object that a notification's `refId` identifies. Each has an
  * entry in the app's src/navigation/notificationTargets.ts.
  */
-export const NOTIFICATION_REF_TYPES = ['payment'] as const;
+export const NOTIFICATION_REF_TYPES = [
+  'payment',
+  'membership',
+  'notice',
+] as const;
 
 export type NotificationRefType = (typeof NOTIFICATION_REF_TYPES)[number];

@@ -18,6 +18,12 @@ const STAFF_RESOURCES = {
   buildings: { read: ['agent', 'dispatcher'] },
   entrances: { read: ['agent', 'dispatcher'] },
   flats: { read: ['agent', 'dispatcher'] },
+  'building-requests': { read: ['agent', 'dispatcher'] },
+  memberships: { write: ['dispatcher'] },
+  'flat-codes': { write: ['dispatcher'] },
+  'management-contacts': { write: ['dispatcher'] },
+  notices: { write: ['dispatcher'] },
+  meters: { write: ['dispatcher'] },
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

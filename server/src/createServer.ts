@@ -19,6 +19,9 @@ import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
 import { mediaModule } from './modules/media/module';
+import { membershipsModule } from './modules/memberships/module';
+import { metersModule } from './modules/meters/module';
+import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
 import { pagesModule } from './modules/pages/module';
@@ -52,6 +55,9 @@ const MODULES: ServerModule[] = [
   autopayModule,
   doorsModule,
   mediaModule,
+  membershipsModule,
+  noticesModule,
+  metersModule,
   homeModule,
 ];
 

@@ -12,7 +12,11 @@ import { useAccount } from '../hooks/useAccount';
 import { AutopayScreen } from '../screens/autopay/AutopayScreen';
 import { ChargeDetailScreen } from '../screens/charges/ChargeDetailScreen';
 import { ChargesScreen } from '../screens/charges/ChargesScreen';
+import { ComplexScreen } from '../screens/complex/ComplexScreen';
+import { NoticeScreen } from '../screens/complex/NoticeScreen';
+import { NoticesScreen } from '../screens/complex/NoticesScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
+import { MeterScreen } from '../screens/meters/MeterScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
 import { PayScreen } from '../screens/payments/PayScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -41,6 +45,14 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="Charges" component={ChargesScreen} />
             <Stack.Screen name="ChargeDetail" component={ChargeDetailScreen} />
             <Stack.Screen name="Pay" component={PayScreen} />
+          </>
+        )}
+        {hasPermission(role, 'complex') && (
+          <>
+            <Stack.Screen name="Complex" component={ComplexScreen} />
+            <Stack.Screen name="Notices" component={NoticesScreen} />
+            <Stack.Screen name="Notice" component={NoticeScreen} />
+            <Stack.Screen name="Meter" component={MeterScreen} />
           </>
         )}
         {hasPermission(role, 'autopay') && (

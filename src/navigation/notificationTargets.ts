@@ -5,6 +5,8 @@ type TargetFactory = (refId: string) => RouteTarget;
 
 /** The screen that a tap opens, once the notification's contract is selected. */
 const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
+  membership: () => ({ name: 'Complex' }),
+  notice: noticeId => ({ name: 'Notice', params: { noticeId } }),
   payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
 };
 

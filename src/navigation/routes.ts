@@ -1,4 +1,4 @@
-import type { Charge } from '@domivo/domain';
+import type { Charge, Notice } from '@domivo/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
@@ -18,6 +18,11 @@ export type RootStackParamList = {
   Pay: { amountMinorUnits: number } | undefined;
   PaymentResult: { paymentId: string };
   Autopay: undefined;
+  Complex: undefined;
+  Notices: undefined;
+  /** `notice` is shown until it has been read again, and offline. */
+  Notice: { noticeId: string; notice?: Notice };
+  Meter: { meterId: string };
   Settings: undefined;
 };
 

@@ -48,6 +48,13 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'autopay',
   },
   {
+    id: 'complex',
+    icon: 'home-city-outline',
+    labelKeys: { home: 'complex.title', menu: 'complex.title' },
+    route: { name: 'Complex' },
+    permission: 'complex',
+  },
+  {
     id: 'linkContract',
     icon: 'link-variant-plus',
     labelKeys: { menu: 'linkContract.title' },

@@ -7,6 +7,8 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
     case 'contract.updated':
       // A synchronization also changes `isCredited` of a payment.
       return ['Home', 'Payment', { type: 'Billing', id: event.contractId }];
+    case 'complex.updated':
+      return ['Complex'];
     case 'autopay.updated':
       return ['Home', { type: 'Autopay', id: event.contractId }];
     case 'payment.updated':

@@ -10,7 +10,11 @@ export interface QueryResult<Data = unknown> {
   refetch(): PromiseLike<unknown>;
 }
 
-const ACCESS_DENIED_CODES: ApiErrorCode[] = ['forbidden', 'not_found'];
+const ACCESS_DENIED_CODES: ApiErrorCode[] = [
+  'forbidden',
+  'membership_required',
+  'not_found',
+];
 
 /** Returns the fresh or cached data, unless the user has lost access to it. */
 export function getVisibleData<Data>({

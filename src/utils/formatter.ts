@@ -3,6 +3,7 @@
 import {
   getCurrencySign,
   type Language,
+  METER_VALUE_SCALE,
   toDecimalAmount,
 } from '@domivo/domain';
 import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
@@ -37,6 +38,8 @@ export interface Formatter {
   formatAmount(amountMinorUnits: number, options?: AmountOptions): string;
   /** The text for an amount field, as in "1350" or "1350.50". */
   formatAmountInput(amountMinorUnits: number): string;
+  /** Formats thousandths as "8412.5". Grouping would look like decimals. */
+  formatMeterValue(thousandths: number): string;
   /** Formats YYYY-MM-DD as "4 March", with the year unless it is this one. */
   formatDate(date: string): string;
   /** As in "4 Mar, 14:00", with the year unless it is this one. */
@@ -74,6 +77,10 @@ export function createFormatter(options: FormatterOptions): Formatter {
   const amountFormat = new Intl.NumberFormat(locale, decimals);
   const inputFormat = new Intl.NumberFormat(locale, {
     ...decimals,
+    useGrouping: false,
+  });
+  const meterFormat = new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 3,
     useGrouping: false,
   });
 
@@ -139,6 +146,8 @@ export function createFormatter(options: FormatterOptions): Formatter {
     formatAmount,
     formatAmountInput: amountMinorUnits =>
       removeZeroDecimals(inputFormat.format(toDecimalAmount(amountMinorUnits))),
+    formatMeterValue: thousandths =>
+      meterFormat.format(thousandths / METER_VALUE_SCALE),
     formatDate: date => formatDay(date, longDayFormat),
     formatDateTime(instant) {
       const { date, time } = getWallClock(instant);

@@ -1,12 +1,7 @@
 import { type AmountRange, getCurrencyLabels } from '../money';
+import { splitDecimalNumber } from './decimal';
 import { normalizeInput, type ParseResult } from './text';
 
-const UNGROUPED_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED_AMOUNTS = [
-  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-];
 /** "1,500" is 1500 in English and 1.5 in Russian. */
 const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -51,16 +46,14 @@ export function parseAmount(
   if (AMBIGUOUS_AMOUNT.test(number)) {
     return { ok: false, error: 'amount_ambiguous' };
   }
-  const match = [UNGROUPED_AMOUNT, ...GROUPED_AMOUNTS]
-    .map(pattern => pattern.exec(number))
-    .find(Boolean);
-  if (!match || !/\d/.test(number)) {
+  const parts = splitDecimalNumber(number);
+  if (!parts) {
     return { ok: false, error: 'amount_format' };
   }
-  const [, integerPart = '', fractionPart = ''] = match;
-  if (fractionPart.length > 2) {
+  const { integerDigits, fractionDigits } = parts;
+  if (fractionDigits.length > 2) {
     return { ok: false, error: 'amount_too_precise' };
   }
-  const digits = integerPart.replace(/\D/g, '') + fractionPart.padEnd(2, '0');
+  const digits = integerDigits + fractionDigits.padEnd(2, '0');
   return checkAmountRange(Number(digits), range);
 }

@@ -25,6 +25,11 @@ export const INPUT_ERROR_CODES = [
   'time_zone_unknown',
   'flat_format',
   'already_exists',
+  'flat_mismatch',
+  'flat_code_format',
+  'reading_format',
+  'reading_too_precise',
+  'reading_below_previous',
 ] as const;
 
 export type InputErrorCode = (typeof INPUT_ERROR_CODES)[number];

@@ -14,6 +14,7 @@ export const socketAuthenticationSchema = z.object({
 export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('contract.updated'), contractId: idSchema }),
+  z.object({ type: z.literal('complex.updated'), contractId: idSchema }),
   z.object({ type: z.literal('autopay.updated'), contractId: idSchema }),
   z.object({
     type: z.literal('payment.updated'),

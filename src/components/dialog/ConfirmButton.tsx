@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppText } from '../AppText';
 import { Button, type ButtonVariant } from '../Button';
-import { Grid } from '../Grid';
-import { Dialog } from './Dialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface ConfirmButtonProps {
   label: string;
@@ -21,9 +18,7 @@ export function ConfirmButton({
   variant = 'destructive',
   ...buttonProps
 }: ConfirmButtonProps): ReactNode {
-  const { t } = useTranslation();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const closeDialog = (): void => setIsDialogVisible(false);
 
   return (
     <>
@@ -32,30 +27,12 @@ export function ConfirmButton({
         variant={variant}
         onPress={() => setIsDialogVisible(true)}
       />
-      <Dialog
+      <ConfirmDialog
+        {...dialog}
         isVisible={isDialogVisible}
-        title={dialog.title}
-        onClose={closeDialog}
-      >
-        <AppText variant="subtitle" color="muted">
-          {dialog.message}
-        </AppText>
-        <Grid columnCount={2} gap="md">
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={closeDialog}
-          />
-          <Button
-            label={dialog.confirmLabel}
-            variant="destructive"
-            onPress={() => {
-              closeDialog();
-              onConfirm();
-            }}
-          />
-        </Grid>
-      </Dialog>
+        onConfirm={onConfirm}
+        onClose={() => setIsDialogVisible(false)}
+      />
     </>
   );
 }

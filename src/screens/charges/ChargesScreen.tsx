@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MonthPager } from '../../components/MonthPager';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { RefreshButton } from '../../components/screen/RefreshButton';
@@ -18,7 +19,6 @@ import { listPageItems } from '../../services/paging';
 import { BalanceSummary } from './BalanceSummary';
 import { ChargeRow } from './ChargeRow';
 import { getChartEndMonth } from './chartPeriod';
-import { MonthPager } from './MonthPager';
 import { MonthTotals } from './MonthTotals';
 import { ServiceFilter } from './ServiceFilter';
 import { SpendingChart } from './SpendingChart';

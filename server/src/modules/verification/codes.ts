@@ -9,6 +9,7 @@ import {
 } from '@domivo/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
+import type { Executor } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { IntegrationError } from '../../integrations/IntegrationError';
 import { computeKeyedHash } from '../../keyedHash';
@@ -22,8 +23,8 @@ import { CODE_MESSAGES, type CodePurpose } from './messages';
 import { verificationCodes } from './tables';
 
 /** A code is valid only for the purpose and the subject that it was sent for. */
-export interface CodeScope {
-  purpose: CodePurpose;
+export interface CodeScope<Purpose extends string = CodePurpose> {
+  purpose: Purpose;
   subject: string;
 }
 
@@ -46,7 +47,10 @@ const PHONE_DAILY_LIMIT: AttemptLimit = {
   windowSeconds: SECONDS_PER_DAY,
 };
 
-function computeScopeKey({ config }: ServerContext, scope: CodeScope): string {
+function computeScopeKey(
+  { config }: ServerContext,
+  scope: CodeScope<string>,
+): string {
   return computeKeyedHash(config.SECRET_KEY, [scope.purpose, scope.subject]);
 }
 
@@ -68,16 +72,44 @@ export function throttleResend(
   return runWithinLimit(context, RESEND_LIMIT, scopeKey, requestCode);
 }
 
+export function generateCode(): string {
+  return String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(
+    SMS_CODE_LENGTH,
+    '0',
+  );
+}
+
+/** Replaces the code of `scope`. A code that staff hand over has no `phone`. */
+export async function storeCode(
+  context: ServerContext,
+  executor: Executor,
+  scope: CodeScope<string>,
+  {
+    code,
+    ttlSeconds,
+    phone = '',
+  }: { code: string; ttlSeconds: number; phone?: string },
+): Promise<void> {
+  const key = computeScopeKey(context, scope);
+  const values = {
+    codeHash: computeCodeHash(context, key, code),
+    phone,
+    attemptCount: 0,
+    expiresAt: addSecondsToNow(ttlSeconds),
+  };
+  await executor
+    .insert(verificationCodes)
+    .values({ key, ...values })
+    .onConflictDoUpdate({ target: verificationCodes.key, set: values });
+}
+
 async function deliverCode(
   context: ServerContext,
   scope: CodeScope,
   phone: string,
   language: Language,
 ): Promise<void> {
-  const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(
-    SMS_CODE_LENGTH,
-    '0',
-  );
+  const code = generateCode();
   const text = CODE_MESSAGES[scope.purpose](context.config.OPERATOR_NAME, code);
   try {
     await context.smsGateway.sendSms(phone, text[language]);
@@ -96,17 +128,11 @@ async function deliverCode(
   }
   // A refused delivery counts against no limit, so it must not store a code:
   // that would allow unlimited guesses during an SMS outage.
-  const key = computeScopeKey(context, scope);
-  const values = {
-    codeHash: computeCodeHash(context, key, code),
+  await storeCode(context, context.database, scope, {
+    code,
     phone,
-    attemptCount: 0,
-    expiresAt: addSecondsToNow(SMS_CODE_TTL_SECONDS),
-  };
-  await context.database
-    .insert(verificationCodes)
-    .values({ key, ...values })
-    .onConflictDoUpdate({ target: verificationCodes.key, set: values });
+    ttlSeconds: SMS_CODE_TTL_SECONDS,
+  });
 }
 
 /** Sends a new code for `scope` to `phone`, within the daily limits. */
@@ -142,7 +168,7 @@ export function createInvalidCodeProblem(): ProblemError {
 /** Uses up `code` and returns the phone that received it. */
 export async function redeemCode(
   context: ServerContext,
-  scope: CodeScope,
+  scope: CodeScope<string>,
   code: string,
 ): Promise<string> {
   const { database } = context;

@@ -1,10 +1,10 @@
 import { addMonths } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../hooks/useFormatter';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
 
 interface MonthPagerProps {
   month: string;
@@ -25,7 +25,7 @@ export function MonthPager({
     <Row gap="xs">
       <IconButton
         icon="chevron-left"
-        label={t('charges.previousMonth')}
+        label={t('common.previousMonth')}
         isDisabled={month <= firstMonth}
         onPress={() => onSelect(addMonths(month, -1))}
       />
@@ -41,7 +41,7 @@ export function MonthPager({
       </Column>
       <IconButton
         icon="chevron-right"
-        label={t('charges.nextMonth')}
+        label={t('common.nextMonth')}
         isDisabled={month >= lastMonth}
         onPress={() => onSelect(addMonths(month, 1))}
       />
