@@ -20,13 +20,19 @@ import { TEST_LOGINS } from './testLogins';
 
 export const STAFF_TEST_PASSWORD = 'domivo-staff';
 
-/** Each test login's username is its role. */
-export const STAFF_TEST_NAMES: Record<StaffRole, string> = {
+const STAFF_TEST_NAMES: Record<StaffRole, string> = {
   admin: 'Irina Belova',
   agent: 'Oleg Markov',
   dispatcher: 'Natalia Frolova',
   guard: 'Viktor Gromov',
 };
+
+export const STAFF_TEST_LOGINS = STAFF_ROLES.map(role => ({
+  role,
+  username: role,
+  password: STAFF_TEST_PASSWORD,
+  fullName: STAFF_TEST_NAMES[role],
+}));
 
 export interface StaffMember {
   accountId: string;
@@ -116,7 +122,7 @@ export async function seedStaffLogins(devContext: DevContext): Promise<void> {
   }
   const [{ contractNumber }] = TEST_LOGINS;
   const contractId = (await findOpenContract(database, contractNumber))?.id;
-  for (const role of STAFF_ROLES) {
-    await createStaffMember(devContext, { role, contractId, username: role });
+  for (const login of STAFF_TEST_LOGINS) {
+    await createStaffMember(devContext, { ...login, contractId });
   }
 }

@@ -1,0 +1,86 @@
+import {
+  type AmountRange,
+  parseAmount,
+  type StaffResourceName,
+  toDecimalAmount,
+} from '@domivo/domain';
+import { type ReactNode, useState } from 'react';
+import {
+  AutocompleteInput,
+  type AutocompleteInputProps,
+  PasswordInput,
+  ReferenceInput,
+  SelectInput,
+  type SelectInputProps,
+  TextInput,
+  type TextInputProps,
+} from 'react-admin';
+import { useSession } from '../api/useSession';
+
+/** A value's translation key is `labelPrefix`.VALUE. */
+export function EnumInput({
+  values,
+  labelPrefix,
+  ...inputProps
+}: SelectInputProps & {
+  values: readonly string[];
+  labelPrefix: string;
+}): ReactNode {
+  const choices = values.map(id => ({ id, name: `${labelPrefix}.${id}` }));
+  return <SelectInput choices={choices} {...inputProps} />;
+}
+
+/** Selects a record of `reference`, whose list has the filter `q`. */
+export function RecordInput({
+  source,
+  reference,
+  filter,
+  ...inputProps
+}: Partial<AutocompleteInputProps> & {
+  source: string;
+  reference: StaffResourceName;
+  filter?: object;
+}): ReactNode {
+  return (
+    <ReferenceInput source={source} reference={reference} filter={filter}>
+      <AutocompleteInput sx={{ minWidth: 220 }} {...inputProps} />
+    </ReferenceInput>
+  );
+}
+
+/** Its value is a decimal number, or the typed text while that is invalid. */
+export function AmountInput({
+  range,
+  ...inputProps
+}: TextInputProps & { range: AmountRange }): ReactNode {
+  const currency = useSession()?.currency ?? '';
+  const [typedText, setTypedText] = useState<string>();
+  return (
+    <TextInput
+      {...inputProps}
+      format={value => typedText ?? String(value ?? '')}
+      parse={(text: string) => {
+        setTypedText(text);
+        const result = parseAmount(text, currency, range);
+        return result.ok ? toDecimalAmount(result.value) : text || null;
+      }}
+      validate={(value: unknown) => {
+        const result =
+          typeof value === 'string' && parseAmount(value, currency, range);
+        return result && !result.ok ? `inputErrors.${result.error}` : undefined;
+      }}
+    />
+  );
+}
+
+export function NewPasswordInput(): ReactNode {
+  return (
+    <PasswordInput
+      source="password"
+      label="console.newPassword"
+      helperText="inputErrors.password_too_short"
+      autoComplete="new-password"
+      isRequired
+    />
+  );
+}

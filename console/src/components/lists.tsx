@@ -1,0 +1,128 @@
+import type { StaffResourceName } from '@domivo/domain';
+import InboxIcon from '@mui/icons-material/InboxOutlined';
+import { Alert, Button, Stack, Typography } from '@mui/material';
+import type { ReactNode } from 'react';
+import {
+  CanAccess,
+  CreateButton,
+  DataTable,
+  type DataTableProps,
+  InfiniteList,
+  type InfiniteListProps,
+  ListContextProvider,
+  ReferenceManyField,
+  TopToolbar,
+  useListContext,
+  useResourceDefinition,
+  useTranslate,
+} from 'react-admin';
+import { SectionCard } from './SectionCard';
+
+const PAGE_SIZE = 50;
+const RELATED_ROW_COUNT = 10;
+
+export const Column = DataTable.Col;
+
+type TableProps = Pick<DataTableProps, 'children' | 'rowClick' | 'expand'>;
+
+function EmptyList(): ReactNode {
+  const translate = useTranslate();
+  const isFiltered =
+    Object.keys(useListContext().filterValues ?? {}).length > 0;
+  return (
+    <Stack sx={{ alignItems: 'center', gap: 1, p: 4, color: 'text.secondary' }}>
+      <InboxIcon fontSize="large" />
+      <Typography>
+        {translate(isFiltered ? 'console.noMatches' : 'console.emptyList')}
+      </Typography>
+    </Stack>
+  );
+}
+
+/** The rows of the enclosing list, with its empty and error states. */
+export function RecordTable(props: TableProps): ReactNode {
+  const translate = useTranslate();
+  const list = useListContext();
+  if (list.error) {
+    const retryButton = (
+      <Button color="inherit" size="small" onClick={() => list.refetch()}>
+        {translate('console.retry')}
+      </Button>
+    );
+    return (
+      <Alert severity="error" action={retryButton}>
+        {translate(list.error.message)}
+      </Alert>
+    );
+  }
+  // The server fixes each list's order. Without setSort, headers are plain text.
+  const unsortedList = { ...list, setSort: undefined as never };
+  return (
+    <ListContextProvider value={unsortedList}>
+      <DataTable
+        bulkActionButtons={false}
+        empty={<EmptyList />}
+        sx={{ overflowX: 'auto' }}
+        {...props}
+      />
+    </ListContextProvider>
+  );
+}
+
+/** A resource's list, which loads further pages on scroll. Children are Columns. */
+export function ListPage({
+  children,
+  rowClick,
+  expand,
+  actions,
+  ...listProps
+}: TableProps &
+  Omit<InfiniteListProps, 'actions'> & { actions?: ReactNode }): ReactNode {
+  const { hasCreate } = useResourceDefinition();
+  return (
+    <InfiniteList
+      perPage={PAGE_SIZE}
+      empty={false}
+      // A stored search would show its text to the browser's next user.
+      storeKey={false}
+      actions={
+        <TopToolbar>
+          {actions}
+          {hasCreate && <CreateButton variant="contained" size="medium" />}
+        </TopToolbar>
+      }
+      sx={{ '& .RaList-content': { mt: 1 } }}
+      {...listProps}
+    >
+      <RecordTable rowClick={rowClick} expand={expand}>
+        {children}
+      </RecordTable>
+    </InfiniteList>
+  );
+}
+
+/** A card with the first rows of `reference` whose `target` is the record's id. */
+export function RelatedList({
+  title,
+  reference,
+  target,
+  ...tableProps
+}: TableProps & {
+  title: string;
+  reference: StaffResourceName;
+  target: string;
+}): ReactNode {
+  return (
+    <CanAccess resource={reference} action="list">
+      <SectionCard title={title}>
+        <ReferenceManyField
+          reference={reference}
+          target={target}
+          perPage={RELATED_ROW_COUNT}
+        >
+          <RecordTable {...tableProps} />
+        </ReferenceManyField>
+      </SectionCard>
+    </CanAccess>
+  );
+}

@@ -1,0 +1,91 @@
+import type { AuditEntry } from '@domivo/domain';
+import { Box } from '@mui/material';
+import type { ReactNode } from 'react';
+import {
+  Link,
+  SelectInput,
+  useGetPathForRecord,
+  useRecordContext,
+  useResourceDefinitions,
+  useGetResourceLabel,
+  useTranslate,
+} from 'react-admin';
+import { EMPTY_VALUE, TimeField } from '../../components/fields';
+import { RecordInput } from '../../components/inputs';
+import { Column, ListPage } from '../../components/lists';
+
+/** Names the changed resource, and links to the record if that has a page. */
+function ResourceField(): ReactNode {
+  const getResourceLabel = useGetResourceLabel();
+  const { resourceName, recordId, action } = useRecordContext() as AuditEntry;
+  const path = useGetPathForRecord({
+    resource: resourceName,
+    record: { id: recordId ?? '' },
+  });
+  const label = getResourceLabel(resourceName, 1);
+  return path && recordId && action !== 'delete' ? (
+    <Link to={path}>{label}</Link>
+  ) : (
+    label
+  );
+}
+
+function DetailsPanel(): ReactNode {
+  const translate = useTranslate();
+  const { resourceName, recordId, details } = useRecordContext() as AuditEntry;
+  return (
+    <Box sx={{ py: 1, overflowWrap: 'anywhere' }}>
+      {Object.entries({ ID: recordId, ...details }).map(([name, value]) => (
+        <div key={name}>
+          <Box component="span" sx={{ color: 'text.secondary', mr: 1 }}>
+            {translate(`resources.${resourceName}.fields.${name}`, { _: name })}
+          </Box>
+          {value && typeof value === 'object'
+            ? JSON.stringify(value)
+            : String(value ?? EMPTY_VALUE)}
+        </div>
+      ))}
+    </Box>
+  );
+}
+
+export function AuditLog(): ReactNode {
+  const translate = useTranslate();
+  const getResourceLabel = useGetResourceLabel();
+  const resourceChoices = Object.keys(useResourceDefinitions()).map(id => ({
+    id,
+    name: getResourceLabel(id, 2),
+  }));
+  const filters = [
+    <RecordInput
+      key="account"
+      source="accountId"
+      reference="accounts"
+      alwaysOn
+    />,
+    <SelectInput
+      key="resource"
+      source="resourceName"
+      choices={resourceChoices}
+      translateChoice={false}
+      alwaysOn
+    />,
+  ];
+
+  return (
+    <ListPage filters={filters} expand={DetailsPanel} rowClick="expand">
+      <Column source="createdAt" field={TimeField} />
+      <Column<AuditEntry>
+        source="accountId"
+        render={entry => entry.accountName ?? translate('staff.serverCommand')}
+      />
+      <Column source="resourceName" field={ResourceField} />
+      <Column<AuditEntry>
+        source="action"
+        render={({ action }) =>
+          translate(`auditActions.${action}`, { _: action })
+        }
+      />
+    </ListPage>
+  );
+}

@@ -1,0 +1,81 @@
+import type { RaThemeOptions } from 'react-admin';
+import { BRAND } from '../brand';
+
+const INPUT_PROPS = {
+  variant: 'outlined',
+  margin: 'dense',
+  size: 'small',
+  fullWidth: true,
+} as const;
+
+export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
+  const colors = BRAND.colors[mode];
+  return {
+    palette: {
+      mode,
+      primary: { main: colors.primary, contrastText: colors.onPrimary },
+      // react-admin paints its app bar in the secondary colour.
+      secondary: { main: colors.bar, contrastText: colors.text },
+      success: { main: colors.success },
+      warning: { main: colors.warning },
+      error: { main: colors.error },
+      background: { default: colors.page, paper: colors.card },
+      text: { primary: colors.text, secondary: colors.muted },
+      divider: colors.border,
+    },
+    shape: { borderRadius: 12 },
+    typography: {
+      fontFamily: 'system-ui, sans-serif',
+      h5: { fontWeight: 700 },
+      h6: { fontWeight: 700, fontSize: '1.125rem' },
+      button: { fontWeight: 600, textTransform: 'none' },
+    },
+    sidebar: { width: 264, closedWidth: 72 },
+    components: {
+      MuiTextField: { defaultProps: INPUT_PROPS },
+      MuiFormControl: { defaultProps: INPUT_PROPS },
+      MuiAutocomplete: { defaultProps: { fullWidth: true } },
+      MuiButton: { defaultProps: { disableElevation: true } },
+      MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+      MuiAppBar: {
+        defaultProps: { elevation: 0 },
+        styleOverrides: {
+          root: { borderBottom: `1px solid ${colors.border}` },
+        },
+      },
+      MuiCard: {
+        styleOverrides: { root: { boxShadow: '0 2px 4px rgb(0 0 0 / 0.1)' } },
+      },
+      MuiTableCell: {
+        styleOverrides: {
+          root: { borderColor: colors.border, height: 48 },
+          head: { color: colors.muted, fontWeight: 600 },
+        },
+      },
+      RaLayout: {
+        styleOverrides: {
+          root: {
+            minWidth: 0,
+            '& .RaLayout-content': { minWidth: 0, padding: '8px 20px 20px' },
+          },
+        },
+      },
+      RaToolbar: { styleOverrides: { root: { background: 'none' } } },
+      RaMenuItemLink: {
+        styleOverrides: {
+          root: {
+            margin: '0 8px',
+            borderRadius: 12,
+            fontSize: '0.875rem',
+            '&.RaMenuItemLink-active': {
+              backgroundColor: colors.primaryTint,
+              color: colors.primary,
+              fontWeight: 600,
+              '& .MuiSvgIcon-root': { color: colors.primary },
+            },
+          },
+        },
+      },
+    },
+  };
+}
