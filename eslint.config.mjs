@@ -26,6 +26,7 @@ const NATIVE_ONLY_LIBRARIES = [
 const SERVER_MODULE_ORDER = [
   'health',
   'pages',
+  'console',
   'addresses',
   'users',
   'events',
@@ -70,9 +71,13 @@ const APP_PATHS = ['index.js', 'App.tsx', 'src'];
 const TOOLING_PATHS = ['dev', 'e2e', 'bench', 'scripts'];
 
 const workspaceZones = [
-  { target: APP_PATHS, from: ['server', ...TOOLING_PATHS] },
-  { target: 'server', from: [...APP_PATHS, ...TOOLING_PATHS] },
-  { target: 'domain', from: [...APP_PATHS, 'server', ...TOOLING_PATHS] },
+  { target: APP_PATHS, from: ['server', 'console', ...TOOLING_PATHS] },
+  { target: 'server', from: [...APP_PATHS, 'console', ...TOOLING_PATHS] },
+  { target: 'console', from: [...APP_PATHS, 'server', ...TOOLING_PATHS] },
+  {
+    target: 'domain',
+    from: [...APP_PATHS, 'server', 'console', ...TOOLING_PATHS],
+  },
   { target: 'scripts', from: ['dev', 'e2e', 'bench'] },
   {
     target: ['App.tsx', 'src/!(platform)/**', 'src/platform/*.{ts,tsx}'],

@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,server,dev,scripts}/**/*.test.ts'],
+    include: ['{domain,server,console,dev,scripts}/**/*.test.ts'],
     // Each worker holds up to 10 database connections.
     maxWorkers: Math.min(availableParallelism(), 6),
     setupFiles: ['dev/testing/propertyTests.ts'],

@@ -1,3 +1,4 @@
+import { startConsoleServer } from './consoleServer';
 import {
   createDatabaseIfMissing,
   getDatabaseUrl,
@@ -7,6 +8,7 @@ import { persistFakeBilling } from './fakeBillingPersistence';
 import { SUCCEEDING_CARD } from './fakes/testCards';
 import { startPreviewServer } from './previewServer';
 import { seedDatabase } from './seed/seedDatabase';
+import { STAFF_TEST_LOGINS, STAFF_TEST_PASSWORD } from './seed/staff';
 import { TEST_LOGINS } from './seed/testLogins';
 import { startBackend } from './startBackend';
 
@@ -34,10 +36,15 @@ async function runDevEnvironment(): Promise<void> {
     port: previewPort,
     apiUrl: backend.apiUrl,
   });
+  const staffConsole = await startConsoleServer({
+    port: basePort + 3,
+    apiUrl: backend.apiUrl,
+  });
 
   async function stopDevEnvironment(): Promise<void> {
     await saveFakeBilling();
     await preview.close();
+    await staffConsole.close();
     await backend.close();
     process.exit();
   }
@@ -45,14 +52,17 @@ async function runDevEnvironment(): Promise<void> {
   process.once('SIGTERM', stopDevEnvironment);
 
   const [{ contractNumber, password }] = TEST_LOGINS;
+  const staffUsernames = STAFF_TEST_LOGINS.map(login => login.username);
   console.log(`
   Domivo is running. Press Ctrl-C to stop it.
 
   App preview    ${preview.url}
+  Staff console  ${staffConsole.url}
   Control panel  ${backend.controlUrl}  (more logins, SMS codes, faults)
   API            ${backend.apiUrl}
 
   Test login     contract ${contractNumber}, password ${password}
+  Staff logins   ${staffUsernames.join(', ')}; password ${STAFF_TEST_PASSWORD}
   Test card      ${SUCCEEDING_CARD.number}
 `);
 }

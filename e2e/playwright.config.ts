@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
 export default defineConfig({
-  globalSetup: './support/buildPreview.ts',
+  globalSetup: ['./support/buildPreview.ts', './support/buildConsole.ts'],
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -18,6 +18,7 @@ import { FAULT_MODES } from '../fakes/FakeServer';
 import type { Fakes } from '../fakes/startFakes';
 import { TEST_CARDS } from '../fakes/testCards';
 import { waitForJobs } from '../jobQueue';
+import { STAFF_TEST_LOGINS } from '../seed/staff';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';
 import { TEST_LOGINS } from '../seed/testLogins';
 
@@ -33,6 +34,7 @@ export function registerControlRoutes(
 
   app.get('/overview', async () => ({
     logins: TEST_LOGINS,
+    staffLogins: STAFF_TEST_LOGINS,
     cards: TEST_CARDS,
     messages: fakes.sms.listMessages().slice(0, OVERVIEW_ROW_COUNT),
     faults: systemNames.map(system => ({

@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
 import { registerControlRoutes } from './routes';
+import { registerStaffControlRoutes } from './staffRoutes';
 
 /** The control panel has no authentication, so it listens only on loopback. */
 export async function startControlPanel(
@@ -14,6 +15,7 @@ export async function startControlPanel(
     root: fileURLToPath(new URL('page', import.meta.url)),
   });
   registerControlRoutes(app, devContext);
+  registerStaffControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

@@ -1,3 +1,4 @@
+import type { StaffMember } from '../../dev/seed/staff';
 import type { Subscriber } from '../../dev/seed/subscribers';
 
 /** The JSON API of the dev control panel. */
@@ -6,6 +7,13 @@ export class ControlClient {
 
   createSubscriber(options = {}): Promise<Subscriber> {
     return this.sendRequest('POST', '/subscribers', options);
+  }
+
+  createStaff(role: string, resident?: Subscriber): Promise<StaffMember> {
+    return this.sendRequest('POST', '/staff', {
+      role,
+      contractId: resident?.contractId,
+    });
   }
 
   postCharge({ contractId }: Subscriber, amount: number) {

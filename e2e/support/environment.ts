@@ -20,6 +20,7 @@ export async function startEnvironment() {
 
   return {
     previewUrl,
+    apiUrl: backend.apiUrl,
     controlUrl: backend.controlUrl,
     async close() {
       await previewServer.close();

@@ -12,6 +12,7 @@ import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
 import { chargesModule } from './modules/charges/module';
+import { consoleModule } from './modules/console/module';
 import { doorsModule } from './modules/doors/module';
 import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
@@ -39,6 +40,7 @@ import type { ServerModule } from './ServerModule';
 const MODULES: ServerModule[] = [
   healthModule,
   pagesModule,
+  consoleModule,
   sessionsModule,
   verificationModule,
   staffModule,

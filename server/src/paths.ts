@@ -7,3 +7,6 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
 export const PAGES_DIRECTORY = fileURLToPath(
   new URL('../dist/pages', import.meta.url),
 );
+export const CONSOLE_DIRECTORY = fileURLToPath(
+  new URL('../dist/console', import.meta.url),
+);

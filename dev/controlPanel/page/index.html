@@ -35,6 +35,12 @@
         </table>
       </section>
       <section>
+        <h2>Staff console logins</h2>
+        <table>
+          <tbody id="staffLogins"></tbody>
+        </table>
+      </section>
+      <section>
         <h2>Test cards</h2>
         <table>
           <tbody id="cards"></tbody>

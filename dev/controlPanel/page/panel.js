@@ -50,6 +50,8 @@ const ITEM_RENDERERS = {
       login.phone,
       login.description,
     ),
+  staffLogins: login =>
+    createRow(login.username, login.password, login.fullName),
   cards: card => createRow(card.number, card.description),
   messages: message =>
     createRow(formatTime(message.sentAt), message.phone, message.text),

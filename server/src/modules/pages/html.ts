@@ -2,11 +2,19 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import helmet from '@fastify/helmet';
 import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import { PAGES_DIRECTORY } from '../../paths';
 
+export const assetParamsSchema = z.object({
+  fileName: z.string().regex(/^\w[\w.-]*$/),
+});
+
 /** Prepares the routes of the scope `app` for sendPage. */
-export async function enablePages(app: HttpApp): Promise<void> {
+export async function enablePages(
+  app: HttpApp,
+  policyOverrides: Record<string, string[]> = {},
+): Promise<void> {
   await app.register(helmet, {
     global: false,
     contentSecurityPolicy: {
@@ -17,6 +25,7 @@ export async function enablePages(app: HttpApp): Promise<void> {
         baseUri: ["'none'"],
         formAction: ["'self'"],
         frameAncestors: ["'self'"],
+        ...policyOverrides,
       },
     },
   });

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { z } from 'zod';
 import { PAGES_DIRECTORY } from '../../paths';
 import type { ServerModule } from '../../ServerModule';
+import { assetParamsSchema } from './html';
 
 export const pagesModule: ServerModule = {
   async registerRoutes(app) {
@@ -14,9 +14,7 @@ export const pagesModule: ServerModule = {
       '/assets/:fileName',
       {
         config: { access: 'public' },
-        schema: {
-          params: z.object({ fileName: z.string().regex(/^\w[\w.-]*$/) }),
-        },
+        schema: { params: assetParamsSchema },
       },
       (request, reply) => reply.sendFile(request.params.fileName),
     );
