@@ -48,6 +48,7 @@ const SERVER_MODULE_ORDER = [
   'autopay',
   'doors',
   'media',
+  'cameras',
   'tv',
   'memberships',
   'notices',

@@ -21,6 +21,7 @@ import { waitForJobs } from '../jobQueue';
 import { STAFF_TEST_LOGINS } from '../seed/staff';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';
 import { TEST_LOGINS } from '../seed/testLogins';
+import { listUnclaimedCameras } from '../seed/cameras';
 
 const OVERVIEW_ROW_COUNT = 50;
 
@@ -36,6 +37,7 @@ export function registerControlRoutes(
     logins: TEST_LOGINS,
     staffLogins: STAFF_TEST_LOGINS,
     cards: TEST_CARDS,
+    unclaimedCameras: await listUnclaimedCameras(devContext, OVERVIEW_ROW_COUNT),
     messages: fakes.sms.listMessages().slice(0, OVERVIEW_ROW_COUNT),
     faults: systemNames.map(system => ({
       system,

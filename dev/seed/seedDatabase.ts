@@ -3,6 +3,7 @@ import type { DevContext } from '../DevContext';
 import { createContract } from './contracts';
 import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
+import { seedCameras } from './cameras';
 
 /** Creates each test login that the database lacks. */
 export async function seedDatabase(devContext: DevContext): Promise<void> {
@@ -17,4 +18,5 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
     }
   }
   await seedStaffLogins(devContext);
+  await seedCameras(devContext);
 }

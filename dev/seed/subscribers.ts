@@ -6,6 +6,7 @@ import { createSession } from '../../server/src/modules/sessions/service';
 import type { DevContext } from '../DevContext';
 import { createContract, type CreatedContract } from './contracts';
 import { seedDoors } from './doors';
+import { createCamera } from './cameras';
 
 export const subscriberOptionsSchema = z.object({
   balance: amountSchema.default(0),
@@ -22,6 +23,8 @@ export interface Subscriber extends CreatedContract, TokenPair {
   contractNumber: string;
   password: string;
   phone: string;
+  /** A camera that is assigned to the contract and not yet added. */
+  cameraSerial: string;
 }
 
 /** Creates a contract in a complex of its own, and signs in its phone's user. */
@@ -51,10 +54,11 @@ export async function createSubscriber(
     },
   });
   await seedDoors(devContext, contract.contractId);
+  const cameraSerial = await createCamera(devContext, { contractId: contract.contractId });
   const { tokens } = await createSession(
     database,
     config.SECRET_KEY,
     contract.userId,
   );
-  return { ...contract, ...credentials, ...tokens };
+  return { ...contract, ...credentials, ...tokens, cameraSerial };
 }

@@ -1,6 +1,7 @@
 export * from './appLinks';
 export * from './features';
 export * from './input/amount';
+export * from './input/cameraLabel';
 export * from './input/credentials';
 export * from './input/flat';
 export * from './input/meterValue';
@@ -16,7 +17,9 @@ export * from './roles';
 export * from './schemas/addresses';
 export * from './schemas/auth';
 export * from './schemas/autopay';
+export * from './schemas/cameras';
 export * from './schemas/charges';
+export * from './schemas/clips';
 export * from './schemas/complex';
 export * from './schemas/complexStaff';
 export * from './schemas/contracts';

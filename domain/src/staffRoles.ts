@@ -24,6 +24,7 @@ const STAFF_RESOURCES = {
   'management-contacts': { write: ['dispatcher'] },
   notices: { write: ['dispatcher'] },
   meters: { write: ['dispatcher'] },
+  cameras: { read: ['agent'] },
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

@@ -35,6 +35,7 @@ import { uploadsModule } from './modules/uploads/module';
 import { verificationModule } from './modules/verification/module';
 import type { ServerContext } from './ServerContext';
 import type { ServerModule } from './ServerModule';
+import { camerasModule } from './modules/cameras/module';
 
 /** Handlers of one hook run in this order. */
 const MODULES: ServerModule[] = [
@@ -57,6 +58,7 @@ const MODULES: ServerModule[] = [
   autopayModule,
   doorsModule,
   mediaModule,
+  camerasModule,
   membershipsModule,
   noticesModule,
   metersModule,

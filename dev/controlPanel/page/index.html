@@ -75,6 +75,12 @@
           <tbody id="pendingPayments" data-empty="No pending payments"></tbody>
         </table>
       </section>
+      <section>
+        <h2>Unclaimed cameras</h2>
+        <table>
+          <tbody id="unclaimedCameras" data-empty="No unclaimed cameras"></tbody>
+        </table>
+      </section>
     </main>
   </body>
 </html>

@@ -53,6 +53,7 @@ const ITEM_RENDERERS = {
   staffLogins: login =>
     createRow(login.username, login.password, login.fullName),
   cards: card => createRow(card.number, card.description),
+  unclaimedCameras: camera => createRow(camera.serial, camera.requirement),
   messages: message =>
     createRow(formatTime(message.sentAt), message.phone, message.text),
   contracts: contract => new Option(contract.number, contract.id),

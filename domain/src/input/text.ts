@@ -30,6 +30,11 @@ export const INPUT_ERROR_CODES = [
   'reading_format',
   'reading_too_precise',
   'reading_below_previous',
+  'serial_format',
+  'verification_code_format',
+  'contract_not_found',
+  'clip_too_short',
+  'clip_too_long',
 ] as const;
 
 export type InputErrorCode = (typeof INPUT_ERROR_CODES)[number];

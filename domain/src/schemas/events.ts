@@ -16,6 +16,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('contract.updated'), contractId: idSchema }),
   z.object({ type: z.literal('complex.updated'), contractId: idSchema }),
   z.object({ type: z.literal('autopay.updated'), contractId: idSchema }),
+  z.object({ type: z.literal('cameras.updated'), contractId: idSchema }),
   z.object({
     type: z.literal('payment.updated'),
     contractId: idSchema,

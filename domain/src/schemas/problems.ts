@@ -15,6 +15,9 @@ export const PROBLEM_STATUSES = {
   service_suspended: 403,
   service_not_connected: 403,
   not_found: 404,
+  /** The serial is unknown or foreign, or its verification code is wrong. */
+  camera_not_found: 404,
+  camera_already_added: 409,
   card_required: 409,
   building_not_connected: 409,
   reading_jump_unconfirmed: 409,
@@ -31,7 +34,10 @@ export const PROBLEM_STATUSES = {
   photo_unsupported: 415,
   unsupported_media_type: 415,
   idempotency_key_reused: 422,
+  no_recording: 422,
   too_many_requests: 429,
+  clip_queue_full: 429,
+  clip_limit_reached: 429,
   /** A code was sent within the resend interval and is still valid. */
   code_already_sent: 429,
   internal_error: 500,

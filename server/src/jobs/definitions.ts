@@ -11,6 +11,8 @@ export interface Job<Payload> {
   readonly name: string;
   readonly priority: keyof typeof JOB_PRIORITIES;
   readonly maxAttempts: number;
+  /** Gives a slow job its own workers in each process, beside JOB_CONCURRENCY. */
+  readonly dedicatedWorkerCount?: number;
   /** A new job replaces the waiting job that has the same key. */
   getKey?(payload: Payload): string;
 }

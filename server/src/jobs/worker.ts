@@ -1,6 +1,8 @@
 import {
   parseCronItems,
   run,
+  type Runner,
+  type RunnerOptions,
   type Task,
   Logger as WorkerLogger,
 } from 'graphile-worker';
@@ -9,8 +11,8 @@ import { createPool } from '../database/connection';
 import type { ServerContext } from '../ServerContext';
 import type { JobHandler } from './definitions';
 
-/** One connection listens for new jobs; the others fetch and complete them. */
-const QUEUE_POOL_SIZE = 3;
+/** These fetch and complete jobs. Each runner listens on one more. */
+const QUEUE_CONNECTION_COUNT = 2;
 const SHUTDOWN_ABORT_DELAY_MS = 1_000;
 
 export interface JobWorker {
@@ -40,7 +42,8 @@ export async function startJobWorker(
   handlers: JobHandler[],
 ): Promise<JobWorker> {
   const { config, logger } = context;
-  const pool = createPool(config.DATABASE_URL, QUEUE_POOL_SIZE, logger);
+  const dedicatedHandlers = handlers.filter(({ job }) => job.dedicatedWorkerCount);
+  const pool = createPool(config.DATABASE_URL, QUEUE_CONNECTION_COUNT + 1 + dedicatedHandlers.length, logger);
   const cronItems = handlers.flatMap(({ job, getSchedule }) =>
     getSchedule
       ? {
@@ -55,20 +58,23 @@ export async function startJobWorker(
   const logRejection = (error: unknown): void =>
     logger.error({ err: error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
-  const runner = await run({
+  const startRunner = (runnerHandlers: JobHandler[], options: RunnerOptions): Promise<Runner> => run({
     pgPool: pool,
-    concurrency: config.JOB_CONCURRENCY,
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
-    parsedCronItems: parseCronItems(cronItems),
     taskList: Object.fromEntries(
-      handlers.map(handler => [handler.job.name, createTask(context, handler)]),
+      runnerHandlers.map(handler => [handler.job.name, createTask(context, handler)]),
     ),
+    ...options,
   });
+  const runners = await Promise.all([
+    startRunner(handlers.filter(({ job }) => !job.dedicatedWorkerCount), { concurrency: config.JOB_CONCURRENCY, parsedCronItems: parseCronItems(cronItems) }),
+    ...dedicatedHandlers.map(handler => startRunner([handler], { concurrency: handler.job.dedicatedWorkerCount, parsedCronItems: [] })),
+  ]);
   return {
     async stop() {
-      await runner.stop();
+      await Promise.all(runners.map(runner => runner.stop()));
       await pool.end();
       process.off('unhandledRejection', logRejection);
     },

@@ -1,0 +1,68 @@
+import { and, inArray, type SQL } from 'drizzle-orm';
+import { type Executor, getOnlyRow, type Transaction } from '../../database/connection';
+import type { AccountChanges } from '../billing/hooks';
+import { publishContractEvent } from '../contracts/links';
+import { contracts } from '../contracts/tables';
+import { deleteClips } from './clipDeletion';
+import { clips } from './tables';
+import { enqueueStreamSynchronization } from './streams';
+import { cameraDevices, cameras } from './tables';
+
+type Assignment = Pick<typeof cameras.$inferInsert, 'contractId' | 'buildingId' | 'name'>;
+
+/** Residents refetch a building's cameras when they open the list. */
+export async function publishCameraChanges(
+  executor: Executor,
+  changedCameras: Assignment[],
+): Promise<void> {
+  for (const { contractId } of changedCameras) {
+    if (contractId) {
+      await publishContractEvent(executor, 'cameras', { type: 'cameras.updated', contractId });
+    }
+  }
+}
+
+/** Starts a new stream for the locked `device`, and returns the camera's id. */
+export async function assignDevice(
+  transaction: Transaction,
+  device: { id: string; serial: string; retentionDays: number },
+  assignment: Assignment,
+): Promise<string> {
+  const { id: deviceId, serial, retentionDays } = device;
+  const rows = await transaction
+    .insert(cameras)
+    .values({ ...assignment, deviceId, serial, retentionDays })
+    .returning();
+  await enqueueStreamSynchronization(transaction, rows);
+  await publishCameraChanges(transaction, rows);
+  return getOnlyRow(rows).id;
+}
+
+/** Ends the matching assignments, and deletes their streams and clips. */
+export async function releaseCameras(transaction: Transaction, condition: SQL): Promise<void> {
+  const rows = await transaction.select().from(cameras).where(condition).for('update');
+  if (rows.length === 0) {
+    return;
+  }
+  const cameraIds = rows.map(({ id }) => id);
+  await deleteClips(transaction, inArray(clips.cameraId, cameraIds));
+  await transaction.delete(cameras).where(inArray(cameras.id, cameraIds));
+  // The former owner knows the code, and the camera may stay in the flat.
+  await transaction
+    .update(cameraDevices)
+    .set({ verificationCodeHash: null })
+    .where(inArray(cameraDevices.id, rows.map(({ deviceId }) => deviceId)));
+  await enqueueStreamSynchronization(transaction, rows);
+  await publishCameraChanges(transaction, rows);
+}
+
+export function releaseCamerasOfClosedContracts(
+  transaction: Transaction,
+  { contractIds }: AccountChanges,
+): Promise<void> {
+  const closedContractIds = transaction
+    .select({ id: contracts.id })
+    .from(contracts)
+    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
+  return releaseCameras(transaction, inArray(cameras.contractId, closedContractIds));
+}

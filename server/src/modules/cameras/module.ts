@@ -1,0 +1,31 @@
+import { handleHook } from '../../database/hooks';
+import { handleJob, scheduleJob } from '../../jobs/definitions';
+import type { ServerModule } from '../../ServerModule';
+import { accountsChangedHook } from '../billing/hooks';
+import { userErasureHook } from '../users/hooks';
+import { releaseCamerasOfClosedContracts } from './assignments';
+import { deleteExpiredClips, deleteUserClips } from './clipDeletion';
+import { exportClip, exportClipJob } from './clipExport';
+import { registerClipRoutes } from './clipRoutes';
+import { prepareCameraQueries } from './queries';
+import { registerCameraRoutes } from './routes';
+import { registerCameraStaffRoutes } from './staffRoutes';
+import { cameraStreamJob, synchronizeStream } from './streams';
+
+export const camerasModule: ServerModule = {
+  jobs: [
+    handleJob(cameraStreamJob, synchronizeStream),
+    handleJob(exportClipJob, exportClip),
+    scheduleJob('delete_expired_clips', '25 * * * *', deleteExpiredClips),
+  ],
+  hooks: [
+    handleHook(accountsChangedHook, releaseCamerasOfClosedContracts),
+    handleHook(userErasureHook, deleteUserClips),
+  ],
+  registerRoutes(app, context) {
+    const queries = prepareCameraQueries(context);
+    registerCameraRoutes(app, context, queries);
+    registerClipRoutes(app, context, queries);
+    registerCameraStaffRoutes(app, context);
+  },
+};

@@ -1,0 +1,108 @@
+import { type Camera, compareCameras, PERMITTED_ROLES } from '@domivo/domain';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { requireFound } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { contractLinks, contracts } from '../contracts/tables';
+import { selectServiceStatus } from '../media/entitlement';
+import { requireMediaServer } from '../media/streams';
+import { createStreamAccess, type StreamViewer } from '../media/tokens';
+import type { Principal } from '../sessions/tokens';
+import { getStreamName } from './streams';
+import { cameraFavourites, cameras } from './tables';
+
+export interface CameraQueries {
+  listCameras(principal: Principal, contractId: string): Promise<Camera[]>;
+  /** Throws `not_found` unless the camera is in a list of the user. */
+  getCamera(principal: Principal, cameraId: string): Promise<Camera>;
+}
+
+type CameraRow = Omit<Camera, 'contractId' | 'liveUrl' | 'thumbnailUrl'>;
+
+/** A common camera needs no CCTV service. */
+export function getCameraViewer(
+  { sessionId }: Principal,
+  { contractId, isCommon }: Pick<Camera, 'contractId' | 'isCommon'>,
+): StreamViewer {
+  return { sessionId, contractId, serviceKind: isCommon ? undefined : 'cctv' };
+}
+
+export function prepareCameraQueries(context: ServerContext): CameraQueries {
+  const { database, config } = context;
+  const userIdParameter = sql.placeholder('userId');
+  const contractIdParameter = sql.placeholder('contractId');
+  const columns = {
+    id: cameras.id,
+    name: sql<string>`${cameras.name}`,
+    serial: cameras.serial,
+    retentionDays: cameras.retentionDays,
+    isCommon: sql<boolean>`${cameras.contractId} is null`,
+    favourite: sql<boolean>`${cameras.id} = any(array(
+      select ${cameraFavourites.cameraId} from ${cameraFavourites}
+      where ${cameraFavourites.userId} = ${userIdParameter}
+    ))`,
+  };
+  const buildingIdQuery = database
+    .select({ buildingId: contracts.buildingId })
+    .from(contracts)
+    .where(eq(contracts.id, contractIdParameter));
+  const listQuery = database
+    .select({ ...columns, serviceStatus: selectServiceStatus(contractIdParameter, 'cctv') })
+    .from(cameras)
+    .where(
+      and(
+        isNotNull(cameras.name),
+        or(eq(cameras.contractId, contractIdParameter), eq(cameras.buildingId, buildingIdQuery)),
+      ),
+    )
+    .prepare('select_cameras');
+  const cameraQuery = database
+    .select({
+      ...columns,
+      contractId: contracts.id,
+      serviceStatus: selectServiceStatus(contracts.id, 'cctv'),
+    })
+    .from(contractLinks)
+    .innerJoin(contracts, eq(contracts.id, contractLinks.contractId))
+    .innerJoin(
+      cameras,
+      or(eq(cameras.contractId, contracts.id), eq(cameras.buildingId, contracts.buildingId)),
+    )
+    .where(
+      and(
+        eq(cameras.id, sql.placeholder('cameraId')),
+        isNotNull(cameras.name),
+        eq(contractLinks.userId, userIdParameter),
+        inArray(contractLinks.role, PERMITTED_ROLES.cameras),
+      ),
+    )
+    .prepare('select_camera');
+
+  function serializeCamera(principal: Principal, contractId: string, row: CameraRow): Camera {
+    const { id, isCommon } = row;
+    const mediaServer = requireMediaServer(context);
+    const access = createStreamAccess(
+      config.SECRET_KEY,
+      getStreamName(id),
+      getCameraViewer(principal, { contractId, isCommon }),
+    );
+    return {
+      ...row,
+      contractId,
+      serviceStatus: isCommon ? 'active' : row.serviceStatus,
+      liveUrl: mediaServer.getLiveUrl(access),
+      thumbnailUrl: mediaServer.getThumbnailUrl(access),
+    };
+  }
+
+  return {
+    async listCameras(principal, contractId) {
+      const rows = await listQuery.execute({ userId: principal.userId, contractId });
+      return rows.sort(compareCameras).map(row => serializeCamera(principal, contractId, row));
+    },
+    async getCamera(principal, cameraId) {
+      const rows = await cameraQuery.execute({ userId: principal.userId, cameraId });
+      const row = requireFound(rows[0], 'camera', cameraId);
+      return serializeCamera(principal, row.contractId, row);
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  cameraAssignmentSchema,
+  cameraDeviceCreationSchema,
+  cameraDeviceSchema,
+  cameraDeviceUpdateSchema,
+  commonCameraSchema,
+  idSchema,
+  parseCameraSerial,
+} from '@domivo/domain';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import type { HttpApp } from '../../http/app';
+import { createFieldProblem } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { buildings } from '../addresses/tables';
+import { findOpenContract } from '../contracts/queries';
+import { contracts } from '../contracts/tables';
+import { registerStaffCrud } from '../staff/crud';
+import { defineFilter, filterByText, filterByValue, searchTextSchema } from '../staff/filters';
+import { registerStaffAction, registerStaffResource } from '../staff/resources';
+import { assignDevice, publishCameraChanges, releaseCameras } from './assignments';
+import { createSourceUrlCipher, hashVerificationCode } from './secrets';
+import { enqueueStreamSynchronization } from './streams';
+import { cameraDevices, cameras } from './tables';
+
+const ASSIGNMENT = sql`case
+  when ${cameras.contractId} is not null then 'contract'
+  when ${cameras.buildingId} is not null then 'building'
+  else 'none' end`;
+
+const textFilter = filterByText(cameraDevices.serial, cameraDevices.model, contracts.number, buildings.address);
+
+/** Also finds a serial that is typed as on the label, with dashes or "S/N". */
+const searchFilter = defineFilter(searchTextSchema, text => {
+  const serial = parseCameraSerial(text);
+  return or(textFilter.match(text), serial.ok ? eq(cameraDevices.serial, serial.value) : undefined);
+});
+
+export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext): void {
+  const { config } = context;
+  const cipher = createSourceUrlCipher(config);
+  const inventory = registerStaffResource(app, context, {
+    name: 'cameras',
+    table: cameraDevices,
+    itemSchema: cameraDeviceSchema,
+    fields: {
+      hasVerificationCode: isNotNull(cameraDevices.verificationCodeHash),
+      assignment: ASSIGNMENT,
+      assignedAt: cameras.assignedAt,
+      name: cameras.name,
+      contractId: cameras.contractId,
+      contractNumber: contracts.number,
+      buildingId: cameras.buildingId,
+      buildingAddress: buildings.address,
+    },
+    joins: [
+      [cameras, eq(cameras.deviceId, cameraDevices.id)],
+      [contracts, eq(contracts.id, cameras.contractId)],
+      [buildings, eq(buildings.id, cameras.buildingId)],
+    ],
+    orderBy: [cameraDevices.serial],
+    filters: {
+      q: searchFilter,
+      assignment: filterByValue(ASSIGNMENT, cameraDeviceSchema.shape.assignment),
+      contractId: filterByValue(cameras.contractId, idSchema),
+      buildingId: filterByValue(cameras.buildingId, idSchema),
+    },
+  });
+
+  registerStaffCrud(inventory, {
+    creationSchema: cameraDeviceCreationSchema,
+    updateSchema: cameraDeviceUpdateSchema,
+    isDeletable: true,
+    getValues: ({ sourceUrl, verificationCode, ...columns }) => ({
+      ...columns,
+      encryptedSourceUrl: sourceUrl ? cipher.encrypt(sourceUrl) : undefined,
+      verificationCodeHash: verificationCode ? hashVerificationCode(config, verificationCode) : undefined,
+    }),
+    async onChange({ transaction, current }) {
+      if (current) {
+        const rows = await transaction.select().from(cameras).where(eq(cameras.deviceId, current.id));
+        await enqueueStreamSynchronization(transaction, rows);
+        await publishCameraChanges(transaction, rows);
+      }
+    },
+  });
+
+  registerStaffAction(inventory, {
+    action: 'assign',
+    summary: 'Assign an unassigned camera to a contract and start recording',
+    body: cameraAssignmentSchema,
+    auditedFields: ['contractNumber'],
+    async apply(transaction, { record, body }) {
+      const contract = await findOpenContract(transaction, body.contractNumber);
+      if (!contract) {
+        throw createFieldProblem([{ field: 'contractNumber', code: 'contract_not_found' }]);
+      }
+      await assignDevice(transaction, record, { contractId: contract.id });
+    },
+  });
+
+  registerStaffAction(inventory, {
+    action: 'share',
+    summary: "Make an unassigned camera common to a building's residents, or rename it",
+    body: commonCameraSchema,
+    auditedFields: ['buildingId', 'name'],
+    async apply(transaction, { record, body }) {
+      const { rowCount } = await transaction
+        .update(cameras)
+        .set({ name: body.name })
+        .where(and(eq(cameras.deviceId, record.id), eq(cameras.buildingId, body.buildingId)));
+      if (!rowCount) {
+        await assignDevice(transaction, record, body);
+      }
+    },
+  });
+
+  registerStaffAction(inventory, {
+    action: 'unassign',
+    summary: 'End the assignment of a camera, and delete its stream and clips',
+    apply: (transaction, { record }) => releaseCameras(transaction, eq(cameras.deviceId, record.id)),
+  });
+}
