@@ -4,6 +4,8 @@
  */
 export const NOTIFICATION_REF_TYPES = [
   'payment',
+  'request',
+  'ticket',
   'membership',
   'notice',
 ] as const;

@@ -11,6 +11,7 @@ import { enforceAccessRules } from './modules/access/enforcement';
 import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
+import { camerasModule } from './modules/cameras/module';
 import { chargesModule } from './modules/charges/module';
 import { consoleModule } from './modules/console/module';
 import { doorsModule } from './modules/doors/module';
@@ -27,15 +28,17 @@ import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
 import { pagesModule } from './modules/pages/module';
 import { paymentsModule } from './modules/payments/module';
+import { requestsModule } from './modules/requests/module';
 import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
 import { socketModule } from './modules/socket/module';
 import { staffModule } from './modules/staff/module';
+import { tariffsModule } from './modules/tariffs/module';
+import { ticketsModule } from './modules/tickets/module';
 import { uploadsModule } from './modules/uploads/module';
 import { verificationModule } from './modules/verification/module';
 import type { ServerContext } from './ServerContext';
 import type { ServerModule } from './ServerModule';
-import { camerasModule } from './modules/cameras/module';
 
 /** Handlers of one hook run in this order. */
 const MODULES: ServerModule[] = [
@@ -53,6 +56,9 @@ const MODULES: ServerModule[] = [
   billingModule,
   authModule,
   servicesModule,
+  tariffsModule,
+  requestsModule,
+  ticketsModule,
   chargesModule,
   paymentsModule,
   autopayModule,

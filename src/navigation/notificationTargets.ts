@@ -7,6 +7,8 @@ type TargetFactory = (refId: string) => RouteTarget;
 const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
   membership: () => ({ name: 'Complex' }),
   notice: noticeId => ({ name: 'Notice', params: { noticeId } }),
+  request: requestId => ({ name: 'RequestDetail', params: { requestId } }),
+  ticket: ticketId => ({ name: 'Ticket', params: { ticketId } }),
   payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
 };
 

@@ -1,4 +1,9 @@
-import type { Charge, Notice } from '@domivo/domain';
+import type {
+  Charge,
+  Notice,
+  ServiceAction,
+  TicketTopic,
+} from '@domivo/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
@@ -18,6 +23,14 @@ export type RootStackParamList = {
   Pay: { amountMinorUnits: number } | undefined;
   PaymentResult: { paymentId: string };
   Autopay: undefined;
+  Services: undefined;
+  Tariffs: undefined;
+  /** `productId` preselects a service or a tariff. */
+  NewServiceRequest: { action: ServiceAction; productId?: string };
+  Requests: undefined;
+  RequestDetail: { requestId: string };
+  NewTicket: { topic: TicketTopic } | undefined;
+  Ticket: { ticketId: string };
   Complex: undefined;
   Notices: undefined;
   /** `notice` is shown until it has been read again, and offline. */

@@ -10,6 +10,8 @@ const TAG_TYPES = [
   'Billing',
   'Payment',
   'Autopay',
+  'Request',
+  'RequestList',
   'Cameras',
   'Complex',
   'Inbox',

@@ -6,9 +6,16 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
   switch (event.type) {
     case 'contract.updated':
       // A synchronization also changes `isCredited` of a payment.
-      return ['Home', 'Payment', 'Cameras', { type: 'Billing', id: event.contractId }];
+      return [
+        'Home',
+        'Payment',
+        'Cameras',
+        { type: 'Billing', id: event.contractId },
+      ];
     case 'complex.updated':
       return ['Complex'];
+    case 'request.updated':
+      return ['RequestList', { type: 'Request', id: event.requestId }];
     case 'autopay.updated':
       return ['Home', { type: 'Autopay', id: event.contractId }];
     case 'cameras.updated':

@@ -20,6 +20,7 @@ export const INPUT_ERROR_CODES = [
   'password_too_long',
   'too_many_photos',
   'photo_expired',
+  'date_before_today',
   'password_wrong',
   'username_format',
   'time_zone_unknown',

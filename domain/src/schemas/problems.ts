@@ -28,6 +28,8 @@ export const PROBLEM_STATUSES = {
   last_admin: 409,
   credit_not_resendable: 409,
   request_in_progress: 409,
+  already_requested: 409,
+  request_status_changed: 409,
   payload_too_large: 413,
   photo_too_large: 413,
   photo_resolution_too_high: 413,

@@ -1,0 +1,63 @@
+import type { PageQuery, RequestEntry } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import {
+  createPage,
+  getPageParameters,
+  matchRowsAfterCursor,
+} from '../../http/paging';
+
+/** Returns the JSON text of a page of RequestEntry, latest activity first. */
+type RequestListing = (
+  scope: { userId: string; contractId: string },
+  page: PageQuery,
+) => Promise<string>;
+
+const ENTRY_COLUMNS = sql`id, type, contract_id, status, is_cancelled, topic, text,
+  action, service_id, service_kind, tariff_name, desired_date, updated_at`;
+
+/** PostgreSQL writes the JSON, which costs far less than mapping 13 columns. */
+export function prepareRequestListing(database: Database): RequestListing {
+  const isAfterCursor = matchRowsAfterCursor(sql`updated_at`, sql`id`);
+  const pageOrder = sql`order by updated_at desc, id desc`;
+  const pageQuery = database
+    .select({ json: sql<string>`row_to_json(entry)::text` })
+    .from(
+      sql`(
+        select id::text, type, contract_id as "contractId", status,
+          is_cancelled as "isCancelled", topic,
+          case type when 'service' then text else left(text, 160) end as comment,
+          action, service_id as "serviceId", service_kind as "serviceKind",
+          tariff_name as "tariffName", desired_date as "desiredDate",
+          to_char(updated_at at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
+        from (
+          (select ${ENTRY_COLUMNS} from requests
+            where contract_id = ${sql.placeholder('contractId')} and not is_private
+              and ${isAfterCursor}
+            ${pageOrder})
+          union all
+          (select ${ENTRY_COLUMNS} from requests
+            where user_id = ${sql.placeholder('userId')} and is_private
+              and ${isAfterCursor}
+            ${pageOrder})
+          ${pageOrder} limit ${sql.placeholder('rowLimit')}
+        ) as page
+      ) as entry`,
+    )
+    .prepare('select_request_page');
+
+  return async (scope, page) => {
+    const rows = await pageQuery.execute({
+      ...scope,
+      ...getPageParameters(page),
+    });
+    const entries = rows.map(row => row.json);
+    // Only the last entry and the one after it determine the cursor.
+    const { nextCursor } = createPage<RequestEntry>(
+      entries.slice(page.limit - 1).map(entry => JSON.parse(entry)),
+      1,
+      entry => entry.updatedAt,
+    );
+    return `{"items":[${entries.slice(0, page.limit).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  };
+}

@@ -1,0 +1,59 @@
+import type { ServiceRequestCreation } from '@domivo/domain';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Config } from '../../config';
+import { getOnlyRow, type Transaction } from '../../database/connection';
+import { createFieldProblem, requireFound } from '../../http/problems';
+import { services } from '../billing/tables';
+import type { ContractUser } from '../contracts/links';
+import { selectContractTimeZone } from '../contracts/queries';
+import { tariffs } from '../tariffs/tables';
+import { createRequest } from './service';
+import type { RequestRecord } from './tables';
+
+type ServiceRequestValues = ServiceRequestCreation & ContractUser;
+
+async function getRequestedProduct(
+  transaction: Transaction,
+  { contractId, serviceId, tariffId }: ServiceRequestValues,
+): Promise<Pick<RequestRecord, 'serviceKind' | 'tariffName'>> {
+  if (tariffId) {
+    const [tariff] = await transaction
+      .select({ serviceKind: tariffs.kind, tariffName: tariffs.name })
+      .from(tariffs)
+      .where(and(eq(tariffs.id, tariffId), eq(tariffs.isPublished, true)))
+      .for('key share');
+    return requireFound(tariff, 'tariff', tariffId);
+  }
+  const [service] = await transaction
+    .select({ serviceKind: services.kind, tariffName: services.tariffName })
+    .from(services)
+    .where(
+      and(
+        sql`${services.id} = ${serviceId}`,
+        eq(services.contractId, contractId),
+        ne(services.status, 'terminated'),
+      ),
+    );
+  return requireFound(service, 'service', String(serviceId));
+}
+
+export async function createServiceRequest(
+  transaction: Transaction,
+  config: Config,
+  values: ServiceRequestValues,
+): Promise<RequestRecord> {
+  const timeZone = selectContractTimeZone(config, values.contractId);
+  const { rows } = await transaction.execute<{ today: string }>(
+    sql`select to_char(${new Date()}::timestamptz at time zone ${timeZone}, 'YYYY-MM-DD') as today`,
+  );
+  if (values.desiredDate < getOnlyRow(rows).today) {
+    throw createFieldProblem([
+      { field: 'desiredDate', code: 'date_before_today' },
+    ]);
+  }
+  return createRequest(transaction, {
+    ...values,
+    ...(await getRequestedProduct(transaction, values)),
+    type: 'service',
+  });
+}

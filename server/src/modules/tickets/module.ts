@@ -1,0 +1,33 @@
+import { ticketReplySchema } from '@domivo/domain';
+import { handleJob } from '../../jobs/definitions';
+import type { ServerModule } from '../../ServerModule';
+import { getRequest } from '../requests/queries';
+import { registerRequestQueue } from '../requests/queues';
+import { registerStaffAction } from '../staff/resources';
+import { sendAnswerSms, sendAnswerSmsJob } from './answerSms';
+import { registerTicketRoutes } from './routes';
+import { addSupportAnswer } from './service';
+
+const ANSWER_ACTIONS = [
+  { action: 'reply', summary: 'Answer a ticket', isCall: false },
+  { action: 'log-call', summary: 'Log a phone call in a ticket', isCall: true },
+];
+
+export const ticketsModule: ServerModule = {
+  jobs: [handleJob(sendAnswerSmsJob, sendAnswerSms)],
+
+  registerRoutes(app, context) {
+    registerTicketRoutes(app, context);
+    const queue = registerRequestQueue(app, context, 'tickets', ['ticket']);
+    for (const { isCall, ...description } of ANSWER_ACTIONS) {
+      registerStaffAction(queue, {
+        ...description,
+        body: ticketReplySchema,
+        async apply(transaction, { record, body }) {
+          const ticket = await getRequest(transaction, record.id);
+          await addSupportAnswer(transaction, ticket, { ...body, isCall });
+        },
+      });
+    }
+  },
+};
