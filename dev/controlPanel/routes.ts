@@ -18,10 +18,10 @@ import { FAULT_MODES } from '../fakes/FakeServer';
 import type { Fakes } from '../fakes/startFakes';
 import { TEST_CARDS } from '../fakes/testCards';
 import { waitForJobs } from '../jobQueue';
+import { listUnclaimedCameras } from '../seed/cameras';
 import { STAFF_TEST_LOGINS } from '../seed/staff';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';
 import { TEST_LOGINS } from '../seed/testLogins';
-import { listUnclaimedCameras } from '../seed/cameras';
 
 const OVERVIEW_ROW_COUNT = 50;
 
@@ -37,7 +37,10 @@ export function registerControlRoutes(
     logins: TEST_LOGINS,
     staffLogins: STAFF_TEST_LOGINS,
     cards: TEST_CARDS,
-    unclaimedCameras: await listUnclaimedCameras(devContext, OVERVIEW_ROW_COUNT),
+    unclaimedCameras: await listUnclaimedCameras(
+      devContext,
+      OVERVIEW_ROW_COUNT,
+    ),
     messages: fakes.sms.listMessages().slice(0, OVERVIEW_ROW_COUNT),
     faults: systemNames.map(system => ({
       system,

@@ -2,9 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { eq, isNull } from 'drizzle-orm';
 import { getOnlyRow } from '../../server/src/database/connection';
 import { MEDIA_AUTHORIZATION_PATH } from '../../server/src/integrations/media/mediaConfig';
-import { createSourceUrlCipher, hashVerificationCode } from '../../server/src/modules/cameras/secrets';
+import {
+  createSourceUrlCipher,
+  hashVerificationCode,
+} from '../../server/src/modules/cameras/secrets';
 import { getCameraArchive } from '../../server/src/modules/cameras/streams';
-import { cameraDevices, cameras } from '../../server/src/modules/cameras/tables';
+import {
+  cameraDevices,
+  cameras,
+} from '../../server/src/modules/cameras/tables';
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import { contracts } from '../../server/src/modules/contracts/tables';
 import type { DevContext } from '../DevContext';
@@ -27,11 +33,28 @@ interface CameraDefinition {
 type CameraOwner = { contractId: string } | { buildingId: string | null };
 
 /** A common camera belongs to the building of `contractNumber`. */
-const SEEDED_CAMERAS: (CameraDefinition & { contractNumber?: string; isCommon?: boolean })[] = [
+const SEEDED_CAMERAS: (CameraDefinition & {
+  contractNumber?: string;
+  isCommon?: boolean;
+})[] = [
   { serial: 'DV24F81736', contractNumber: '0012345', name: 'Hallway' },
   { serial: 'AB12CD3456', contractNumber: '0012345', scene: 'parking' },
-  { serial: 'DV23K40912', contractNumber: '0012345', isCommon: true, name: 'Courtyard', scene: 'courtyard', retentionDays: 3 },
-  { serial: 'DV23K40955', contractNumber: '0012345', isCommon: true, name: 'Guest parking', scene: 'parking', retentionDays: 3 },
+  {
+    serial: 'DV23K40912',
+    contractNumber: '0012345',
+    isCommon: true,
+    name: 'Courtyard',
+    scene: 'courtyard',
+    retentionDays: 3,
+  },
+  {
+    serial: 'DV23K40955',
+    contractNumber: '0012345',
+    isCommon: true,
+    name: 'Guest parking',
+    scene: 'parking',
+    retentionDays: 3,
+  },
   { serial: 'DV24F90218', contractNumber: '0031986', name: 'Front door' },
   { serial: 'DV25A11407', scene: 'courtyard', retentionDays: 14 },
   { serial: 'DV25A11432' },
@@ -74,15 +97,27 @@ export async function createCamera(
         serial,
         retentionDays,
         model: scene === 'hallway' ? 'Indoor Cube 2MP' : 'Outdoor Bullet 4MP',
-        encryptedSourceUrl: createSourceUrlCipher(config).encrypt(getSceneSourceUrl(scene)),
-        verificationCodeHash: hashVerificationCode(config, TEST_VERIFICATION_CODE),
+        encryptedSourceUrl: createSourceUrlCipher(config).encrypt(
+          getSceneSourceUrl(scene),
+        ),
+        verificationCodeHash: hashVerificationCode(
+          config,
+          TEST_VERIFICATION_CODE,
+        ),
       })
       .returning(),
   );
   if (owner) {
     const rows = await database
       .insert(cameras)
-      .values({ ...owner, deviceId: device.id, serial, retentionDays, name, assignedAt: ASSIGNMENT_TIME })
+      .values({
+        ...owner,
+        deviceId: device.id,
+        serial,
+        retentionDays,
+        name,
+        assignedAt: ASSIGNMENT_TIME,
+      })
       .returning();
     startFakeStream(devContext, getOnlyRow(rows), device);
   }
@@ -105,8 +140,14 @@ export async function seedCameras(devContext: DevContext): Promise<void> {
     return;
   }
   for (const { contractNumber, isCommon, ...definition } of SEEDED_CAMERAS) {
-    const contract = contractNumber ? await findOpenContract(database, contractNumber) : null;
-    const owner = contract && (isCommon ? { buildingId: contract.buildingId } : { contractId: contract.id });
+    const contract = contractNumber
+      ? await findOpenContract(database, contractNumber)
+      : null;
+    const owner =
+      contract &&
+      (isCommon
+        ? { buildingId: contract.buildingId }
+        : { contractId: contract.id });
     await createCamera(devContext, owner, definition);
   }
 }
@@ -120,7 +161,10 @@ export async function listUnclaimedCameras(
     .select({
       serial: cameraDevices.serial,
       contractNumber: contracts.number,
-      hasTestCode: eq(cameraDevices.verificationCodeHash, hashVerificationCode(config, TEST_VERIFICATION_CODE)),
+      hasTestCode: eq(
+        cameraDevices.verificationCodeHash,
+        hashVerificationCode(config, TEST_VERIFICATION_CODE),
+      ),
     })
     .from(cameraDevices)
     .leftJoin(cameras, eq(cameras.deviceId, cameraDevices.id))
@@ -129,7 +173,12 @@ export async function listUnclaimedCameras(
     .orderBy(cameraDevices.serial)
     .limit(rowLimit);
   return rows.map(({ serial, contractNumber, hasTestCode }) => {
-    const code = hasTestCode ? `Verification code ${TEST_VERIFICATION_CODE}` : 'A code or an assignment from the console';
-    return { serial, requirement: contractNumber ? `Contract ${contractNumber}` : code };
+    const code = hasTestCode
+      ? `Verification code ${TEST_VERIFICATION_CODE}`
+      : 'A code or an assignment from the console';
+    return {
+      serial,
+      requirement: contractNumber ? `Contract ${contractNumber}` : code,
+    };
   });
 }

@@ -1,9 +1,9 @@
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import type { DevContext } from '../DevContext';
+import { seedCameras } from './cameras';
 import { createContract } from './contracts';
 import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
-import { seedCameras } from './cameras';
 
 /** Creates each test login that the database lacks. */
 export async function seedDatabase(devContext: DevContext): Promise<void> {

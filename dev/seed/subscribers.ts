@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { configSchema } from '../../server/src/config';
 import { createSession } from '../../server/src/modules/sessions/service';
 import type { DevContext } from '../DevContext';
+import { createCamera } from './cameras';
 import { createContract, type CreatedContract } from './contracts';
 import { seedDoors } from './doors';
-import { createCamera } from './cameras';
 
 export const subscriberOptionsSchema = z.object({
   balance: amountSchema.default(0),
@@ -54,7 +54,9 @@ export async function createSubscriber(
     },
   });
   await seedDoors(devContext, contract.contractId);
-  const cameraSerial = await createCamera(devContext, { contractId: contract.contractId });
+  const cameraSerial = await createCamera(devContext, {
+    contractId: contract.contractId,
+  });
   const { tokens } = await createSession(
     database,
     config.SECRET_KEY,

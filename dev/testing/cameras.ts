@@ -3,8 +3,14 @@ import { expect } from 'vitest';
 import type { TestSubscriber } from './testBackend';
 
 /** Adds the camera that every test subscriber is assigned. */
-export async function addAssignedCamera({ api, cameraSerial }: TestSubscriber): Promise<Camera> {
-  const response = await api.post('/cameras', { serial: cameraSerial, name: 'Hallway' });
+export async function addAssignedCamera({
+  api,
+  cameraSerial,
+}: TestSubscriber): Promise<Camera> {
+  const response = await api.post('/cameras', {
+    serial: cameraSerial,
+    name: 'Hallway',
+  });
   expect(response).toMatchObject({ status: 201 });
   return response.body as Camera;
 }
@@ -17,12 +23,18 @@ export async function getPeriodNearGap(
   toOffset: number = -40,
 ): Promise<ClipRequest> {
   const { body } = await api.get(`/cameras/${camera.id}/ranges`);
-  const gapStartMs = Date.parse(String((body as Page<Period>).items[2]?.endsAt));
-  const getInstant = (offset: number): string => new Date(gapStartMs + offset * 1000).toISOString();
+  const gapStartMs = Date.parse(
+    String((body as Page<Period>).items[2]?.endsAt),
+  );
+  const getInstant = (offset: number): string =>
+    new Date(gapStartMs + offset * 1000).toISOString();
   return { from: getInstant(fromOffset), to: getInstant(toOffset) };
 }
 
-export async function createClip(subscriber: TestSubscriber, camera: Camera): Promise<Clip> {
+export async function createClip(
+  subscriber: TestSubscriber,
+  camera: Camera,
+): Promise<Clip> {
   const response = await subscriber.api.post(
     `/cameras/${camera.id}/clips`,
     await getPeriodNearGap(subscriber, camera),

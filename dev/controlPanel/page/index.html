@@ -78,7 +78,10 @@
       <section>
         <h2>Unclaimed cameras</h2>
         <table>
-          <tbody id="unclaimedCameras" data-empty="No unclaimed cameras"></tbody>
+          <tbody
+            id="unclaimedCameras"
+            data-empty="No unclaimed cameras"
+          ></tbody>
         </table>
       </section>
     </main>

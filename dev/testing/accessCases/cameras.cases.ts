@@ -1,5 +1,9 @@
 import { addAssignedCamera, createClip, getPeriodNearGap } from '../cameras';
-import { type AccessCase, type AccessCases, createContractCase } from './AccessCase';
+import {
+  type AccessCase,
+  type AccessCases,
+  createContractCase,
+} from './AccessCase';
 
 const permittedRoles = ['owner', 'member'] as const;
 
@@ -22,7 +26,10 @@ export const accessCases: AccessCases = {
       body: { contractId, serial: cameraSerial, name: 'Hallway' },
     }),
   },
-  'PATCH /cameras/{id}': createCameraCase('', { name: 'Porch', favourite: true }),
+  'PATCH /cameras/{id}': createCameraCase('', {
+    name: 'Porch',
+    favourite: true,
+  }),
   'DELETE /cameras/{id}': createCameraCase(''),
   'GET /cameras/{id}/playback': createCameraCase('/playback'),
   'GET /cameras/{id}/ranges': createCameraCase('/ranges'),
@@ -30,7 +37,10 @@ export const accessCases: AccessCases = {
     permittedRoles,
     async prepareRequest(owner) {
       const camera = await addAssignedCamera(owner);
-      return { path: `/cameras/${camera.id}/clips`, body: await getPeriodNearGap(owner, camera) };
+      return {
+        path: `/cameras/${camera.id}/clips`,
+        body: await getPeriodNearGap(owner, camera),
+      };
     },
   },
   'GET /clips/{id}': {

@@ -4,7 +4,11 @@ import { cameraDevices } from '../../../server/src/modules/cameras/tables';
 import { getSceneSourceUrl } from '../../fakes/media/loopFormat';
 import { createCamera } from '../../seed/cameras';
 import type { TestBackend, TestSubscriber } from '../testBackend';
-import { createCrudCases, type StaffAccessCase, type StaffAccessCases } from './StaffAccessCase';
+import {
+  createCrudCases,
+  type StaffAccessCase,
+  type StaffAccessCases,
+} from './StaffAccessCase';
 
 function createAssignmentCase(
   action: string,
@@ -15,9 +19,15 @@ function createAssignmentCase(
     async prepareRequest(owner, backend) {
       const serial = await createCamera(backend, null);
       const { id } = getOnlyRow(
-        await backend.context.database.select().from(cameraDevices).where(eq(cameraDevices.serial, serial)),
+        await backend.context.database
+          .select()
+          .from(cameraDevices)
+          .where(eq(cameraDevices.serial, serial)),
       );
-      return { path: `/staff/cameras/${id}/${action}`, body: await createBody(owner, backend) };
+      return {
+        path: `/staff/cameras/${id}/${action}`,
+        body: await createBody(owner, backend),
+      };
     },
   };
 }
@@ -29,10 +39,19 @@ export const staffAccessCases: StaffAccessCases = {
     retentionDays: 7,
     sourceUrl: getSceneSourceUrl('hallway'),
   })),
-  'POST /staff/cameras/{id}/assign': createAssignmentCase('assign', async ({ contractNumber }) => ({ contractNumber })),
-  'POST /staff/cameras/{id}/share': createAssignmentCase('share', async (owner, backend) => ({
-    ...(await backend.getAddress(owner)),
-    name: 'Courtyard',
-  })),
-  'POST /staff/cameras/{id}/unassign': createAssignmentCase('unassign', async () => ({})),
+  'POST /staff/cameras/{id}/assign': createAssignmentCase(
+    'assign',
+    async ({ contractNumber }) => ({ contractNumber }),
+  ),
+  'POST /staff/cameras/{id}/share': createAssignmentCase(
+    'share',
+    async (owner, backend) => ({
+      ...(await backend.getAddress(owner)),
+      name: 'Courtyard',
+    }),
+  ),
+  'POST /staff/cameras/{id}/unassign': createAssignmentCase(
+    'unassign',
+    async () => ({}),
+  ),
 };

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseCameraLabel, parseCameraSerial, parseVerificationCode } from './cameraLabel';
+import {
+  parseCameraLabel,
+  parseCameraSerial,
+  parseVerificationCode,
+} from './cameraLabel';
 
 test.each([
   ['s/n: ab12-cd34 56', undefined],
@@ -12,7 +16,10 @@ test.each([
   ['{SN:AB12CD3456,DT:IPC-A22,SC:L2QWERTY}', 'L2QWERTY'],
   ['{"sn": "AB12CD3456", "code": "QWERTY"}', 'QWERTY'],
 ])('reads the label %j', (text, verificationCode) => {
-  expect(parseCameraLabel(text).value).toEqual({ serial: 'AB12CD3456', verificationCode });
+  expect(parseCameraLabel(text).value).toEqual({
+    serial: 'AB12CD3456',
+    verificationCode,
+  });
 });
 
 test.each([
@@ -34,9 +41,15 @@ test('a serial that starts with SN keeps those letters', () => {
 test('case, spaces and dashes do not change a serial', () => {
   const separator = fc.constantFrom('', ' ', '-', '\u2011', '\u202F');
   fc.assert(
-    fc.property(fc.stringMatching(/^\d[A-Z\d]{5,31}$/), separator, (serial, text) => {
-      expect(parseCameraSerial([...serial.toLowerCase()].join(text)).value).toBe(serial);
-    }),
+    fc.property(
+      fc.stringMatching(/^\d[A-Z\d]{5,31}$/),
+      separator,
+      (serial, text) => {
+        expect(
+          parseCameraSerial([...serial.toLowerCase()].join(text)).value,
+        ).toBe(serial);
+      },
+    ),
   );
 });
 

@@ -27,7 +27,9 @@ export const cameraFormSchema = cameraNameSchema.extend({
   verificationCode: verificationCodeSchema.optional(),
 });
 
-export const cameraRequestSchema = contractScopeSchema.extend(cameraFormSchema.shape);
+export const cameraRequestSchema = contractScopeSchema.extend(
+  cameraFormSchema.shape,
+);
 
 export const cameraUpdateSchema = cameraNameSchema
   .extend({ favourite: z.boolean() })
@@ -91,7 +93,9 @@ export const cameraAssignmentSchema = z.object({
   contractNumber: contractNumberSchema,
 });
 
-export const commonCameraSchema = cameraNameSchema.extend({ buildingId: idSchema });
+export const commonCameraSchema = cameraNameSchema.extend({
+  buildingId: idSchema,
+});
 
 export type Camera = z.output<typeof cameraSchema>;
 export type CameraRequest = z.output<typeof cameraRequestSchema>;

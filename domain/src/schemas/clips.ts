@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
-import { intersectRanges, queryInstantSchema, type TimeRange } from './playback';
+import {
+  intersectRanges,
+  queryInstantSchema,
+  type TimeRange,
+} from './playback';
 
 export const MIN_CLIP_DURATION_SECONDS = 10;
 export const MAX_CLIP_DURATION_SECONDS = 30 * 60;
@@ -30,7 +34,10 @@ export function getRecordedSeconds(
   return Math.floor(recordedMs / 1000);
 }
 
-export function getClipRange(clip: { from: string | Date; to: string | Date }): TimeRange {
+export function getClipRange(clip: {
+  from: string | Date;
+  to: string | Date;
+}): TimeRange {
   return {
     startMs: new Date(clip.from).getTime(),
     endMs: new Date(clip.to).getTime(),

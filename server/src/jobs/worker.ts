@@ -42,8 +42,14 @@ export async function startJobWorker(
   handlers: JobHandler[],
 ): Promise<JobWorker> {
   const { config, logger } = context;
-  const dedicatedHandlers = handlers.filter(({ job }) => job.dedicatedWorkerCount);
-  const pool = createPool(config.DATABASE_URL, QUEUE_CONNECTION_COUNT + 1 + dedicatedHandlers.length, logger);
+  const dedicatedHandlers = handlers.filter(
+    ({ job }) => job.dedicatedWorkerCount,
+  );
+  const pool = createPool(
+    config.DATABASE_URL,
+    QUEUE_CONNECTION_COUNT + 1 + dedicatedHandlers.length,
+    logger,
+  );
   const cronItems = handlers.flatMap(({ job, getSchedule }) =>
     getSchedule
       ? {
@@ -58,19 +64,37 @@ export async function startJobWorker(
   const logRejection = (error: unknown): void =>
     logger.error({ err: error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
-  const startRunner = (runnerHandlers: JobHandler[], options: RunnerOptions): Promise<Runner> => run({
-    pgPool: pool,
-    logger: createWorkerLogger(logger),
-    noHandleSignals: true,
-    gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
-    taskList: Object.fromEntries(
-      runnerHandlers.map(handler => [handler.job.name, createTask(context, handler)]),
-    ),
-    ...options,
-  });
+  const startRunner = (
+    runnerHandlers: JobHandler[],
+    options: RunnerOptions,
+  ): Promise<Runner> =>
+    run({
+      pgPool: pool,
+      logger: createWorkerLogger(logger),
+      noHandleSignals: true,
+      gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
+      taskList: Object.fromEntries(
+        runnerHandlers.map(handler => [
+          handler.job.name,
+          createTask(context, handler),
+        ]),
+      ),
+      ...options,
+    });
   const runners = await Promise.all([
-    startRunner(handlers.filter(({ job }) => !job.dedicatedWorkerCount), { concurrency: config.JOB_CONCURRENCY, parsedCronItems: parseCronItems(cronItems) }),
-    ...dedicatedHandlers.map(handler => startRunner([handler], { concurrency: handler.job.dedicatedWorkerCount, parsedCronItems: [] })),
+    startRunner(
+      handlers.filter(({ job }) => !job.dedicatedWorkerCount),
+      {
+        concurrency: config.JOB_CONCURRENCY,
+        parsedCronItems: parseCronItems(cronItems),
+      },
+    ),
+    ...dedicatedHandlers.map(handler =>
+      startRunner([handler], {
+        concurrency: handler.job.dedicatedWorkerCount,
+        parsedCronItems: [],
+      }),
+    ),
   ]);
   return {
     async stop() {

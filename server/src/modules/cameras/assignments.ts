@@ -1,14 +1,20 @@
 import { and, inArray, type SQL } from 'drizzle-orm';
-import { type Executor, getOnlyRow, type Transaction } from '../../database/connection';
+import {
+  type Executor,
+  getOnlyRow,
+  type Transaction,
+} from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
 import { publishContractEvent } from '../contracts/links';
 import { contracts } from '../contracts/tables';
 import { deleteClips } from './clipDeletion';
-import { clips } from './tables';
 import { enqueueStreamSynchronization } from './streams';
-import { cameraDevices, cameras } from './tables';
+import { clips, cameraDevices, cameras } from './tables';
 
-type Assignment = Pick<typeof cameras.$inferInsert, 'contractId' | 'buildingId' | 'name'>;
+type Assignment = Pick<
+  typeof cameras.$inferInsert,
+  'contractId' | 'buildingId' | 'name'
+>;
 
 /** Residents refetch a building's cameras when they open the list. */
 export async function publishCameraChanges(
@@ -17,7 +23,10 @@ export async function publishCameraChanges(
 ): Promise<void> {
   for (const { contractId } of changedCameras) {
     if (contractId) {
-      await publishContractEvent(executor, 'cameras', { type: 'cameras.updated', contractId });
+      await publishContractEvent(executor, 'cameras', {
+        type: 'cameras.updated',
+        contractId,
+      });
     }
   }
 }
@@ -39,8 +48,15 @@ export async function assignDevice(
 }
 
 /** Ends the matching assignments, and deletes their streams and clips. */
-export async function releaseCameras(transaction: Transaction, condition: SQL): Promise<void> {
-  const rows = await transaction.select().from(cameras).where(condition).for('update');
+export async function releaseCameras(
+  transaction: Transaction,
+  condition: SQL,
+): Promise<void> {
+  const rows = await transaction
+    .select()
+    .from(cameras)
+    .where(condition)
+    .for('update');
   if (rows.length === 0) {
     return;
   }
@@ -51,7 +67,12 @@ export async function releaseCameras(transaction: Transaction, condition: SQL): 
   await transaction
     .update(cameraDevices)
     .set({ verificationCodeHash: null })
-    .where(inArray(cameraDevices.id, rows.map(({ deviceId }) => deviceId)));
+    .where(
+      inArray(
+        cameraDevices.id,
+        rows.map(({ deviceId }) => deviceId),
+      ),
+    );
   await enqueueStreamSynchronization(transaction, rows);
   await publishCameraChanges(transaction, rows);
 }
@@ -64,5 +85,8 @@ export function releaseCamerasOfClosedContracts(
     .select({ id: contracts.id })
     .from(contracts)
     .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
-  return releaseCameras(transaction, inArray(cameras.contractId, closedContractIds));
+  return releaseCameras(
+    transaction,
+    inArray(cameras.contractId, closedContractIds),
+  );
 }

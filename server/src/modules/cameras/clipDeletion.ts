@@ -10,15 +10,29 @@ export function getClipFileKey(clipId: string): string {
   return `clips/${clipId}.mp4`;
 }
 
-export async function deleteClips(transaction: Transaction, condition: SQL): Promise<void> {
-  const rows = await transaction.delete(clips).where(condition).returning({ id: clips.id });
-  await enqueueFileDeletion(transaction, rows.map(({ id }) => getClipFileKey(id)));
+export async function deleteClips(
+  transaction: Transaction,
+  condition: SQL,
+): Promise<void> {
+  const rows = await transaction
+    .delete(clips)
+    .where(condition)
+    .returning({ id: clips.id });
+  await enqueueFileDeletion(
+    transaction,
+    rows.map(({ id }) => getClipFileKey(id)),
+  );
 }
 
 export function deleteExpiredClips({ database }: ServerContext): Promise<void> {
-  return runTransaction(database, transaction => deleteClips(transaction, lt(clips.expiresAt, NOW)));
+  return runTransaction(database, transaction =>
+    deleteClips(transaction, lt(clips.expiresAt, NOW)),
+  );
 }
 
-export function deleteUserClips(transaction: Transaction, { userId }: UserErasure): Promise<void> {
+export function deleteUserClips(
+  transaction: Transaction,
+  { userId }: UserErasure,
+): Promise<void> {
   return deleteClips(transaction, eq(clips.userId, userId));
 }

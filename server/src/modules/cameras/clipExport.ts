@@ -1,4 +1,9 @@
-import { getClipRange, getRecordedSeconds, intersectRanges, type TimeRange } from '@domivo/domain';
+import {
+  getClipRange,
+  getRecordedSeconds,
+  intersectRanges,
+  type TimeRange,
+} from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { ProblemError } from '../../http/problems';
@@ -64,7 +69,10 @@ async function storeFootage(
   return {
     status: 'ready',
     durationSeconds: footage.durationSeconds,
-    byteCount: await context.fileStorage.writeFile(getClipFileKey(clip.id), content),
+    byteCount: await context.fileStorage.writeFile(
+      getClipFileKey(clip.id),
+      content,
+    ),
   };
 }
 
@@ -83,14 +91,20 @@ export async function exportClip(
   if (!row) {
     return;
   }
-  const result = await storeFootage(context, getCameraArchive(row.camera), row.clip, shutdownSignal).catch(
-    (error: unknown) => {
-      shutdownSignal.throwIfAborted();
-      logger.warn({ err: error, clipId }, 'clip export failed');
-      return { status: 'failed' as const };
-    },
-  );
-  const { rowCount } = await database.update(clips).set(result).where(eq(clips.id, clipId));
+  const result = await storeFootage(
+    context,
+    getCameraArchive(row.camera),
+    row.clip,
+    shutdownSignal,
+  ).catch((error: unknown) => {
+    shutdownSignal.throwIfAborted();
+    logger.warn({ err: error, clipId }, 'clip export failed');
+    return { status: 'failed' as const };
+  });
+  const { rowCount } = await database
+    .update(clips)
+    .set(result)
+    .where(eq(clips.id, clipId));
   if (!rowCount) {
     // The clip was deleted during its export.
     await fileStorage.deleteFile(getClipFileKey(clipId));

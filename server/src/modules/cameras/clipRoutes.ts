@@ -1,8 +1,20 @@
-import { type Camera, type Clip, type ClipRequest, clipRequestSchema, clipSchema, getClipRange, idParamsSchema } from '@domivo/domain';
+import {
+  type Camera,
+  type Clip,
+  type ClipRequest,
+  clipRequestSchema,
+  clipSchema,
+  getClipRange,
+  idParamsSchema,
+} from '@domivo/domain';
 import { and, eq, getTableColumns, gt, gte, or, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
-import { getOnlyRow, runTransaction, type Transaction } from '../../database/connection';
+import {
+  getOnlyRow,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { ProblemError, requireFound } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
@@ -22,7 +34,10 @@ const MAX_QUEUED_CLIPS_PER_USER = 5;
 const MAX_CLIPS_PER_USER = 30;
 
 const CLIP_COLUMNS = { ...getTableColumns(clips), isQueued: IS_CLIP_QUEUED };
-const IS_CLIP_USABLE = and(gt(clips.expiresAt, NOW), or(IS_CLIP_QUEUED, eq(clips.status, 'ready')));
+const IS_CLIP_USABLE = and(
+  gt(clips.expiresAt, NOW),
+  or(IS_CLIP_QUEUED, eq(clips.status, 'ready')),
+);
 
 type ClipRow = typeof clips.$inferSelect & { isQueued: boolean };
 
@@ -32,12 +47,18 @@ function serializeClip(config: Config, clip: ClipRow): Clip {
     from: clip.from.toISOString(),
     to: clip.to.toISOString(),
     status: clip.status === 'queued' && !clip.isQueued ? 'failed' : clip.status,
-    downloadUrl: clip.status === 'ready' ? createSignedFileUrl(config, getClipFileKey(clip.id)) : null,
+    downloadUrl:
+      clip.status === 'ready'
+        ? createSignedFileUrl(config, getClipFileKey(clip.id))
+        : null,
     expiresAt: clip.expiresAt.toISOString(),
   };
 }
 
-async function assertQueueCapacity(transaction: Transaction, userId: string): Promise<void> {
+async function assertQueueCapacity(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
   const isOwn = eq(clips.userId, userId);
   const limits = [
     ['clip_limit_reached', MAX_CLIPS_PER_USER, and(isOwn, IS_CLIP_USABLE)],
@@ -46,7 +67,10 @@ async function assertQueueCapacity(transaction: Transaction, userId: string): Pr
   ] as const;
   for (const [problemCode, maxClipCount, condition] of limits) {
     if ((await transaction.$count(clips, condition)) >= maxClipCount) {
-      throw new ProblemError(problemCode, `a further clip exceeds maxClipCount=${maxClipCount}`);
+      throw new ProblemError(
+        problemCode,
+        `a further clip exceeds maxClipCount=${maxClipCount}`,
+      );
     }
   }
 }
@@ -61,12 +85,18 @@ async function requestClip(
   if (!camera.isCommon) {
     await assertServiceActive(context.database, camera.contractId, 'cctv');
   }
-  const { durationSeconds } = await getFootage(context, getCameraArchive(camera), getClipRange(request));
+  const { durationSeconds } = await getFootage(
+    context,
+    getCameraArchive(camera),
+    getClipRange(request),
+  );
   const from = new Date(request.from);
   const to = new Date(request.to);
   return runTransaction(context.database, async transaction => {
     // Without the lock, concurrent requests would all pass the limits.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('clip_queue'))`);
+    await transaction.execute(
+      sql`select pg_advisory_xact_lock(hashtext('clip_queue'))`,
+    );
     const [existingClip] = await transaction
       .select(CLIP_COLUMNS)
       .from(clips)
@@ -87,7 +117,14 @@ async function requestClip(
     const clip = getOnlyRow(
       await transaction
         .insert(clips)
-        .values({ userId, cameraId: camera.id, from, to, durationSeconds, expiresAt: addSecondsToNow(CLIP_TTL_SECONDS) })
+        .values({
+          userId,
+          cameraId: camera.id,
+          from,
+          to,
+          durationSeconds,
+          expiresAt: addSecondsToNow(CLIP_TTL_SECONDS),
+        })
         .returning(CLIP_COLUMNS),
     );
     await enqueueJobs(transaction, exportClipJob, [{ clipId: clip.id }]);
@@ -95,12 +132,22 @@ async function requestClip(
   });
 }
 
-export function registerClipRoutes(app: HttpApp, context: ServerContext, queries: CameraQueries): void {
+export function registerClipRoutes(
+  app: HttpApp,
+  context: ServerContext,
+  queries: CameraQueries,
+): void {
   const { database, config } = context;
   const clipQuery = database
     .select(CLIP_COLUMNS)
     .from(clips)
-    .where(and(eq(clips.id, sql.placeholder('id')), eq(clips.userId, sql.placeholder('userId')), gt(clips.expiresAt, NOW)))
+    .where(
+      and(
+        eq(clips.id, sql.placeholder('id')),
+        eq(clips.userId, sql.placeholder('userId')),
+        gt(clips.expiresAt, NOW),
+      ),
+    )
     .prepare('select_clip');
 
   app.post(

@@ -6,7 +6,10 @@ import { ProblemError, requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { matchPermittedUser } from '../contracts/links';
 import { assertServiceActive } from '../media/entitlement';
-import { type AttemptLimit, consumeAttempt } from '../verification/attemptLimits';
+import {
+  type AttemptLimit,
+  consumeAttempt,
+} from '../verification/attemptLimits';
 import { assignDevice, publishCameraChanges } from './assignments';
 import { hashVerificationCode } from './secrets';
 import { cameraDevices, cameraFavourites, cameras } from './tables';
@@ -24,13 +27,23 @@ function addAssignedCamera(
   { serial, name }: CameraRequest,
 ): Promise<string | undefined> {
   return runTransaction(database, async transaction => {
-    const isAssigned = and(eq(cameras.contractId, contractId), eq(cameras.serial, serial));
-    const [camera] = await transaction.select().from(cameras).where(isAssigned).for('update');
+    const isAssigned = and(
+      eq(cameras.contractId, contractId),
+      eq(cameras.serial, serial),
+    );
+    const [camera] = await transaction
+      .select()
+      .from(cameras)
+      .where(isAssigned)
+      .for('update');
     if (!camera) {
       return undefined;
     }
     if (camera.name !== null && camera.name !== name) {
-      throw new ProblemError('camera_already_added', `serial=${serial} is listed under another name`);
+      throw new ProblemError(
+        'camera_already_added',
+        `serial=${serial} is listed under another name`,
+      );
     }
     await transaction.update(cameras).set({ name }).where(isAssigned);
     await publishCameraChanges(transaction, [camera]);
@@ -50,9 +63,17 @@ async function claimUnassignedCamera(
     const [device] = await transaction
       .select()
       .from(cameraDevices)
-      .where(and(eq(cameraDevices.serial, serial), eq(cameraDevices.verificationCodeHash, codeHash)))
+      .where(
+        and(
+          eq(cameraDevices.serial, serial),
+          eq(cameraDevices.verificationCodeHash, codeHash),
+        ),
+      )
       .for('update');
-    if (!device || (await transaction.$count(cameras, eq(cameras.deviceId, device.id)))) {
+    if (
+      !device ||
+      (await transaction.$count(cameras, eq(cameras.deviceId, device.id)))
+    ) {
       throw new ProblemError(
         'camera_not_found',
         'no camera available to the contract has this serial and verificationCode',
@@ -86,11 +107,18 @@ export function setCameraName(
     const rows = await transaction
       .update(cameras)
       .set({ name })
-      .where(and(eq(cameras.id, cameraId), matchPermittedUser(userId, cameras.contractId, 'cameras')))
+      .where(
+        and(
+          eq(cameras.id, cameraId),
+          matchPermittedUser(userId, cameras.contractId, 'cameras'),
+        ),
+      )
       .returning();
     requireFound(rows[0], 'camera', cameraId);
     if (name === null) {
-      await transaction.delete(cameraFavourites).where(eq(cameraFavourites.cameraId, cameraId));
+      await transaction
+        .delete(cameraFavourites)
+        .where(eq(cameraFavourites.cameraId, cameraId));
     }
     await publishCameraChanges(transaction, rows);
   });
@@ -103,8 +131,16 @@ export async function setFavourite(
   isFavourite: boolean,
 ): Promise<void> {
   await (isFavourite
-    ? database.insert(cameraFavourites).values({ userId, cameraId }).onConflictDoNothing()
+    ? database
+        .insert(cameraFavourites)
+        .values({ userId, cameraId })
+        .onConflictDoNothing()
     : database
         .delete(cameraFavourites)
-        .where(and(eq(cameraFavourites.userId, userId), eq(cameraFavourites.cameraId, cameraId))));
+        .where(
+          and(
+            eq(cameraFavourites.userId, userId),
+            eq(cameraFavourites.cameraId, cameraId),
+          ),
+        ));
 }

@@ -46,12 +46,18 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
     .from(contracts)
     .where(eq(contracts.id, contractIdParameter));
   const listQuery = database
-    .select({ ...columns, serviceStatus: selectServiceStatus(contractIdParameter, 'cctv') })
+    .select({
+      ...columns,
+      serviceStatus: selectServiceStatus(contractIdParameter, 'cctv'),
+    })
     .from(cameras)
     .where(
       and(
         isNotNull(cameras.name),
-        or(eq(cameras.contractId, contractIdParameter), eq(cameras.buildingId, buildingIdQuery)),
+        or(
+          eq(cameras.contractId, contractIdParameter),
+          eq(cameras.buildingId, buildingIdQuery),
+        ),
       ),
     )
     .prepare('select_cameras');
@@ -65,7 +71,10 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
     .innerJoin(contracts, eq(contracts.id, contractLinks.contractId))
     .innerJoin(
       cameras,
-      or(eq(cameras.contractId, contracts.id), eq(cameras.buildingId, contracts.buildingId)),
+      or(
+        eq(cameras.contractId, contracts.id),
+        eq(cameras.buildingId, contracts.buildingId),
+      ),
     )
     .where(
       and(
@@ -77,7 +86,11 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
     )
     .prepare('select_camera');
 
-  function serializeCamera(principal: Principal, contractId: string, row: CameraRow): Camera {
+  function serializeCamera(
+    principal: Principal,
+    contractId: string,
+    row: CameraRow,
+  ): Camera {
     const { id, isCommon } = row;
     const mediaServer = requireMediaServer(context);
     const access = createStreamAccess(
@@ -96,11 +109,19 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
 
   return {
     async listCameras(principal, contractId) {
-      const rows = await listQuery.execute({ userId: principal.userId, contractId });
-      return rows.sort(compareCameras).map(row => serializeCamera(principal, contractId, row));
+      const rows = await listQuery.execute({
+        userId: principal.userId,
+        contractId,
+      });
+      return rows
+        .sort(compareCameras)
+        .map(row => serializeCamera(principal, contractId, row));
     },
     async getCamera(principal, cameraId) {
-      const rows = await cameraQuery.execute({ userId: principal.userId, cameraId });
+      const rows = await cameraQuery.execute({
+        userId: principal.userId,
+        cameraId,
+      });
       const row = requireFound(rows[0], 'camera', cameraId);
       return serializeCamera(principal, row.contractId, row);
     },

@@ -31,7 +31,8 @@ export function registerCameraRoutes(
     {
       config: { access: { permission: 'cameras' } },
       schema: {
-        summary: "List a contract's and its building's cameras, favourites first",
+        summary:
+          "List a contract's and its building's cameras, favourites first",
         querystring: contractScopeSchema,
         response: { 200: cameraPageSchema },
       },
@@ -54,7 +55,11 @@ export function registerCameraRoutes(
     },
     async ({ principal, contractAccess, body }, reply) => {
       requireMediaServer(context);
-      const cameraId = await addCamera(context, contractAccess.contractId, body);
+      const cameraId = await addCamera(
+        context,
+        contractAccess.contractId,
+        body,
+      );
       return reply.code(201).send(await queries.getCamera(principal, cameraId));
     },
   );
@@ -132,7 +137,10 @@ export function registerCameraRoutes(
     },
     async ({ principal, params }) => {
       const camera = await queries.getCamera(principal, params.id);
-      const ranges = await listRetainedRanges(context, getCameraArchive(camera));
+      const ranges = await listRetainedRanges(
+        context,
+        getCameraArchive(camera),
+      );
       return { items: ranges.map(toPeriod), nextCursor: null };
     },
   );

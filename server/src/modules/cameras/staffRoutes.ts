@@ -15,9 +15,18 @@ import { buildings } from '../addresses/tables';
 import { findOpenContract } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
-import { defineFilter, filterByText, filterByValue, searchTextSchema } from '../staff/filters';
+import {
+  defineFilter,
+  filterByText,
+  filterByValue,
+  searchTextSchema,
+} from '../staff/filters';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
-import { assignDevice, publishCameraChanges, releaseCameras } from './assignments';
+import {
+  assignDevice,
+  publishCameraChanges,
+  releaseCameras,
+} from './assignments';
 import { createSourceUrlCipher, hashVerificationCode } from './secrets';
 import { enqueueStreamSynchronization } from './streams';
 import { cameraDevices, cameras } from './tables';
@@ -27,15 +36,26 @@ const ASSIGNMENT = sql`case
   when ${cameras.buildingId} is not null then 'building'
   else 'none' end`;
 
-const textFilter = filterByText(cameraDevices.serial, cameraDevices.model, contracts.number, buildings.address);
+const textFilter = filterByText(
+  cameraDevices.serial,
+  cameraDevices.model,
+  contracts.number,
+  buildings.address,
+);
 
 /** Also finds a serial that is typed as on the label, with dashes or "S/N". */
 const searchFilter = defineFilter(searchTextSchema, text => {
   const serial = parseCameraSerial(text);
-  return or(textFilter.match(text), serial.ok ? eq(cameraDevices.serial, serial.value) : undefined);
+  return or(
+    textFilter.match(text),
+    serial.ok ? eq(cameraDevices.serial, serial.value) : undefined,
+  );
 });
 
-export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext): void {
+export function registerCameraStaffRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
   const { config } = context;
   const cipher = createSourceUrlCipher(config);
   const inventory = registerStaffResource(app, context, {
@@ -60,7 +80,10 @@ export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext):
     orderBy: [cameraDevices.serial],
     filters: {
       q: searchFilter,
-      assignment: filterByValue(ASSIGNMENT, cameraDeviceSchema.shape.assignment),
+      assignment: filterByValue(
+        ASSIGNMENT,
+        cameraDeviceSchema.shape.assignment,
+      ),
       contractId: filterByValue(cameras.contractId, idSchema),
       buildingId: filterByValue(cameras.buildingId, idSchema),
     },
@@ -73,11 +96,16 @@ export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext):
     getValues: ({ sourceUrl, verificationCode, ...columns }) => ({
       ...columns,
       encryptedSourceUrl: sourceUrl ? cipher.encrypt(sourceUrl) : undefined,
-      verificationCodeHash: verificationCode ? hashVerificationCode(config, verificationCode) : undefined,
+      verificationCodeHash: verificationCode
+        ? hashVerificationCode(config, verificationCode)
+        : undefined,
     }),
     async onChange({ transaction, current }) {
       if (current) {
-        const rows = await transaction.select().from(cameras).where(eq(cameras.deviceId, current.id));
+        const rows = await transaction
+          .select()
+          .from(cameras)
+          .where(eq(cameras.deviceId, current.id));
         await enqueueStreamSynchronization(transaction, rows);
         await publishCameraChanges(transaction, rows);
       }
@@ -92,7 +120,9 @@ export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext):
     async apply(transaction, { record, body }) {
       const contract = await findOpenContract(transaction, body.contractNumber);
       if (!contract) {
-        throw createFieldProblem([{ field: 'contractNumber', code: 'contract_not_found' }]);
+        throw createFieldProblem([
+          { field: 'contractNumber', code: 'contract_not_found' },
+        ]);
       }
       await assignDevice(transaction, record, { contractId: contract.id });
     },
@@ -100,14 +130,20 @@ export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext):
 
   registerStaffAction(inventory, {
     action: 'share',
-    summary: "Make an unassigned camera common to a building's residents, or rename it",
+    summary:
+      "Make an unassigned camera common to a building's residents, or rename it",
     body: commonCameraSchema,
     auditedFields: ['buildingId', 'name'],
     async apply(transaction, { record, body }) {
       const { rowCount } = await transaction
         .update(cameras)
         .set({ name: body.name })
-        .where(and(eq(cameras.deviceId, record.id), eq(cameras.buildingId, body.buildingId)));
+        .where(
+          and(
+            eq(cameras.deviceId, record.id),
+            eq(cameras.buildingId, body.buildingId),
+          ),
+        );
       if (!rowCount) {
         await assignDevice(transaction, record, body);
       }
@@ -117,6 +153,7 @@ export function registerCameraStaffRoutes(app: HttpApp, context: ServerContext):
   registerStaffAction(inventory, {
     action: 'unassign',
     summary: 'End the assignment of a camera, and delete its stream and clips',
-    apply: (transaction, { record }) => releaseCameras(transaction, eq(cameras.deviceId, record.id)),
+    apply: (transaction, { record }) =>
+      releaseCameras(transaction, eq(cameras.deviceId, record.id)),
   });
 }

@@ -12,16 +12,22 @@ interface StreamJob {
   cameraId: string;
 }
 
-export const cameraStreamJob = defineJob<StreamJob>('synchronize_camera_stream', {
-  maxAttempts: 25,
-  getKey: ({ cameraId }) => cameraId,
-});
+export const cameraStreamJob = defineJob<StreamJob>(
+  'synchronize_camera_stream',
+  {
+    maxAttempts: 25,
+    getKey: ({ cameraId }) => cameraId,
+  },
+);
 
 export function getStreamName(cameraId: string): string {
   return `camera-${cameraId}`;
 }
 
-export function getCameraArchive(camera: { id: string; retentionDays: number }): StreamArchive {
+export function getCameraArchive(camera: {
+  id: string;
+  retentionDays: number;
+}): StreamArchive {
   return {
     streamName: getStreamName(camera.id),
     retentionSeconds: camera.retentionDays * SECONDS_PER_DAY,
@@ -32,7 +38,11 @@ export function enqueueStreamSynchronization(
   executor: Executor,
   changedCameras: { id: string }[],
 ): Promise<void> {
-  return enqueueJobs(executor, cameraStreamJob, changedCameras.map(({ id }) => ({ cameraId: id })));
+  return enqueueJobs(
+    executor,
+    cameraStreamJob,
+    changedCameras.map(({ id }) => ({ cameraId: id })),
+  );
 }
 
 /** Creates, updates or deletes the stream so that it matches its assignment. */
@@ -55,7 +65,9 @@ export async function synchronizeStream(
   if (camera) {
     await ensureRecordedStream(mediaServer, {
       ...getCameraArchive(camera),
-      sourceUrl: createSourceUrlCipher(config).decrypt(camera.encryptedSourceUrl),
+      sourceUrl: createSourceUrlCipher(config).decrypt(
+        camera.encryptedSourceUrl,
+      ),
     });
   }
   // The assignment can also end while its stream is being created.

@@ -1,6 +1,18 @@
 import { CLIP_STATUSES } from '@domivo/domain';
 import { sql } from 'drizzle-orm';
-import { bigint, check, foreignKey, index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
 import { buildings } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
@@ -20,7 +32,11 @@ export const cameraDevices = pgTable(
     verificationCodeHash: text(),
   },
   table => [
-    unique('camera_devices_copy_key').on(table.id, table.serial, table.retentionDays),
+    unique('camera_devices_copy_key').on(
+      table.id,
+      table.serial,
+      table.retentionDays,
+    ),
   ],
 );
 
@@ -48,9 +64,16 @@ export const cameras = pgTable(
     foreignKey({
       name: 'cameras_device_fk',
       columns: [table.deviceId, table.serial, table.retentionDays],
-      foreignColumns: [cameraDevices.id, cameraDevices.serial, cameraDevices.retentionDays],
+      foreignColumns: [
+        cameraDevices.id,
+        cameraDevices.serial,
+        cameraDevices.retentionDays,
+      ],
     }).onUpdate('cascade'),
-    check('cameras_owner_check', sql`num_nulls(${table.contractId}, ${table.buildingId}) = 1`),
+    check(
+      'cameras_owner_check',
+      sql`num_nulls(${table.contractId}, ${table.buildingId}) = 1`,
+    ),
   ],
 );
 
@@ -58,7 +81,9 @@ export const cameraFavourites = pgTable(
   'camera_favourites',
   {
     userId: defineUserColumn(),
-    cameraId: uuid().notNull().references(() => cameras.id, { onDelete: 'cascade' }),
+    cameraId: uuid()
+      .notNull()
+      .references(() => cameras.id, { onDelete: 'cascade' }),
   },
   table => [
     primaryKey({ columns: [table.userId, table.cameraId] }),
@@ -73,7 +98,9 @@ export const clips = pgTable(
   'clips',
   {
     id: uuid().primaryKey().defaultRandom(),
-    cameraId: uuid().notNull().references(() => cameras.id),
+    cameraId: uuid()
+      .notNull()
+      .references(() => cameras.id),
     userId: defineUserColumn(),
     from: defineInstantColumn().notNull(),
     to: defineInstantColumn().notNull(),
@@ -86,6 +113,8 @@ export const clips = pgTable(
   table => [
     index('clips_camera_index').on(table.cameraId),
     index('clips_user_index').on(table.userId),
-    index('clips_queue_index').on(table.createdAt).where(sql`${table.status} = 'queued'`),
+    index('clips_queue_index')
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'queued'`),
   ],
 );
