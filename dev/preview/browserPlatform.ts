@@ -11,6 +11,7 @@ import { browserPermissions } from './browserPermissions';
 import { browserGallery, browserShare } from './browserShare';
 import { CALLBACK_URI, openBrowserSheet } from './browserSheet';
 import { signIn } from './browserSignIn';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 
 const keyValueStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -29,6 +30,7 @@ export const browserPlatform: PlatformServices = {
       );
     },
   },
+  VideoPlayer: BrowserVideoPlayer,
   keyValueStorage,
   imagePicker: browserImagePicker,
   secureStorage: {

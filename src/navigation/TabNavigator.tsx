@@ -1,4 +1,9 @@
 import {
+  type ContractPermission,
+  type FeatureId,
+  hasPermission,
+} from '@domivo/domain';
+import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
@@ -8,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
+import { hasFeature, useAccount, useContract } from '../hooks/useAccount';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
 import type { TabParamList } from './routes';
@@ -18,6 +24,8 @@ interface TabDefinition {
   icon: IconName;
   selectedIcon: IconName;
   component: ComponentType;
+  permission?: ContractPermission;
+  featureId?: FeatureId;
 }
 
 const TABS: TabDefinition[] = [
@@ -69,6 +77,13 @@ function createTabOptions(
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const account = useAccount();
+  const { role } = useContract();
+  const tabs = TABS.filter(
+    ({ permission, featureId }) =>
+      (!permission || hasPermission(role, permission)) &&
+      (!featureId || hasFeature(account, featureId)),
+  );
 
   return (
     <Tab.Navigator
@@ -78,7 +93,7 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.map(tab => (
+      {tabs.map(tab => (
         <Tab.Screen
           key={tab.id}
           name={tab.id}

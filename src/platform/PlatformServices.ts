@@ -5,6 +5,7 @@ import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
 import type { Share } from './Share';
+import type { VideoPlayer } from './VideoPlayer';
 
 export interface SignInRequest {
   authorizationEndpoint: string;
@@ -68,4 +69,5 @@ export interface PlatformServices {
   downloads: Downloads;
   gallery: Gallery;
   BarcodeScanner: BarcodeScanner;
+  VideoPlayer: VideoPlayer;
 }

@@ -13,6 +13,13 @@ const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
 
 export { useTheme };
 
+const DARK_THEME: Theme = { scheme: 'dark', colors: COLORS.dark };
+
+/** Gives a video screen the dark colours, whatever the user's preference. */
+export function DarkTheme({ children }: PropsWithChildren): ReactNode {
+  return <ThemeContext value={DARK_THEME}>{children}</ThemeContext>;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const preference = useAppSelector(state => state.preferences.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -21,6 +21,8 @@ export type Instant = string | number;
 export interface FormatterOptions extends ContractZone {
   language: Language;
   currency: string;
+  /** Uses the device's zone in place of the contract's. */
+  isDeviceZone?: boolean;
   /** Returns Unix milliseconds on the server's clock. */
   getServerTime(): number;
 }
@@ -43,7 +45,9 @@ export interface Formatter {
   /** Formats YYYY-MM-DD as "4 March", with the year unless it is this one. */
   formatDate(date: string): string;
   /** As in "4 Mar, 14:00", with the year unless it is this one. */
-  formatDateTime(instant: Instant): string;
+  formatDateTime(instant: Instant, options?: { hasSeconds: boolean }): string;
+  /** As in "14:00", without a zone label. */
+  formatTime(instant: Instant): string;
   /** As in "4 March 2025, 14:00". */
   formatFullDateTime(instant: Instant): string;
   /** Formats YYYY-MM as "March 2025". */
@@ -71,7 +75,9 @@ function removeZeroDecimals(number: string): string {
 /** Times are in the contract's zone, labelled when the device's differs. */
 export function createFormatter(options: FormatterOptions): Formatter {
   const locale = LOCALES[options.language];
-  const getOffsetMinutes = createOffsetResolver(options);
+  const getOffsetMinutes = options.isDeviceZone
+    ? (timeMs: number): number => -new Date(timeMs).getTimezoneOffset()
+    : createOffsetResolver(options);
 
   const decimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
   const amountFormat = new Intl.NumberFormat(locale, decimals);
@@ -93,7 +99,10 @@ export function createFormatter(options: FormatterOptions): Formatter {
   const monthFormat = createDateFormat({ month: 'long' });
 
   /** Returns the contract's calendar date and labelled time at `instant`. */
-  function getWallClock(instant: Instant): { date: string; time: string } {
+  function getWallClock(
+    instant: Instant,
+    hasSeconds = false,
+  ): { date: string; time: string } {
     const deviceDate = new Date(instant);
     const offsetMinutes = getOffsetMinutes(deviceDate.getTime());
     const isoText = new Date(
@@ -105,7 +114,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
         : NO_BREAK_SPACE + formatUtcOffset(offsetMinutes);
     return {
       date: isoText.slice(0, 10),
-      time: isoText.slice(11, 16) + zoneLabel,
+      time: isoText.slice(11, hasSeconds ? 19 : 16) + zoneLabel,
     };
   }
 
@@ -149,8 +158,9 @@ export function createFormatter(options: FormatterOptions): Formatter {
     formatMeterValue: thousandths =>
       meterFormat.format(thousandths / METER_VALUE_SCALE),
     formatDate: date => formatDay(date, longDayFormat),
-    formatDateTime(instant) {
-      const { date, time } = getWallClock(instant);
+    formatTime: instant => getWallClock(instant).time.slice(0, 5),
+    formatDateTime(instant, timeOptions) {
+      const { date, time } = getWallClock(instant, timeOptions?.hasSeconds);
       return `${formatDay(date, shortDayFormat)}, ${time}`;
     },
     formatFullDateTime(instant) {

@@ -3,6 +3,7 @@ import type { PermissionStatus } from '../../../src/platform/Permissions';
 import type { PlatformServices } from '../../../src/platform/PlatformServices';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDownloads } from './FakeDownloads';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 
 /** In-memory adapters. Their storage outlasts a restart of the app. */
 export class FakePlatform implements PlatformServices {
@@ -50,6 +51,8 @@ export class FakePlatform implements PlatformServices {
   imagePicker = { pickPhotos: jest.fn() };
 
   dateTimePicker = { isModal: true, Picker: FakeDateTimePicker };
+
+  VideoPlayer = FakeVideoPlayer;
 
   deviceInfo = {
     getAppVersion: () => '1.2.3',

@@ -8,6 +8,7 @@ import { createGallery } from './gallery';
 import { createImagePicker } from './imagePicker';
 import { createKeyValueStorage } from './keyValueStorage';
 import { NativeBarcodeScanner } from './NativeBarcodeScanner';
+import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { createPermissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
 import { createShare } from './share';
@@ -26,5 +27,6 @@ export function createNativePlatform(): PlatformServices {
     downloads: createDownloads(),
     gallery: createGallery(),
     BarcodeScanner: NativeBarcodeScanner,
+    VideoPlayer: NativeVideoPlayer,
   };
 }

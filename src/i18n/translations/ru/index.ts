@@ -12,4 +12,5 @@ export { default as meters } from './meters.json';
 export { default as pay } from './pay.json';
 export { default as paymentResult } from './paymentResult.json';
 export { default as photos } from './photos.json';
+export { default as player } from './player.json';
 export { default as settings } from './settings.json';
