@@ -14,12 +14,14 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-device-info',
   'react-native-image-picker',
   'react-native-fs',
+  'react-native-incall-manager',
   'react-native-keychain',
   'react-native-localize',
   'react-native-video',
   'react-native-permissions',
   'react-native-share',
   'react-native-vision-camera',
+  'react-native-webrtc',
 ];
 
 /** A server module imports only modules listed before it: there is no cycle. */
@@ -37,7 +39,6 @@ const SERVER_MODULE_ORDER = [
   'access',
   'idempotency',
   'files',
-  'socket',
   'notifications',
   'uploads',
   'billing',
@@ -56,6 +57,8 @@ const SERVER_MODULE_ORDER = [
   'memberships',
   'notices',
   'meters',
+  'calls',
+  'socket',
   'home',
 ];
 

@@ -10,6 +10,7 @@ import { createLogger } from '../server/src/logger';
 import { startControlPanel } from './controlPanel/server';
 import type { DevContext } from './DevContext';
 import { DEV_ENVIRONMENT } from './environment';
+import { FakeCallGateway } from './fakes/calls/FakeCallGateway';
 import { startFakes } from './fakes/startFakes';
 
 export interface BackendOptions {
@@ -54,17 +55,18 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...options.environment,
   });
   const logger = createLogger(config.LOG_LEVEL, options.logDestination);
-  const server = await createServer(
-    config,
-    logger,
-    createAdapters(config, logger),
-  );
+  const adapters = createAdapters(config, logger);
+  const callGateway = new FakeCallGateway(host);
+  const server = await createServer(config, logger, {
+    ...adapters,
+    callGateway: adapters.callGateway ?? callGateway,
+  });
   // With port 0, the address is known only now.
   const apiUrl = server.app.listeningOrigin;
   config.PUBLIC_URL = apiUrl;
   fakes.payment.webhookUrl = `${apiUrl}/payments/webhook`;
 
-  const devContext = { context: server.context, fakes };
+  const devContext = { context: server.context, fakes, callGateway };
   const controlPanel = await startControlPanel(
     devContext,
     options.controlPort ?? 0,

@@ -107,6 +107,9 @@ describe('Android project', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'RECORD_AUDIO',
+      'MODIFY_AUDIO_SETTINGS',
+      'VIBRATE',
+      'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
       'READ_EXTERNAL_STORAGE',
     ]);

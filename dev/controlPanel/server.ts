@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
+import { registerCallControlRoutes } from './callRoutes';
 import { registerControlRoutes } from './routes';
 import { registerStaffControlRoutes } from './staffRoutes';
 
@@ -16,6 +17,7 @@ export async function startControlPanel(
   });
   registerControlRoutes(app, devContext);
   registerStaffControlRoutes(app, devContext);
+  registerCallControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

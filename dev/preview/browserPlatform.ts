@@ -4,6 +4,7 @@ import type {
   PlatformServices,
 } from '../../src/platform/PlatformServices';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
+import { callAudio, webRtc } from './browserCalls';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDownloads } from './browserDownloads';
 import { browserImagePicker } from './browserImagePicker';
@@ -32,6 +33,8 @@ export const browserPlatform: PlatformServices = {
   },
   VideoPlayer: BrowserVideoPlayer,
   keyValueStorage,
+  webRtc,
+  callAudio,
   imagePicker: browserImagePicker,
   secureStorage: {
     getSecret: key => keyValueStorage.getItem(`secret:${key}`),

@@ -1,4 +1,5 @@
 export * from './appLinks';
+export * from './callRules';
 export * from './features';
 export * from './input/amount';
 export * from './input/cameraLabel';
@@ -18,6 +19,7 @@ export * from './roles';
 export * from './schemas/addresses';
 export * from './schemas/auth';
 export * from './schemas/autopay';
+export * from './schemas/calls';
 export * from './schemas/cameras';
 export * from './schemas/charges';
 export * from './schemas/clips';

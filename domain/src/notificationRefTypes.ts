@@ -3,6 +3,7 @@
  * entry in the app's src/navigation/notificationTargets.ts.
  */
 export const NOTIFICATION_REF_TYPES = [
+  'call',
   'payment',
   'request',
   'ticket',

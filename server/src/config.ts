@@ -3,6 +3,7 @@ import { type CountryCode, isSupportedCountry } from '@domivo/domain/phone';
 import { parseCronItem } from 'graphile-worker';
 import { z } from 'zod';
 import { tmForumConfigSchema } from './integrations/billing/tmForum';
+import { turnConfigSchema } from './integrations/calls/turn';
 import {
   baseUrlSchema,
   createListSchema,
@@ -66,6 +67,7 @@ export const configSchema = z.object({
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,
   ...kannelConfigSchema.shape,
+  ...turnConfigSchema.shape,
   ...mediaConfigSchema.shape,
   ...localDiskConfigSchema.shape,
 });

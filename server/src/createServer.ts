@@ -11,6 +11,7 @@ import { enforceAccessRules } from './modules/access/enforcement';
 import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
+import { callsModule } from './modules/calls/module';
 import { camerasModule } from './modules/cameras/module';
 import { chargesModule } from './modules/charges/module';
 import { consoleModule } from './modules/console/module';
@@ -68,6 +69,7 @@ const MODULES: ServerModule[] = [
   membershipsModule,
   noticesModule,
   metersModule,
+  callsModule,
   homeModule,
 ];
 

@@ -9,6 +9,7 @@ const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
   notice: noticeId => ({ name: 'Notice', params: { noticeId } }),
   request: requestId => ({ name: 'RequestDetail', params: { requestId } }),
   ticket: ticketId => ({ name: 'Ticket', params: { ticketId } }),
+  call: () => ({ name: 'CallHistory' }),
   payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
 };
 

@@ -1,11 +1,13 @@
 import type { Language, TokenPair } from '@domivo/domain';
 import type { BarcodeScanner } from './BarcodeScanner';
+import type { CallAudio } from './CallAudio';
 import type { DateTimePicker } from './DateTimePicker';
 import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
 import type { Share } from './Share';
 import type { VideoPlayer } from './VideoPlayer';
+import type { WebRtc } from './WebRtc';
 
 export interface SignInRequest {
   authorizationEndpoint: string;
@@ -66,6 +68,8 @@ export interface PlatformServices {
   imagePicker: ImagePicker;
   permissions: Permissions;
   share: Share;
+  webRtc: WebRtc;
+  callAudio: CallAudio;
   downloads: Downloads;
   gallery: Gallery;
   BarcodeScanner: BarcodeScanner;

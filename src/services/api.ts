@@ -10,6 +10,7 @@ const TAG_TYPES = [
   'Billing',
   'Payment',
   'Autopay',
+  'Call',
   'Request',
   'RequestList',
   'Cameras',

@@ -16,6 +16,9 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
       return ['Complex'];
     case 'request.updated':
       return ['RequestList', { type: 'Request', id: event.requestId }];
+    case 'call.ringing':
+    case 'call.updated':
+      return [{ type: 'Call', id: event.contractId }];
     case 'autopay.updated':
       return ['Home', { type: 'Autopay', id: event.contractId }];
     case 'cameras.updated':

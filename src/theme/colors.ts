@@ -20,6 +20,8 @@ const lightColors = {
   border: '#e1e5e9',
   inputBorder: '#8a9199',
   switchThumb: '#ffffff',
+  callAnswer: '#2e8b3a',
+  callEnd: '#d93a34',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 

@@ -60,6 +60,7 @@
           <div>
             <button value="/charges">Post a charge</button>
             <button value="/tokens/expire">Expire tokens</button>
+            <button value="/calls">Ring the intercom</button>
           </div>
         </form>
       </section>

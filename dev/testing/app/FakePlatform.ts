@@ -1,6 +1,7 @@
 import { PAYMENT_RETURN_URI } from '@domivo/domain';
 import type { PermissionStatus } from '../../../src/platform/Permissions';
 import type { PlatformServices } from '../../../src/platform/PlatformServices';
+import { FakeCallAudio, FakeWebRtc } from './FakeCalls';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDownloads } from './FakeDownloads';
 import { FakeVideoPlayer } from './FakeVideoPlayer';
@@ -10,6 +11,8 @@ export class FakePlatform implements PlatformServices {
   items = new Map<string, string>();
   secrets = new Map<string, string>();
   languageTags = ['en-US'];
+  webRtc = new FakeWebRtc();
+  callAudio = new FakeCallAudio();
 
   private isConnected = true;
   private connectivityListeners = new Set<(isConnected: boolean) => void>();

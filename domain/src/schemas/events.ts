@@ -13,6 +13,16 @@ export const socketAuthenticationSchema = z.object({
 /** Events carry ids only; the client reads the changed object over HTTP. */
 export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
+  z.object({
+    type: z.literal('call.ringing'),
+    contractId: idSchema,
+    callId: idSchema,
+  }),
+  z.object({
+    type: z.literal('call.updated'),
+    contractId: idSchema,
+    callId: idSchema,
+  }),
   z.object({ type: z.literal('request.updated'), requestId: z.string() }),
   z.object({ type: z.literal('contract.updated'), contractId: idSchema }),
   z.object({ type: z.literal('complex.updated'), contractId: idSchema }),

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { BillingGateway } from './billing/BillingGateway';
 import { createTmForumGateway } from './billing/tmForum';
+import type { CallGateway } from './calls/CallGateway';
 import type { DoorController } from './doors/DoorController';
 import { createHttpDoorController } from './doors/httpDoorController';
 import type { FileStorage } from './files/FileStorage';
@@ -20,6 +21,7 @@ export interface Adapters {
   smsGateway: SmsGateway;
   /** Null when the operator has none. */
   mediaServer: MediaServer | null;
+  callGateway: CallGateway | null;
   fileStorage: FileStorage;
 }
 
@@ -33,6 +35,7 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     doorController: createHttpDoorController(),
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
+    callGateway: null,
     mediaServer: createFlussonicServer(config),
     fileStorage: createLocalDiskStorage(config),
   };

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../PlatformServices';
 import { createBrowser } from './browser';
+import { createCallAudio } from './callAudio';
 import { createConnectivity } from './connectivity';
 import { createDateTimePicker } from './dateTimePicker';
 import { createDeviceInfo } from './deviceInfo';
@@ -12,6 +13,7 @@ import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { createPermissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
 import { createShare } from './share';
+import { createWebRtc } from './webRtc';
 
 export function createNativePlatform(): PlatformServices {
   return {
@@ -21,6 +23,8 @@ export function createNativePlatform(): PlatformServices {
     connectivity: createConnectivity(),
     dateTimePicker: createDateTimePicker(),
     deviceInfo: createDeviceInfo(),
+    webRtc: createWebRtc(),
+    callAudio: createCallAudio(),
     imagePicker: createImagePicker(),
     permissions: createPermissions(),
     share: createShare(),

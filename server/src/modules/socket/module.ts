@@ -6,6 +6,7 @@ import {
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerModule } from '../../ServerModule';
 import { prepareAccessQueries } from '../access/queries';
+import { prepareCallQueries } from '../calls/queries';
 import { ChannelListener } from '../events/ChannelListener';
 import { createAccessTokenVerifier } from '../sessions/tokens';
 import { startHeartbeat } from './heartbeat';
@@ -26,6 +27,7 @@ export const socketModule: ServerModule = {
   async registerRoutes(app, { config, database, logger }) {
     const verifyAccessToken = createAccessTokenVerifier(config.SECRET_KEY);
     const accessQueries = prepareAccessQueries(database);
+    const callQueries = prepareCallQueries(database);
     const registry = new SocketRegistry();
     const listener = new ChannelListener(config.DATABASE_URL, logger, {
       onMessage: message => registry.deliverMessage(message),
@@ -50,6 +52,9 @@ export const socketModule: ServerModule = {
         return socket.close(UNAUTHORIZED_CLOSE_CODE);
       }
       socket.send(JSON.stringify(READY_EVENT));
+      for (const event of await callQueries.listRingEvents(principal.userId)) {
+        socket.send(JSON.stringify(event));
+      }
     }
 
     app.addHook('onReady', () => listener.start());

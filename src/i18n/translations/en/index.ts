@@ -1,5 +1,6 @@
 export { default as auth } from './auth.json';
 export { default as autopay } from './autopay.json';
+export { default as calls } from './calls.json';
 export { default as charges } from './charges.json';
 export { default as common } from './common.json';
 export { default as complex } from './complex.json';

@@ -1,0 +1,28 @@
+import type { CallDetail } from '@domivo/domain';
+import type { TestBackend, TestSubscriber } from './testBackend';
+
+export interface TestCall extends CallDetail {
+  path: string;
+  /** Descriptions that the fake panel accepts, although no media follow. */
+  answer: { sdp: string };
+  previewOffer: { sdp: string };
+}
+
+/** Rings the flat of `subscriber`, and returns the call as that user sees it. */
+export async function ringFlat(
+  { api, contractId }: TestSubscriber,
+  { control }: TestBackend,
+): Promise<TestCall> {
+  const { body } = await control.post('/calls', { contractId });
+  const path = `/calls/${(body as { id: string }).id}`;
+  const call = (await api.get(path)).body as CallDetail;
+  const sdp = String(call.offerSdp)
+    .replaceAll('a=ice-lite\r\n', '')
+    .replace('a=sendonly', 'a=recvonly');
+  return {
+    ...call,
+    path,
+    answer: { sdp: sdp.replaceAll('a=setup:actpass', 'a=setup:active') },
+    previewOffer: { sdp },
+  };
+}

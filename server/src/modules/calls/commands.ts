@@ -1,0 +1,80 @@
+// The caller has checked that the principal is a recipient of the call.
+import { and, gt, inArray, notInArray } from 'drizzle-orm';
+import { NOW } from '../../database/columns';
+import type { Transaction } from '../../database/connection';
+import { ProblemError } from '../../http/problems';
+import { authSessions } from '../sessions/tables';
+import type { Principal } from '../sessions/tokens';
+import { listCallRecipients, publishCallEvent } from './recipients';
+import type { CallRecord } from './tables';
+import { applyTrigger, type LockedCall, saveCall } from './transitions';
+
+export function assertRinging({
+  id,
+  state,
+}: Pick<CallRecord, 'id' | 'state'>): void {
+  if (state !== 'ringing') {
+    throw new ProblemError(
+      'call_not_ringing',
+      `call id=${id} has state=${state}`,
+    );
+  }
+}
+
+/** The first answer wins. Repeating that answer changes nothing. */
+export async function answerCall(
+  transaction: Transaction,
+  call: LockedCall,
+  { sessionId }: Principal,
+  answerSdp: string,
+): Promise<void> {
+  if (call.answerSdp !== answerSdp) {
+    assertRinging(call);
+    await applyTrigger(transaction, call, 'answer', {
+      answerSdp,
+      answerSessionId: sessionId,
+      answeredAt: NOW,
+    });
+  }
+}
+
+/** Silences the user's devices, and declines once no signed-in user remains. */
+export async function declineCall(
+  transaction: Transaction,
+  call: LockedCall,
+  { userId }: Principal,
+): Promise<void> {
+  if (call.state !== 'ringing' || call.declinedUserIds.includes(userId)) {
+    return;
+  }
+  const declinedUserIds = [...call.declinedUserIds, userId];
+  const recipients = await listCallRecipients(transaction, call.id);
+  const ringingSessionCount = await transaction.$count(
+    authSessions,
+    and(
+      inArray(
+        authSessions.userId,
+        recipients.map(recipient => recipient.userId),
+      ),
+      notInArray(authSessions.userId, declinedUserIds),
+      gt(authSessions.expiresAt, NOW),
+    ),
+  );
+  if (ringingSessionCount === 0) {
+    await applyTrigger(transaction, call, 'decline');
+  } else {
+    await saveCall(transaction, call, { declinedUserIds });
+    await publishCallEvent(transaction, 'call.updated', call.id);
+  }
+}
+
+/** Has no effect unless the principal's device answered the call. */
+export async function hangUpCall(
+  transaction: Transaction,
+  call: LockedCall,
+  { sessionId }: Principal,
+): Promise<void> {
+  if (call.answerSessionId === sessionId) {
+    await applyTrigger(transaction, call, 'hangUp');
+  }
+}

@@ -1,0 +1,68 @@
+import { CALL_STATES } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineInstantColumn } from '../../database/columns';
+import { defineContractColumn } from '../contracts/tables';
+import { intercoms } from '../doors/tables';
+
+export const callStateEnum = pgEnum('call_state', CALL_STATES);
+
+export const calls = pgTable(
+  'calls',
+  {
+    id: uuid().primaryKey(),
+    intercomId: uuid()
+      .notNull()
+      .references(() => intercoms.id, { onDelete: 'cascade' }),
+    state: callStateEnum().notNull().default('ringing'),
+    doorOpened: boolean().notNull().default(false),
+    startedAt: defineInstantColumn().notNull().defaultNow(),
+    answeredAt: defineInstantColumn(),
+    /** Null while the call is active. */
+    endedAt: defineInstantColumn(),
+    // The columns below are cleared when the call ends.
+    offerSdp: text(),
+    answerSdp: text(),
+    answerSessionId: uuid(),
+    declinedUserIds: uuid().array().notNull().default([]),
+  },
+  table => [
+    index('calls_intercom_index').on(table.intercomId),
+    index('calls_active_index')
+      .on(table.startedAt)
+      .where(sql`${table.endedAt} is null`),
+  ],
+);
+
+/** The contracts that a call rang. A later resident's contract has no rows. */
+export const contractCalls = pgTable(
+  'contract_calls',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    contractId: defineContractColumn(),
+    callId: uuid()
+      .notNull()
+      .references(() => calls.id, { onDelete: 'cascade' }),
+    /** A copy of the call's, so that one index orders the history. */
+    startedAt: defineInstantColumn().notNull().defaultNow(),
+  },
+  table => [
+    unique('contract_calls_call_key').on(table.callId, table.contractId),
+    index('contract_calls_history_index').on(
+      table.contractId,
+      table.startedAt,
+      table.id,
+    ),
+  ],
+);
+
+export type CallRecord = typeof calls.$inferSelect;
