@@ -51,6 +51,7 @@ const SERVER_MODULE_ORDER = [
   'payments',
   'autopay',
   'doors',
+  'passes',
   'media',
   'cameras',
   'tv',

@@ -22,6 +22,7 @@ import { listUnclaimedCameras } from '../seed/cameras';
 import { STAFF_TEST_LOGINS } from '../seed/staff';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';
 import { TEST_LOGINS } from '../seed/testLogins';
+import { listRelayCommands } from './doorRoutes';
 
 const OVERVIEW_ROW_COUNT = 50;
 
@@ -42,6 +43,10 @@ export function registerControlRoutes(
       OVERVIEW_ROW_COUNT,
     ),
     messages: fakes.sms.listMessages().slice(0, OVERVIEW_ROW_COUNT),
+    relayCommands: (await listRelayCommands(devContext)).slice(
+      0,
+      OVERVIEW_ROW_COUNT,
+    ),
     faults: systemNames.map(system => ({
       system,
       mode: fakes[system].faultMode,

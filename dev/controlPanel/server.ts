@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
 import { registerCallControlRoutes } from './callRoutes';
+import { registerDoorControlRoutes } from './doorRoutes';
 import { registerControlRoutes } from './routes';
 import { registerStaffControlRoutes } from './staffRoutes';
 
@@ -18,6 +19,7 @@ export async function startControlPanel(
   registerControlRoutes(app, devContext);
   registerStaffControlRoutes(app, devContext);
   registerCallControlRoutes(app, devContext);
+  registerDoorControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

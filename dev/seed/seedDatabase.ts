@@ -2,6 +2,7 @@ import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import type { DevContext } from '../DevContext';
 import { seedCameras } from './cameras';
 import { createContract } from './contracts';
+import { seedAccess } from './passes';
 import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
 
@@ -18,5 +19,6 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
     }
   }
   await seedStaffLogins(devContext);
+  await seedAccess(devContext);
   await seedCameras(devContext);
 }

@@ -1,6 +1,9 @@
-import type { Barrier, Intercom, Page } from '@domivo/domain';
+import { randomUUID } from 'node:crypto';
+import type { Barrier, Intercom, Page, Pass } from '@domivo/domain';
+import { expect } from 'vitest';
 import { getOnlyRow } from '../../server/src/database/connection';
-import type { TestSubscriber } from './testBackend';
+import { RELAY_CREDENTIALS } from '../fakes/FakeRelayServer';
+import type { TestBackend, TestSubscriber } from './testBackend';
 
 /** Returns the one intercom of a new subscriber. */
 export async function getIntercom({ api }: TestSubscriber): Promise<Intercom> {
@@ -12,4 +15,25 @@ export async function getIntercom({ api }: TestSubscriber): Promise<Intercom> {
 /** Returns the one barrier of a new subscriber. */
 export async function getBarrier({ api }: TestSubscriber): Promise<Barrier> {
   return getOnlyRow(((await api.get('/barriers')).body as Page<Barrier>).items);
+}
+
+export const PERMANENT_PASS = { kind: 'permanent', plate: 'A123BC77' };
+
+export async function createTestPass(
+  { api }: TestSubscriber,
+  body: object = PERMANENT_PASS,
+): Promise<Pass> {
+  const response = await api.post('/passes', body);
+  expect(response).toMatchObject({ status: 201 });
+  return response.body as Pass;
+}
+
+/** The staff API's fields of a new device on the fake relay server. */
+export function createDeviceBody({ fakes }: TestBackend): object {
+  return {
+    name: 'Service gate',
+    model: 'dahua',
+    url: fakes.door.getDeviceUrl(randomUUID()),
+    ...RELAY_CREDENTIALS,
+  };
 }

@@ -28,6 +28,11 @@ const STAFF_RESOURCES = {
   notices: { write: ['dispatcher'] },
   meters: { write: ['dispatcher'] },
   cameras: { read: ['agent'] },
+  intercoms: {},
+  barriers: {},
+  'plate-cameras': {},
+  passes: { write: ['guard'] },
+  'guard-barriers': { write: ['guard'] },
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

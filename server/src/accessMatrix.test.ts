@@ -30,6 +30,8 @@ const PUBLIC_OPERATIONS = [
   'POST /auth/token',
   'POST /auth/verify',
   'POST /payments/webhook',
+  'POST /plate-events/{token}',
+  'POST /plate-events/{token}/NotificationInfo/{messageName}',
   'POST /staff/session',
 ];
 

@@ -28,6 +28,7 @@ import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
 import { pagesModule } from './modules/pages/module';
+import { passesModule } from './modules/passes/module';
 import { paymentsModule } from './modules/payments/module';
 import { requestsModule } from './modules/requests/module';
 import { servicesModule } from './modules/services/module';
@@ -64,6 +65,7 @@ const MODULES: ServerModule[] = [
   paymentsModule,
   autopayModule,
   doorsModule,
+  passesModule,
   mediaModule,
   camerasModule,
   membershipsModule,

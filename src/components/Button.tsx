@@ -21,6 +21,8 @@ const VARIANT_COLORS: Record<
 
 interface ButtonProps {
   label: string;
+  /** Tells apart several buttons that have the same `label`. */
+  accessibilityLabel?: string;
   /** A screen has one `primary` button: its main action. */
   variant?: ButtonVariant;
   isSmall?: boolean;
@@ -31,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   variant = 'primary',
   isSmall,
   isDisabled,
@@ -43,7 +46,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -36,7 +36,7 @@ interface DraftFormOptions<Input extends FieldValues, Output> {
 
 export interface DraftForm<Input extends FieldValues, Output> extends Pick<
   UseFormReturn<Input, unknown, Output>,
-  'control' | 'setValue'
+  'control' | 'setValue' | 'trigger'
 > {
   values: Input;
   /** The schema's output, or undefined while a field is invalid. */
@@ -134,6 +134,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
   return {
     control: form.control,
     setValue: form.setValue,
+    trigger: form.trigger,
     values,
     parsedValues: schema.safeParse(values).data,
     hasDraft: draft !== undefined,

@@ -17,6 +17,8 @@ import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
 import { MeterScreen } from '../screens/meters/MeterScreen';
+import { NewPassScreen } from '../screens/passes/NewPassScreen';
+import { PassDetailScreen } from '../screens/passes/PassDetailScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
 import { PayScreen } from '../screens/payments/PayScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -53,6 +55,12 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="Notices" component={NoticesScreen} />
             <Stack.Screen name="Notice" component={NoticeScreen} />
             <Stack.Screen name="Meter" component={MeterScreen} />
+          </>
+        )}
+        {hasPermission(role, 'passes') && (
+          <>
+            <Stack.Screen name="NewPass" component={NewPassScreen} />
+            <Stack.Screen name="PassDetail" component={PassDetailScreen} />
           </>
         )}
         {hasPermission(role, 'autopay') && (

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { hasFeature, useAccount, useContract } from '../hooks/useAccount';
+import { AccessScreen } from '../screens/access/AccessScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
 import type { TabParamList } from './routes';
@@ -35,6 +36,13 @@ const TABS: TabDefinition[] = [
     icon: 'home-outline',
     selectedIcon: 'home',
     component: HomeScreen,
+  },
+  {
+    id: 'Access',
+    labelKey: 'access.title',
+    icon: 'key-outline',
+    selectedIcon: 'key',
+    component: AccessScreen,
   },
   {
     id: 'Menu',

@@ -1,14 +1,18 @@
 import type {
   Charge,
   Notice,
+  Pass,
   ServiceAction,
   TicketTopic,
 } from '@domivo/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+export type AccessSectionId = 'intercoms' | 'barriers' | 'passes' | 'calls';
+
 export type TabParamList = {
   Home: undefined;
+  Access: { section: AccessSectionId } | undefined;
   Menu: undefined;
 };
 
@@ -37,6 +41,9 @@ export type RootStackParamList = {
   /** `notice` is shown until it has been read again, and offline. */
   Notice: { noticeId: string; notice?: Notice };
   Meter: { meterId: string };
+  NewPass: undefined;
+  /** `pass` is shown until the list has a newer version of it. */
+  PassDetail: { pass: Pass };
   Settings: undefined;
 };
 

@@ -48,6 +48,36 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'autopay',
   },
   {
+    id: 'intercoms',
+    icon: 'doorbell-video',
+    labelKeys: { home: 'access.intercom.title' },
+    route: {
+      name: 'Tabs',
+      params: { screen: 'Access', params: { section: 'intercoms' } },
+    },
+    permission: 'doors',
+  },
+  {
+    id: 'barriers',
+    icon: 'boom-gate-outline',
+    labelKeys: { home: 'access.barrier.title' },
+    route: {
+      name: 'Tabs',
+      params: { screen: 'Access', params: { section: 'barriers' } },
+    },
+    permission: 'doors',
+  },
+  {
+    id: 'passes',
+    icon: 'badge-account-horizontal-outline',
+    labelKeys: { menu: 'passes.title' },
+    route: {
+      name: 'Tabs',
+      params: { screen: 'Access', params: { section: 'passes' } },
+    },
+    permission: 'passes',
+  },
+  {
     id: 'complex',
     icon: 'home-city-outline',
     labelKeys: { home: 'complex.title', menu: 'complex.title' },

@@ -10,6 +10,8 @@ const TAG_TYPES = [
   'Billing',
   'Payment',
   'Autopay',
+  'Door',
+  'Pass',
   'Call',
   'Request',
   'RequestList',

@@ -23,6 +23,8 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
       return ['Home', { type: 'Autopay', id: event.contractId }];
     case 'cameras.updated':
       return ['Cameras'];
+    case 'pass.updated':
+      return ['Pass'];
     case 'payment.updated':
       return [
         'Home',

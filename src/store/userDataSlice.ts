@@ -1,3 +1,4 @@
+import type { DoorKind } from '@domivo/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   sessionEnded,
@@ -8,8 +9,12 @@ import {
 /** The fields of a form that differ from their defaults. */
 export type FormDraft = Record<string, unknown>;
 
+/** By door id. */
+type PinnedDoors = Record<string, DoorKind>;
+
 interface UserData {
   selectedContractId?: string;
+  pinnedDoors?: PinnedDoors;
   drafts: Record<string, FormDraft>;
 }
 
@@ -34,6 +39,18 @@ export const userDataSlice = createSlice({
       const userData = state[payload.userId];
       if (userData?.selectedContractId === payload.contractId) {
         delete userData.selectedContractId;
+      }
+    },
+    doorPinToggled(
+      state,
+      { payload }: UserAction<{ doorId: string; kind: DoorKind }>,
+    ) {
+      const { userId, doorId, kind } = payload;
+      const userData = state[userId];
+      if (userData?.pinnedDoors?.[doorId]) {
+        delete userData.pinnedDoors[doorId];
+      } else if (userData) {
+        userData.pinnedDoors = { ...userData.pinnedDoors, [doorId]: kind };
       }
     },
     /** An empty draft is deleted. */
@@ -62,8 +79,12 @@ export const userDataSlice = createSlice({
   },
 });
 
-export const { contractSelected, contractDeselected, draftChanged } =
-  userDataSlice.actions;
+export const {
+  contractSelected,
+  contractDeselected,
+  doorPinToggled,
+  draftChanged,
+} = userDataSlice.actions;
 
 interface SelectorState {
   session: SessionState;
@@ -79,6 +100,12 @@ function selectUserData({
 
 export function selectContractId(state: SelectorState): string | undefined {
   return selectUserData(state)?.selectedContractId;
+}
+
+export function selectPinnedDoors(
+  state: SelectorState,
+): PinnedDoors | undefined {
+  return selectUserData(state)?.pinnedDoors;
 }
 
 export function selectDraft(

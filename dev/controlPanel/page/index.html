@@ -57,12 +57,22 @@
             >Amount (negative for a bank payment)
             <input name="amount" type="number" step="0.01" value="350" required
           /></label>
+          <label
+            >Number plate <input name="plate" value="A123BC77" required
+          /></label>
           <div>
             <button value="/charges">Post a charge</button>
+            <button value="/plates">Present the plate</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/calls">Ring the intercom</button>
           </div>
         </form>
+      </section>
+      <section>
+        <h2>Relay commands</h2>
+        <table>
+          <tbody id="relayCommands" data-empty="No commands yet"></tbody>
+        </table>
       </section>
       <section>
         <h2>Faults</h2>

@@ -56,6 +56,8 @@ const ITEM_RENDERERS = {
   unclaimedCameras: camera => createRow(camera.serial, camera.requirement),
   messages: message =>
     createRow(formatTime(message.sentAt), message.phone, message.text),
+  relayCommands: command =>
+    createRow(formatTime(command.receivedAt), command.doorName, command.model),
   contracts: contract => new Option(contract.number, contract.id),
   faults: fault =>
     createRow(

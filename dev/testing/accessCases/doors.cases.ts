@@ -1,6 +1,13 @@
 import { CONTRACT_ROLES } from '@domivo/domain';
-import { getBarrier, getIntercom } from '../doors';
+import {
+  createTestPass,
+  getBarrier,
+  getIntercom,
+  PERMANENT_PASS,
+} from '../doors';
 import { type AccessCases, createContractCase } from './AccessCase';
+
+const PASS_ROLES = ['owner', 'member'] as const;
 
 export const accessCases: AccessCases = {
   'GET /intercoms': createContractCase(CONTRACT_ROLES, '/intercoms'),
@@ -15,6 +22,14 @@ export const accessCases: AccessCases = {
     permittedRoles: CONTRACT_ROLES,
     prepareRequest: async owner => ({
       path: `/barriers/${(await getBarrier(owner)).id}/open`,
+    }),
+  },
+  'GET /passes': createContractCase(PASS_ROLES, '/passes'),
+  'POST /passes': createContractCase(PASS_ROLES, '/passes', PERMANENT_PASS),
+  'POST /passes/{id}/revoke': {
+    permittedRoles: PASS_ROLES,
+    prepareRequest: async owner => ({
+      path: `/passes/${(await createTestPass(owner)).id}/revoke`,
     }),
   },
 };

@@ -26,6 +26,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('request.updated'), requestId: z.string() }),
   z.object({ type: z.literal('contract.updated'), contractId: idSchema }),
   z.object({ type: z.literal('complex.updated'), contractId: idSchema }),
+  z.object({ type: z.literal('pass.updated'), contractId: idSchema }),
   z.object({ type: z.literal('autopay.updated'), contractId: idSchema }),
   z.object({ type: z.literal('cameras.updated'), contractId: idSchema }),
   z.object({

@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { StaleNotice } from '../../components/StaleNotice';
 import { useAccount, useContract } from '../../hooks/useAccount';
 import { useBillingRefresh } from '../../hooks/useBillingRefresh';
+import { PinnedDoors } from '../access/PinnedDoors';
 import { BalanceCard } from './BalanceCard';
 import { ContractSwitcher } from './ContractSwitcher';
 import { Greeting } from './Greeting';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
         <ContractSwitcher />
       </Column>
       <StaleNotice queries={[query]} billingStaleSince={refresh.staleSince} />
+      <PinnedDoors />
       {hasPermission(role, 'billing') && <BalanceCard />}
       <QuickTiles />
     </Screen>

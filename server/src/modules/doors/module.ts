@@ -1,6 +1,14 @@
 import type { ServerModule } from '../../ServerModule';
 import { registerDoorRoutes } from './routes';
+import {
+  registerDeviceRoutes,
+  registerGuardBarrierRoutes,
+} from './staffRoutes';
 
 export const doorsModule: ServerModule = {
-  registerRoutes: registerDoorRoutes,
+  registerRoutes(app, context) {
+    registerDoorRoutes(app, context);
+    registerDeviceRoutes(app, context);
+    registerGuardBarrierRoutes(app, context);
+  },
 };

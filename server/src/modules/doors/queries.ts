@@ -5,10 +5,12 @@ import {
   PERMITTED_ROLES,
 } from '@domivo/domain';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import type { Database } from '../../database/connection';
+import type { Database, Executor } from '../../database/connection';
+import { requireFound } from '../../http/problems';
 import type { DoorDevice } from '../../integrations/doors/DoorController';
 import { buildings } from '../addresses/tables';
 import { contractLinks, contracts } from '../contracts/tables';
+import { selectBuildingComplexId } from '../staff/scope';
 import { barriers, intercoms } from './tables';
 
 export interface Door extends Omit<DoorDevice, 'password'> {
@@ -34,16 +36,13 @@ export interface DoorQueries {
   findPermittedDoor(selector: DoorSelector): Promise<PermittedDoor | undefined>;
 }
 
-/** The complex of the query's `contracts` row; null without a flat. */
-export const CONTRACT_COMPLEX_ID: SQL<string | null> = sql`(
-  select ${buildings.complexId} from ${buildings}
-  where ${eq(buildings.id, contracts.buildingId)}
-)`;
-
 // Only the flat decides access: neither the balance nor a service's status does.
 const IS_CONTRACT_INTERCOM = sql`${intercoms.buildingId} = ${contracts.buildingId}
   and (${intercoms.isShared} or ${intercoms.entranceId} = ${contracts.entranceId})`;
-const IS_CONTRACT_BARRIER = eq(barriers.complexId, CONTRACT_COMPLEX_ID);
+const IS_CONTRACT_BARRIER = eq(
+  barriers.complexId,
+  selectBuildingComplexId(contracts.buildingId),
+);
 
 const DOOR_SOURCES = {
   intercom: {
@@ -139,4 +138,16 @@ export function prepareDoorQueries(database: Database): DoorQueries {
       );
     },
   };
+}
+
+/** Throws `not_found` unless the complex has the barrier. */
+export async function getBarrierDoor(
+  executor: Executor,
+  { id, complexId }: Pick<Barrier, 'id' | 'complexId'>,
+): Promise<Door> {
+  const [door] = await executor
+    .select()
+    .from(barriers)
+    .where(and(eq(barriers.id, id), eq(barriers.complexId, complexId)));
+  return requireFound(door, 'barrier', id);
 }

@@ -1,3 +1,4 @@
+export { default as access } from './access.json';
 export { default as auth } from './auth.json';
 export { default as autopay } from './autopay.json';
 export { default as calls } from './calls.json';
@@ -10,6 +11,7 @@ export { default as inputErrors } from './inputErrors.json';
 export { default as linkContract } from './linkContract.json';
 export { default as menu } from './menu.json';
 export { default as meters } from './meters.json';
+export { default as passes } from './passes.json';
 export { default as pay } from './pay.json';
 export { default as paymentResult } from './paymentResult.json';
 export { default as photos } from './photos.json';

@@ -1,0 +1,135 @@
+import {
+  barrierInputSchema,
+  barrierRecordSchema,
+  barrierSchema,
+  type DeviceInput,
+  doorCommandResultSchema,
+  idSchema,
+  intercomInputSchema,
+  intercomRecordSchema,
+} from '@domivo/domain';
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../database/connection';
+import type { HttpApp } from '../../http/app';
+import { createFieldProblem } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { buildings, complexes, entrances } from '../addresses/tables';
+import { registerStaffCrud } from '../staff/crud';
+import { filterByText, filterByValue } from '../staff/filters';
+import { registerStaffAction, registerStaffResource } from '../staff/resources';
+import { createDevicePasswordCipher, prepareDoorCommands } from './commands';
+import { getBarrierDoor } from './queries';
+import { barriers, intercoms } from './tables';
+
+/** Returns undefined when the stored password stays. */
+function encryptPassword(
+  { config }: ServerContext,
+  { password, url }: DeviceInput,
+  previousUrl: string | undefined,
+): string | undefined {
+  if (password) {
+    return createDevicePasswordCipher(config).encrypt(password);
+  }
+  // Otherwise a changed `url` would deliver the stored password to any host.
+  if (url !== previousUrl) {
+    throw createFieldProblem([{ field: 'password', code: 'required' }]);
+  }
+  return undefined;
+}
+
+async function getBuildingId(
+  executor: Executor,
+  entranceId: string,
+): Promise<string> {
+  const [entrance] = await executor
+    .select()
+    .from(entrances)
+    .where(eq(entrances.id, entranceId));
+  if (!entrance) {
+    throw createFieldProblem([{ field: 'entranceId', code: 'invalid_value' }]);
+  }
+  return entrance.buildingId;
+}
+
+export function registerDeviceRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  const intercomResource = registerStaffResource(app, context, {
+    name: 'intercoms',
+    table: intercoms,
+    itemSchema: intercomRecordSchema,
+    fields: {
+      complexId: complexes.id,
+      complexName: complexes.name,
+      buildingAddress: buildings.address,
+      entranceName: entrances.name,
+    },
+    joins: [
+      [entrances, eq(entrances.id, intercoms.entranceId)],
+      [buildings, eq(buildings.id, intercoms.buildingId)],
+      [complexes, eq(complexes.id, buildings.complexId)],
+    ],
+    orderBy: [buildings.address, intercoms.name],
+    filters: {
+      q: filterByText(intercoms.name, buildings.address, complexes.name),
+    },
+  });
+  registerStaffCrud(intercomResource, {
+    creationSchema: intercomInputSchema,
+    updateSchema: intercomInputSchema,
+    isDeletable: true,
+    getValues: async (body, { transaction, previous }) => ({
+      ...body,
+      buildingId: await getBuildingId(transaction, body.entranceId),
+      encryptedPassword: encryptPassword(context, body, previous?.url),
+    }),
+  });
+
+  const barrierResource = registerStaffResource(app, context, {
+    name: 'barriers',
+    table: barriers,
+    itemSchema: barrierRecordSchema,
+    fields: { complexName: complexes.name },
+    joins: [[complexes, eq(complexes.id, barriers.complexId)]],
+    orderBy: [complexes.name, barriers.name],
+    filters: { q: filterByText(barriers.name, complexes.name) },
+  });
+  registerStaffCrud(barrierResource, {
+    creationSchema: barrierInputSchema,
+    updateSchema: barrierInputSchema,
+    isDeletable: true,
+    getValues: (body, { previous }) => ({
+      ...body,
+      encryptedPassword: encryptPassword(context, body, previous?.url),
+    }),
+  });
+}
+
+/** A guard sees the complex's barriers without their devices' settings. */
+export function registerGuardBarrierRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  const commands = prepareDoorCommands(context);
+  const resource = registerStaffResource(app, context, {
+    name: 'guard-barriers',
+    table: barriers,
+    itemSchema: barrierSchema,
+    complexId: barriers.complexId,
+    orderBy: [barriers.name],
+    filters: { complexId: filterByValue(barriers.complexId, idSchema) },
+  });
+  registerStaffAction(resource, {
+    action: 'open',
+    summary: 'Open a barrier without a pass',
+    response: doorCommandResultSchema,
+    apply: (transaction, { record }) => getBarrierDoor(transaction, record),
+    complete: async (door, { staff }) => ({
+      result: await commands.sendCommand('barrier', door, {
+        source: 'guard',
+        staffId: staff.id,
+      }),
+    }),
+  });
+}

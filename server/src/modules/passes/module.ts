@@ -1,0 +1,25 @@
+import { handleHook } from '../../database/hooks';
+import type { ServerModule } from '../../ServerModule';
+import { accountsChangedHook } from '../billing/hooks';
+import { flatAssignedHook } from '../contracts/flatHooks';
+import {
+  revokePassesOfClosedContracts,
+  revokePassesOfFormerComplex,
+} from './changes';
+import { registerGuardRoutes } from './guardRoutes';
+import { registerPlateCameraRoutes } from './plateCameraRoutes';
+import { registerPlateEventRoutes } from './plateEventRoutes';
+import { registerPassRoutes } from './routes';
+
+export const passesModule: ServerModule = {
+  hooks: [
+    handleHook(accountsChangedHook, revokePassesOfClosedContracts),
+    handleHook(flatAssignedHook, revokePassesOfFormerComplex),
+  ],
+  async registerRoutes(app, context) {
+    registerPassRoutes(app, context);
+    registerGuardRoutes(app, context);
+    registerPlateCameraRoutes(app, context);
+    await app.register(async scope => registerPlateEventRoutes(scope, context));
+  },
+};

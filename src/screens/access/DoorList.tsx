@@ -1,0 +1,51 @@
+import type { DoorKind } from '@domivo/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Layout';
+import { QueryState } from '../../components/QueryState';
+import { useContract } from '../../hooks/useAccount';
+import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
+import { DOOR_ICONS, DoorCard } from './DoorCard';
+import { PinButton } from './PinButton';
+
+function DoorList({ kind }: { kind: DoorKind }): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetDoorsQuery({ kind, contractId: useContract().id });
+
+  return (
+    <QueryState
+      query={query}
+      emptyState={{
+        isEmpty: query.currentData?.length === 0,
+        icon: DOOR_ICONS[kind],
+        title: t(`access.${kind}.emptyTitle`),
+        message: t(`access.${kind}.emptyMessage`),
+        action: { label: t('access.checkAgain'), onPress: query.refetch },
+      }}
+    >
+      {doors => (
+        <Column gap="md">
+          {doors.map(door => (
+            <DoorCard
+              key={door.id}
+              door={door}
+              accessory={<PinButton door={door} />}
+            />
+          ))}
+          <AppText variant="caption" color="muted" isCentered>
+            {t(`access.${kind}.pinHint`)}
+          </AppText>
+        </Column>
+      )}
+    </QueryState>
+  );
+}
+
+export function IntercomList(): ReactNode {
+  return <DoorList kind="intercom" />;
+}
+
+export function BarrierList(): ReactNode {
+  return <DoorList kind="barrier" />;
+}
