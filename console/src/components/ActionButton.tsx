@@ -17,7 +17,7 @@ type ActionTarget =
   | { path: string; action?: never };
 
 type ActionButtonProps<Result> = ActionTarget &
-  Omit<FormDialogProps, 'onSubmit' | 'onClose'> & {
+  Omit<FormDialogProps<Result>, 'onSubmit' | 'onClose'> & {
     icon?: ReactNode;
     /** Marks the page's main action. */
     isPrimary?: boolean;
@@ -42,7 +42,7 @@ export function ActionButton<Result>({
   const record = useRecordContext();
   const [isOpen, setIsOpen] = useState(false);
 
-  async function sendAction(values: FieldValues): Promise<void> {
+  async function sendAction(values: FieldValues): Promise<Result> {
     try {
       const result = await sendRequest<Result>(
         'POST',
@@ -50,6 +50,7 @@ export function ActionButton<Result>({
         createBody?.(values) ?? values,
       );
       onSuccess?.(result);
+      return result;
     } finally {
       // A refusal often means that someone else has changed the record.
       refreshData();

@@ -16,21 +16,21 @@ import { useSubmission } from './useSubmission';
 const EMPTY_RECORD = {};
 
 /** The texts are translation keys. */
-export interface FormDialogProps {
+export interface FormDialogProps<Result = unknown> {
   /** The title, and the text of the confirming button. */
   label: string;
   /** Can interpolate the fields of the enclosing record. */
   description?: string;
-  successMessage?: string;
+  successMessage?: string | ((result: Result) => string);
   isDestructive?: boolean;
   defaultValues?: FieldValues;
   /** The inputs. Without any, the dialog is a confirmation. */
   children?: ReactNode;
-  onSubmit(values: FieldValues): Promise<unknown>;
+  onSubmit(values: FieldValues): Promise<Result>;
   onClose(): void;
 }
 
-export function FormDialog({
+export function FormDialog<Result>({
   label,
   description,
   successMessage = 'console.done',
@@ -39,13 +39,18 @@ export function FormDialog({
   children,
   onSubmit,
   onClose,
-}: FormDialogProps): ReactNode {
+}: FormDialogProps<Result>): ReactNode {
   const translate = useTranslate();
   const notify = useNotify();
   const record = useRecordContext();
   const { submitForm, failureAlert } = useSubmission(async values => {
-    await onSubmit(values);
-    notify(successMessage, { type: 'success' });
+    const result = await onSubmit(values);
+    notify(
+      typeof successMessage === 'string'
+        ? successMessage
+        : successMessage(result),
+      { type: 'success' },
+    );
     onClose();
   });
 

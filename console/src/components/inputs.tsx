@@ -36,14 +36,14 @@ export function RecordInput({
   reference,
   filter,
   ...inputProps
-}: Partial<AutocompleteInputProps> & {
+}: Omit<AutocompleteInputProps, 'filter'> & {
   source: string;
   reference: StaffResourceName;
   filter?: object;
 }): ReactNode {
   return (
     <ReferenceInput source={source} reference={reference} filter={filter}>
-      <AutocompleteInput sx={{ minWidth: 220 }} {...inputProps} />
+      <AutocompleteInput sx={{ minWidth: 280 }} {...inputProps} />
     </ReferenceInput>
   );
 }

@@ -15,7 +15,11 @@ import {
   TopToolbar,
 } from 'react-admin';
 
-const FORM_PAGE_STYLE = { maxWidth: 640 };
+/** An `aside` goes below the form. */
+const FORM_PAGE_STYLE = {
+  maxWidth: 640,
+  '& .RaEdit-main': { display: 'block' },
+};
 
 type PageProps<Props> = Omit<Props, 'actions'> & {
   /** Buttons above the page, usually ActionButtons. */

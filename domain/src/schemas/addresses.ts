@@ -63,6 +63,19 @@ export const flatInputSchema = z.object({
   number: flatNumberSchema,
 });
 
+export const MAX_FLAT_RANGE_LENGTH = 1000;
+
+const flatOrdinalSchema = z.int().min(1).max(99_999);
+
+export const flatRangeSchema = z
+  .object({ firstNumber: flatOrdinalSchema, lastNumber: flatOrdinalSchema })
+  .refine(
+    ({ firstNumber, lastNumber }) =>
+      lastNumber >= firstNumber &&
+      lastNumber - firstNumber < MAX_FLAT_RANGE_LENGTH,
+    { path: ['lastNumber'] },
+  );
+
 export const flatRecordSchema = buildingPartSchema.extend({
   entranceId: idSchema,
   entranceName: z.string(),

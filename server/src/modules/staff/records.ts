@@ -21,6 +21,7 @@ import type { ListFilter } from './filters';
 import { matchStaffComplex } from './scope';
 
 export type RecordTable = PgTable & { id: PgColumn };
+export type RecordJoin = [table: PgTable, condition: SQL | undefined];
 
 export interface ResourceDefinition<Table extends RecordTable, Item> {
   name: StaffResourceName;
@@ -29,7 +30,7 @@ export interface ResourceDefinition<Table extends RecordTable, Item> {
   itemSchema: z.ZodType<Item> & { shape: object };
   fields?: Partial<Record<keyof NoInfer<Item>, PgColumn | SQL>>;
   /** Left joins, each of which yields at most one row. */
-  joins?: [table: PgTable, condition: SQL | undefined][];
+  joins?: RecordJoin[];
   /** Restricts the resource to a part of the table. */
   where?: SQL;
   /** The row's complex. Required when a dispatcher or a guard has access. */

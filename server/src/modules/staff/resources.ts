@@ -130,6 +130,7 @@ interface RecordAction<Item, Body, Prepared, Result> extends ChangeOptions<
       prepared: Prepared;
     },
   ): Promise<Result>;
+  getAuditDetails?(result: Result): object;
   /** Runs after the commit and returns what `response` describes. */
   complete?(result: Result, input: StaffRequest<RecordParams, Body>): unknown;
 }

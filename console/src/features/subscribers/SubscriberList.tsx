@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { SearchInput, useTranslate } from 'react-admin';
+import { AmountField, PhoneField } from '../../components/fields';
+import { Column, ListPage } from '../../components/lists';
+import { ContractStatusField } from './ContractStatusField';
+
+export function SubscriberList(): ReactNode {
+  const translate = useTranslate();
+  const searchInput = (
+    <SearchInput
+      key="q"
+      source="q"
+      placeholder={translate('subscribers.searchHint')}
+      sx={{ width: 420, maxWidth: '80vw' }}
+      autoFocus
+      alwaysOn
+    />
+  );
+  return (
+    <ListPage filters={[searchInput]}>
+      <Column source="contractNumber" />
+      <Column source="holderName" />
+      <Column source="address" />
+      <Column source="phone" field={PhoneField} />
+      <Column source="balance" field={AmountField} align="right" />
+      <Column source="status" field={ContractStatusField} />
+    </ListPage>
+  );
+}

@@ -1,0 +1,71 @@
+// Each alternative of the search has an index of its own.
+import { normalizeInput, parseContractNumber } from '@domivo/domain';
+import { parsePhone } from '@domivo/domain/phone';
+import { eq, like, or, type SQL, sql } from 'drizzle-orm';
+import type { Config } from '../../config';
+import { selectSearchVector } from '../contracts/searchVector';
+import { contractLinks, contracts } from '../contracts/tables';
+import { getAuthSubject } from '../users/queries';
+import { users } from '../users/tables';
+
+const MIN_NUMBER_PREFIX_LENGTH = 4;
+
+/** Words that billing and the person who searches abbreviate differently. */
+const ADDRESS_TERMS = new Set(
+  `street st road rd avenue ave lane house building bldg block flat apartment apt no
+  город улица ул проспект просп пр кт переулок пер бульвар шоссе проезд
+  дом корпус корп строение стр квартира кв`.split(/\s+/),
+);
+
+function matchContractNumber(text: string): SQL | undefined {
+  const number = parseContractNumber(text);
+  if (!number.ok) {
+    return undefined;
+  }
+  return number.value.length < MIN_NUMBER_PREFIX_LENGTH
+    ? eq(contracts.number, number.value)
+    : like(contracts.number, `${number.value.replaceAll('_', '\\_')}%`);
+}
+
+/** Matches billing's phone, and the phone of any user of the contract. */
+function matchPhone(config: Config, text: string): SQL | undefined {
+  const result = parsePhone(text, config.OPERATOR_COUNTRY);
+  if (!result.ok) {
+    return undefined;
+  }
+  const phone = result.value;
+  return or(
+    eq(contracts.phone, phone),
+    sql`${contracts.id} = any(array(
+      select ${contractLinks.contractId} from ${contractLinks}
+      join ${users} on ${users.id} = ${contractLinks.userId}
+      where ${users.authSubject} = ${getAuthSubject({ phone })}))`,
+  );
+}
+
+/** Words match by their start and numbers exactly, in any order. */
+function matchWords(text: string): SQL | undefined {
+  const terms = normalizeInput(text)
+    .normalize()
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .match(/\d+|\p{L}{2,}/gu)
+    ?.filter(word => !ADDRESS_TERMS.has(word))
+    .map(word => (/^\d/.test(word) ? word : `${word}:*`));
+  return terms?.length
+    ? sql`${selectSearchVector(contracts)} @@ to_tsquery('simple', ${terms.join(' & ')})`
+    : undefined;
+}
+
+export function matchSubscriberSearch(
+  config: Config,
+  text: string,
+): SQL | undefined {
+  if (text === '') {
+    return undefined;
+  }
+  return (
+    or(matchContractNumber(text), matchPhone(config, text), matchWords(text)) ??
+    sql`false`
+  );
+}
