@@ -50,6 +50,8 @@ const SERVER_MODULE_ORDER = [
   'charges',
   'payments',
   'autopay',
+  'subscribers',
+  'addressRegister',
   'doors',
   'passes',
   'media',

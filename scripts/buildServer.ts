@@ -3,7 +3,7 @@ import serverManifest from '../server/package.json' with { type: 'json' };
 
 // The domain workspace exports TypeScript source, so only it is bundled.
 await build({
-  entryPoints: ['server/src/main.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/createAdmin.ts'],
   outdir: 'server/dist',
   bundle: true,
   platform: 'node',

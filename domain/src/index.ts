@@ -42,6 +42,7 @@ export * from './schemas/problems';
 export * from './schemas/requests';
 export * from './schemas/services';
 export * from './schemas/staff';
+export * from './schemas/subscribers';
 export * from './schemas/tariffs';
 export * from './schemas/tickets';
 export * from './schemas/uploads';

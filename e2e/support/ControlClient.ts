@@ -16,6 +16,10 @@ export class ControlClient {
     });
   }
 
+  createLostCredit({ contractId }: Subscriber, amount: number) {
+    return this.sendRequest('POST', '/lost-credits', { contractId, amount });
+  }
+
   postCharge({ contractId }: Subscriber, amount: number) {
     return this.sendRequest('POST', '/charges', { contractId, amount });
   }

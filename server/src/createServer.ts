@@ -8,6 +8,7 @@ import { registerOpenApi } from './http/openApi';
 import type { Adapters } from './integrations/adapters';
 import { startJobWorker } from './jobs/worker';
 import { enforceAccessRules } from './modules/access/enforcement';
+import { addressRegisterModule } from './modules/addressRegister/module';
 import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
@@ -35,6 +36,7 @@ import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
 import { socketModule } from './modules/socket/module';
 import { staffModule } from './modules/staff/module';
+import { subscribersModule } from './modules/subscribers/module';
 import { tariffsModule } from './modules/tariffs/module';
 import { ticketsModule } from './modules/tickets/module';
 import { uploadsModule } from './modules/uploads/module';
@@ -64,6 +66,8 @@ const MODULES: ServerModule[] = [
   chargesModule,
   paymentsModule,
   autopayModule,
+  subscribersModule,
+  addressRegisterModule,
   doorsModule,
   passesModule,
   mediaModule,

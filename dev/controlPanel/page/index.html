@@ -63,6 +63,7 @@
           <div>
             <button value="/charges">Post a charge</button>
             <button value="/plates">Present the plate</button>
+            <button value="/lost-credits">Add an uncredited payment</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/calls">Ring the intercom</button>
           </div>

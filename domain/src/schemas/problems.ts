@@ -32,6 +32,7 @@ export const PROBLEM_STATUSES = {
   record_in_use: 409,
   last_admin: 409,
   credit_not_resendable: 409,
+  contract_closed: 409,
   request_in_progress: 409,
   already_requested: 409,
   request_status_changed: 409,

@@ -65,6 +65,9 @@ export interface PaymentCredit {
  */
 export type CreditOutcome = 'credited' | 'rejected' | 'unconfirmed';
 
+/** A credit that has failed in billing is `absent`. */
+export type CreditState = 'credited' | 'pending' | 'absent';
+
 /**
  * The operator's billing system. Lists yield one page at a time and only rows
  * that match the filter. Reads reject with an IntegrationError.
@@ -83,6 +86,5 @@ export interface BillingGateway {
   listBillSchedules(filter: ListFilter): AsyncIterable<BillSchedule[]>;
   /** Sends `credit` once and never rejects. */
   creditPayment(credit: PaymentCredit): Promise<CreditOutcome>;
-  /** Whether billing has completed `credit`; false while it is pending there. */
-  hasCredit(credit: PaymentCredit): Promise<boolean>;
+  lookUpCredit(credit: PaymentCredit): Promise<CreditState>;
 }

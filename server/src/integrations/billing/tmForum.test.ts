@@ -230,21 +230,21 @@ describe('reads from a server that ignores filters', () => {
   });
 
   test.each([
-    [{}, true],
-    [{ status: 'pending' }, false],
-    [{ totalAmount: null, paymentDate: null }, true],
-    [{ status: 'Failed' }, false],
-    [{ correlatorId: 'payment-2' }, false],
-    [{ account: { id: 'b' } }, false],
+    [{}, 'credited'],
+    [{ status: 'pending' }, 'pending'],
+    [{ totalAmount: null, paymentDate: null }, 'credited'],
+    [{ status: 'Failed' }, 'absent'],
+    [{ correlatorId: 'payment-2' }, 'absent'],
+    [{ account: { id: 'b' } }, 'absent'],
   ])(
-    'hasCredit for a payment with %j is %s',
+    'lookUpCredit for a payment with %j is %s',
     async (fields, expectedResult) => {
       const row = createPaymentRow('1', {
         correlatorId: CREDIT.paymentId,
         ...fields,
       });
       const { gateway } = await createStubFixture(() => createListReply([row]));
-      expect(await gateway.hasCredit(CREDIT)).toBe(expectedResult);
+      expect(await gateway.lookUpCredit(CREDIT)).toBe(expectedResult);
     },
   );
 });
@@ -357,7 +357,9 @@ describe('creditPayment', () => {
     billing.faultMode = faultMode;
     expect(await gateway.creditPayment(credit)).toBe(expectedOutcome);
     billing.faultMode = 'none';
-    expect(await gateway.hasCredit(credit)).toBe(isApplied);
+    expect(await gateway.lookUpCredit(credit)).toBe(
+      isApplied ? 'credited' : 'absent',
+    );
   });
 
   test('can take effect after its timeout', async () => {
@@ -367,7 +369,7 @@ describe('creditPayment', () => {
     billing.creditDelayMs = 1_500;
     expect(await gateway.creditPayment(credit)).toBe('unconfirmed');
     expect(store.getAccount(accountId).entries).toEqual([]);
-    await expect.poll(() => gateway.hasCredit(credit)).toBe(true);
+    await expect.poll(() => gateway.lookUpCredit(credit)).toBe('credited');
   });
 
   test.each([

@@ -243,19 +243,21 @@ export function createTmForumGateway(
       }
     },
 
-    async hasCredit(credit) {
+    async lookUpCredit(credit) {
       const query = {
         ...createFilterQuery(config, 'payment', {
           accountId: credit.accountId,
         }),
         [config.BILLING_CORRELATOR_FILTER]: credit.paymentId,
       };
-      for await (const rows of listPages(config, 'payment', { query })) {
-        if (rows.some(row => isCreditRow(row, credit, context))) {
-          return true;
-        }
+      const rows = await collectPages(listPages(config, 'payment', { query }));
+      const outcomes = rows
+        .filter(row => isCreditRow(row, credit))
+        .map(row => classifyCreditReply(row, context));
+      if (outcomes.includes('credited')) {
+        return 'credited';
       }
-      return false;
+      return outcomes.includes('unconfirmed') ? 'pending' : 'absent';
     },
   };
 }

@@ -137,17 +137,12 @@ export function mapTransfer(
   };
 }
 
-/** A pending payment matches too: sending `credit` again would duplicate it. */
-export function isCreditRow(
-  row: unknown,
-  credit: PaymentCredit,
-  { config }: MappingContext,
-): boolean {
+/** Whether `row` is the payment of `credit`, in any status. */
+export function isCreditRow(row: unknown, credit: PaymentCredit): boolean {
   const payment = transferHeaderSchema.safeParse(row).data;
   return (
     payment?.correlatorId === credit.paymentId &&
-    payment.account.id === credit.accountId &&
-    classifyTransferStatus(payment.status, config) === 'credited'
+    payment.account.id === credit.accountId
   );
 }
 

@@ -1,7 +1,7 @@
 // Credits each succeeded payment to billing exactly once.
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import pRetry from 'p-retry';
-import type { Transaction } from '../../database/connection';
+import type { Executor, Transaction } from '../../database/connection';
 import type { PaymentCredit } from '../../integrations/billing/BillingGateway';
 import type { ServerContext } from '../../ServerContext';
 import { synchronizeContract } from '../billing/contractSynchronization';
@@ -15,7 +15,7 @@ const STATUS_WRITE_RETRY_COUNT = 6;
 /** Time that billing may take to apply a credit to its balance and ledger. */
 const CREDIT_PROCESSING_MS = 10 * 60 * 1000;
 
-function matchCreditStatus(
+export function matchCreditStatus(
   paymentId: string,
   creditStatus: NonNullable<PaymentRecord['creditStatus']>,
 ): SQL | undefined {
@@ -23,6 +23,27 @@ function matchCreditStatus(
     eq(payments.id, paymentId),
     eq(payments.creditStatus, creditStatus),
   );
+}
+
+/** Whether billing has had its time to process the latest credit request. */
+export function isCreditOverdue({ creditRequestedAt }: PaymentRecord): boolean {
+  return (
+    Date.now() - (creditRequestedAt?.getTime() ?? Infinity) >
+    CREDIT_PROCESSING_MS
+  );
+}
+
+export async function createCredit(
+  executor: Executor,
+  payment: PaymentRecord,
+): Promise<PaymentCredit> {
+  const { billingAccountId } = await getContract(executor, payment.contractId);
+  return {
+    paymentId: payment.id,
+    accountId: billingAccountId,
+    amountMinorUnits: payment.amount,
+    currency: payment.currency,
+  };
 }
 
 /** Returns whether billing has the credit. */
@@ -71,7 +92,7 @@ async function confirmCredit(
   credit: PaymentCredit,
 ): Promise<boolean> {
   return (
-    (await billingGateway.hasCredit(credit)) ||
+    (await billingGateway.lookUpCredit(credit)) === 'credited' ||
     (billingGateway.isDeduplicating &&
       (await billingGateway.creditPayment(credit)) === 'credited')
   );
@@ -84,16 +105,9 @@ export async function advanceCredit(
 ): Promise<void> {
   const { database } = context;
   const { id: paymentId, contractId, creditStatus } = payment;
-  const isOverdue =
-    Date.now() - (payment.creditRequestedAt?.getTime() ?? Infinity) >
-    CREDIT_PROCESSING_MS;
+  const isOverdue = isCreditOverdue(payment);
   if (creditStatus === 'queued' || creditStatus === 'unconfirmed') {
-    const credit: PaymentCredit = {
-      paymentId,
-      accountId: (await getContract(database, contractId)).billingAccountId,
-      amountMinorUnits: payment.amount,
-      currency: payment.currency,
-    };
+    const credit = await createCredit(database, payment);
     const isCredited =
       creditStatus === 'queued'
         ? await sendQueuedCredit(context, credit)

@@ -8,7 +8,7 @@ import { type PaymentRecord, payments } from './tables';
 
 export const PAYMENT_PAGE_TTL_SECONDS = 15 * 60;
 /** Leaves time for a 3-D Secure check that began just before the page expired. */
-const PAYMENT_TTL_SECONDS = 2 * PAYMENT_PAGE_TTL_SECONDS;
+export const PAYMENT_TTL_SECONDS = 2 * PAYMENT_PAGE_TTL_SECONDS;
 const MIN_CHECK_DELAY_SECONDS = 2;
 const MAX_CHECK_DELAY_SECONDS = 10 * 60;
 const OVERDUE_CHECK_SECONDS = 30;
