@@ -3,8 +3,10 @@ import type { CallState } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import { addSecondsToNow } from '../../server/src/database/columns';
 import { calls, contractCalls } from '../../server/src/modules/calls/tables';
+import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import { prepareDoorQueries } from '../../server/src/modules/doors/queries';
 import type { DevContext } from '../DevContext';
+import { TEST_LOGINS } from './testLogins';
 
 interface PastCall {
   ageMinutes: number;
@@ -23,11 +25,18 @@ const PAST_CALLS: PastCall[] = [
   { ageMinutes: 8_777, state: 'ended', doorOpened: true, talkSeconds: 9 },
 ];
 
-/** Gives a contract that has an intercom and no calls a week of history. */
-export async function seedCalls(
-  { context: { database } }: DevContext,
-  contractId: string,
-): Promise<void> {
+/** Gives the first test login a week of history, unless it has calls. */
+export async function seedCalls({
+  context: { database },
+}: DevContext): Promise<void> {
+  const contract = await findOpenContract(
+    database,
+    TEST_LOGINS[0].contractNumber,
+  );
+  if (!contract) {
+    return;
+  }
+  const contractId = contract.id;
   const [intercom] =
     await prepareDoorQueries(database).listIntercoms(contractId);
   if (

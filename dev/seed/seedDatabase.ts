@@ -1,5 +1,6 @@
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import type { DevContext } from '../DevContext';
+import { seedCalls } from './calls';
 import { seedCameras } from './cameras';
 import { createContract } from './contracts';
 import { seedAccess } from './passes';
@@ -21,4 +22,5 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedStaffLogins(devContext);
   await seedAccess(devContext);
   await seedCameras(devContext);
+  await seedCalls(devContext);
 }

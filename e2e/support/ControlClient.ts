@@ -30,6 +30,16 @@ export class ControlClient {
     });
   }
 
+  ringFlat({ contractId }: Subscriber) {
+    return this.sendRequest('POST', '/calls', { contractId });
+  }
+
+  async listRelayCommands({ contractId }: Subscriber) {
+    return (
+      await this.sendRequest('GET', `/relay-commands?contractId=${contractId}`)
+    ).items;
+  }
+
   expireTokens({ contractId }: Subscriber) {
     return this.sendRequest('POST', '/tokens/expire', { contractId });
   }

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CARD_SHADOW, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** A card that can be tapped, with its children in a row. */
+/** A card with its children in a row. With `onPress`, it can be tapped. */
 export function CardButton({
   style,
   ...touchableProps
 }: TouchableProps): ReactNode {
   const { colors } = useTheme();
-  return (
-    <Touchable
-      {...touchableProps}
-      style={[styles.card, { backgroundColor: colors.card }, style]}
-    />
+  const cardStyle = [styles.card, { backgroundColor: colors.card }, style];
+  return touchableProps.onPress ? (
+    <Touchable {...touchableProps} style={cardStyle} />
+  ) : (
+    <View accessible style={cardStyle}>
+      {touchableProps.children}
+    </View>
   );
 }
 

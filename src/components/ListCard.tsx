@@ -15,7 +15,8 @@ interface ListCardProps {
   caption?: string;
   /** An amount or a chip beside the title, in place of the chevron. */
   accessory?: ReactNode;
-  onPress(): void;
+  /** Without it, the card only informs. */
+  onPress?(): void;
 }
 
 export function ListCard({
@@ -46,7 +47,7 @@ export function ListCard({
           </AppText>
         ) : null}
       </Column>
-      {!accessory && <Icon name="chevron-right" color="muted" />}
+      {onPress && !accessory && <Icon name="chevron-right" color="muted" />}
     </CardButton>
   );
 }

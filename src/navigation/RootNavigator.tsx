@@ -10,6 +10,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { AutopayScreen } from '../screens/autopay/AutopayScreen';
+import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
 import { ChargeDetailScreen } from '../screens/charges/ChargeDetailScreen';
 import { ChargesScreen } from '../screens/charges/ChargesScreen';
 import { ComplexScreen } from '../screens/complex/ComplexScreen';
@@ -42,6 +43,7 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
       {/* These screens close when another contract is selected. */}
       <Stack.Group navigationKey={id}>
         <Stack.Screen name="LinkContract" component={LinkContractScreen} />
+        <Stack.Screen name="CallHistory" component={CallHistoryScreen} />
         {hasPermission(role, 'billing') && (
           <>
             <Stack.Screen name="Charges" component={ChargesScreen} />

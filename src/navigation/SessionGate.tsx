@@ -2,6 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { startLiveUpdates } from '../runtime/startLiveUpdates';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CallHost } from '../screens/calls/CallHost';
+import { IncomingCallProvider } from '../screens/calls/IncomingCallProvider';
 import { useAppSelector } from '../store/hooks';
 import { AccountProvider } from './AccountProvider';
 import { createLinking } from './linking';
@@ -25,8 +27,11 @@ export function SessionGate(): ReactNode {
     return <SignInScreen isSessionExpired={status === 'expired'} />;
   }
   return (
-    <AccountProvider key={userId}>
-      <RootNavigator linking={linking} />
-    </AccountProvider>
+    <IncomingCallProvider key={userId}>
+      <AccountProvider>
+        <RootNavigator linking={linking} />
+        <CallHost />
+      </AccountProvider>
+    </IncomingCallProvider>
   );
 }

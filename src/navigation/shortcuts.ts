@@ -6,6 +6,7 @@ import type { IconName } from '../components/Icon';
 import {
   type Account,
   canLinkContracts,
+  hasFeature,
   useAccount,
   useContract,
 } from '../hooks/useAccount';
@@ -83,6 +84,14 @@ const SHORTCUTS: ShortcutDefinition[] = [
     labelKeys: { home: 'complex.title', menu: 'complex.title' },
     route: { name: 'Complex' },
     permission: 'complex',
+  },
+  {
+    id: 'callHistory',
+    icon: 'phone-log-outline',
+    labelKeys: { menu: 'calls.historyTitle' },
+    route: { name: 'CallHistory' },
+    permission: 'doors',
+    isAvailable: account => hasFeature(account, 'calls'),
   },
   {
     id: 'linkContract',

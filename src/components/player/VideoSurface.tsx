@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIncomingCall } from '../../hooks/useIncomingCall';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { Playback } from './Playback';
 import { usePlaybackState } from './usePlayback';
@@ -7,13 +8,14 @@ import { usePlaybackState } from './usePlayback';
 export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
   const { VideoPlayer } = useRuntime().platform;
   const { source, isPaused, isMuted } = usePlaybackState(playback);
+  const hasCall = useIncomingCall() !== null;
   return (
     source && (
       <VideoPlayer
         key={source.id}
         url={source.url}
         isPaused={isPaused}
-        isMuted={isMuted}
+        isMuted={isMuted || hasCall}
         onProgress={playback.handleProgress}
         onEnd={playback.handleEnd}
         onError={playback.handleError}
