@@ -6,6 +6,7 @@ import { registerCallControlRoutes } from './callRoutes';
 import { registerDoorControlRoutes } from './doorRoutes';
 import { registerControlRoutes } from './routes';
 import { registerStaffControlRoutes } from './staffRoutes';
+import { registerSupportControlRoutes } from './supportRoutes';
 
 /** The control panel has no authentication, so it listens only on loopback. */
 export async function startControlPanel(
@@ -18,6 +19,7 @@ export async function startControlPanel(
   });
   registerControlRoutes(app, devContext);
   registerStaffControlRoutes(app, devContext);
+  registerSupportControlRoutes(app, devContext);
   registerCallControlRoutes(app, devContext);
   registerDoorControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });

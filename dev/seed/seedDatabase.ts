@@ -4,6 +4,7 @@ import { seedCalls } from './calls';
 import { seedCameras } from './cameras';
 import { createContract } from './contracts';
 import { seedAccess } from './passes';
+import { seedRequests } from './requests';
 import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
 
@@ -20,6 +21,7 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
     }
   }
   await seedStaffLogins(devContext);
+  await seedRequests(devContext);
   await seedAccess(devContext);
   await seedCameras(devContext);
   await seedCalls(devContext);

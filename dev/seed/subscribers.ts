@@ -7,6 +7,7 @@ import type { DevContext } from '../DevContext';
 import { createCamera } from './cameras';
 import { createContract, type CreatedContract } from './contracts';
 import { seedDoors } from './doors';
+import { seedTariffCatalogue } from './tariffCatalogue';
 
 export const subscriberOptionsSchema = z.object({
   balance: amountSchema.default(0),
@@ -57,6 +58,7 @@ export async function createSubscriber(
   const cameraSerial = await createCamera(devContext, {
     contractId: contract.contractId,
   });
+  await seedTariffCatalogue(database);
   const { tokens } = await createSession(
     database,
     config.SECRET_KEY,

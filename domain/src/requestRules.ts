@@ -59,6 +59,13 @@ export const MANAGEMENT_TOPICS = [
   'other',
 ] as const;
 
+/** The topics that clients translate. Any other is shown as it is. */
+export const KNOWN_TOPICS = [
+  ...TICKET_TOPICS,
+  ...MANAGEMENT_TOPICS,
+  DATA_DELETION_TOPIC,
+] as const;
+
 export const TICKET_TEXT_RULES: TextRules = {
   minLength: 10,
   maxLength: 2000,

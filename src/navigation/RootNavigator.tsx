@@ -22,7 +22,14 @@ import { NewPassScreen } from '../screens/passes/NewPassScreen';
 import { PassDetailScreen } from '../screens/passes/PassDetailScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
 import { PayScreen } from '../screens/payments/PayScreen';
+import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { NewServiceRequestScreen } from '../screens/services/NewServiceRequestScreen';
+import { ServicesScreen } from '../screens/services/ServicesScreen';
+import { TariffsScreen } from '../screens/services/TariffsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { NewTicketScreen } from '../screens/support/NewTicketScreen';
+import { TicketScreen } from '../screens/support/TicketScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -49,6 +56,8 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="Charges" component={ChargesScreen} />
             <Stack.Screen name="ChargeDetail" component={ChargeDetailScreen} />
             <Stack.Screen name="Pay" component={PayScreen} />
+            <Stack.Screen name="Services" component={ServicesScreen} />
+            <Stack.Screen name="Tariffs" component={TariffsScreen} />
           </>
         )}
         {hasPermission(role, 'complex') && (
@@ -64,6 +73,28 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="NewPass" component={NewPassScreen} />
             <Stack.Screen name="PassDetail" component={PassDetailScreen} />
           </>
+        )}
+        {/* Every role can have a data deletion ticket. */}
+        <Stack.Screen
+          name="Ticket"
+          component={TicketScreen}
+          getId={({ params }) => params.ticketId}
+        />
+        {hasPermission(role, 'support') && (
+          <>
+            <Stack.Screen name="Requests" component={RequestsScreen} />
+            <Stack.Screen
+              name="RequestDetail"
+              component={RequestDetailScreen}
+            />
+            <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+          </>
+        )}
+        {hasPermission(role, 'serviceRequests') && (
+          <Stack.Screen
+            name="NewServiceRequest"
+            component={NewServiceRequestScreen}
+          />
         )}
         {hasPermission(role, 'autopay') && (
           <Stack.Screen name="Autopay" component={AutopayScreen} />

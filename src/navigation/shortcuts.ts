@@ -94,6 +94,27 @@ const SHORTCUTS: ShortcutDefinition[] = [
     isAvailable: account => hasFeature(account, 'calls'),
   },
   {
+    id: 'services',
+    icon: 'router-wireless',
+    labelKeys: { home: 'services.shortTitle', menu: 'services.title' },
+    route: { name: 'Services' },
+    permission: 'billing',
+  },
+  {
+    id: 'support',
+    icon: 'headset',
+    labelKeys: { home: 'support.title', menu: 'support.title' },
+    route: { name: 'NewTicket' },
+    permission: 'support',
+  },
+  {
+    id: 'requests',
+    icon: 'clipboard-text-outline',
+    labelKeys: { menu: 'requests.title' },
+    route: { name: 'Requests' },
+    permission: 'support',
+  },
+  {
     id: 'linkContract',
     icon: 'link-variant-plus',
     labelKeys: { menu: 'linkContract.title' },

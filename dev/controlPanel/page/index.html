@@ -64,6 +64,8 @@
             <button value="/charges">Post a charge</button>
             <button value="/plates">Present the plate</button>
             <button value="/lost-credits">Add an uncredited payment</button>
+            <button value="/tickets/answer">Answer tickets</button>
+            <button value="/requests/advance">Advance service requests</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/calls">Ring the intercom</button>
           </div>

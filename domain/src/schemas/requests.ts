@@ -70,6 +70,7 @@ export const ticketMessageSchema = z.object({
 
 /** The lists are oldest first. Only a ticket has messages. */
 export const requestThreadSchema = z.object({
+  id: requestIdSchema,
   photoUrls: z.array(z.string()),
   history: z.array(statusChangeSchema),
   messages: z.array(ticketMessageSchema),

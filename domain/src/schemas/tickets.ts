@@ -12,12 +12,11 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
-import { requestIdSchema, requestThreadSchema } from './requests';
+import { requestThreadSchema } from './requests';
 import { photoUrlsSchema } from './uploads';
 
 /** `messages` holds the replies that follow `text`. */
 export const ticketSchema = requestThreadSchema.extend({
-  id: requestIdSchema,
   userId: idSchema,
   /** Null for the data deletion of a user without a contract. */
   contractId: idSchema.nullable(),

@@ -1,15 +1,12 @@
 import type { Charge, ChargeType, ServiceKind } from '@domivo/domain';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
+import { SERVICE_ICONS } from '../../components/serviceIcons';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName, Tone } from '../../theme/colors';
 
 const ICONS: Record<ServiceKind | ChargeType | 'discount', IconName> = {
-  internet: 'wifi',
-  tv: 'television',
-  cctv: 'cctv',
-  intercom: 'doorbell-video',
-  barrier: 'boom-gate-outline',
+  ...SERVICE_ICONS,
   charge: 'receipt-text-outline',
   discount: 'sale-outline',
   payment: 'credit-card-check-outline',

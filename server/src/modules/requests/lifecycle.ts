@@ -5,7 +5,7 @@ import type { AccountChanges } from '../billing/hooks';
 import { contracts } from '../contracts/tables';
 import type { UserErasure } from '../users/hooks';
 import { publishRequestUpdate } from './audience';
-import { lockRequests } from './queries';
+import { IS_UNFINISHED, lockRequests } from './queries';
 import { withdrawRequest } from './service';
 import { requests, requestStatusChanges, ticketMessages } from './tables';
 
@@ -15,10 +15,7 @@ async function withdrawUnfinishedRequests(
 ): Promise<void> {
   const records = await lockRequests(
     transaction,
-    and(
-      inArray(requests.status, ['new', 'in_progress', 'open', 'answered']),
-      ...conditions,
-    ),
+    and(IS_UNFINISHED, ...conditions),
   );
   for (const record of records) {
     await withdrawRequest(transaction, record);

@@ -23,6 +23,13 @@ export type RequestView = RequestDetail &
   RequestThread &
   Pick<RequestRecord, 'userId' | 'text' | 'replyChannel'>;
 
+export const IS_UNFINISHED = inArray(requests.status, [
+  'new',
+  'in_progress',
+  'open',
+  'answered',
+]);
+
 /** For a query that joins the author and the contract. */
 export const AUTHOR_PHONE = sql<string | null>`case when ${users.id} is not null
   then coalesce(${users.phone}, ${contracts.phone}) end`;

@@ -10,7 +10,7 @@ import {
   type StaffResourceName,
   statusUpdateSchema,
 } from '@domivo/domain';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -28,7 +28,12 @@ import {
 } from '../staff/resources';
 import { users } from '../users/tables';
 import { notifyRequestAudience } from './audience';
-import { AUTHOR_PHONE, getRequest, loadRequestView } from './queries';
+import {
+  AUTHOR_PHONE,
+  getRequest,
+  IS_UNFINISHED,
+  loadRequestView,
+} from './queries';
 import { changeRequestStatus } from './service';
 import { requests } from './tables';
 
@@ -50,6 +55,9 @@ const QUEUE_FILTERS = {
     statuses => inArray(requests.status, statuses),
   ),
   contractId: filterByValue(requests.contractId, idSchema),
+  unfinishedContractId: defineFilter(idSchema, id =>
+    and(eq(requests.contractId, id), IS_UNFINISHED),
+  ),
   topic: filterByValue(requests.topic, searchTextSchema),
   action: filterByValue(requests.action, z.enum(SERVICE_ACTIONS)),
   replyChannel: filterByValue(requests.replyChannel, z.enum(REPLY_CHANNELS)),

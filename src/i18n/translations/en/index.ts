@@ -16,4 +16,7 @@ export { default as pay } from './pay.json';
 export { default as paymentResult } from './paymentResult.json';
 export { default as photos } from './photos.json';
 export { default as player } from './player.json';
+export { default as requests } from './requests.json';
+export { default as services } from './services.json';
 export { default as settings } from './settings.json';
+export { default as support } from './support.json';

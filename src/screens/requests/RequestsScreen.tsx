@@ -1,0 +1,62 @@
+import { hasPermission } from '@domivo/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
+import { ListScreen } from '../../components/screen/ListScreen';
+import { useContract } from '../../hooks/useAccount';
+import { useRefresh } from '../../hooks/useRefresh';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useGetRequestsInfiniteQuery } from '../../services/endpoints/requestsApi';
+import { listPageItems } from '../../services/paging';
+import { NewRequestDialog } from './NewRequestDialog';
+import { RequestRow } from './RequestRow';
+
+export function RequestsScreen({
+  navigation,
+}: RootScreenProps<'Requests'>): ReactNode {
+  const { t } = useTranslation();
+  const { id, role } = useContract();
+  const query = useGetRequestsInfiniteQuery(id);
+  const requests = listPageItems(query);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  const createAction = {
+    label: t('requests.create'),
+    onPress: () =>
+      hasPermission(role, 'serviceRequests')
+        ? setIsDialogVisible(true)
+        : navigation.navigate('NewTicket'),
+  };
+
+  return (
+    <ListScreen
+      title={t('requests.title')}
+      subtitle={t('requests.subtitle')}
+      headerAction={
+        <>
+          <IconButton icon="plus" {...createAction} />
+          <NewRequestDialog
+            isVisible={isDialogVisible}
+            onClose={() => setIsDialogVisible(false)}
+          />
+        </>
+      }
+      refresh={useRefresh([query])}
+      items={requests}
+      paging={query}
+      renderItem={request => <RequestRow request={request} />}
+    >
+      <QueryState
+        query={query}
+        emptyState={{
+          isEmpty: requests.length === 0,
+          icon: 'clipboard-text-outline',
+          title: t('requests.emptyTitle'),
+          message: t('requests.emptyMessage'),
+          action: createAction,
+        }}
+      />
+    </ListScreen>
+  );
+}
