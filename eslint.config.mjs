@@ -62,6 +62,9 @@ const SERVER_MODULE_ORDER = [
   'meters',
   'calls',
   'socket',
+  'importantMessages',
+  'offers',
+  'profile',
   'home',
 ];
 

@@ -31,6 +31,7 @@ test('a warm start draws the cache first and sends one request', async ({
   const subscriber = await control.createSubscriber({ balance: -350 });
   await app.openSignedIn(subscriber);
   await app.waitUntilStored(subscriber.contractNumber);
+  await app.waitUntilStored('isDeviceRegistered');
   const unansweredPaths: string[] = [];
   await page.route('**/api/**', route => {
     unansweredPaths.push(new URL(route.request().url()).pathname);

@@ -4,6 +4,7 @@ import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
 import { registerCallControlRoutes } from './callRoutes';
 import { registerDoorControlRoutes } from './doorRoutes';
+import { registerMessageControlRoutes } from './messageRoutes';
 import { registerControlRoutes } from './routes';
 import { registerStaffControlRoutes } from './staffRoutes';
 import { registerSupportControlRoutes } from './supportRoutes';
@@ -22,6 +23,7 @@ export async function startControlPanel(
   registerSupportControlRoutes(app, devContext);
   registerCallControlRoutes(app, devContext);
   registerDoorControlRoutes(app, devContext);
+  registerMessageControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

@@ -3,6 +3,7 @@ import type {
   KeyValueStorage,
   PlatformServices,
 } from '../../src/platform/PlatformServices';
+import { createSocketPushGateway } from '../../src/platform/socketPushGateway';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { callAudio, webRtc } from './browserCalls';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -54,6 +55,7 @@ export const browserPlatform: PlatformServices = {
     },
   },
   dateTimePicker: { isModal: false, Picker: BrowserDateTimePicker },
+  createPushGateway: createSocketPushGateway,
   deviceInfo: {
     getAppVersion: () => version,
     getLanguageTags: () => [...navigator.languages],

@@ -3,6 +3,8 @@ import type { DevContext } from '../DevContext';
 import { seedCalls } from './calls';
 import { seedCameras } from './cameras';
 import { createContract } from './contracts';
+import { seedImportantMessages } from './importantMessages';
+import { seedOffers } from './offers';
 import { seedAccess } from './passes';
 import { seedRequests } from './requests';
 import { seedStaffLogins } from './staff';
@@ -25,4 +27,6 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedAccess(devContext);
   await seedCameras(devContext);
   await seedCalls(devContext);
+  await seedOffers(devContext);
+  await seedImportantMessages(devContext);
 }

@@ -5,6 +5,8 @@
 export const NOTIFICATION_REF_TYPES = [
   'call',
   'payment',
+  'important_message',
+  'offer',
   'request',
   'ticket',
   'membership',

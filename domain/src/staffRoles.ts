@@ -33,6 +33,10 @@ const STAFF_RESOURCES = {
   'plate-cameras': {},
   passes: { write: ['guard'] },
   'guard-barriers': { write: ['guard'] },
+  offers: { write: ['agent'] },
+  'offer-participants': { read: ['agent'] },
+  'important-messages': { write: ['agent'] },
+  'data-deletions': { write: ['agent'] },
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

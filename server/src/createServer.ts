@@ -22,15 +22,18 @@ import { healthModule } from './modules/health/module';
 import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
+import { importantMessagesModule } from './modules/importantMessages/module';
 import { mediaModule } from './modules/media/module';
 import { membershipsModule } from './modules/memberships/module';
 import { metersModule } from './modules/meters/module';
 import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
+import { offersModule } from './modules/offers/module';
 import { pagesModule } from './modules/pages/module';
 import { passesModule } from './modules/passes/module';
 import { paymentsModule } from './modules/payments/module';
+import { profileModule } from './modules/profile/module';
 import { requestsModule } from './modules/requests/module';
 import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
@@ -76,6 +79,9 @@ const MODULES: ServerModule[] = [
   noticesModule,
   metersModule,
   callsModule,
+  importantMessagesModule,
+  offersModule,
+  profileModule,
   homeModule,
 ];
 

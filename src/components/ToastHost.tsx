@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
   HEADER_HEIGHT,
   MAX_CONTENT_WIDTH,
+  OVERLAY_SHADOW,
   RADIUS,
   SPACING,
 } from '../theme/metrics';
@@ -45,6 +46,6 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADIUS.md,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+    boxShadow: OVERLAY_SHADOW,
   },
 });

@@ -15,6 +15,8 @@ export interface Account {
   contract: Contract | null;
   /** Null without the billing permission, and while a switch is loading. */
   billing: BillingOverview | null;
+  inbox: Home['inbox'];
+  offers: Home['offers'];
   /** The query that all of the above come from. */
   query: QueryResult<Home>;
 }

@@ -15,11 +15,11 @@ function selectAccount(
   home: Home,
   contractId: string | undefined,
 ): Omit<Account, 'query'> {
-  const { user, contracts } = home;
+  const { user, contracts, inbox, offers } = home;
   const contract =
     contracts.find(({ id }) => id === contractId) ?? home.contract;
   const billing = contract?.id === home.contract?.id ? home.billing : null;
-  return { user, contracts, contract, billing };
+  return { user, contracts, contract, billing, inbox, offers };
 }
 
 /** Holds the one subscription to GET /home, which every screen reads. */

@@ -18,10 +18,17 @@ import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
 import { MeterScreen } from '../screens/meters/MeterScreen';
+import { ImportantMessageScreen } from '../screens/notifications/ImportantMessageScreen';
+import { NotificationBanner } from '../screens/notifications/NotificationBanner';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { OfferScreen } from '../screens/offers/OfferScreen';
+import { OffersScreen } from '../screens/offers/OffersScreen';
 import { NewPassScreen } from '../screens/passes/NewPassScreen';
 import { PassDetailScreen } from '../screens/passes/PassDetailScreen';
 import { PaymentResultScreen } from '../screens/payments/PaymentResultScreen';
 import { PayScreen } from '../screens/payments/PayScreen';
+import { DataDeletionScreen } from '../screens/profile/DataDeletionScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { NewServiceRequestScreen } from '../screens/services/NewServiceRequestScreen';
@@ -31,6 +38,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
 import { useTheme } from '../theme/ThemeProvider';
+import { ContractNavigationProvider } from './ContractNavigationProvider';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -41,6 +49,12 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
   return (
     <>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen
+        name="ImportantMessage"
+        component={ImportantMessageScreen}
+      />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen
         name="PaymentResult"
@@ -96,6 +110,12 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             component={NewServiceRequestScreen}
           />
         )}
+        {hasPermission(role, 'offers') && (
+          <>
+            <Stack.Screen name="Offers" component={OffersScreen} />
+            <Stack.Screen name="Offer" component={OfferScreen} />
+          </>
+        )}
         {hasPermission(role, 'autopay') && (
           <Stack.Screen name="Autopay" component={AutopayScreen} />
         )}
@@ -133,18 +153,22 @@ export function RootNavigator({
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: styles.card }}
-      >
-        {contract ? (
-          renderContractRoutes(contract)
-        ) : (
-          <Stack.Screen
-            name="LinkFirstContract"
-            component={LinkContractScreen}
-          />
-        )}
-      </Stack.Navigator>
+      <ContractNavigationProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        >
+          {contract ? (
+            renderContractRoutes(contract)
+          ) : (
+            <Stack.Screen
+              name="LinkFirstContract"
+              component={LinkContractScreen}
+            />
+          )}
+          <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+        </Stack.Navigator>
+        <NotificationBanner />
+      </ContractNavigationProvider>
     </NavigationContainer>
   );
 }

@@ -10,6 +10,11 @@ const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
   request: requestId => ({ name: 'RequestDetail', params: { requestId } }),
   ticket: ticketId => ({ name: 'Ticket', params: { ticketId } }),
   call: () => ({ name: 'CallHistory' }),
+  important_message: messageId => ({
+    name: 'ImportantMessage',
+    params: { messageId },
+  }),
+  offer: offerId => ({ name: 'Offer', params: { offerId } }),
   payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
 };
 

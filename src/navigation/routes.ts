@@ -44,6 +44,12 @@ export type RootStackParamList = {
   NewPass: undefined;
   /** `pass` is shown until the list has a newer version of it. */
   PassDetail: { pass: Pass };
+  Notifications: undefined;
+  ImportantMessage: { messageId: string };
+  Offers: undefined;
+  Offer: { offerId: string };
+  Profile: undefined;
+  DataDeletion: undefined;
   Settings: undefined;
 };
 

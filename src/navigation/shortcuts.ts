@@ -115,6 +115,19 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'support',
   },
   {
+    id: 'offers',
+    icon: 'gift-outline',
+    labelKeys: { menu: 'offers.shortTitle' },
+    route: { name: 'Offers' },
+    permission: 'offers',
+  },
+  {
+    id: 'profile',
+    icon: 'account-outline',
+    labelKeys: { menu: 'profile.title' },
+    route: { name: 'Profile' },
+  },
+  {
     id: 'linkContract',
     icon: 'link-variant-plus',
     labelKeys: { menu: 'linkContract.title' },

@@ -5,6 +5,7 @@ import type { DateTimePicker } from './DateTimePicker';
 import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
+import type { PushConnection, PushGateway } from './PushGateway';
 import type { Share } from './Share';
 import type { VideoPlayer } from './VideoPlayer';
 import type { WebRtc } from './WebRtc';
@@ -65,6 +66,7 @@ export interface PlatformServices {
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   deviceInfo: DeviceInfo;
+  createPushGateway(connection: PushConnection): PushGateway;
   imagePicker: ImagePicker;
   permissions: Permissions;
   share: Share;

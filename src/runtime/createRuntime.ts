@@ -7,6 +7,7 @@ import type { i18n as I18n } from 'i18next';
 import { persistStore } from 'redux-persist';
 import { createI18n } from '../i18n/createI18n';
 import type { PlatformServices } from '../platform/PlatformServices';
+import type { PushGateway } from '../platform/PushGateway';
 import { api } from '../services/api';
 import { createApiClient } from '../services/apiClient';
 import { createHttpClient } from '../services/httpClient';
@@ -14,6 +15,7 @@ import { Session } from '../services/Session';
 import { type AppStore, createStore } from '../store/createStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { Emitter } from '../utils/Emitter';
+import { connectPushGateway } from './connectPushGateway';
 
 /** The objects that live as long as the app. */
 export interface Runtime {
@@ -24,6 +26,7 @@ export interface Runtime {
   i18n: I18n;
   /** Events of the socket. `ready` is emitted only after a reconnection. */
   serverEvents: Emitter<ServerEvent>;
+  pushGateway: PushGateway;
   /** Restores the persisted state and the session. Returns the stop function. */
   start(): () => void;
 }
@@ -45,12 +48,16 @@ export function createRuntime(
       store.dispatch(api.util.resetApiState());
     },
   });
-  const store: AppStore = createStore(
-    platform.keyValueStorage,
-    createApiClient(httpClient, session),
-  );
+  const apiClient = createApiClient(httpClient, session);
+  const store: AppStore = createStore(platform.keyValueStorage, apiClient);
   const i18n = createI18n(getLanguage());
   const serverEvents = new Emitter<ServerEvent>();
+  const pushGateway = connectPushGateway(
+    platform,
+    store,
+    apiClient,
+    serverEvents,
+  );
 
   function getLanguage(): Language {
     return (
@@ -75,5 +82,14 @@ export function createRuntime(
     };
   }
 
-  return { platform, apiUrl, store, session, i18n, serverEvents, start };
+  return {
+    platform,
+    apiUrl,
+    store,
+    session,
+    i18n,
+    serverEvents,
+    pushGateway,
+    start,
+  };
 }

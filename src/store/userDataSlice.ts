@@ -14,6 +14,8 @@ type PinnedDoors = Record<string, DoorKind>;
 
 interface UserData {
   selectedContractId?: string;
+  /** Whether the current auth session has a push token on the server. */
+  isDeviceRegistered?: boolean;
   pinnedDoors?: PinnedDoors;
   drafts: Record<string, FormDraft>;
 }
@@ -53,6 +55,12 @@ export const userDataSlice = createSlice({
         userData.pinnedDoors = { ...userData.pinnedDoors, [doorId]: kind };
       }
     },
+    deviceRegistered(state, { payload }: UserAction<object>) {
+      const userData = state[payload.userId];
+      if (userData) {
+        userData.isDeviceRegistered = true;
+      }
+    },
     /** An empty draft is deleted. */
     draftChanged(
       state,
@@ -74,6 +82,8 @@ export const userDataSlice = createSlice({
       .addCase(sessionEnded, (state, { payload }) => {
         if (payload.userId && payload.reason === 'signedOut') {
           delete state[payload.userId];
+        } else if (payload.userId) {
+          delete state[payload.userId]?.isDeviceRegistered;
         }
       });
   },
@@ -82,6 +92,7 @@ export const userDataSlice = createSlice({
 export const {
   contractSelected,
   contractDeselected,
+  deviceRegistered,
   doorPinToggled,
   draftChanged,
 } = userDataSlice.actions;
@@ -106,6 +117,10 @@ export function selectPinnedDoors(
   state: SelectorState,
 ): PinnedDoors | undefined {
   return selectUserData(state)?.pinnedDoors;
+}
+
+export function selectIsDeviceRegistered(state: SelectorState): boolean {
+  return selectUserData(state)?.isDeviceRegistered ?? false;
 }
 
 export function selectDraft(

@@ -11,6 +11,7 @@ const lightColors = {
   primaryTint: '#e8f0fe',
   onPrimary: '#ffffff',
   accent: operatorConfig.accentColor,
+  onAccent: '#121212',
   success: '#2e7d32',
   successTint: '#edf7ee',
   warning: '#9a5b00',

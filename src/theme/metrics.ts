@@ -22,6 +22,7 @@ export const CONTENT_COLUMN: ViewStyle = {
 };
 export const HEADER_HEIGHT = 60;
 export const CARD_SHADOW = '0 2px 4px rgba(0, 0, 0, 0.1)';
+export const OVERLAY_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.25)';
 
 export const TYPOGRAPHY = {
   display: { fontSize: 34, lineHeight: 42, fontWeight: '700' },

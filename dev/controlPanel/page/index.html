@@ -66,6 +66,7 @@
             <button value="/lost-credits">Add an uncredited payment</button>
             <button value="/tickets/answer">Answer tickets</button>
             <button value="/requests/advance">Advance service requests</button>
+            <button value="/important-messages">Message the building</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/calls">Ring the intercom</button>
           </div>

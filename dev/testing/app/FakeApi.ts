@@ -34,6 +34,8 @@ export class FakeApi {
   requests: Request[] = [];
   contracts = [createContract()];
   billing: object | null = createBilling();
+  inbox = { unreadCount: 0, lastSequence: 0 };
+  offers: object[] = [];
   /** The server's time minus the device's. */
   clockOffsetMs = 0;
 
@@ -135,6 +137,8 @@ export class FakeApi {
       contract,
       contracts: this.contracts,
       billing: contract && this.billing,
+      inbox: this.inbox,
+      offers: this.offers,
       serverTime: new Date(this.getTime()).toISOString(),
     };
   }

@@ -4,6 +4,7 @@ import type { PlatformServices } from '../../../src/platform/PlatformServices';
 import { FakeCallAudio, FakeWebRtc } from './FakeCalls';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDownloads } from './FakeDownloads';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeVideoPlayer } from './FakeVideoPlayer';
 
 /** In-memory adapters. Their storage outlasts a restart of the app. */
@@ -56,6 +57,9 @@ export class FakePlatform implements PlatformServices {
   dateTimePicker = { isModal: true, Picker: FakeDateTimePicker };
 
   VideoPlayer = FakeVideoPlayer;
+
+  pushGateway = new FakePushGateway();
+  createPushGateway = () => this.pushGateway;
 
   deviceInfo = {
     getAppVersion: () => '1.2.3',

@@ -7,6 +7,7 @@ export const INPUT_ERROR_CODES = [
   'invalid_value',
   'too_short',
   'too_long',
+  'end_before_start',
   'amount_format',
   'amount_ambiguous',
   'amount_too_precise',

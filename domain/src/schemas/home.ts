@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { AUTOPAY_STATUSES } from './autopay';
 import { contractSchema } from './contracts';
 import { amountSchema, idSchema, instantSchema } from './fields';
+import { inboxSummarySchema } from './notifications';
+import { featuredOfferSchema } from './offers';
 
 const billingOverviewSchema = z.object({
   /** The contract holder's name in the billing system. */
@@ -30,6 +32,10 @@ export const homeSchema = z.object({
   billing: billingOverviewSchema.nullable(),
   /** Each FeatureId that this server lacks. An app ignores unknown ids. */
   unavailableFeatures: z.array(z.string()).default([]),
+  /** Covers every contract of the user. */
+  inbox: inboxSummarySchema,
+  /** Empty without a contract or without the offers permission. */
+  offers: z.array(featuredOfferSchema),
   serverTime: instantSchema,
 });
 

@@ -19,6 +19,8 @@ export const PROBLEM_STATUSES = {
   camera_not_found: 404,
   camera_already_added: 409,
   card_required: 409,
+  message_already_sent: 409,
+  offer_ended: 409,
   pass_limit_reached: 409,
   complex_pass_limit_reached: 409,
   passes_unavailable: 409,

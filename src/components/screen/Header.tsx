@@ -16,6 +16,8 @@ export interface HeaderProps {
   hasBackButton?: boolean;
   /** One IconButton. */
   headerAction?: ReactNode;
+  /** One IconButton, in the slot of an absent back button. */
+  leadingHeaderAction?: ReactNode;
 }
 
 function BackButton(): ReactNode {
@@ -33,13 +35,16 @@ function BackButton(): ReactNode {
 export function Header({
   hasBackButton = true,
   headerAction,
+  leadingHeaderAction,
 }: HeaderProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top, backgroundColor: colors.bar }}>
       <Row style={[styles.bar, { borderColor: colors.border }]}>
-        <View style={styles.slot}>{hasBackButton && <BackButton />}</View>
+        <View style={styles.slot}>
+          {hasBackButton ? <BackButton /> : leadingHeaderAction}
+        </View>
         <Row isFlexible gap="sm" style={styles.brand}>
           <Logo size={28} />
           <AppText

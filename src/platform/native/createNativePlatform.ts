@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../PlatformServices';
+import { createSocketPushGateway } from '../socketPushGateway';
 import { createBrowser } from './browser';
 import { createCallAudio } from './callAudio';
 import { createConnectivity } from './connectivity';
@@ -22,6 +23,7 @@ export function createNativePlatform(): PlatformServices {
     keyValueStorage: createKeyValueStorage(),
     connectivity: createConnectivity(),
     dateTimePicker: createDateTimePicker(),
+    createPushGateway: createSocketPushGateway,
     deviceInfo: createDeviceInfo(),
     webRtc: createWebRtc(),
     callAudio: createCallAudio(),

@@ -7,6 +7,8 @@ import { StaleNotice } from '../../components/StaleNotice';
 import { useAccount, useContract } from '../../hooks/useAccount';
 import { useBillingRefresh } from '../../hooks/useBillingRefresh';
 import { PinnedDoors } from '../access/PinnedDoors';
+import { InboxButton } from '../notifications/InboxButton';
+import { OfferCarousel } from '../offers/OfferCarousel';
 import { BalanceCard } from './BalanceCard';
 import { ContractSwitcher } from './ContractSwitcher';
 import { Greeting } from './Greeting';
@@ -20,7 +22,8 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       hasBackButton={false}
-      headerAction={<RefreshButton refresh={refresh} />}
+      headerAction={<InboxButton />}
+      leadingHeaderAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
     >
       <Column gap="md">
@@ -31,6 +34,7 @@ export function HomeScreen(): ReactNode {
       <PinnedDoors />
       {hasPermission(role, 'billing') && <BalanceCard />}
       <QuickTiles />
+      {hasPermission(role, 'offers') && <OfferCarousel />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SignOutButton } from '../../components/SignOutButton';
 import { useSignedInLabel } from '../../hooks/useSignedInLabel';
+import { DataDeletionButton } from '../profile/DataDeletionButton';
 
 interface LinkStepProps extends PropsWithChildren {
   stepNumber: 1 | 2;
@@ -43,6 +44,7 @@ export function LinkStep({
             {signedInLabel}
           </AppText>
           <SignOutButton variant="text" />
+          <DataDeletionButton />
         </Column>
       )}
     </Screen>

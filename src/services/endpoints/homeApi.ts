@@ -7,7 +7,7 @@ import {
 } from '../../store/userDataSlice';
 import { api } from '../api';
 
-export const { useGetHomeQuery } = api.injectEndpoints({
+export const homeApi = api.injectEndpoints({
   endpoints: build => ({
     // One cache entry follows the selected contract. It lists every contract,
     // so switching needs no response and works offline.
@@ -37,3 +37,5 @@ export const { useGetHomeQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetHomeQuery } = homeApi;

@@ -7,6 +7,7 @@ import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';
 import { autopays } from '../autopay/tables';
 import { contractLinks, contracts } from '../contracts/tables';
+import { createFeaturedOfferCache } from '../offers/queries';
 import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
 import { users } from '../users/tables';
 import { listUnavailableFeatures } from './features';
@@ -25,6 +26,8 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
   const homeQuery = database
     .select({
       userPhone: users.phone,
+      lastSequence: users.notificationSequence,
+      unreadCount: contractLinks.unreadNotificationCount,
       role: contractLinks.role,
       account: {
         id: contracts.id,
@@ -54,11 +57,16 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
     .where(eq(users.id, sql.placeholder('userId')))
     .orderBy(contractLinks.createdAt)
     .prepare('select_home');
+  const featuredOfferCache = createFeaturedOfferCache(database);
 
   return {
     async getHome(userId, contractId) {
       const rows = await homeQuery.execute({ userId });
-      const { userPhone, account: firstAccount } = rows[0] ?? {};
+      const {
+        userPhone,
+        lastSequence = 0,
+        account: firstAccount,
+      } = rows[0] ?? {};
       const selectedId = contractId?.toLowerCase() ?? firstAccount?.id;
       const home: Home = {
         user: {
@@ -69,6 +77,8 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         contract: null,
         contracts: [],
         billing: null,
+        inbox: { unreadCount: 0, lastSequence },
+        offers: [],
         unavailableFeatures,
         serverTime: new Date().toISOString(),
       };
@@ -91,6 +101,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
           synchronizedAt: row.synchronizedAt,
         };
         home.contracts.push(contract);
+        home.inbox.unreadCount += row.unreadCount ?? 0;
         if (account.id === selectedId) {
           home.contract = contract;
           home.billing = canReadBilling
@@ -106,6 +117,9 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       }
       if (contractId && !home.contract) {
         throw createNotFoundProblem('contract', contractId);
+      }
+      if (home.contract && hasPermission(home.contract.role, 'offers')) {
+        home.offers = await featuredOfferCache.get();
       }
       return home;
     },

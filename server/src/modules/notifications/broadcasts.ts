@@ -1,5 +1,5 @@
 import { type ContractPermission, PERMITTED_ROLES } from '@domivo/domain';
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import {
   getOnlyRow,
@@ -11,6 +11,11 @@ import type { ServerContext } from '../../ServerContext';
 import { buildings } from '../addresses/tables';
 import type { ContractUser } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
+import {
+  type BroadcastReference,
+  queueBroadcastSms,
+  sendBroadcastSmsJob,
+} from './broadcastSms';
 import { type NotificationContent, notifyUsers } from './service';
 import { type BroadcastRecord, broadcasts } from './tables';
 
@@ -23,10 +28,6 @@ export interface Audience {
   buildingId?: string | null;
   /** Limits the audience to the roles that have it. */
   permission?: ContractPermission;
-}
-
-interface BroadcastReference {
-  broadcastId: string;
 }
 
 export const continueBroadcastJob = defineJob<BroadcastReference>(
@@ -103,17 +104,36 @@ export function continueBroadcast(
     }
     const recipients = await listNextRecipients(transaction, broadcast);
     const notifiedCount = await notifyUsers(transaction, recipients, broadcast);
+    const smsCount = broadcast.smsText
+      ? await queueBroadcastSms(transaction, broadcastId, recipients)
+      : 0;
     const lastUserId = recipients[BROADCAST_BATCH_SIZE - 1]?.userId ?? null;
     await transaction
       .update(broadcasts)
       .set({
         lastUserId,
-        recipientCount: sql`${broadcasts.recipientCount} + ${notifiedCount}`,
+        recipientCount: broadcast.recipientCount + notifiedCount,
+        smsCount: broadcast.smsCount + smsCount,
         notifiedAt: lastUserId ? null : NOW,
+        completedAt: lastUserId || broadcast.smsText ? null : NOW,
       })
       .where(isTarget);
     if (lastUserId) {
       await enqueueJobs(transaction, continueBroadcastJob, [{ broadcastId }]);
+    } else if (broadcast.smsText) {
+      await enqueueJobs(transaction, sendBroadcastSmsJob, [{ broadcastId }]);
     }
   });
+}
+
+/** The queue keeps the job of a crashed process locked for hours. */
+export async function resumeBroadcasts({
+  database,
+}: ServerContext): Promise<void> {
+  const references = await database
+    .select({ broadcastId: broadcasts.id })
+    .from(broadcasts)
+    .where(isNull(broadcasts.completedAt));
+  await enqueueJobs(database, continueBroadcastJob, references);
+  await enqueueJobs(database, sendBroadcastSmsJob, references);
 }

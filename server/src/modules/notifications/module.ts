@@ -1,35 +1,20 @@
-import { inboxQuerySchema, notificationPageSchema } from '@domivo/domain';
-import { getRequestLanguage } from '../../http/language';
-import { handleJob } from '../../jobs/definitions';
+import { handleJob, scheduleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
-import { continueBroadcast, continueBroadcastJob } from './broadcasts';
+import {
+  continueBroadcast,
+  continueBroadcastJob,
+  resumeBroadcasts,
+} from './broadcasts';
+import { sendBroadcastSms, sendBroadcastSmsJob } from './broadcastSms';
 import { sendPush, sendPushJob } from './push';
-import { prepareNotificationQueries } from './queries';
+import { registerNotificationRoutes } from './routes';
 
 export const notificationsModule: ServerModule = {
   jobs: [
     handleJob(sendPushJob, sendPush),
     handleJob(continueBroadcastJob, continueBroadcast),
+    handleJob(sendBroadcastSmsJob, sendBroadcastSms),
+    scheduleJob('resume_broadcasts', '*/2 * * * *', resumeBroadcasts),
   ],
-  registerRoutes(app, { database }) {
-    const queries = prepareNotificationQueries(database);
-
-    app.get(
-      '/notifications',
-      {
-        config: { access: 'user' },
-        schema: {
-          summary: "List the user's notifications, newest first",
-          querystring: inboxQuerySchema,
-          response: { 200: notificationPageSchema },
-        },
-      },
-      request =>
-        queries.listNotifications(
-          request.principal.userId,
-          getRequestLanguage(request),
-          request.query,
-        ),
-    );
-  },
+  registerRoutes: registerNotificationRoutes,
 };

@@ -18,8 +18,8 @@ export const users = pgTable('users', {
   /** Language of the latest sign-in. */
   language: text({ enum: LANGUAGES }).notNull(),
   mutedNotificationTopics: text()
-    .$type<NotificationTopic>()
     .array()
+    .$type<NotificationTopic[]>()
     .notNull()
     .default([]),
   /** The `sequence` of the user's newest notification. */

@@ -1,0 +1,88 @@
+import {
+  DATA_DELETION_TOPIC,
+  type DeletionRequest,
+  type Language,
+  type LocalizedText,
+} from '@domivo/domain';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Executor } from '../../database/connection';
+import { createNotFoundProblem } from '../../http/problems';
+import type { ServerContext } from '../../ServerContext';
+import { contractLinks } from '../contracts/tables';
+import { runSubmission } from '../requests/service';
+import { type RequestRecord, requests } from '../requests/tables';
+import { createTicket, matchDeletionTicket } from '../tickets/service';
+import { users } from '../users/tables';
+
+const TICKET_TEXT: LocalizedText = {
+  en: 'Please delete my personal data.',
+  ru: 'Прошу удалить мои персональные данные.',
+};
+
+function toDeletionRequest({
+  id,
+  contractId,
+  createdAt,
+}: RequestRecord): DeletionRequest {
+  return {
+    ticketId: String(id),
+    contractId,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function listContractIds(
+  executor: Executor,
+  userId: string,
+): Promise<string[]> {
+  const links = await executor
+    .select({ contractId: contractLinks.contractId })
+    .from(contractLinks)
+    .where(eq(contractLinks.userId, userId))
+    .orderBy(contractLinks.createdAt);
+  return links.map(link => link.contractId);
+}
+
+export async function findDeletionRequest(
+  executor: Executor,
+  userId: string,
+): Promise<DeletionRequest | null> {
+  const [ticket] = await executor
+    .select()
+    .from(requests)
+    .where(and(matchDeletionTicket(userId), ne(requests.status, 'closed')));
+  return ticket ? toDeletionRequest(ticket) : null;
+}
+
+/** Returns the user's open request, or files one. It needs no contract. */
+export function requestDataDeletion(
+  context: ServerContext,
+  userId: string,
+  contractId: string | undefined,
+  language: Language,
+): Promise<DeletionRequest> {
+  return runSubmission(context, userId, async transaction => {
+    // The lock serializes the user's concurrent requests.
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    const contractIds = await listContractIds(transaction, userId);
+    if (contractId && !contractIds.includes(contractId.toLowerCase())) {
+      throw createNotFoundProblem('contract', contractId);
+    }
+    return (
+      (await findDeletionRequest(transaction, userId)) ??
+      toDeletionRequest(
+        await createTicket(transaction, {
+          userId,
+          contractId: contractId ?? contractIds[0] ?? null,
+          topic: DATA_DELETION_TOPIC,
+          text: TICKET_TEXT[language],
+          replyChannel: 'chat',
+        }),
+      )
+    );
+  });
+}
