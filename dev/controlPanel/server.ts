@@ -8,6 +8,7 @@ import { registerMessageControlRoutes } from './messageRoutes';
 import { registerControlRoutes } from './routes';
 import { registerStaffControlRoutes } from './staffRoutes';
 import { registerSupportControlRoutes } from './supportRoutes';
+import { registerTvControlRoutes } from './tvRoutes';
 
 /** The control panel has no authentication, so it listens only on loopback. */
 export async function startControlPanel(
@@ -24,6 +25,7 @@ export async function startControlPanel(
   registerCallControlRoutes(app, devContext);
   registerDoorControlRoutes(app, devContext);
   registerMessageControlRoutes(app, devContext);
+  registerTvControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { FakeServer } from './FakeServer';
 import { FakeStream } from './media/FakeStream';
+import { formatGuide } from './media/guide';
 import { getLoopPath } from './media/loopFormat';
 import { formatPlaylist, getLiveRange } from './media/playlists';
 import { createClip, createSegment } from './media/remuxLoop';
@@ -75,6 +76,7 @@ export class FakeMediaServer extends FakeServer {
       MEDIA_URL: this.url,
       MEDIA_USERNAME: USERNAME,
       MEDIA_PASSWORD: PASSWORD,
+      EPG_URL: `${this.url}/epg.xml`,
     };
   }
 
@@ -91,6 +93,7 @@ export class FakeMediaServer extends FakeServer {
 
   protected registerApiRoutes(api: FastifyInstance): void {
     api.register(async scope => this.registerStreamApi(scope));
+    api.get('/epg.xml', async () => formatGuide());
     api.addHook('onSend', async (_request, reply) => {
       reply.header('access-control-allow-origin', '*');
     });
@@ -153,12 +156,10 @@ export class FakeMediaServer extends FakeServer {
         const startIndex = Number(query.cursor ?? 0);
         const endIndex = startIndex + Number(query.limit ?? 100);
         return {
-          ranges: ranges
-            .slice(startIndex, endIndex)
-            .map(range => ({
-              opened_at: range.startMs,
-              closed_at: range.endMs,
-            })),
+          ranges: ranges.slice(startIndex, endIndex).map(range => ({
+            opened_at: range.startMs,
+            closed_at: range.endMs,
+          })),
           next: endIndex < ranges.length ? String(endIndex) : null,
         };
       },

@@ -9,6 +9,7 @@ import { seedAccess } from './passes';
 import { seedRequests } from './requests';
 import { seedStaffLogins } from './staff';
 import { TEST_LOGINS } from './testLogins';
+import { seedTv } from './tv';
 
 /** Creates each test login that the database lacks. */
 export async function seedDatabase(devContext: DevContext): Promise<void> {
@@ -25,6 +26,7 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedStaffLogins(devContext);
   await seedRequests(devContext);
   await seedAccess(devContext);
+  await seedTv(devContext);
   await seedCameras(devContext);
   await seedCalls(devContext);
   await seedOffers(devContext);

@@ -37,7 +37,8 @@ export function createApiClient(
     body,
     headers,
   }: ApiRequest): Promise<ApiResponse> {
-    const isJsonBody = body !== undefined && !(body instanceof FormData);
+    const isJsonBody =
+      body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(baseUrl + path, {
       method,
       headers: {

@@ -48,5 +48,6 @@ export * from './schemas/staff';
 export * from './schemas/subscribers';
 export * from './schemas/tariffs';
 export * from './schemas/tickets';
+export * from './schemas/tv';
 export * from './schemas/uploads';
 export * from './staffRoles';

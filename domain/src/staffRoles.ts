@@ -37,6 +37,8 @@ const STAFF_RESOURCES = {
   'offer-participants': { read: ['agent'] },
   'important-messages': { write: ['agent'] },
   'data-deletions': { write: ['agent'] },
+  channels: { read: ['agent'] },
+  'epg-imports': {},
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

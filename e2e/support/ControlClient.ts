@@ -44,6 +44,10 @@ export class ControlClient {
     return this.sendRequest('POST', '/tokens/expire', { contractId });
   }
 
+  seedChannels() {
+    return this.sendRequest('POST', '/channels', {});
+  }
+
   setFault(system: string, mode: string) {
     return this.sendRequest('PUT', `/faults/${system}`, { mode });
   }

@@ -18,6 +18,7 @@ const accessCases = Object.assign(
 
 const PUBLIC_OPERATIONS = [
   'GET /auth/authorize',
+  'GET /channel-logos/{id}',
   'GET /files/{directory}/{name}',
   'GET /health',
   'GET /media/authorize',

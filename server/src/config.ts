@@ -64,6 +64,7 @@ export const configSchema = z.object({
     match => parseCronItem({ task: 'validation', match }),
     'expected a five-field cron expression',
   ).default('15 * * * *'),
+  EPG_URL: z.url({ protocol: /^https?$/ }).optional(),
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,
   ...kannelConfigSchema.shape,

@@ -42,6 +42,7 @@ import { staffModule } from './modules/staff/module';
 import { subscribersModule } from './modules/subscribers/module';
 import { tariffsModule } from './modules/tariffs/module';
 import { ticketsModule } from './modules/tickets/module';
+import { tvModule } from './modules/tv/module';
 import { uploadsModule } from './modules/uploads/module';
 import { verificationModule } from './modules/verification/module';
 import type { ServerContext } from './ServerContext';
@@ -74,6 +75,7 @@ const MODULES: ServerModule[] = [
   doorsModule,
   passesModule,
   mediaModule,
+  tvModule,
   camerasModule,
   membershipsModule,
   noticesModule,

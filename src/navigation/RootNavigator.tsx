@@ -37,6 +37,7 @@ import { TariffsScreen } from '../screens/services/TariffsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
+import { ChannelScreen } from '../screens/tv/ChannelScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import { ContractNavigationProvider } from './ContractNavigationProvider';
 import type { RootStackParamList } from './routes';
@@ -115,6 +116,9 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="Offers" component={OffersScreen} />
             <Stack.Screen name="Offer" component={OfferScreen} />
           </>
+        )}
+        {hasPermission(role, 'tv') && (
+          <Stack.Screen name="Channel" component={ChannelScreen} />
         )}
         {hasPermission(role, 'autopay') && (
           <Stack.Screen name="Autopay" component={AutopayScreen} />

@@ -17,6 +17,7 @@ import { hasFeature, useAccount, useContract } from '../hooks/useAccount';
 import { AccessScreen } from '../screens/access/AccessScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
+import { TvScreen } from '../screens/tv/TvScreen';
 import type { TabParamList } from './routes';
 
 interface TabDefinition {
@@ -36,6 +37,15 @@ const TABS: TabDefinition[] = [
     icon: 'home-outline',
     selectedIcon: 'home',
     component: HomeScreen,
+  },
+  {
+    id: 'Tv',
+    labelKey: 'tv.title',
+    icon: 'television',
+    selectedIcon: 'television-play',
+    component: TvScreen,
+    permission: 'tv',
+    featureId: 'tv',
   },
   {
     id: 'Access',

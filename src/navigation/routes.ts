@@ -12,6 +12,7 @@ export type AccessSectionId = 'intercoms' | 'barriers' | 'passes' | 'calls';
 
 export type TabParamList = {
   Home: undefined;
+  Tv: undefined;
   Access: { section: AccessSectionId } | undefined;
   Menu: undefined;
 };
@@ -50,6 +51,8 @@ export type RootStackParamList = {
   Offer: { offerId: string };
   Profile: undefined;
   DataDeletion: undefined;
+  /** Plays from `startMs`, or else live. */
+  Channel: { channelId: string; startMs?: number };
   Settings: undefined;
 };
 

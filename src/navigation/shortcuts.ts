@@ -49,6 +49,14 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'autopay',
   },
   {
+    id: 'tv',
+    icon: 'television',
+    labelKeys: { home: 'tv.title' },
+    route: { name: 'Tabs', params: { screen: 'Tv' } },
+    permission: 'tv',
+    isAvailable: account => hasFeature(account, 'tv'),
+  },
+  {
     id: 'intercoms',
     icon: 'doorbell-video',
     labelKeys: { home: 'access.intercom.title' },

@@ -13,6 +13,11 @@ export interface TimeRange {
 /** An instant in a query string, in UTC or with an offset. */
 export const queryInstantSchema = z.iso.datetime({ offset: true });
 
+/** An address that the media server pulls a stream from. */
+export const streamSourceUrlSchema = z
+  .url({ protocol: /^(?:rtsps?|rtmps?|https?|hlss?|tshttps?|srt|udp)$/ })
+  .regex(/^[!-~]{1,2000}$/);
+
 export const playbackQuerySchema = contractScopeSchema.extend({
   /** Without it, the live stream is returned. */
   startTime: queryInstantSchema.optional(),

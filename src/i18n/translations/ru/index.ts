@@ -23,3 +23,4 @@ export { default as requests } from './requests.json';
 export { default as services } from './services.json';
 export { default as settings } from './settings.json';
 export { default as support } from './support.json';
+export { default as tv } from './tv.json';

@@ -1,0 +1,192 @@
+import {
+  type ChannelPage,
+  compareChannels,
+  getChannelLogoPath,
+  GUIDE_FUTURE_DAY_COUNT,
+  listSearchWords,
+  type Programme,
+  TV_ARCHIVE_HOURS,
+} from '@domivo/domain';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { addSecondsToNow, NOW, selectIsoInstant } from '../../database/columns';
+import { getOnlyRow } from '../../database/connection';
+import { requireFound } from '../../http/problems';
+import { createProcessCache } from '../../processCache';
+import type { ServerContext } from '../../ServerContext';
+import { selectServiceStatus } from '../media/entitlement';
+import { requireMediaServer } from '../media/streams';
+import { createStreamAccess, type StreamViewer } from '../media/tokens';
+import { getChannelArchive } from './streams';
+import {
+  channelFavourites,
+  channels,
+  programmes,
+  selectSearchVector,
+} from './tables';
+
+const LINEUP_TTL_MS = 10_000;
+const SEARCH_RESULT_COUNT = 50;
+const DAY_SECONDS = 86_400;
+const ARCHIVE_SECONDS = TV_ARCHIVE_HOURS * 3600;
+
+const PROGRAMME_FIELDS = {
+  channelId: programmes.channelId,
+  startsAt: selectIsoInstant(programmes.startsAt),
+  endsAt: selectIsoInstant(programmes.endsAt),
+  title: programmes.title,
+  description: programmes.description,
+};
+
+type LineupEntry = Omit<
+  ChannelPage['items'][number],
+  'streamUrl' | 'favourite'
+>;
+
+export interface TvQueries {
+  listChannels(userId: string, viewer: StreamViewer): Promise<ChannelPage>;
+  /** Returns `id` as it is stored, or throws `not_found`. */
+  requireChannelId(id: string): Promise<string>;
+  /** Covers whole days of the archive and of the future, in any time zone. */
+  listProgrammes(channelId: string): Promise<Programme[]>;
+  /** Returns the matches nearest to the present that are or will be playable. */
+  searchProgrammes(text: string): Promise<Programme[]>;
+  clearLineupCache(): void;
+}
+
+async function loadLineup({
+  database,
+  config,
+}: ServerContext): Promise<Map<string, LineupEntry>> {
+  const upcoming = database
+    .select({
+      startsAt: programmes.startsAt,
+      endsAt: programmes.endsAt,
+      title: programmes.title,
+    })
+    .from(programmes)
+    .where(
+      and(
+        eq(programmes.channelId, channels.id),
+        gt(programmes.startsAt, addSecondsToNow(-DAY_SECONDS)),
+        gt(programmes.endsAt, NOW),
+      ),
+    )
+    .orderBy(programmes.startsAt)
+    .limit(2)
+    .as('upcoming');
+  const rows = await database
+    .select({
+      id: channels.id,
+      name: channels.name,
+      number: channels.number,
+      logoId: channels.logoId,
+      startsAt: selectIsoInstant(upcoming.startsAt),
+      endsAt: selectIsoInstant(upcoming.endsAt),
+      title: upcoming.title,
+    })
+    .from(channels)
+    .leftJoinLateral(upcoming, sql`true`)
+    .orderBy(channels.number, upcoming.startsAt);
+
+  const lineup = new Map<string, LineupEntry>();
+  for (const { logoId, startsAt, endsAt, title, ...channel } of rows) {
+    const entry = lineup.get(channel.id) ?? {
+      ...channel,
+      archiveHours: TV_ARCHIVE_HOURS,
+      logoUrl: logoId && config.PUBLIC_URL + getChannelLogoPath(logoId),
+      programmes: [],
+    };
+    if (title !== null) {
+      entry.programmes.push({ startsAt, endsAt, title });
+    }
+    lineup.set(channel.id, entry);
+  }
+  return lineup;
+}
+
+export function prepareTvQueries(context: ServerContext): TvQueries {
+  const { database, config } = context;
+  const lineupCache = createProcessCache(LINEUP_TTL_MS, () =>
+    loadLineup(context),
+  );
+  const viewerQuery = database
+    .select({
+      favouriteIds: sql<
+        string[] | null
+      >`array_agg(${channelFavourites.channelId})`,
+      serviceStatus: selectServiceStatus(sql.placeholder('contractId'), 'tv'),
+    })
+    .from(channelFavourites)
+    .where(eq(channelFavourites.userId, sql.placeholder('userId')))
+    .prepare('select_tv_viewer');
+  const guideQuery = database
+    .select(PROGRAMME_FIELDS)
+    .from(programmes)
+    .where(
+      and(
+        eq(programmes.channelId, sql.placeholder('channelId')),
+        gt(programmes.endsAt, addSecondsToNow(-ARCHIVE_SECONDS - DAY_SECONDS)),
+        lt(
+          programmes.startsAt,
+          addSecondsToNow((GUIDE_FUTURE_DAY_COUNT + 1) * DAY_SECONDS),
+        ),
+      ),
+    )
+    .orderBy(programmes.startsAt)
+    .prepare('select_programmes');
+
+  return {
+    async listChannels(userId, viewer) {
+      const mediaServer = requireMediaServer(context);
+      const lineup = await lineupCache.get();
+      const { favouriteIds, serviceStatus } = getOnlyRow(
+        await viewerQuery.execute({ userId, contractId: viewer.contractId }),
+      );
+      const favourites = new Set(favouriteIds);
+      const items = Array.from(lineup.values(), entry => ({
+        favourite: favourites.has(entry.id),
+        streamUrl: mediaServer.getLiveUrl(
+          createStreamAccess(
+            config.SECRET_KEY,
+            getChannelArchive(entry.id).streamName,
+            viewer,
+          ),
+        ),
+        ...entry,
+      }));
+      return {
+        items: items.sort(compareChannels),
+        nextCursor: null,
+        serviceStatus,
+      };
+    },
+    async requireChannelId(id) {
+      const lineup = await lineupCache.get();
+      return requireFound(lineup.get(id.toLowerCase()), 'channel', id).id;
+    },
+    listProgrammes: channelId => guideQuery.execute({ channelId }),
+    async searchProgrammes(text) {
+      // A search word has only letters and digits, so it needs no escaping.
+      const prefixes = listSearchWords(text).map(
+        word => `${word.slice(0, 100)}:*`,
+      );
+      if (prefixes.length === 0) {
+        return [];
+      }
+      return database
+        .select(PROGRAMME_FIELDS)
+        .from(programmes)
+        .where(
+          and(
+            sql`${selectSearchVector(programmes.searchText)} @@ ${prefixes.join(' & ')}::tsquery`,
+            gt(programmes.endsAt, addSecondsToNow(-ARCHIVE_SECONDS)),
+          ),
+        )
+        .orderBy(
+          sql`greatest(${programmes.startsAt} - now(), now() - ${programmes.endsAt})`,
+        )
+        .limit(SEARCH_RESULT_COUNT);
+    },
+    clearLineupCache: lineupCache.clear,
+  };
+}

@@ -1,0 +1,104 @@
+import { type Channel, type Period, toTimeRange } from '@domivo/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CardButton } from '../../components/CardButton';
+import { Column, Row } from '../../components/Layout';
+import { useFormatter } from '../../hooks/useFormatter';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { ChannelFavouriteButton } from './ChannelFavouriteButton';
+import { ChannelLogo } from './ChannelLogo';
+import { findProgrammeAt } from './programmeTiming';
+
+function ProgrammeProgress({
+  programme,
+  nowMs,
+}: {
+  programme: Period;
+  nowMs: number;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { formatTime } = useFormatter();
+  const { startMs, endMs } = toTimeRange(programme);
+  return (
+    <Row gap="sm" style={styles.progress}>
+      <View style={[styles.track, { backgroundColor: colors.border }]}>
+        <View
+          style={{
+            width: `${(100 * (nowMs - startMs)) / (endMs - startMs)}%`,
+            backgroundColor: colors.primary,
+          }}
+        />
+      </View>
+      <AppText variant="caption" color="muted">
+        {formatTime(endMs)}
+      </AppText>
+    </Row>
+  );
+}
+
+export const ChannelTile = memo(function ChannelTileContent({
+  channel,
+  nowMs,
+}: {
+  channel: Channel;
+  nowMs: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const programme = findProgrammeAt(channel.programmes, nowMs);
+  const programmeTitle = programme?.title ?? t('tv.noProgramme');
+  return (
+    <View style={styles.cell}>
+      <CardButton
+        aria-label={`${channel.name}, ${programmeTitle}`}
+        style={styles.card}
+        onPress={() =>
+          navigation.navigate('Channel', { channelId: channel.id })
+        }
+      >
+        <Row gap="sm">
+          <ChannelLogo channel={channel} />
+          <AppText variant="chip" color="muted">
+            {channel.number}
+          </AppText>
+        </Row>
+        <Column>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {channel.name}
+          </AppText>
+          <AppText color="muted" numberOfLines={2}>
+            {programmeTitle}
+          </AppText>
+        </Column>
+        {programme && <ProgrammeProgress programme={programme} nowMs={nowMs} />}
+      </CardButton>
+      <View style={styles.favourite}>
+        <ChannelFavouriteButton channel={channel} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
+  favourite: { position: 'absolute', top: 0, right: 0 },
+  progress: { marginTop: 'auto' },
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 4,
+    overflow: 'hidden',
+    borderRadius: RADIUS.round,
+  },
+});
