@@ -1,5 +1,5 @@
 import type { IntercomCall } from '@domivo/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -10,11 +10,14 @@ import { useDoorCommand } from '../access/useDoorCommand';
 function DoorButton({ call }: { call: IntercomCall }): ReactNode {
   const { t } = useTranslation();
   const isServerReachable = useIsServerReachable();
-  const { isPending, isCoolingDown, outcome, openDoor } = useDoorCommand({
+  const command = useDoorCommand({
     kind: 'intercom',
     id: call.doorId,
     name: call.intercomName,
   });
+  // The door's latest outcome can belong to an earlier call.
+  const [isPressed, setIsPressed] = useState(false);
+  const outcome = isPressed ? command.outcome : undefined;
 
   return (
     <>
@@ -29,9 +32,12 @@ function DoorButton({ call }: { call: IntercomCall }): ReactNode {
       )}
       <Button
         label={t(isServerReachable ? 'calls.openDoor' : 'common.offline')}
-        isLoading={isPending}
-        isDisabled={isCoolingDown || !isServerReachable}
-        onPress={openDoor}
+        isLoading={command.isPending}
+        isDisabled={command.isCoolingDown || !isServerReachable}
+        onPress={() => {
+          setIsPressed(true);
+          command.openDoor();
+        }}
       />
     </>
   );

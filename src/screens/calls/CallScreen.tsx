@@ -82,7 +82,7 @@ export function CallScreen({ callId, onDismiss }: IncomingCall): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, maxHeight: '75%', backgroundColor: COLORS.dark.bar },
+  panel: { flexGrow: 0, maxHeight: '80%', backgroundColor: COLORS.dark.bar },
   content: { ...CONTENT_COLUMN, gap: SPACING.lg, paddingTop: SPACING.lg },
   titles: { alignItems: 'center' },
 });
