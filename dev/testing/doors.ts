@@ -37,3 +37,18 @@ export function createDeviceBody({ fakes }: TestBackend): object {
     ...RELAY_CREDENTIALS,
   };
 }
+
+/** The ids of the contract's doors whose relays have fired, newest first. */
+export async function listOpenedDoorIds(
+  { control }: TestBackend,
+  { contractId }: TestSubscriber,
+): Promise<string[]> {
+  const { body } = await control.get(
+    `/relay-commands?contractId=${contractId}`,
+  );
+  return (body as Page<{ doorId: string }>).items.map(item => item.doorId);
+}
+
+export function getInstantAfterHours(hourCount: number): string {
+  return new Date(Date.now() + hourCount * 3_600_000).toISOString();
+}

@@ -1,35 +1,21 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq, type SQL } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { addSecondsToNow } from '../../database/columns';
-import type { Database } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { createFieldProblem, ProblemError } from '../../http/problems';
 import { appendRouteHook } from '../../http/routeConfig';
 import type { ServerContext } from '../../ServerContext';
-import { idempotencyKeys } from './tables';
+import {
+  type IdempotencyQueries,
+  type KeyClaim,
+  prepareIdempotencyQueries,
+  type StoredResponse,
+} from './queries';
 
 const KEY_PATTERN = /^[\x20-\x7e]{1,128}$/;
-const KEY_TTL_SECONDS = 24 * 60 * 60;
 const RESULT_POLL_INTERVAL_MS = 100;
 const RESULT_TIMEOUT_MS = 12_000;
 const MAX_REQUEST_DURATION_MS = 60_000;
-
-interface KeyClaim {
-  userId: string;
-  key: string;
-  requestHash: string;
-}
-
-interface StoredResponse {
-  status: number;
-  body: string | null;
-}
-
-function matchKey({ userId, key }: KeyClaim): SQL | undefined {
-  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
-}
 
 function readKeyClaim(request: FastifyRequest): KeyClaim | null {
   const key = request.headers['idempotency-key'];
@@ -52,22 +38,15 @@ function readKeyClaim(request: FastifyRequest): KeyClaim | null {
  * the first request's response and never runs the operation itself.
  */
 async function claimKey(
-  database: Database,
+  queries: IdempotencyQueries,
   claim: KeyClaim,
 ): Promise<StoredResponse | null> {
   const deadline = Date.now() + RESULT_TIMEOUT_MS;
   while (Date.now() < deadline) {
-    const { rowCount } = await database
-      .insert(idempotencyKeys)
-      .values({ ...claim, expiresAt: addSecondsToNow(KEY_TTL_SECONDS) })
-      .onConflictDoNothing();
-    if (rowCount) {
+    if (await queries.insertKey(claim)) {
       return null;
     }
-    const [storedKey] = await database
-      .select()
-      .from(idempotencyKeys)
-      .where(matchKey(claim));
+    const storedKey = await queries.findKey(claim);
     if (storedKey && storedKey.requestHash !== claim.requestHash) {
       throw new ProblemError(
         'idempotency_key_reused',
@@ -99,6 +78,7 @@ export function enableIdempotency(
   app: HttpApp,
   { database }: ServerContext,
 ): void {
+  const queries = prepareIdempotencyQueries(database);
   const ownedClaims = new WeakMap<FastifyRequest, KeyClaim>();
 
   async function replayResponse(
@@ -109,7 +89,7 @@ export function enableIdempotency(
     if (!claim) {
       return;
     }
-    const response = await claimKey(database, claim);
+    const response = await claimKey(queries, claim);
     if (response) {
       await reply
         .code(response.status)
@@ -137,13 +117,13 @@ export function enableIdempotency(
     // an unexpected error the effect is unknown, so that result is kept.
     const isRefusal = statusCode >= 400 && statusCode !== 500;
     const statement = isRefusal
-      ? database.delete(idempotencyKeys)
-      : database.update(idempotencyKeys).set({
-          responseStatus: statusCode,
-          responseBody: typeof payload === 'string' ? payload : null,
+      ? queries.deleteKey(claim)
+      : queries.storeResponse(claim, {
+          status: statusCode,
+          body: typeof payload === 'string' ? payload : null,
         });
     // The operation has finished, so its response is sent in any case.
-    await statement.where(matchKey(claim)).catch((error: unknown) => {
+    await statement.catch((error: unknown) => {
       request.log.error({ err: error }, 'idempotent response was not stored');
     });
   }
