@@ -49,9 +49,7 @@ export const staffAccessCases: StaffAccessCases = {
   ),
   ...createReadCases('memberships', ROLES, createMembership),
   ...createActionCases('memberships', 'approve', ROLES, createMembership),
-  'DELETE /staff/memberships/{id}': createDispatcherCase(async owner => ({
-    path: `/staff/memberships/${await createMembership(owner)}`,
-  })),
+  ...createActionCases('memberships', 'end', ROLES, createMembership),
   ...createReadCases('flat-codes', ROLES, getFlatId),
   ...createActionCases('flat-codes', 'issue', ROLES, getFlatId),
   ...createCrudCases(

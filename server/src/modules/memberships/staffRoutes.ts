@@ -99,13 +99,15 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     },
   });
 
-  registerStaffCrud(resource, {
-    isDeletable: true,
-    async onChange({ transaction, previous }) {
-      if (previous) {
-        const decision = previous.status === 'pending' ? 'declined' : 'ended';
-        await announceDecision(transaction, previous, decision);
-      }
+  registerStaffAction(resource, {
+    action: 'end',
+    summary: 'Decline a pending membership, or end a confirmed one',
+    response: membershipRecordSchema,
+    async apply(transaction, { record }) {
+      await transaction.delete(memberships).where(eq(memberships.id, record.id));
+      const decision = record.status === 'pending' ? 'declined' : 'ended';
+      await announceDecision(transaction, record, decision);
+      return record;
     },
   });
 }
