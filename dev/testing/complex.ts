@@ -3,6 +3,11 @@ import type { ComplexState, IssuedFlatCode } from '@domivo/domain';
 import { expect } from 'vitest';
 import type { TestBackend, TestSubscriber } from './testBackend';
 
+export const MANAGEMENT_REQUEST_BODY = {
+  topic: 'plumbing',
+  text: 'The kitchen tap is leaking',
+};
+
 async function postAsAdmin<Result = { id: string }>(
   backend: TestBackend,
   path: string,

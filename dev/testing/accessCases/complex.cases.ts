@@ -1,4 +1,9 @@
-import { confirmMembership, createMeter, createNotice } from '../complex';
+import {
+  confirmMembership,
+  createMeter,
+  createNotice,
+  MANAGEMENT_REQUEST_BODY,
+} from '../complex';
 import type { TestBackend, TestSubscriber } from '../testBackend';
 import type { AccessCase, AccessCases } from './AccessCase';
 
@@ -25,6 +30,11 @@ export const accessCases: AccessCases = {
   }),
   'POST /complex/connection-request': createMemberCase(
     () => '/complex/connection-request',
+  ),
+  'GET /complex/requests': createMemberCase(() => '/complex/requests'),
+  'POST /complex/requests': createMemberCase(
+    () => '/complex/requests',
+    MANAGEMENT_REQUEST_BODY,
   ),
   'GET /notices': createMemberCase(() => '/notices'),
   'GET /notices/{id}': createMemberCase(

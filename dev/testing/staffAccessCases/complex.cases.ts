@@ -1,9 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../../server/src/database/connection';
-import { connectionRequests } from '../../../server/src/modules/memberships/tables';
 import { meterReadings } from '../../../server/src/modules/meters/tables';
-import { createMeter, registerResident } from '../complex';
+import {
+  confirmMembership,
+  createMeter,
+  MANAGEMENT_REQUEST_BODY,
+  registerResident,
+} from '../complex';
+import { getCreatedId } from '../requests';
 import type { TestBackend, TestSubscriber } from '../testBackend';
+import { createQueueCases } from './requests.cases';
 import {
   createActionCases,
   createCrudCases,
@@ -32,21 +37,12 @@ async function getFlatId(
 }
 
 export const staffAccessCases: StaffAccessCases = {
-  ...createReadCases(
-    'building-requests',
-    ['agent', 'dispatcher'],
-    async (owner, backend) => {
-      await backend.runSql(
-        'update buildings set is_connected = false where id = $1',
-        [(await backend.getAddress(owner)).buildingId],
-      );
-      const requests = await backend.context.database
-        .insert(connectionRequests)
-        .values({ contractId: owner.contractId })
-        .returning();
-      return getOnlyRow(requests).id;
-    },
-  ),
+  ...createQueueCases('management-requests', ROLES, async (owner, backend) => {
+    await confirmMembership(owner, backend);
+    return getCreatedId(
+      await owner.api.post('/complex/requests', MANAGEMENT_REQUEST_BODY),
+    );
+  }),
   ...createReadCases('memberships', ROLES, createMembership),
   ...createActionCases('memberships', 'approve', ROLES, createMembership),
   ...createActionCases('memberships', 'end', ROLES, createMembership),

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { parseSmsCode } from '../input/credentials';
 import { normalizeInput, type ParseResult } from '../input/text';
+import { MANAGEMENT_TOPICS, TICKET_TEXT_RULES } from '../requestRules';
 import { flatNumberSchema } from './addresses';
 import {
   contractScopeSchema,
   createPageSchema,
   createParsedField,
+  createTextField,
   idSchema,
   instantSchema,
   pageQuerySchema,
 } from './fields';
+import { photoUrlsSchema } from './uploads';
 
 export const MEMBERSHIP_STATUSES = ['pending', 'confirmed'] as const;
 export const FLAT_CODE_TTL_DAYS = 7;
@@ -58,6 +61,12 @@ export const complexStateSchema = z.object({
   connectionRequestedAt: instantSchema.nullable(),
 });
 
+export const managementRequestSchema = contractScopeSchema.extend({
+  topic: z.string().pipe(z.enum(MANAGEMENT_TOPICS, 'required')),
+  text: createTextField(TICKET_TEXT_RULES),
+  photoUrls: photoUrlsSchema.default([]),
+});
+
 const noticeIdSchema = z.string().regex(/^\d{1,15}$/);
 
 export const noticeSchema = z.object({
@@ -75,7 +84,7 @@ export const noticeQuerySchema = contractScopeSchema.extend(
 );
 
 export type Registration = z.output<typeof registrationSchema>;
-export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
+export type ManagementRequest = z.output<typeof managementRequestSchema>;
 export type ManagementContact = z.output<typeof managementContactSchema>;
 export type ResidentComplex = z.output<typeof residentComplexSchema>;
 export type ComplexState = z.output<typeof complexStateSchema>;

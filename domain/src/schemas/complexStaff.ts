@@ -20,25 +20,12 @@ const flatAddressSchema = z.object({
   flatNumber: z.string(),
 });
 
-const holderShape = {
+export const membershipRecordSchema = flatAddressSchema.extend({
   contractNumber: z.string(),
   holderName: z.string().nullable(),
   phone: z.string().nullable(),
-};
-
-export const membershipRecordSchema = flatAddressSchema.extend({
-  ...holderShape,
   contractId: idSchema,
   status: z.enum(MEMBERSHIP_STATUSES),
-  createdAt: instantSchema,
-});
-
-export const connectionRequestRecordSchema = z.object({
-  ...holderShape,
-  id: idSchema,
-  address: z.string(),
-  /** Null for a contract without a flat. */
-  complexName: z.string().nullable(),
   createdAt: instantSchema,
 });
 

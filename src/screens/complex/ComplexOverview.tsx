@@ -2,15 +2,20 @@ import type { ResidentComplex } from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { RefreshButton } from '../../components/screen/RefreshButton';
 import { Screen } from '../../components/screen/Screen';
 import { StaleNotice } from '../../components/StaleNotice';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useGetNoticesInfiniteQuery } from '../../services/endpoints/complexApi';
+import {
+  useGetManagementRequestsQuery,
+  useGetNoticesInfiniteQuery,
+} from '../../services/endpoints/complexApi';
 import { useGetMetersQuery } from '../../services/endpoints/metersApi';
 import type { QueryResult } from '../../services/queryResult';
 import { MeterCard } from '../meters/MeterCard';
+import { RequestRow } from '../requests/RequestRow';
 import { ContactCard } from './ContactCard';
 import { NoticeCard } from './NoticeCard';
 import { OverviewSection } from './OverviewSection';
@@ -34,7 +39,8 @@ export function ComplexOverview({
   const preview = { contractId, limit: PREVIEW_ITEM_COUNT };
   const noticesQuery = useGetNoticesInfiniteQuery(preview);
   const metersQuery = useGetMetersQuery(contractId);
-  const queries = [query, noticesQuery, metersQuery];
+  const requestsQuery = useGetManagementRequestsQuery(preview);
+  const queries = [query, noticesQuery, metersQuery, requestsQuery];
   const refresh = useRefresh(queries);
 
   return (
@@ -46,6 +52,12 @@ export function ComplexOverview({
       })}
       headerAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
+      footer={
+        <Button
+          label={t('requests.create')}
+          onPress={() => navigation.navigate('NewManagementRequest')}
+        />
+      }
     >
       <StaleNotice queries={queries} />
       {complex.contact && <ContactCard {...complex.contact} />}
@@ -63,6 +75,14 @@ export function ComplexOverview({
         query={metersQuery}
         page={metersQuery.currentData}
         renderItem={meter => <MeterCard meter={meter} />}
+      />
+      <OverviewSection
+        title={t('complex.requests.title')}
+        emptyMessage={t('complex.requests.empty')}
+        query={requestsQuery}
+        page={requestsQuery.currentData}
+        renderItem={request => <RequestRow request={request} />}
+        onShowAll={() => navigation.navigate('Requests')}
       />
     </Screen>
   );

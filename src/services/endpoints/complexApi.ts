@@ -2,20 +2,32 @@ import {
   type ComplexState,
   complexStateSchema,
   type ContractScope,
+  type ManagementRequest,
   type Notice,
   noticePageSchema,
   noticeSchema,
   type Page,
   type Registration,
+  type RequestDetail,
+  requestDetailSchema,
+  type RequestEntry,
+  requestPageSchema,
 } from '@domivo/domain';
 import { api } from '../api';
 import type { IdempotentRequest } from '../apiClient';
 import { definePagedQuery, type PageCursor } from '../paging';
 
+interface ListScope {
+  contractId: string;
+  limit?: number;
+}
+
 export const {
   useGetComplexQuery,
   useRegisterMembershipMutation,
   useRequestBuildingConnectionMutation,
+  useGetManagementRequestsQuery,
+  useCreateManagementRequestMutation,
   useGetNoticesInfiniteQuery,
   useGetNoticeQuery,
 } = api.injectEndpoints({
@@ -26,7 +38,8 @@ export const {
         params: { contractId },
         responseSchema: complexStateSchema,
       }),
-      providesTags: ['Complex'],
+      // The state includes the open request to connect the building.
+      providesTags: ['Complex', 'RequestList'],
     }),
     registerMembership: build.mutation<
       ComplexState,
@@ -47,13 +60,29 @@ export const {
         body,
         responseSchema: complexStateSchema,
       }),
-      invalidatesTags: ['Complex'],
+      invalidatesTags: ['RequestList'],
     }),
-    getNotices: build.infiniteQuery<
-      Page<Notice>,
-      { contractId: string; limit?: number },
-      PageCursor
+    getManagementRequests: build.query<Page<RequestEntry>, ListScope>({
+      query: params => ({
+        url: '/complex/requests',
+        params,
+        responseSchema: requestPageSchema,
+      }),
+      providesTags: ['RequestList'],
+    }),
+    createManagementRequest: build.mutation<
+      RequestDetail,
+      IdempotentRequest<ManagementRequest>
     >({
+      query: request => ({
+        ...request,
+        method: 'POST',
+        url: '/complex/requests',
+        responseSchema: requestDetailSchema,
+      }),
+      invalidatesTags: ['RequestList'],
+    }),
+    getNotices: build.infiniteQuery<Page<Notice>, ListScope, PageCursor>({
       ...definePagedQuery(params => ({
         url: '/notices',
         params,

@@ -4,9 +4,12 @@ import {
   createMeter,
   createNotice,
   issueCode,
+  MANAGEMENT_REQUEST_BODY,
   registerResident,
 } from '../../../../dev/testing/complex';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
+import { uploadPhoto } from '../../../../dev/testing/photos';
+import { signIn } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 
 const backend = await startTestBackend();
@@ -38,7 +41,7 @@ test.each(['an unconnected building', 'no flat'])(
       [1, 2, 3].map(() => resident.api.post('/complex/connection-request')),
     );
     const { body } = await admin.api.get(
-      `/staff/building-requests?q=${resident.contractNumber}`,
+      `/staff/service-requests?q=${resident.contractNumber}`,
     );
     expect(body.items).toMatchObject([
       { createdAt: (await getState(resident)).connectionRequestedAt },
@@ -49,22 +52,27 @@ test.each(['an unconnected building', 'no flat'])(
 test.each([
   ['12A', ['12a', '12 А', '12-а'], '12'],
   ['12/1', ['12/1', '12 / 1'], '121'],
-])('flat %s is registered as %j, and not as %s', async (number, spellings, otherNumber) => {
-  const resident = await backend.createSubscriber();
-  await backend.runSql('update flats set number = $1 where id = $2', [
-    number,
-    (await backend.getAddress(resident)).flatId,
-  ]);
-  expect((await register(resident, '', otherNumber)).body.errors).toEqual([
-    { field: 'flat', code: 'flat_mismatch' },
-  ]);
-  for (const flat of spellings) {
-    expect((await register(resident, '', flat)).body.membership).toMatchObject({
-      flat: number,
-      status: 'pending',
-    });
-  }
-});
+])(
+  'flat %s is registered as %j, and not as %s',
+  async (number, spellings, otherNumber) => {
+    const resident = await backend.createSubscriber();
+    await backend.runSql('update flats set number = $1 where id = $2', [
+      number,
+      (await backend.getAddress(resident)).flatId,
+    ]);
+    expect((await register(resident, '', otherNumber)).body.errors).toEqual([
+      { field: 'flat', code: 'flat_mismatch' },
+    ]);
+    for (const flat of spellings) {
+      expect(
+        (await register(resident, '', flat)).body.membership,
+      ).toMatchObject({
+        flat: number,
+        status: 'pending',
+      });
+    }
+  },
+);
 
 test('a code works once, for its own flat, and is stored and logged nowhere', async () => {
   const resident = await backend.createSubscriber();
@@ -88,19 +96,24 @@ test.each([
   [4, '6 days 23 hours', 200],
   [5, '0', 400],
   [0, '7 days 1 second', 400],
-])('after %i wrong attempts and %s, the right code gets %i', async (attemptCount, age, expectedStatus) => {
-  const resident = await backend.createSubscriber();
-  const code = await issueCode(resident, backend);
-  await Promise.all(
-    Array.from({ length: attemptCount }, () => register(resident, getWrongCode(code))),
-  );
-  await backend.runSql(
-    'update verification_codes set expires_at = expires_at - $1::interval',
-    [age],
-  );
-  expect((await getState(resident)).membership).toBeNull();
-  expect((await register(resident, code)).status).toBe(expectedStatus);
-});
+])(
+  'after %i wrong attempts and %s, the right code gets %i',
+  async (attemptCount, age, expectedStatus) => {
+    const resident = await backend.createSubscriber();
+    const code = await issueCode(resident, backend);
+    await Promise.all(
+      Array.from({ length: attemptCount }, () =>
+        register(resident, getWrongCode(code)),
+      ),
+    );
+    await backend.runSql(
+      'update verification_codes set expires_at = expires_at - $1::interval',
+      [age],
+    );
+    expect((await getState(resident)).membership).toBeNull();
+    expect((await register(resident, code)).status).toBe(expectedStatus);
+  },
+);
 
 test('every action needs an approved membership, and the resident hears of each decision', async () => {
   const resident = await backend.createSubscriber();
@@ -109,6 +122,8 @@ test('every action needs an approved membership, and the resident hears of each 
   const noticeId = await createNotice(resident, backend);
   const listOutcomes = async () => {
     const responses = await Promise.all([
+      resident.api.get('/complex/requests'),
+      resident.api.post('/complex/requests', MANAGEMENT_REQUEST_BODY),
       resident.api.get('/notices'),
       resident.api.get(`/notices/${noticeId}`),
       resident.api.get('/meters'),
@@ -120,7 +135,10 @@ test('every action needs an approved membership, and the resident hears of each 
   const path = `/staff/memberships/${await registerResident(resident)}`;
   expect(await listOutcomes()).toEqual(['membership_required']);
 
-  const { events } = await openEventSocket(backend.apiUrl, resident.accessToken);
+  const { events } = await openEventSocket(
+    backend.apiUrl,
+    resident.accessToken,
+  );
   await dispatcher.api.post(`${path}/approve`);
   await dispatcher.api.post(`${path}/approve`);
   await expect
@@ -139,8 +157,9 @@ test('every action needs an approved membership, and the resident hears of each 
 test('the password user shares the membership of the phone user', async () => {
   const resident = await backend.createSubscriber();
   const id = await confirmMembership(resident, backend);
-  const passwordUser = await signInWithPassword(backend, resident);
-  expect((await getState(passwordUser)).membership).toMatchObject({
+  const { contractNumber, password } = resident;
+  const api = await signIn(backend, { contractNumber, password });
+  expect((await getState({ api })).membership).toMatchObject({
     id,
     status: 'confirmed',
   });
@@ -162,7 +181,9 @@ test('moving the contract ends the membership, also if it moves back', async () 
 test('closing the contract ends the membership', async () => {
   const resident = await backend.createSubscriber();
   const id = await confirmMembership(resident, backend);
-  backend.fakes.billing.store.updateAccount(resident.accountId, { isClosed: true });
+  backend.fakes.billing.store.updateAccount(resident.accountId, {
+    isClosed: true,
+  });
   await resident.api.post('/contracts/synchronize');
   expect((await admin.api.get(`/staff/memberships/${id}`)).status).toBe(404);
 });
@@ -170,9 +191,42 @@ test('closing the contract ends the membership', async () => {
 test('disconnecting the building suspends its memberships', async () => {
   const resident = await backend.createSubscriber();
   await confirmMembership(resident, backend);
-  await backend.runSql('update buildings set is_connected = false where id = $1', [
-    (await backend.getAddress(resident)).buildingId,
-  ]);
+  await backend.runSql(
+    'update buildings set is_connected = false where id = $1',
+    [(await backend.getAddress(resident)).buildingId],
+  );
   expect((await getState(resident)).complex).toBeNull();
   expect((await resident.api.get('/notices')).status).toBe(403);
+});
+
+test("a request reaches the dispatcher and Requests, and never the flat's next resident", async () => {
+  const resident = await backend.createSubscriber();
+  const { flatId } = await backend.getAddress(resident);
+  const dispatcher = await backend.createStaff('dispatcher', resident);
+  await confirmMembership(resident, backend);
+  const photoUrls = [(await uploadPhoto(resident.api)).url];
+  const { body } = await resident.api.post('/complex/requests', {
+    ...MANAGEMENT_REQUEST_BODY,
+    photoUrls,
+  });
+  const path = `/staff/management-requests/${body.id}`;
+  await dispatcher.api.post(`${path}/change-status`, { status: 'in_progress' });
+  expect((await dispatcher.api.get(`${path}/thread`)).body).toMatchObject({
+    photoUrls: [expect.any(String)],
+    history: [{ status: 'new' }, { status: 'in_progress' }],
+  });
+
+  const successor = await backend.createSubscriber();
+  await moveContract(successor, flatId);
+  await confirmMembership(successor, backend);
+  for (const listPath of ['/requests', '/complex/requests']) {
+    expect((await resident.api.get(listPath)).body.items).toMatchObject([
+      { id: body.id, type: 'management', status: 'in_progress' },
+    ]);
+    expect((await successor.api.get(listPath)).body.items).toEqual([]);
+  }
+  expect((await successor.api.get(`/requests/${body.id}`)).status).toBe(404);
+
+  await moveContract(resident, null);
+  expect((await dispatcher.api.get(path)).body.isCancelled).toBe(true);
 });

@@ -1,10 +1,13 @@
 import type { ComplexState } from '@domivo/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { type Database, getOnlyRow } from '../../database/connection';
 import { buildings, complexes, flats } from '../addresses/tables';
 import type { ContractUser } from '../contracts/links';
 import { contracts } from '../contracts/tables';
-import { connectionRequests, managementContacts, memberships } from './tables';
+import { requests } from '../requests/tables';
+import { managementContacts, memberships } from './tables';
+
+export const IS_REQUEST_OPEN = inArray(requests.status, ['new', 'in_progress']);
 
 export interface MembershipQueries {
   getComplexState(contractUser: ContractUser): Promise<ComplexState>;
@@ -23,7 +26,7 @@ export function prepareMembershipQueries(
       },
       membership: { id: memberships.id, status: memberships.status },
       flat: flats.number,
-      requestedAt: connectionRequests.createdAt,
+      requestedAt: requests.createdAt,
     })
     .from(contracts)
     .leftJoin(
@@ -38,8 +41,12 @@ export function prepareMembershipQueries(
     .leftJoin(memberships, eq(memberships.contractId, contracts.id))
     .leftJoin(flats, eq(flats.id, memberships.flatId))
     .leftJoin(
-      connectionRequests,
-      eq(connectionRequests.contractId, contracts.id),
+      requests,
+      and(
+        eq(requests.contractId, contracts.id),
+        eq(requests.type, 'building_connection'),
+        IS_REQUEST_OPEN,
+      ),
     )
     .where(eq(contracts.id, sql.placeholder('contractId')))
     .prepare('select_complex_state');

@@ -1,14 +1,9 @@
 import { FLAT_CODE_TTL_DAYS, type Registration } from '@domivo/domain';
-import { and, eq, inArray, not } from 'drizzle-orm';
-import {
-  type Executor,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+import { and, eq, not } from 'drizzle-orm';
+import { type Executor, runTransaction } from '../../database/connection';
 import { createFieldProblem, ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, flats } from '../addresses/tables';
-import type { AccountChanges } from '../billing/hooks';
 import { contracts } from '../contracts/tables';
 import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import {
@@ -19,7 +14,7 @@ import {
   storeCode,
 } from '../verification/codes';
 import { publishComplexUpdates } from './members';
-import { connectionRequests, memberships } from './tables';
+import { memberships } from './tables';
 
 function getCodeScope(flatId: string): CodeScope<string> {
   return { purpose: 'flat_registration', subject: flatId };
@@ -96,32 +91,4 @@ export async function registerMembership(
       });
     await publishComplexUpdates(transaction, [{ contractId }]);
   });
-}
-
-/** Deletes what the contracts registered or requested for their flats. */
-export async function endResidence(
-  transaction: Transaction,
-  contractIds: string[],
-): Promise<void> {
-  for (const table of [memberships, connectionRequests]) {
-    await transaction
-      .delete(table)
-      .where(inArray(table.contractId, contractIds));
-  }
-}
-
-export async function endClosedResidences(
-  transaction: Transaction,
-  { contractIds }: AccountChanges,
-): Promise<void> {
-  const closedContracts = await transaction
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
-  if (closedContracts.length > 0) {
-    await endResidence(
-      transaction,
-      closedContracts.map(({ id }) => id),
-    );
-  }
 }

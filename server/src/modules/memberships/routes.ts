@@ -5,10 +5,10 @@ import {
 } from '@domivo/domain';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
-import { publishComplexUpdates, RESIDENT_ROUTE } from './members';
+import { createRequest, runSubmission } from '../requests/service';
+import { RESIDENT_ROUTE } from './members';
 import { prepareMembershipQueries } from './queries';
 import { registerMembership } from './registration';
-import { connectionRequests } from './tables';
 
 const response = { 200: complexStateSchema };
 
@@ -62,12 +62,16 @@ export function registerMembershipRoutes(
       },
     },
     async ({ principal: { userId }, contractAccess: { contractId } }) => {
-      const createdRequests = await database
-        .insert(connectionRequests)
-        .values({ contractId })
-        .onConflictDoNothing()
-        .returning();
-      await publishComplexUpdates(database, createdRequests);
+      const state = await getComplexState({ userId, contractId });
+      if (!state.complex && !state.connectionRequestedAt) {
+        await runSubmission(context, userId, transaction =>
+          createRequest(transaction, {
+            type: 'building_connection',
+            userId,
+            contractId,
+          }),
+        );
+      }
       return getComplexState({ userId, contractId });
     },
   );

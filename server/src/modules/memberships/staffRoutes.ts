@@ -1,5 +1,4 @@
 import {
-  connectionRequestRecordSchema,
   flatCodeRecordSchema,
   issuedFlatCodeSchema,
   type LocalizedText,
@@ -18,7 +17,7 @@ import { buildings, complexes, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { notifyUsers } from '../notifications/service';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByText, filterByValue } from '../staff/filters';
+import { filterByValue } from '../staff/filters';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import {
   createFlatFilters,
@@ -28,7 +27,7 @@ import {
 } from './flatAddress';
 import { publishComplexRecordChange, publishComplexUpdates } from './members';
 import { issueFlatCode } from './registration';
-import { connectionRequests, managementContacts, memberships } from './tables';
+import { managementContacts, memberships } from './tables';
 
 const HOLDER_FIELDS = {
   contractNumber: contracts.number,
@@ -104,7 +103,9 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     summary: 'Decline a pending membership, or end a confirmed one',
     response: membershipRecordSchema,
     async apply(transaction, { record }) {
-      await transaction.delete(memberships).where(eq(memberships.id, record.id));
+      await transaction
+        .delete(memberships)
+        .where(eq(memberships.id, record.id));
       const decision = record.status === 'pending' ? 'declined' : 'ended';
       await announceDecision(transaction, record, decision);
       return record;
@@ -169,24 +170,4 @@ export function registerMembershipStaffRoutes(
   registerMemberships(app, context);
   registerFlatCodes(app, context);
   registerContacts(app, context);
-  registerStaffResource(app, context, {
-    name: 'building-requests',
-    table: connectionRequests,
-    itemSchema: connectionRequestRecordSchema,
-    fields: {
-      ...HOLDER_FIELDS,
-      address: contracts.address,
-      complexName: complexes.name,
-    },
-    joins: [
-      [contracts, eq(contracts.id, connectionRequests.contractId)],
-      [flats, eq(flats.id, contracts.flatId)],
-      ...FLAT_ADDRESS_JOINS,
-    ],
-    where: sql`${buildings.isConnected} is not true`,
-    complexId: buildings.complexId,
-    orderBy: [connectionRequests.createdAt],
-    isDescending: true,
-    filters: { q: filterByText(contracts.address, contracts.number) },
-  });
 }

@@ -27,13 +27,6 @@ export const memberships = pgTable(
   table => [index('memberships_flat_index').on(table.flatId)],
 );
 
-/** A contract's request to connect its building. */
-export const connectionRequests = pgTable('connection_requests', {
-  id: uuid().primaryKey().defaultRandom(),
-  contractId: defineContractColumn().unique('connection_requests_contract_key'),
-  createdAt: defineInstantColumn().notNull().defaultNow(),
-});
-
 export const managementContacts = pgTable('management_contacts', {
   id: uuid().primaryKey().defaultRandom(),
   complexId: uuid()

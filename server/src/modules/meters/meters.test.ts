@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { confirmMembership, createMeter } from '../../../../dev/testing/complex';
+import {
+  confirmMembership,
+  createMeter,
+} from '../../../../dev/testing/complex';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { assignFlat } from '../contracts/queries';
 
@@ -13,14 +16,18 @@ async function createMeterFixture(options?, serial?) {
   return {
     resident,
     meterId,
-    getMeter: async ({ api } = resident) => (await api.get(`/meters/${meterId}`)).body,
+    getMeter: async ({ api } = resident) =>
+      (await api.get(`/meters/${meterId}`)).body,
     submitReading: async (body, { api } = resident) =>
       (await api.post(`/meters/${meterId}/readings`, body)).body,
   };
 }
 
 const setReadingTime = (id, time) =>
-  backend.runSql('update meter_readings set taken_at = $2 where id = $1', [id, time]);
+  backend.runSql('update meter_readings set taken_at = $2 where id = $1', [
+    id,
+    time,
+  ]);
 
 test('refuses a lower, negative, too precise or too large value', async () => {
   const { submitReading } = await createMeterFixture();
@@ -30,7 +37,10 @@ test('refuses a lower, negative, too precise or too large value', async () => {
     [123.4567, 'reading_too_precise'],
     [1e300, 'too_long'],
   ]) {
-    expect((await submitReading({ value })).errors[0]).toEqual({ field: 'value', code });
+    expect((await submitReading({ value })).errors[0]).toEqual({
+      field: 'value',
+      code,
+    });
   }
   expect(await submitReading({ value: 123.456 })).toMatchObject({
     value: 123.456,
@@ -40,11 +50,18 @@ test('refuses a lower, negative, too precise or too large value', async () => {
 
 test('a jump needs confirmation, and can then be corrected', async () => {
   const { submitReading, getMeter } = await createMeterFixture();
-  expect((await submitReading({ value: 999 })).code).toBe('reading_jump_unconfirmed');
+  expect((await submitReading({ value: 999 })).code).toBe(
+    'reading_jump_unconfirmed',
+  );
   expect((await getMeter()).lastReading.value).toBe(120);
 
-  const { id: correctedReadingId } = await submitReading({ value: 999, isJumpConfirmed: true });
-  expect((await submitReading({ value: 119, correctedReadingId })).status).toBe(400);
+  const { id: correctedReadingId } = await submitReading({
+    value: 999,
+    isJumpConfirmed: true,
+  });
+  expect((await submitReading({ value: 119, correctedReadingId })).status).toBe(
+    400,
+  );
   await submitReading({ value: 129.9, correctedReadingId });
 
   const { lastReading, months } = await getMeter();
@@ -60,31 +77,47 @@ test('the expected consumption grows with the time since the last reading', asyn
 });
 
 test("a resident corrects only the contract's own latest reading", async () => {
-  const { submitReading, getMeter, resident, meterId } = await createMeterFixture();
+  const { submitReading, getMeter, resident, meterId } =
+    await createMeterFixture();
   const correct = async ({ id }) =>
     (await submitReading({ value: 121.5, correctedReadingId: id })).code;
-  expect(await correct((await getMeter()).lastReading)).toBe('reading_not_correctable');
+  expect(await correct((await getMeter()).lastReading)).toBe(
+    'reading_not_correctable',
+  );
   const earlierReading = await submitReading({ value: 121 });
   const latestReading = await submitReading({ value: 122 });
   expect(await correct(earlierReading)).toBe('reading_not_correctable');
 
   const dispatcher = await backend.createStaff('dispatcher', resident);
-  const { body } = await dispatcher.api.post(`/staff/meters/${meterId}/record-reading`, {
-    value: '121,7',
-    correctedReadingId: latestReading.id,
+  const { body } = await dispatcher.api.post(
+    `/staff/meters/${meterId}/record-reading`,
+    {
+      value: '121,7',
+      correctedReadingId: latestReading.id,
+    },
+  );
+  expect(body).toMatchObject({
+    lastReadingId: latestReading.id,
+    lastValue: 121.7,
   });
-  expect(body).toMatchObject({ lastReadingId: latestReading.id, lastValue: 121.7 });
   expect(await correct(latestReading)).toBe('reading_not_correctable');
 });
 
 test('concurrent readings count each unit once', async () => {
   const { submitReading, getMeter } = await createMeterFixture();
-  await Promise.all([123, 121, 125, 122].map(value => submitReading({ value })));
-  expect((await getMeter()).months.at(-1)).toMatchObject({ consumption: 5, lastValue: 125 });
+  await Promise.all(
+    [123, 121, 125, 122].map(value => submitReading({ value })),
+  );
+  expect((await getMeter()).months.at(-1)).toMatchObject({
+    consumption: 5,
+    lastValue: 125,
+  });
 });
 
 test("months follow the building's time zone", async () => {
-  const { submitReading, getMeter } = await createMeterFixture({ timeZone: 'Asia/Vladivostok' });
+  const { submitReading, getMeter } = await createMeterFixture({
+    timeZone: 'Asia/Vladivostok',
+  });
   const { months } = await getMeter();
   expect(months).toHaveLength(12);
   const { id } = await submitReading({ value: 124 });
@@ -108,23 +141,43 @@ test("another flat's meter is missing, and a new resident sees no earlier histor
   await assignFlat(backend.context.database, successor.contractId, flatId);
   await confirmMembership(successor, backend);
   const meter = await getMeter(successor);
-  expect(meter).toMatchObject({ lastReading: { value: 124 }, isLastReadingCorrectable: false });
+  expect(meter).toMatchObject({
+    lastReading: { value: 124 },
+    isLastReadingCorrectable: false,
+  });
   expect(meter.months.filter(month => month.lastValue !== null)).toEqual([]);
 });
 
 test.each([
-  ['en', '"Complex","Building"', `,"№ 12","Cold water","m³","'=1+1",120,123.456,3.456,"2025-03-01 00:30",\r\n`],
-  ['ru', '"ЖК";"Дом"', `;"№ 12";"Холодная вода";"м³";"'=1+1";120;123,456;3,456;"2025-03-01 00:30";\r\n`],
-])('exports a month for a spreadsheet in language=%s', async (language, expectedStart, expectedEnd) => {
-  const { submitReading, resident } = await createMeterFixture({ timeZone: 'Europe/Moscow' }, '=1+1');
-  await setReadingTime((await submitReading({ value: 123.456 })).id, '2025-02-28T21:30Z');
-  const { headers } = await backend.createStaff('dispatcher', resident);
-  const response = await fetch(
-    `${backend.apiUrl}/staff/meters/readings.csv?month=2025-03&language=${language}`,
-    { headers },
-  );
-  const text = Buffer.from(await response.arrayBuffer()).toString();
-  expect(text).toContain(`\uFEFF${expectedStart}`);
-  expect(text.slice(-expectedEnd.length)).toBe(expectedEnd);
-  expect(text.match(/\r\n/g)).toHaveLength(2);
-});
+  [
+    'en',
+    '"Complex","Building"',
+    `,"№ 12","Cold water","m³","'=1+1",120,123.456,3.456,"2025-03-01 00:30",\r\n`,
+  ],
+  [
+    'ru',
+    '"ЖК";"Дом"',
+    `;"№ 12";"Холодная вода";"м³";"'=1+1";120;123,456;3,456;"2025-03-01 00:30";\r\n`,
+  ],
+])(
+  'exports a month for a spreadsheet in language=%s',
+  async (language, expectedStart, expectedEnd) => {
+    const { submitReading, resident } = await createMeterFixture(
+      { timeZone: 'Europe/Moscow' },
+      '=1+1',
+    );
+    await setReadingTime(
+      (await submitReading({ value: 123.456 })).id,
+      '2025-02-28T21:30Z',
+    );
+    const { headers } = await backend.createStaff('dispatcher', resident);
+    const response = await fetch(
+      `${backend.apiUrl}/staff/meters/readings.csv?month=2025-03&language=${language}`,
+      { headers },
+    );
+    const text = Buffer.from(await response.arrayBuffer()).toString();
+    expect(text).toContain(`\uFEFF${expectedStart}`);
+    expect(text.slice(-expectedEnd.length)).toBe(expectedEnd);
+    expect(text.match(/\r\n/g)).toHaveLength(2);
+  },
+);

@@ -32,7 +32,10 @@ test("a member pages through the own complex's notices and reads no others", asy
   for (const title of ['1', '2', '3']) {
     await createNotice(resident, backend, title);
   }
-  const foreignId = await createNotice(await backend.createSubscriber(), backend);
+  const foreignId = await createNotice(
+    await backend.createSubscriber(),
+    backend,
+  );
 
   const { body: firstPage } = await resident.api.get('/notices?limit=2');
   const { body: lastPage } = await resident.api.get(
