@@ -57,14 +57,14 @@ const SERVER_MODULE_ORDER = [
   'media',
   'cameras',
   'tv',
-  'memberships',
-  'notices',
-  'meters',
   'calls',
   'socket',
   'importantMessages',
   'offers',
   'profile',
+  'memberships',
+  'notices',
+  'meters',
   'home',
 ];
 

@@ -19,6 +19,7 @@ import type { Fakes } from '../fakes/startFakes';
 import { TEST_CARDS } from '../fakes/testCards';
 import { waitForJobs } from '../jobQueue';
 import { listUnclaimedCameras } from '../seed/cameras';
+import { issuedFlatCodes } from '../seed/complex';
 import { STAFF_TEST_LOGINS } from '../seed/staff';
 import { createSubscriber, subscriberOptionsSchema } from '../seed/subscribers';
 import { TEST_LOGINS } from '../seed/testLogins';
@@ -38,6 +39,7 @@ export function registerControlRoutes(
     logins: TEST_LOGINS,
     staffLogins: STAFF_TEST_LOGINS,
     cards: TEST_CARDS,
+    flatCodes: [...issuedFlatCodes],
     unclaimedCameras: await listUnclaimedCameras(
       devContext,
       OVERVIEW_ROW_COUNT,

@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { createHttpApp, type HttpApp } from '../../server/src/http/app';
 import type { DevContext } from '../DevContext';
 import { registerCallControlRoutes } from './callRoutes';
+import { registerComplexControlRoutes } from './complexRoutes';
 import { registerDoorControlRoutes } from './doorRoutes';
 import { registerMessageControlRoutes } from './messageRoutes';
 import { registerControlRoutes } from './routes';
@@ -26,6 +27,7 @@ export async function startControlPanel(
   registerDoorControlRoutes(app, devContext);
   registerMessageControlRoutes(app, devContext);
   registerTvControlRoutes(app, devContext);
+  registerComplexControlRoutes(app, devContext);
   await app.listen({ host: '127.0.0.1', port });
   return app;
 }

@@ -2,6 +2,7 @@ import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import type { DevContext } from '../DevContext';
 import { seedCalls } from './calls';
 import { seedCameras } from './cameras';
+import { seedComplex } from './complex';
 import { createContract } from './contracts';
 import { seedImportantMessages } from './importantMessages';
 import { seedOffers } from './offers';
@@ -24,6 +25,7 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
     }
   }
   await seedStaffLogins(devContext);
+  await seedComplex(devContext);
   await seedRequests(devContext);
   await seedAccess(devContext);
   await seedTv(devContext);

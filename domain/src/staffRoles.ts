@@ -21,7 +21,7 @@ const STAFF_RESOURCES = {
   buildings: { read: ['agent', 'dispatcher'] },
   entrances: { read: ['agent', 'dispatcher'] },
   flats: { read: ['agent', 'dispatcher'] },
-  'building-requests': { read: ['agent', 'dispatcher'] },
+  'management-requests': { write: ['dispatcher'] },
   memberships: { write: ['dispatcher'] },
   'flat-codes': { write: ['dispatcher'] },
   'management-contacts': { write: ['dispatcher'] },

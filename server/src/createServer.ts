@@ -77,13 +77,13 @@ const MODULES: ServerModule[] = [
   mediaModule,
   tvModule,
   camerasModule,
-  membershipsModule,
-  noticesModule,
-  metersModule,
   callsModule,
   importantMessagesModule,
   offersModule,
   profileModule,
+  membershipsModule,
+  noticesModule,
+  metersModule,
   homeModule,
 ];
 

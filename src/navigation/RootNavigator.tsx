@@ -14,6 +14,7 @@ import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
 import { ChargeDetailScreen } from '../screens/charges/ChargeDetailScreen';
 import { ChargesScreen } from '../screens/charges/ChargesScreen';
 import { ComplexScreen } from '../screens/complex/ComplexScreen';
+import { NewManagementRequestScreen } from '../screens/complex/NewManagementRequestScreen';
 import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
@@ -78,6 +79,10 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
         {hasPermission(role, 'complex') && (
           <>
             <Stack.Screen name="Complex" component={ComplexScreen} />
+            <Stack.Screen
+              name="NewManagementRequest"
+              component={NewManagementRequestScreen}
+            />
             <Stack.Screen name="Notices" component={NoticesScreen} />
             <Stack.Screen name="Notice" component={NoticeScreen} />
             <Stack.Screen name="Meter" component={MeterScreen} />

@@ -38,6 +38,7 @@ export type RootStackParamList = {
   NewTicket: { topic: TicketTopic } | undefined;
   Ticket: { ticketId: string };
   Complex: undefined;
+  NewManagementRequest: undefined;
   Notices: undefined;
   /** `notice` is shown until it has been read again, and offline. */
   Notice: { noticeId: string; notice?: Notice };

@@ -9,6 +9,7 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
       return [
         'Home',
         'Payment',
+        'Complex',
         'Cameras',
         { type: 'Billing', id: event.contractId },
       ];

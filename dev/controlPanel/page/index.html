@@ -41,6 +41,12 @@
         </table>
       </section>
       <section>
+        <h2>My Complex codes</h2>
+        <table>
+          <tbody id="flatCodes"></tbody>
+        </table>
+      </section>
+      <section>
         <h2>Test cards</h2>
         <table>
           <tbody id="cards"></tbody>
@@ -68,6 +74,7 @@
             <button value="/requests/advance">Advance service requests</button>
             <button value="/important-messages">Message the building</button>
             <button value="/tokens/expire">Expire tokens</button>
+            <button value="/flat-codes">Issue a My Complex code</button>
             <button value="/calls">Ring the intercom</button>
           </div>
         </form>

@@ -52,6 +52,7 @@ const ITEM_RENDERERS = {
     ),
   staffLogins: login =>
     createRow(login.username, login.password, login.fullName),
+  flatCodes: cells => createRow(...cells),
   cards: card => createRow(card.number, card.description),
   unclaimedCameras: camera => createRow(camera.serial, camera.requirement),
   messages: message =>
