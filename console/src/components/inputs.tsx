@@ -43,7 +43,7 @@ export function RecordInput({
 }): ReactNode {
   return (
     <ReferenceInput source={source} reference={reference} filter={filter}>
-      <AutocompleteInput sx={{ minWidth: 280 }} {...inputProps} />
+      <AutocompleteInput sx={{ minWidth: { sm: 280 } }} {...inputProps} />
     </ReferenceInput>
   );
 }

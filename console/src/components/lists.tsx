@@ -23,7 +23,10 @@ const RELATED_ROW_COUNT = 10;
 
 export const Column = DataTable.Col;
 
-type TableProps = Pick<DataTableProps, 'children' | 'rowClick' | 'expand'>;
+type TableProps = Pick<
+  DataTableProps,
+  'children' | 'rowClick' | 'expand' | 'isRowExpandable'
+>;
 
 function EmptyList(): ReactNode {
   const translate = useTranslate();
@@ -74,6 +77,7 @@ export function ListPage({
   children,
   rowClick,
   expand,
+  isRowExpandable,
   actions,
   ...listProps
 }: TableProps &
@@ -94,7 +98,11 @@ export function ListPage({
       sx={{ '& .RaList-content': { mt: 1 } }}
       {...listProps}
     >
-      <RecordTable rowClick={rowClick} expand={expand}>
+      <RecordTable
+        rowClick={rowClick}
+        expand={expand}
+        isRowExpandable={isRowExpandable}
+      >
         {children}
       </RecordTable>
     </InfiniteList>

@@ -4,6 +4,8 @@ import { type ReactNode, useState } from 'react';
 import {
   Logout,
   PasswordInput,
+  useLogout,
+  useNotify,
   useTranslate,
   UserMenu,
   useUserMenu,
@@ -31,12 +33,20 @@ function ChangePasswordItem({ onClick }: { onClick(): void }): ReactNode {
 }
 
 export function AccountMenu(): ReactNode {
+  const signOut = useLogout();
+  const notify = useNotify();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
       <UserMenu>
         <ChangePasswordItem onClick={() => setIsDialogOpen(true)} />
-        <Logout />
+        <Logout
+          onClick={() =>
+            signOut(null, undefined, false).catch(error =>
+              notify(error.message, { type: 'error' }),
+            )
+          }
+        />
       </UserMenu>
       {isDialogOpen && (
         <FormDialog

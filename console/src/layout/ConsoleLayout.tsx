@@ -1,22 +1,40 @@
 import { Box, Chip } from '@mui/material';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { AppBar, Layout, TitlePortal } from 'react-admin';
+import {
+  AppBar,
+  Layout,
+  LoadingIndicator,
+  LocalesMenuButton,
+  TitlePortal,
+  ToggleThemeButton,
+} from 'react-admin';
 import { useSession } from '../api/useSession';
 import { BRAND } from '../brand';
 import { AccountMenu } from './AccountMenu';
 import { ConsoleMenu } from './ConsoleMenu';
 
+/** A phone has no room for the preferences, and uses those of its system. */
+const TOOLBAR = (
+  <>
+    <Box sx={{ display: { xs: 'none', sm: 'contents' } }}>
+      <LocalesMenuButton />
+      <ToggleThemeButton />
+    </Box>
+    <LoadingIndicator />
+  </>
+);
+
 function ConsoleAppBar(): ReactNode {
   const complexName = useSession()?.complexName;
   return (
-    <AppBar alwaysOn userMenu={<AccountMenu />}>
+    <AppBar alwaysOn toolbar={TOOLBAR} userMenu={<AccountMenu />}>
       <Box
         component="img"
         src={BRAND.logoUrl}
         alt={BRAND.name}
         sx={{ height: 28, mr: 1.5 }}
       />
-      <TitlePortal component="h1" />
+      <TitlePortal component="h1" sx={{ '& span': { display: 'inline' } }} />
       {complexName && (
         <Chip
           label={complexName}

@@ -8,6 +8,12 @@ const INPUT_PROPS = {
   fullWidth: true,
 } as const;
 
+const TRANSPARENT_TOOLBAR = {
+  styleOverrides: {
+    root: { '&&': { background: 'none' }, '&:empty': { display: 'none' } },
+  },
+};
+
 export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
   const colors = BRAND.colors[mode];
   return {
@@ -48,7 +54,7 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
       },
       MuiTableCell: {
         styleOverrides: {
-          root: { borderColor: colors.border, height: 48 },
+          root: { borderColor: colors.border, height: 48, paddingInline: 12 },
           head: { color: colors.muted, fontWeight: 600 },
         },
       },
@@ -60,13 +66,23 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
           },
         },
       },
-      RaToolbar: { styleOverrides: { root: { background: 'none' } } },
+      // A wide table scrolls inside its card instead of widening the page.
+      RaList: {
+        styleOverrides: { root: { '& .RaList-main': { minWidth: 0 } } },
+      },
+      RaShow: {
+        styleOverrides: { root: { '& .RaShow-card': { minWidth: 0 } } },
+      },
+      RaListToolbar: TRANSPARENT_TOOLBAR,
+      RaTopToolbar: TRANSPARENT_TOOLBAR,
+      RaToolbar: { styleOverrides: { root: { background: colors.card } } },
       RaMenuItemLink: {
         styleOverrides: {
           root: {
             margin: '0 8px',
             borderRadius: 12,
             fontSize: '0.875rem',
+            '.RaMenu-open & .MuiTypography-root': { whiteSpace: 'normal' },
             '&.RaMenuItemLink-active': {
               backgroundColor: colors.primaryTint,
               color: colors.primary,

@@ -73,7 +73,14 @@ export function AuditLog(): ReactNode {
   ];
 
   return (
-    <ListPage filters={filters} expand={DetailsPanel} rowClick="expand">
+    <ListPage
+      filters={filters}
+      expand={DetailsPanel}
+      isRowExpandable={entry =>
+        entry.recordId !== null || Object.keys(entry.details).length > 0
+      }
+      rowClick="expand"
+    >
       <Column source="createdAt" field={TimeField} />
       <Column<AuditEntry>
         source="accountId"

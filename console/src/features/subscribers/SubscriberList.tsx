@@ -11,7 +11,7 @@ export function SubscriberList(): ReactNode {
       key="q"
       source="q"
       placeholder={translate('subscribers.searchHint')}
-      sx={{ width: 420, maxWidth: '80vw' }}
+      sx={{ width: { sm: 420 } }}
       autoFocus
       alwaysOn
     />

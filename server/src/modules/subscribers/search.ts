@@ -9,6 +9,7 @@ import { getAuthSubject } from '../users/queries';
 import { users } from '../users/tables';
 
 const MIN_NUMBER_PREFIX_LENGTH = 4;
+const MAX_MATCH_COUNT = 1000;
 
 /** Words that billing and the person who searches abbreviate differently. */
 const ADDRESS_TERMS = new Set(
@@ -52,8 +53,9 @@ function matchWords(text: string): SQL | undefined {
     .match(/\d+|\p{L}{2,}/gu)
     ?.filter(word => !ADDRESS_TERMS.has(word))
     .map(word => (/^\d/.test(word) ? word : `${word}:*`));
+  // The subquery hides how common the words are, which rules out a table scan.
   return terms?.length
-    ? sql`${selectSearchVector(contracts)} @@ to_tsquery('simple', ${terms.join(' & ')})`
+    ? sql`${selectSearchVector(contracts)} @@ (select to_tsquery('simple', ${terms.join(' & ')}))`
     : undefined;
 }
 
@@ -64,8 +66,17 @@ export function matchSubscriberSearch(
   if (text === '') {
     return undefined;
   }
-  return (
-    or(matchContractNumber(text), matchPhone(config, text), matchWords(text)) ??
-    sql`false`
+  const alternatives = [
+    matchContractNumber(text),
+    matchPhone(config, text),
+    matchWords(text),
+  ].map(
+    (condition = sql`false`) =>
+      sql`select id, number from ${contracts} where ${condition}`,
   );
+  // With OR in place of UNION, PostgreSQL computes each row's search vector
+  // again instead of trusting the index.
+  return sql`${contracts.id} = any(array(
+    select id from (${sql.join(alternatives, sql` union `)}) as matches
+    order by number limit ${MAX_MATCH_COUNT}))`;
 }
