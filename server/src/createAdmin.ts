@@ -18,6 +18,9 @@ async function runCommand(): Promise<void> {
     options: { reset: { type: 'boolean', default: false } },
   });
   const [username, ...nameParts] = positionals;
+  if (!username) {
+    throw new Error(USAGE);
+  }
   const { data: request, error } = adminRequestSchema
     .extend({ DATABASE_URL: configSchema.shape.DATABASE_URL })
     .safeParse({
@@ -27,7 +30,7 @@ async function runCommand(): Promise<void> {
       DATABASE_URL: process.env.DATABASE_URL,
     });
   if (error) {
-    throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
+    throw new Error(z.prettifyError(error));
   }
   const logger = createLogger('error');
   const pool = createPool(request.DATABASE_URL, 2, logger);
