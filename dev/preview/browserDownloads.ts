@@ -1,11 +1,16 @@
 import type { Downloads } from '../../src/platform/Downloads';
+import { API_PATH } from './paths';
 
 const openCache = (): Promise<Cache> => caches.open('downloads');
 
 /** Keeps the files in Cache Storage, so that they outlast a reload. */
 export const browserDownloads: Downloads = {
   async downloadFile({ url, fileName, signal, onProgress }) {
-    const { status, body } = await window.fetch(url, { signal });
+    // The server sends no CORS headers, so the preview's proxy fetches the file.
+    const { pathname, search } = new URL(url);
+    const { status, body } = await window.fetch(API_PATH + pathname + search, {
+      signal,
+    });
     if (status !== 200 || !body) {
       throw new Error(
         `download of fileName=${fileName} returned status=${status}`,

@@ -11,8 +11,12 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../hooks/useAccount';
 import { AutopayScreen } from '../screens/autopay/AutopayScreen';
 import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
+import { AddCameraScreen } from '../screens/cameras/AddCameraScreen';
+import { CameraScreen } from '../screens/cameras/CameraScreen';
+import { CameraSettingsScreen } from '../screens/cameras/CameraSettingsScreen';
 import { ChargeDetailScreen } from '../screens/charges/ChargeDetailScreen';
 import { ChargesScreen } from '../screens/charges/ChargesScreen';
+import { DownloadsScreen } from '../screens/clips/DownloadsScreen';
 import { ComplexScreen } from '../screens/complex/ComplexScreen';
 import { NewManagementRequestScreen } from '../screens/complex/NewManagementRequestScreen';
 import { NoticeScreen } from '../screens/complex/NoticeScreen';
@@ -124,6 +128,17 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
         )}
         {hasPermission(role, 'tv') && (
           <Stack.Screen name="Channel" component={ChannelScreen} />
+        )}
+        {hasPermission(role, 'cameras') && (
+          <>
+            <Stack.Screen name="AddCamera" component={AddCameraScreen} />
+            <Stack.Screen name="Camera" component={CameraScreen} />
+            <Stack.Screen
+              name="CameraSettings"
+              component={CameraSettingsScreen}
+            />
+            <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          </>
         )}
         {hasPermission(role, 'autopay') && (
           <Stack.Screen name="Autopay" component={AutopayScreen} />

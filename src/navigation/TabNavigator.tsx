@@ -15,6 +15,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { hasFeature, useAccount, useContract } from '../hooks/useAccount';
 import { AccessScreen } from '../screens/access/AccessScreen';
+import { CamerasScreen } from '../screens/cameras/CamerasScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
 import { TvScreen } from '../screens/tv/TvScreen';
@@ -46,6 +47,15 @@ const TABS: TabDefinition[] = [
     component: TvScreen,
     permission: 'tv',
     featureId: 'tv',
+  },
+  {
+    id: 'Cameras',
+    labelKey: 'cameras.title',
+    icon: 'video-outline',
+    selectedIcon: 'video',
+    component: CamerasScreen,
+    permission: 'cameras',
+    featureId: 'cameras',
   },
   {
     id: 'Access',

@@ -13,6 +13,7 @@ export type AccessSectionId = 'intercoms' | 'barriers' | 'passes' | 'calls';
 export type TabParamList = {
   Home: undefined;
   Tv: undefined;
+  Cameras: undefined;
   Access: { section: AccessSectionId } | undefined;
   Menu: undefined;
 };
@@ -54,6 +55,10 @@ export type RootStackParamList = {
   DataDeletion: undefined;
   /** Plays from `startMs`, or else live. */
   Channel: { channelId: string; startMs?: number };
+  AddCamera: undefined;
+  Camera: { cameraId: string };
+  CameraSettings: { cameraId: string };
+  Downloads: undefined;
   Settings: undefined;
 };
 

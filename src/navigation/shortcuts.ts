@@ -57,6 +57,14 @@ const SHORTCUTS: ShortcutDefinition[] = [
     isAvailable: account => hasFeature(account, 'tv'),
   },
   {
+    id: 'cameras',
+    icon: 'video-outline',
+    labelKeys: { home: 'cameras.title' },
+    route: { name: 'Tabs', params: { screen: 'Cameras' } },
+    permission: 'cameras',
+    isAvailable: account => hasFeature(account, 'cameras'),
+  },
+  {
     id: 'intercoms',
     icon: 'doorbell-video',
     labelKeys: { home: 'access.intercom.title' },
@@ -92,6 +100,14 @@ const SHORTCUTS: ShortcutDefinition[] = [
     labelKeys: { home: 'complex.title', menu: 'complex.title' },
     route: { name: 'Complex' },
     permission: 'complex',
+  },
+  {
+    id: 'downloads',
+    icon: 'tray-arrow-down',
+    labelKeys: { menu: 'clips.title' },
+    route: { name: 'Downloads' },
+    permission: 'cameras',
+    isAvailable: account => hasFeature(account, 'cameras'),
   },
   {
     id: 'callHistory',

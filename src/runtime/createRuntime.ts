@@ -10,6 +10,7 @@ import type { PlatformServices } from '../platform/PlatformServices';
 import type { PushGateway } from '../platform/PushGateway';
 import { api } from '../services/api';
 import { createApiClient } from '../services/apiClient';
+import { ClipDownloader } from '../services/ClipDownloader';
 import { createHttpClient } from '../services/httpClient';
 import { Session } from '../services/Session';
 import { type AppStore, createStore } from '../store/createStore';
@@ -24,6 +25,7 @@ export interface Runtime {
   store: AppStore;
   session: Session;
   i18n: I18n;
+  clipDownloader: ClipDownloader;
   /** Events of the socket. `ready` is emitted only after a reconnection. */
   serverEvents: Emitter<ServerEvent>;
   pushGateway: PushGateway;
@@ -50,6 +52,11 @@ export function createRuntime(
   });
   const apiClient = createApiClient(httpClient, session);
   const store: AppStore = createStore(platform.keyValueStorage, apiClient);
+  const clipDownloader = new ClipDownloader(
+    store,
+    apiClient,
+    platform.downloads,
+  );
   const i18n = createI18n(getLanguage());
   const serverEvents = new Emitter<ServerEvent>();
   const pushGateway = connectPushGateway(
@@ -75,9 +82,11 @@ export function createRuntime(
 
   function start(): () => void {
     const unsubscribe = store.subscribe(applySavedLanguage);
+    const stopDownloads = clipDownloader.start();
     const persistor = persistStore(store, null, () => session.restore());
     return () => {
       unsubscribe();
+      stopDownloads();
       persistor.pause();
     };
   }
@@ -88,6 +97,7 @@ export function createRuntime(
     store,
     session,
     i18n,
+    clipDownloader,
     serverEvents,
     pushGateway,
     start,

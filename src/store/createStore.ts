@@ -19,6 +19,7 @@ import type { ApiClient } from '../services/apiClient';
 import { cachePersistence } from './cachePersistence';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { downloadsSlice } from './downloadsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { cacheOwnerReducer, sessionSlice } from './sessionSlice';
 import { userDataSlice } from './userDataSlice';
@@ -28,6 +29,7 @@ const reducers = {
   cacheOwnerId: cacheOwnerReducer,
   clock: clockSlice.reducer,
   connectivity: connectivitySlice.reducer,
+  downloads: downloadsSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   userData: userDataSlice.reducer,
@@ -47,9 +49,9 @@ const retainCacheEntries: Middleware = () => next => action =>
   api.internalActions.removeQueryResult.match(action) ? action : next(action);
 
 /**
- * The cache, the preferences and the users' data are separate records, so a
- * keystroke in a form does not rewrite the cache. When the shape of one of the
- * last two changes, increment its version and add a migration.
+ * Each slice with a key is a separate record, so a keystroke in a form does not
+ * rewrite the cache. When the shape of such a slice changes, increment its
+ * version and add a migration.
  */
 export function createStore(
   storage: KeyValueStorage,
@@ -60,6 +62,15 @@ export function createStore(
 
   const rootReducer = combineReducers({
     ...reducers,
+    downloads: persistReducer(
+      {
+        ...storageConfig,
+        key: 'downloads',
+        version: 1,
+        migrate: createMigrate({}),
+      },
+      reducers.downloads,
+    ),
     preferences: persistReducer(
       {
         ...storageConfig,

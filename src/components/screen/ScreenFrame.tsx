@@ -12,6 +12,27 @@ export interface ScreenFrameProps extends HeaderProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.footer,
+        {
+          backgroundColor: colors.bar,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom + SPACING.md,
+        },
+      ]}
+    >
+      <Column gap="sm" style={CONTENT_COLUMN}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
 /** The header, the footer and the keyboard handling around scrolling content. */
 export function ScreenFrame({
   hasHeader = true,
@@ -42,22 +63,7 @@ export function ScreenFrame({
         <View style={{ height: insets.top }} />
       )}
       {children}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              backgroundColor: colors.bar,
-              borderColor: colors.border,
-              paddingBottom: insets.bottom + SPACING.md,
-            },
-          ]}
-        >
-          <Column gap="sm" style={CONTENT_COLUMN}>
-            {footer}
-          </Column>
-        </View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }
