@@ -6,7 +6,7 @@ import { createOffer } from '../offers';
 import type { ErasureFixture } from './ErasureFixture';
 
 export const createUserData: ErasureFixture = async (user, backend) => {
-  const token = randomUUID();
+  const token = `device-${randomUUID()}`;
   await user.api.put('/notifications/device', { token });
 
   // The outage leaves the user's phone in the queue of SMS.
@@ -15,7 +15,7 @@ export const createUserData: ErasureFixture = async (user, backend) => {
   await waitForJobs(backend.context.database, sendBroadcastSmsJob);
   backend.fakes.sms.faultMode = 'none';
 
-  const idempotencyKey = randomUUID();
+  const idempotencyKey = `key-${randomUUID()}`;
   await user.api.post(
     `/offers/${await createOffer(backend)}/join`,
     {},

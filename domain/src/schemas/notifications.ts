@@ -14,7 +14,7 @@ export const NOTIFICATION_KINDS = [
   'intercom_call',
 ] as const;
 
-export const INBOX_PAGE_SIZE = 15;
+export const INBOX_PAGE_SIZE = 10;
 
 export const notificationSchema = z.object({
   id: z.string(),

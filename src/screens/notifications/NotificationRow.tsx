@@ -29,7 +29,7 @@ export function NotificationRow({
   const number = contracts.find(({ id }) => id === contractId)?.number;
   const caption =
     contracts.length > 1 && number
-      ? `${formatDateTime(at)} · ${t('common.contractNumber', { number })}`
+      ? `${formatDateTime(at)} · ${t('common.contractNumber', { number }).replace(' ', '\u00a0')}`
       : formatDateTime(at);
   const description = `${t(`notifications.kinds.${kind}`)}: ${title}, ${caption}`;
 

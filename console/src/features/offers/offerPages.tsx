@@ -73,6 +73,7 @@ function OfferInputs(): ReactNode {
         {...SERVICE_PROPS}
         values={SERVICE_KINDS}
         helperText="offers.serviceHint"
+        sx={{ mb: 2 }}
       />
       <DateTimeInput source="startsAt" parse={parseLocalTime} isRequired />
       <DateTimeInput source="endsAt" parse={parseLocalTime} isRequired />
