@@ -8,6 +8,7 @@ export const DEV_ENVIRONMENT = {
   BILLING_TIMEOUT_MS: '5000',
   PAYMENT_TIMEOUT_MS: '5000',
   SMS_TIMEOUT_MS: '5000',
+  CALL_FORWARDING_DOOR_CODE: '5',
 };
 
 /** A cron expression for 31 February, which disables a scheduled job. */

@@ -4,6 +4,7 @@ import { findChromium } from './support/chromium';
 export default defineConfig({
   globalSetup: ['./support/buildPreview.ts', './support/buildConsole.ts'],
   outputDir: '../test-results',
+  testIgnore: 'integration/**',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

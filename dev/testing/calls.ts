@@ -26,3 +26,14 @@ export async function ringFlat(
     previewOffer: { sdp },
   };
 }
+
+export async function backdateCall(
+  backend: TestBackend,
+  { id }: { id: string },
+  seconds: number,
+): Promise<void> {
+  await backend.runSql(
+    'update calls set started_at = started_at - make_interval(secs => $2) where id = $1',
+    [id, seconds],
+  );
+}

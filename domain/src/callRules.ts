@@ -13,12 +13,14 @@ export type CallTrigger =
   /** The last user of the household has declined. */
   | 'decline'
   | 'openDoor'
+  | 'forward'
   | 'hangUp'
   /** The panel has hung up, or the gateway has lost the call. */
   | 'disconnect'
   | 'timeout';
 
 export const RING_TIMEOUT_MS = 30_000;
+export const FORWARDING_DELAY_MS = 5_000;
 export const MAX_CALL_DURATION_MS = 300_000;
 
 const CALL_TRANSITIONS: Record<
@@ -29,6 +31,7 @@ const CALL_TRANSITIONS: Record<
     answer: 'answered',
     decline: 'declined',
     openDoor: 'ended',
+    forward: 'ended',
     disconnect: 'missed',
     timeout: 'missed',
   },

@@ -66,7 +66,7 @@ export class CallDevice extends AppDriver {
 
   async openCallHistory() {
     await this.openTab('Menu');
-    await this.getButton('Call history').click();
+    await this.getButton('Intercom calls').click();
   }
 
   /** Waits until the newest connection decodes video, and the screen plays it. */

@@ -5,11 +5,15 @@ import { startBackend } from '../../dev/startBackend';
 import { createTestDatabase } from '../../dev/testing/testDatabase';
 
 /** Starts a database, the server with its fakes, and the built preview. */
-export async function startEnvironment() {
+export async function startEnvironment(variables?: Record<string, string>) {
   const database = await createTestDatabase();
   const port = await findFreePort();
   const previewUrl = `http://127.0.0.1:${port}`;
-  const backend = await startBackend({ databaseUrl: database.url, previewUrl });
+  const backend = await startBackend({
+    databaseUrl: database.url,
+    environment: variables,
+    previewUrl,
+  });
   const previewServer = await preview(
     mergeConfig(createServerConfig({ port, apiUrl: backend.apiUrl }), {
       build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
@@ -21,6 +25,7 @@ export async function startEnvironment() {
   return {
     previewUrl,
     apiUrl: backend.apiUrl,
+    databaseUrl: database.url,
     controlUrl: backend.controlUrl,
     async close() {
       await previewServer.close();

@@ -3,7 +3,10 @@ import { type CountryCode, isSupportedCountry } from '@domivo/domain/phone';
 import { parseCronItem } from 'graphile-worker';
 import { z } from 'zod';
 import { tmForumConfigSchema } from './integrations/billing/tmForum';
-import { turnConfigSchema } from './integrations/calls/turn';
+import {
+  CALL_VARIABLE_GROUPS,
+  callConfigSchema,
+} from './integrations/calls/callConfig';
 import {
   baseUrlSchema,
   createListSchema,
@@ -68,7 +71,7 @@ export const configSchema = z.object({
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,
   ...kannelConfigSchema.shape,
-  ...turnConfigSchema.shape,
+  ...callConfigSchema.shape,
   ...mediaConfigSchema.shape,
   ...localDiskConfigSchema.shape,
 });
@@ -84,6 +87,9 @@ export const productionConfigSchema = configSchema.extend({
 
 export class ConfigError extends Error {}
 
+/** The optional variables of a group are set together or not at all. */
+const VARIABLE_GROUPS: (keyof Config)[][] = [...CALL_VARIABLE_GROUPS];
+
 /**
  * Throws one ConfigError that lists every invalid variable of `environment`,
  * without its value. An empty variable counts as unset.
@@ -98,10 +104,16 @@ export function loadConfig(
   const result = schema.safeParse(variables, {
     error: issue => (issue.input === undefined ? 'is not set' : undefined),
   });
-  if (!result.success) {
-    const lines = result.error.issues.map(
+  const lines = [
+    ...(result.error?.issues ?? []).map(
       issue => `  ${String(issue.path[0])}: ${issue.message}`,
-    );
+    ),
+    ...VARIABLE_GROUPS.filter(group => group.some(name => name in variables))
+      .flat()
+      .filter(name => !(name in variables))
+      .map(name => `  ${name}: is not set`),
+  ];
+  if (!result.success || lines.length > 0) {
     throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
   }
   return result.data;

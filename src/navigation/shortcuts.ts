@@ -112,7 +112,7 @@ const SHORTCUTS: ShortcutDefinition[] = [
   {
     id: 'callHistory',
     icon: 'phone-log-outline',
-    labelKeys: { menu: 'calls.historyTitle' },
+    labelKeys: { menu: 'calls.title' },
     route: { name: 'CallHistory' },
     permission: 'doors',
     isAvailable: account => hasFeature(account, 'calls'),

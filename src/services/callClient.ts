@@ -12,6 +12,8 @@ export interface CallClient {
   /** Exchanges a receive-only offer for its answer. */
   createPreview(offerSdp: string): Promise<string>;
   answerCall(answerSdp: string): Promise<unknown>;
+  /** Tells the server that the call is on screen, so it is not forwarded. */
+  presentCall(): Promise<unknown>;
   declineCall(): Promise<unknown>;
   hangUpCall(): Promise<unknown>;
 }
@@ -35,15 +37,19 @@ export function createCallClient(
     );
   }
 
-  /** Commands are sent in order, so a hang-up cannot overtake its answer. */
-  function sendCommand(name: string, body: object = {}): Promise<unknown> {
+  function postCommand(name: string, body: object = {}): Promise<unknown> {
+    return sendRequest({
+      method: 'POST',
+      url: `${url}/${name}`,
+      body,
+      responseSchema: z.unknown(),
+    });
+  }
+
+  /** These commands are sent in order, so a hang-up cannot overtake its answer. */
+  function enqueueCommand(name: string, body?: object): Promise<unknown> {
     lastCommand = Promise.allSettled([lastCommand]).then(() =>
-      sendRequest({
-        method: 'POST',
-        url: `${url}/${name}`,
-        body,
-        responseSchema: z.unknown(),
-      }),
+      postCommand(name, body),
     );
     return lastCommand;
   }
@@ -59,8 +65,9 @@ export function createCallClient(
       });
       return sdp;
     },
-    answerCall: sdp => sendCommand('answer', { sdp }),
-    declineCall: () => sendCommand('decline'),
-    hangUpCall: () => sendCommand('hang-up'),
+    answerCall: sdp => enqueueCommand('answer', { sdp }),
+    presentCall: () => postCommand('present'),
+    declineCall: () => enqueueCommand('decline'),
+    hangUpCall: () => enqueueCommand('hang-up'),
   };
 }

@@ -32,6 +32,10 @@ export class FakeCallGateway implements CallGateway {
         this.recordCommand(callId, `end:${reason}`);
         await this.closeCall(callId);
       },
+      forwardCall: async (callId, phones) => {
+        this.recordCommand(callId, `forward:${phones}`);
+        await this.closeCall(callId);
+      },
       close: async () => {
         if (this.listener === listener) {
           this.listener = undefined;

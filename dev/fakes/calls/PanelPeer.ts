@@ -69,11 +69,7 @@ export class PanelPeer {
     sdp: string,
   ): Promise<void> {
     try {
-      // A ".local" candidate starts mDNS, and an ICE-lite peer needs none.
-      await this.connection.setRemoteDescription({
-        type,
-        sdp: sdp.replaceAll(/^a=candidate:.*\r?\n/gm, ''),
-      });
+      await this.connection.setRemoteDescription({ type, sdp });
     } catch {
       throw new IntegrationError(`the panel refused the SDP of type=${type}`);
     }

@@ -20,10 +20,20 @@ function createCallCase(
 }
 
 export const accessCases: AccessCases = {
+  'GET /call-forwarding': createContractCase(
+    CONTRACT_ROLES,
+    '/call-forwarding',
+  ),
+  'PUT /call-forwarding': createContractCase(
+    CONTRACT_ROLES,
+    '/call-forwarding',
+    { enabled: true },
+  ),
   'GET /calls': createContractCase(CONTRACT_ROLES, '/calls'),
   'GET /calls/{id}': createCallCase(''),
   'POST /calls/{id}/preview': createCallCase('/preview', 'previewOffer'),
   'POST /calls/{id}/answer': createCallCase('/answer', 'answer'),
+  'POST /calls/{id}/present': createCallCase('/present'),
   'POST /calls/{id}/decline': createCallCase('/decline'),
   'POST /calls/{id}/hang-up': createCallCase('/hang-up'),
 };

@@ -18,6 +18,8 @@ export const intercomCallSchema = z.object({
   doorId: idSchema,
   state: z.enum(CALL_STATES),
   doorOpened: z.boolean(),
+  /** The call ended here by going to a phone, where its outcome is unknown. */
+  isForwarded: z.boolean(),
   startedAt: instantSchema,
   answeredAt: instantSchema.nullable(),
   endedAt: instantSchema.nullable(),
@@ -55,7 +57,34 @@ export const sessionDescriptionSchema = z.object({
     .regex(/^v=0\r?\n[\t\n\r -~]+$/),
 });
 
+export const callForwardingSchema = z.object({
+  enabled: z.boolean(),
+  phone: z.string().nullable(),
+  /** The keys that open the door; null when the operator has no forwarding. */
+  doorCode: z.string().nullable(),
+});
+
+export const callForwardingSettingSchema = contractScopeSchema.extend({
+  enabled: z.boolean(),
+});
+
+/** `id` is the intercom's. */
+export const sipAccountRecordSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  buildingAddress: z.string(),
+  sipUsername: z.string().nullable(),
+  issuedAt: instantSchema.nullable(),
+});
+
+export const sipCredentialsSchema = z.object({
+  username: z.string(),
+  password: z.string(),
+});
+
 export type IntercomCall = z.output<typeof intercomCallSchema>;
 export type IceServer = z.output<typeof iceServerSchema>;
 export type CallDetail = z.output<typeof callDetailSchema>;
 export type SessionDescription = z.output<typeof sessionDescriptionSchema>;
+export type CallForwarding = z.output<typeof callForwardingSchema>;
+export type SipCredentials = z.output<typeof sipCredentialsSchema>;

@@ -3,6 +3,7 @@ import type { Config } from '../config';
 import type { BillingGateway } from './billing/BillingGateway';
 import { createTmForumGateway } from './billing/tmForum';
 import type { CallGateway } from './calls/CallGateway';
+import { createJanusGateway } from './calls/janus';
 import type { DoorController } from './doors/DoorController';
 import { createHttpDoorController } from './doors/httpDoorController';
 import type { FileStorage } from './files/FileStorage';
@@ -35,7 +36,7 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     doorController: createHttpDoorController(),
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
-    callGateway: null,
+    callGateway: createJanusGateway(config),
     mediaServer: createFlussonicServer(config),
     fileStorage: createLocalDiskStorage(config),
   };

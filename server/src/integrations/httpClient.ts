@@ -9,6 +9,8 @@ export interface HttpRequest {
   query?: Record<string, string | undefined>;
   headers?: Record<string, string>;
   jsonBody?: object;
+  /** Needs a content-type in `headers`. */
+  textBody?: string;
   /** Covers the connection, the headers and the whole response body. */
   timeoutMs: number;
   signal?: AbortSignal;
@@ -70,7 +72,7 @@ export async function sendRequest(request: HttpRequest): Promise<HttpResponse> {
         ...(jsonBody && { 'content-type': 'application/json' }),
         ...request.headers,
       },
-      body: jsonBody && JSON.stringify(jsonBody),
+      body: jsonBody ? JSON.stringify(jsonBody) : request.textBody,
       redirect: 'manual',
       signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
     });

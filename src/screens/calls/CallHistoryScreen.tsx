@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { RefreshButton } from '../../components/screen/RefreshButton';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGetCallsInfiniteQuery } from '../../services/endpoints/callsApi';
 import { listPageItems } from '../../services/paging';
 import { CallRow } from './CallRow';
+import { ForwardingCard } from './ForwardingCard';
 
 export function CallHistoryScreen({
   navigation,
@@ -21,7 +23,7 @@ export function CallHistoryScreen({
 
   return (
     <ListScreen
-      title={t('calls.historyTitle')}
+      title={t('calls.title')}
       subtitle={address}
       headerAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
@@ -29,6 +31,7 @@ export function CallHistoryScreen({
       paging={query}
       renderItem={call => <CallRow call={call} />}
     >
+      <ForwardingCard contractId={contractId} />
       <QueryState
         query={query}
         emptyState={{
@@ -41,7 +44,9 @@ export function CallHistoryScreen({
             onPress: () => navigation.popTo('Tabs', { screen: 'Access' }),
           },
         }}
-      />
+      >
+        {() => <SectionTitle title={t('calls.historyTitle')} />}
+      </QueryState>
     </ListScreen>
   );
 }

@@ -13,6 +13,7 @@ const OUTCOME_STYLES: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
   missed: { icon: 'phone-missed-outline', tone: 'error' },
   answeredElsewhere: { icon: 'cellphone-check', tone: 'primary' },
   doorOpened: { icon: 'door-open', tone: 'success' },
+  forwarded: { icon: 'phone-forward-outline', tone: 'primary' },
   ended: { icon: 'phone-hangup-outline', tone: 'muted' },
   failed: { icon: 'phone-alert-outline', tone: 'warning' },
 };

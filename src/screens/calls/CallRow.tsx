@@ -12,11 +12,15 @@ const RESULT_STYLES = {
   ringing: { icon: 'phone-ring-outline', tone: 'primary' },
   answered: { icon: 'phone-incoming-outline', tone: 'success' },
   doorOpened: { icon: 'door-open', tone: 'success' },
+  forwarded: { icon: 'phone-forward-outline', tone: 'primary' },
   declined: { icon: 'phone-hangup-outline', tone: 'muted' },
   missed: { icon: 'phone-missed-outline', tone: 'error' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 function getCallResult(call: IntercomCall): keyof typeof RESULT_STYLES {
+  if (call.isForwarded) {
+    return 'forwarded';
+  }
   if (call.state !== 'ended') {
     return call.state;
   }

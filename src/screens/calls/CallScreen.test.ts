@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import {
   failWithNetworkError,
   ProblemResponse,
@@ -30,6 +31,7 @@ beforeEach(async () => {
     doorId: DOOR_ID,
     state: 'ringing',
     doorOpened: false,
+    isForwarded: false,
     startedAt: SERVER_TIME,
     answeredAt: null,
     endedAt: null,
@@ -178,4 +180,17 @@ it('is silent after Decline, even when the request fails', async () => {
   expect(app.api.listRequests(`POST ${CALL_PATH}/decline`)).toHaveLength(1);
   expect(screen.queryByText('Entrance 2')).toBeNull();
   expectMediaReleased();
+});
+
+it('prevents forwarding only once the app is in the foreground', async () => {
+  const route = `POST ${CALL_PATH}/present`;
+  app.api.routes[route] = () => '';
+  AppState.currentState = 'background';
+  await emitCallEvent();
+  expect(app.api.listRequests(route)).toEqual([]);
+
+  AppState.currentState = 'active';
+  await app.emitAppState('active');
+  await advanceTime(10_000);
+  expect(app.api.listRequests(route)).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { type CallDetail, isCallActive, RING_TIMEOUT_MS } from '@domivo/domain';
+import { AppState } from 'react-native';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { CallStream } from '../../platform/WebRtc';
 import { type ApiError, toApiError } from '../../services/apiError';
@@ -10,7 +11,12 @@ const POLL_INTERVAL_MS = 4_000;
 const OUTCOME_DISPLAY_MS = 3_000;
 
 export type CallOutcome =
-  'missed' | 'answeredElsewhere' | 'doorOpened' | 'ended' | 'failed';
+  | 'missed'
+  | 'answeredElsewhere'
+  | 'doorOpened'
+  | 'forwarded'
+  | 'ended'
+  | 'failed';
 
 export interface CallView {
   /** Null until the server has confirmed that the call is ringing. */
@@ -47,6 +53,9 @@ function getRingOutcome(call: CallDetail): CallOutcome {
   if (call.answeredAt) {
     return 'answeredElsewhere';
   }
+  if (call.isForwarded) {
+    return 'forwarded';
+  }
   if (call.doorOpened) {
     return 'doorOpened';
   }
@@ -57,6 +66,7 @@ function getRingOutcome(call: CallDetail): CallOutcome {
 export class CallSession {
   private view = INITIAL_CALL_VIEW;
   private isStopped = false;
+  private isPresented = false;
   private preview?: MediaConnection;
   private conversation?: MediaConnection;
   private stopAudio?: () => void;
@@ -181,6 +191,16 @@ export class CallSession {
       this.updateView({ call });
       this.switchAudio(this.platform.callAudio.startRingtone);
       void this.startPreview(call);
+    }
+    void this.reportPresentation();
+  }
+
+  private async reportPresentation(): Promise<void> {
+    if (!this.isPresented && AppState.currentState === 'active') {
+      const [{ status }] = await Promise.allSettled([
+        this.client.presentCall(),
+      ]);
+      this.isPresented = status === 'fulfilled';
     }
   }
 

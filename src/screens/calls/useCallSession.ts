@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { createCallClient } from '../../services/callClient';
+import { subscribeToForeground } from '../../utils/subscribeToForeground';
 import { CallSession, type CallView } from './CallSession';
 
 export interface ActiveCall {
@@ -26,14 +27,18 @@ export function useCallSession(
         onDismiss: () => handleDismiss(),
       },
     );
-    const unsubscribe = serverEvents.subscribe(event => {
+    const unsubscribeFromEvents = serverEvents.subscribe(event => {
       if (event.type === 'call.updated' && event.callId === callId) {
         void session.refreshCall();
       }
     });
+    const unsubscribeFromForeground = subscribeToForeground(() =>
+      session.refreshCall(),
+    );
     session.start();
     return () => {
-      unsubscribe();
+      unsubscribeFromEvents();
+      unsubscribeFromForeground();
       session.stop();
     };
   }, [callId, platform, serverEvents, store]);

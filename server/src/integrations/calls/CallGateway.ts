@@ -24,6 +24,8 @@ export interface CallConnection {
   acceptCall(callId: string, answerSdp: string): Promise<void>;
   /** Rejects or hangs up the call. It has no effect on a call that has ended. */
   endCall(callId: string, reason: RejectionReason): Promise<void>;
+  /** Hands a ringing call to the trunk, which rings the E.164 `phones` at once. */
+  forwardCall(callId: string, phones: string[]): Promise<void>;
   /** Ends every call of this connection. */
   close(): Promise<void>;
 }

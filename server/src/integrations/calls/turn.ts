@@ -1,21 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { type IceServer, MAX_CALL_DURATION_MS } from '@domivo/domain';
-import { z } from 'zod';
-import { createListSchema } from '../configFields';
-
-export const turnConfigSchema = z.object({
-  TURN_URLS: createListSchema(
-    z.string().regex(/^turns?:\S+$/, 'expected turn: or turns: URLs'),
-  ).optional(),
-  TURN_SECRET: z.string().min(32).optional(),
-});
+import type { CallConfig } from './callConfig';
 
 /** Covers the longest call and a difference between the servers' clocks. */
 const CREDENTIAL_TTL_MS = 2 * MAX_CALL_DURATION_MS;
 
 /** Issues the time-limited credentials of coturn's `use-auth-secret` mode. */
 export function createIceServers(
-  { TURN_URLS, TURN_SECRET }: z.output<typeof turnConfigSchema>,
+  { TURN_URLS, TURN_SECRET }: CallConfig,
   callId: string,
 ): IceServer[] {
   if (!TURN_URLS || !TURN_SECRET) {

@@ -8,6 +8,7 @@ import type {
 } from '../../integrations/calls/CallGateway';
 import type { ServerContext } from '../../ServerContext';
 import { createCall } from './creation';
+import { listForwardingPhones } from './forwarding';
 import { advanceCall, type LockedCall } from './transitions';
 
 /** Finds door openings, and repeats a reconciliation that has failed. */
@@ -34,13 +35,14 @@ function getRejectionReason(call: LockedCall | undefined): RejectionReason {
  */
 export class GatewayRelay {
   isConnected = false;
-  private connection?: CallConnection;
+  /** A call can arrive before the connection has finished opening. */
+  private connection?: Promise<CallConnection>;
   private readonly legs = new Map<string, CallLeg>();
 
   constructor(private readonly context: ServerContext) {}
 
   async connect(gateway: CallGateway): Promise<void> {
-    this.connection = await gateway.connect({
+    this.connection = gateway.connect({
       onIncomingCall: panelCall => {
         this.legs.set(panelCall.id, {
           panelCall,
@@ -56,6 +58,7 @@ export class GatewayRelay {
         this.isConnected = false;
       },
     });
+    await this.connection;
     this.isConnected = true;
   }
 
@@ -63,7 +66,7 @@ export class GatewayRelay {
     const { connection } = this;
     this.connection = undefined;
     this.isConnected = false;
-    await connection?.close();
+    await (await connection?.catch(() => null))?.close();
     const legs = [...this.legs.values()];
     this.legs.clear();
     await Promise.all(legs.map(leg => leg.queue));
@@ -111,6 +114,10 @@ export class GatewayRelay {
       id,
       leg.isDisconnected ? 'disconnect' : undefined,
     );
+    if (call?.isForwarded) {
+      const phones = await listForwardingPhones(this.context.database, id);
+      await this.sendCommand(connection => connection.forwardCall(id, phones));
+    }
     if (!call || !isCallActive(call.state)) {
       return this.endLeg(id, getRejectionReason(call));
     }
@@ -138,7 +145,7 @@ export class GatewayRelay {
   ): Promise<boolean> {
     return attemptIntegration(
       this.context.logger,
-      async () => this.connection && command(this.connection),
+      async () => this.connection && command(await this.connection),
     );
   }
 }

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { startBackend } from '../../../../dev/startBackend';
 import { createApiClient } from '../../../../dev/testing/apiClient';
-import { ringFlat } from '../../../../dev/testing/calls';
+import { backdateCall, ringFlat } from '../../../../dev/testing/calls';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
@@ -31,13 +31,6 @@ function expectCommands({ id }, expectedCommands) {
   return expect
     .poll(() => callGateway.listCommands(id))
     .toEqual(expectedCommands);
-}
-
-function backdateCall({ id }, seconds) {
-  return backend.runSql(
-    'update calls set started_at = started_at - make_interval(secs => $2) where id = $1',
-    [id, seconds],
-  );
 }
 
 async function createFlatmate(resident) {
@@ -140,7 +133,7 @@ test('a decline silences one user, and the last signed-in user declines the call
 
 test('after 30 s a call is missed, with one notification, and cannot be answered', async () => {
   const { owner, call } = await startCall();
-  await backdateCall(call, 45);
+  await backdateCall(backend, call, 45);
 
   expect(await getCall(owner, call)).toMatchObject({
     state: 'missed',
@@ -166,7 +159,7 @@ test('a conversation ends after its maximum duration', async () => {
   const { owner, call } = await startCall();
   await owner.api.post(`${call.path}/answer`, call.answer);
   await expectCommands(call, ['accept']);
-  await backdateCall(call, 300);
+  await backdateCall(backend, call, 300);
 
   await expectCommands(call, ['accept', 'end:unanswered']);
 });

@@ -63,7 +63,7 @@ export async function declineCall(
   if (ringingSessionCount === 0) {
     await applyTrigger(transaction, call, 'decline');
   } else {
-    await saveCall(transaction, call, { declinedUserIds });
+    await saveCall(transaction, call, { declinedUserIds, isPresented: true });
     await publishCallEvent(transaction, 'call.updated', call.id);
   }
 }
@@ -77,4 +77,11 @@ export async function hangUpCall(
   if (call.answerSessionId === sessionId) {
     await applyTrigger(transaction, call, 'hangUp');
   }
+}
+
+export async function markCallPresented(
+  transaction: Transaction,
+  call: LockedCall,
+): Promise<void> {
+  await saveCall(transaction, call, { isPresented: true });
 }

@@ -12,5 +12,11 @@ export function getCallNotificationTitle(
       ru: `Пропущенный звонок в домофон: ${intercomName}`,
     };
   }
+  if (call.isForwarded) {
+    return {
+      en: `Intercom call forwarded to a phone: ${intercomName}`,
+      ru: `Звонок в домофон переведён на телефон: ${intercomName}`,
+    };
+  }
   return null;
 }

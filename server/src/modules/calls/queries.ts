@@ -35,6 +35,7 @@ const CALL_FIELDS = {
   doorId: intercoms.doorId,
   state: calls.state,
   doorOpened: calls.doorOpened,
+  isForwarded: calls.isForwarded,
   startedAt: selectIsoInstant(contractCalls.startedAt),
   answeredAt: selectIsoInstant(calls.answeredAt) as SQL<string | null>,
   endedAt: selectIsoInstant(calls.endedAt) as SQL<string | null>,

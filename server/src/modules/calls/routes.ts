@@ -10,6 +10,7 @@ import { runTransaction, type Transaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { ProblemError, requireFound } from '../../http/problems';
 import { attemptIntegration } from '../../integrations/attempt';
+import { removeCandidates } from '../../integrations/calls/sdp';
 import { createIceServers } from '../../integrations/calls/turn';
 import type { ServerContext } from '../../ServerContext';
 import type { Principal } from '../sessions/tokens';
@@ -17,7 +18,13 @@ import {
   type AttemptLimit,
   consumeAttempt,
 } from '../verification/attemptLimits';
-import { answerCall, assertRinging, declineCall, hangUpCall } from './commands';
+import {
+  answerCall,
+  assertRinging,
+  declineCall,
+  hangUpCall,
+  markCallPresented,
+} from './commands';
 import { prepareCallQueries } from './queries';
 import { lockCall, type LockedCall } from './transitions';
 
@@ -35,6 +42,11 @@ const PREVIEW_LIMIT: AttemptLimit = {
 };
 
 const SIMPLE_COMMANDS: [string, string, CallCommand][] = [
+  [
+    'present',
+    'Report a call on screen, which prevents its forwarding',
+    markCallPresented,
+  ],
   ['decline', "Stop a call ringing on the user's devices", declineCall],
   ['hang-up', 'End a call that this device answered', hangUpCall],
 ];
@@ -114,7 +126,10 @@ export function registerCallRoutes(app: HttpApp, context: ServerContext): void {
       await consumeAttempt(context, PREVIEW_LIMIT, `${userId}:${call.id}`);
       let sdp: string | undefined;
       await attemptIntegration(logger, async () => {
-        sdp = await callGateway?.createPreviewConnection(call, body.sdp);
+        sdp = await callGateway?.createPreviewConnection(
+          call,
+          removeCandidates(body.sdp),
+        );
       });
       if (!sdp) {
         throw new ProblemError(
@@ -138,7 +153,7 @@ export function registerCallRoutes(app: HttpApp, context: ServerContext): void {
     },
     async ({ principal, params, body }, reply) => {
       await runCommand(principal, params.id, (transaction, call) =>
-        answerCall(transaction, call, principal, body.sdp),
+        answerCall(transaction, call, principal, removeCandidates(body.sdp)),
       );
       return reply.code(204).send(null);
     },

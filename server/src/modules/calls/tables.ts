@@ -3,15 +3,17 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  foreignKey,
   index,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
-import { defineContractColumn } from '../contracts/tables';
+import { contractLinks, defineContractColumn } from '../contracts/tables';
 import { intercoms } from '../doors/tables';
 
 export const callStateEnum = pgEnum('call_state', CALL_STATES);
@@ -25,6 +27,9 @@ export const calls = pgTable(
       .references(() => intercoms.id, { onDelete: 'cascade' }),
     state: callStateEnum().notNull().default('ringing'),
     doorOpened: boolean().notNull().default(false),
+    /** Whether a device has shown the call in the foreground. */
+    isPresented: boolean().notNull().default(false),
+    isForwarded: boolean().notNull().default(false),
     startedAt: defineInstantColumn().notNull().defaultNow(),
     answeredAt: defineInstantColumn(),
     /** Null while the call is active. */
@@ -64,5 +69,30 @@ export const contractCalls = pgTable(
     ),
   ],
 );
+
+/** A row is deleted with its link: on contract closure and on data deletion. */
+export const callForwardings = pgTable(
+  'call_forwardings',
+  { contractId: uuid().notNull(), userId: uuid().notNull() },
+  table => [
+    primaryKey({ columns: [table.contractId, table.userId] }),
+    foreignKey({
+      name: 'call_forwardings_link_fk',
+      columns: [table.userId, table.contractId],
+      foreignColumns: [contractLinks.userId, contractLinks.contractId],
+    }).onDelete('cascade'),
+  ],
+);
+
+/** Kamailio reads this table to authenticate panels. */
+export const sipAccounts = pgTable('sip_accounts', {
+  intercomId: uuid()
+    .primaryKey()
+    .references(() => intercoms.id, { onDelete: 'cascade' }),
+  username: text().notNull().unique('sip_accounts_username_key'),
+  /** The digest authentication hash: MD5 of "username:realm:password". */
+  ha1: text('ha1').notNull(),
+  issuedAt: defineInstantColumn().notNull(),
+});
 
 export type CallRecord = typeof calls.$inferSelect;

@@ -15,6 +15,7 @@ import {
 import type { ServerContext } from '../../ServerContext';
 import { doorCommands, intercoms } from '../doors/tables';
 import { notifyUsers } from '../notifications/service';
+import { isForwardingDue, listForwardingPhones } from './forwarding';
 import { getCallNotificationTitle } from './messages';
 import { CALL_ELAPSED_MS } from './queries';
 import { listCallRecipients, publishCallEvent } from './recipients';
@@ -126,13 +127,23 @@ export async function lockCall(
 
 /** Applies what is due, then `trigger`. Returns undefined for a deleted call. */
 export function advanceCall(
-  { database }: ServerContext,
+  { database, config }: ServerContext,
   callId: string,
   trigger?: CallTrigger,
 ): Promise<LockedCall | undefined> {
   return runTransaction(database, async transaction => {
     const call = await lockCall(transaction, callId);
-    return call && trigger ? applyTrigger(transaction, call, trigger) : call;
+    if (call && trigger) {
+      return applyTrigger(transaction, call, trigger);
+    }
+    if (
+      call &&
+      isForwardingDue(config, call) &&
+      (await listForwardingPhones(transaction, callId)).length > 0
+    ) {
+      return applyTrigger(transaction, call, 'forward', { isForwarded: true });
+    }
+    return call;
   });
 }
 

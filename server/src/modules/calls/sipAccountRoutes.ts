@@ -1,0 +1,59 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { sipAccountRecordSchema, sipCredentialsSchema } from '@domivo/domain';
+import { eq } from 'drizzle-orm';
+import { NOW } from '../../database/columns';
+import type { HttpApp } from '../../http/app';
+import { SIP_REALM } from '../../integrations/calls/callConfig';
+import type { ServerContext } from '../../ServerContext';
+import { buildings } from '../addresses/tables';
+import { intercoms } from '../doors/tables';
+import { filterByText } from '../staff/filters';
+import { registerStaffAction, registerStaffResource } from '../staff/resources';
+import { sipAccounts } from './tables';
+
+// Panels limit these fields to as few as 16 characters.
+const USERNAME_BYTES = 6;
+const PASSWORD_BYTES = 12;
+
+export function registerSipAccountRoutes(
+  app: HttpApp,
+  context: ServerContext,
+): void {
+  const resource = registerStaffResource(app, context, {
+    name: 'sip-accounts',
+    table: intercoms,
+    itemSchema: sipAccountRecordSchema,
+    fields: {
+      buildingAddress: buildings.address,
+      sipUsername: sipAccounts.username,
+      issuedAt: sipAccounts.issuedAt,
+    },
+    joins: [
+      [buildings, eq(buildings.id, intercoms.buildingId)],
+      [sipAccounts, eq(sipAccounts.intercomId, intercoms.id)],
+    ],
+    orderBy: [buildings.address, intercoms.name],
+    filters: {
+      q: filterByText(intercoms.name, buildings.address, sipAccounts.username),
+    },
+  });
+
+  registerStaffAction(resource, {
+    action: 'issue-credentials',
+    summary: "Replace a panel's SIP credentials, and return them once",
+    response: sipCredentialsSchema,
+    async apply(transaction, { record }) {
+      const username = randomBytes(USERNAME_BYTES).toString('hex');
+      const password = randomBytes(PASSWORD_BYTES).toString('base64url');
+      const ha1 = createHash('md5')
+        .update(`${username}:${SIP_REALM}:${password}`)
+        .digest('hex');
+      const values = { username, ha1, issuedAt: NOW };
+      await transaction
+        .insert(sipAccounts)
+        .values({ ...values, intercomId: record.id })
+        .onConflictDoUpdate({ target: sipAccounts.intercomId, set: values });
+      return { username, password };
+    },
+  });
+}

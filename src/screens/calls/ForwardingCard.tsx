@@ -1,0 +1,53 @@
+import { formatPhone } from '@domivo/domain/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { SectionCard } from '../../components/SectionCard';
+import { SwitchRow } from '../../components/SwitchRow';
+import { showToast } from '../../components/ToastHost';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import {
+  useGetCallForwardingQuery,
+  useSaveCallForwardingMutation,
+} from '../../services/endpoints/callsApi';
+
+/** Renders nothing for an operator without a trunk or a user without a phone. */
+export function ForwardingCard({
+  contractId,
+}: {
+  contractId: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const forwarding = useGetCallForwardingQuery(contractId).currentData;
+  const [saveForwarding] = useSaveCallForwardingMutation();
+  if (!forwarding?.doorCode || !forwarding.phone) {
+    return null;
+  }
+
+  async function saveSetting(enabled: boolean): Promise<void> {
+    const { error } = await saveForwarding({ contractId, enabled });
+    if (error) {
+      showToast('error', getErrorMessage(error));
+    }
+  }
+
+  return (
+    <SectionCard>
+      <SwitchRow
+        label={t('calls.forwarding')}
+        description={t('calls.forwardingHint', {
+          phone: formatPhone(forwarding.phone),
+        })}
+        isOn={forwarding.enabled}
+        onChange={saveSetting}
+      />
+      {forwarding.enabled && (
+        <Notice
+          icon="dialpad"
+          message={t('calls.doorCodeHint', { code: forwarding.doorCode })}
+        />
+      )}
+    </SectionCard>
+  );
+}
