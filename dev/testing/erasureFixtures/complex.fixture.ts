@@ -1,5 +1,10 @@
 import { expect } from 'vitest';
-import { confirmMembership, createMeter } from '../complex';
+import {
+  confirmMembership,
+  createMeter,
+  MANAGEMENT_REQUEST_BODY,
+} from '../complex';
+import { uploadPhoto } from '../photos';
 import type { ErasureFixture } from './ErasureFixture';
 
 export const createUserData: ErasureFixture = async (user, backend) => {
@@ -9,5 +14,12 @@ export const createUserData: ErasureFixture = async (user, backend) => {
     value: 121,
   });
   expect(response.status).toBeLessThan(300);
-  return [];
+
+  const text = 'The erasable tap in my kitchen leaks';
+  await user.api.post('/complex/requests', {
+    ...MANAGEMENT_REQUEST_BODY,
+    text,
+    photoUrls: [(await uploadPhoto(user.api)).url],
+  });
+  return [text];
 };

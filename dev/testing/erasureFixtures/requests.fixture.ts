@@ -27,15 +27,16 @@ export const createUserData: ErasureFixture = async (user, backend) => {
   });
   await uploadPhoto(api);
 
+  const comment = createText('Service request comment');
   const requestId = getCreatedId(
     await api.post('/requests', {
       ...(await createSuspensionBody(api)),
-      comment: createText('Service request comment'),
+      comment,
     }),
   );
   await agent.api.post(`/staff/service-requests/${requestId}/change-status`, {
     status: 'rejected',
-    reason: createText('Rejection reason'),
+    reason: `You wrote: ${comment}`,
   });
 
   // The member's stored response must not quote the user's earlier reply.

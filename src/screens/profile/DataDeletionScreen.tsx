@@ -1,4 +1,3 @@
-import { hasPermission } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -12,7 +11,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { useAccount } from '../../hooks/useAccount';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
-import { useNavigateInContract } from '../../navigation/ContractNavigationProvider';
+import type { RootScreenProps } from '../../navigation/routes';
 import {
   useGetProfileQuery,
   useRequestDataDeletionMutation,
@@ -41,29 +40,23 @@ const SECTIONS = [
   },
 ] as const;
 
-export function DataDeletionScreen(): ReactNode {
+export function DataDeletionScreen({
+  navigation,
+}: RootScreenProps<'DataDeletion'>): ReactNode {
   const { t } = useTranslation();
-  const { contract, contracts } = useAccount();
-  const navigateInContract = useNavigateInContract();
+  const { contract } = useAccount();
   const query = useGetProfileQuery();
   const [triggerRequest, attempt] = useRequestDataDeletionMutation();
   const requestDeletion = useIdempotentMutation(triggerRequest);
   const request = query.currentData?.deletionRequest;
-  const ticketContract = contracts.find(
-    ({ id, role }) =>
-      id === request?.contractId && hasPermission(role, 'support'),
-  );
 
   const footer = request ? (
-    ticketContract && (
+    contract && (
       <Button
         label={t('profile.deletion.openTicket')}
         variant="secondary"
         onPress={() =>
-          navigateInContract({
-            contractId: ticketContract.id,
-            route: { name: 'Ticket', params: { ticketId: request.ticketId } },
-          })
+          navigation.navigate('Ticket', { ticketId: request.ticketId })
         }
       />
     )
