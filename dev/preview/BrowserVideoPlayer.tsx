@@ -8,6 +8,9 @@ import {
 } from 'react';
 import type { VideoPlayerProps } from '../../src/platform/VideoPlayer';
 
+/** By default hls.js buffers ten minutes of a stream with a low bit rate. */
+const MAX_BUFFER_SECONDS = 30;
+
 const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',
   width: '100%',
@@ -28,7 +31,7 @@ export function BrowserVideoPlayer({
   const reportInterruption = useEffectEvent(onInterruption);
 
   useEffect(() => {
-    const hls = new Hls();
+    const hls = new Hls({ maxMaxBufferLength: MAX_BUFFER_SECONDS });
     hls.on(Hls.Events.ERROR, (_event, { fatal, response }) => {
       // hls.js would retry a refused token for several seconds.
       if (fatal || response?.code === 403) {

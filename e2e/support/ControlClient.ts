@@ -48,6 +48,14 @@ export class ControlClient {
     return this.sendRequest('POST', '/channels', {});
   }
 
+  setServiceStatus({ contractId }: Subscriber, kind: string, status: string) {
+    return this.sendRequest('POST', '/services/status', {
+      contractId,
+      kind,
+      status,
+    });
+  }
+
   setFault(system: string, mode: string) {
     return this.sendRequest('PUT', `/faults/${system}`, { mode });
   }

@@ -66,6 +66,20 @@
           <label
             >Number plate <input name="plate" value="A123BC77" required
           /></label>
+          <label
+            >Service
+            <select name="kind">
+              <option value="tv">TV</option>
+              <option value="cctv">Cameras</option>
+            </select></label
+          >
+          <label
+            >Service status
+            <select name="status">
+              <option value="suspended">Suspended</option>
+              <option value="active">Active</option>
+            </select></label
+          >
           <div>
             <button value="/charges">Post a charge</button>
             <button value="/plates">Present the plate</button>
@@ -73,6 +87,7 @@
             <button value="/tickets/answer">Answer tickets</button>
             <button value="/requests/advance">Advance service requests</button>
             <button value="/important-messages">Message the building</button>
+            <button value="/services/status">Set the service status</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/flat-codes">Issue a My Complex code</button>
             <button value="/calls">Ring the intercom</button>

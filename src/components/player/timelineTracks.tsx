@@ -11,6 +11,8 @@ import { AppText } from '../AppText';
 const TICK_INTERVAL_MS = 5 * MINUTE_MS;
 /** Every UTC offset is a multiple of this, so labels are round in any zone. */
 const LABEL_INTERVAL_MS = 15 * MINUTE_MS;
+/** A label closer than this to an edge would be cut off. */
+const LABEL_MARGIN_MS = 4 * MINUTE_MS;
 const LABEL_WIDTH = 60;
 const THUMB_SIZE = 16;
 
@@ -74,7 +76,10 @@ export function RulerTrack({
         color="primaryTint"
       />
       {tickTimes.map(timeMs => {
-        const hasLabel = timeMs % LABEL_INTERVAL_MS === 0;
+        const hasLabel =
+          timeMs % LABEL_INTERVAL_MS === 0 &&
+          Math.min(timeMs - viewport.startMs, viewport.endMs - timeMs) >
+            LABEL_MARGIN_MS;
         return (
           <View
             key={timeMs}

@@ -1,5 +1,5 @@
 import type { Channel } from '@domivo/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -40,12 +40,9 @@ export function ChannelDetails({
     findProgrammeAt(programmes, positionMs),
   );
   const nowMs = useServerTime(GUIDE_CLOCK_INTERVAL_MS);
-  const guideProps = {
-    programmes,
-    playingProgramme: programme,
-    playback,
-    nowMs,
-  };
+  // After a seek, drawing the guide must not delay the first frame.
+  const playingProgramme = useDeferredValue(programme);
+  const guideProps = { programmes, playingProgramme, playback, nowMs };
 
   return (
     <ScrollView {...scrollProps}>

@@ -20,6 +20,7 @@ function ProgrammeProgress({
   programme: Period;
   nowMs: number;
 }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatter();
   const { startMs, endMs } = toTimeRange(programme);
@@ -34,7 +35,7 @@ function ProgrammeProgress({
         />
       </View>
       <AppText variant="caption" color="muted">
-        {formatTime(endMs)}
+        {t('tv.until', { time: formatTime(endMs) })}
       </AppText>
     </Row>
   );
@@ -50,11 +51,9 @@ export const ChannelTile = memo(function ChannelTileContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const programme = findProgrammeAt(channel.programmes, nowMs);
-  const programmeTitle = programme?.title ?? t('tv.noProgramme');
   return (
     <View style={styles.cell}>
       <CardButton
-        aria-label={`${channel.name}, ${programmeTitle}`}
         style={styles.card}
         onPress={() =>
           navigation.navigate('Channel', { channelId: channel.id })
@@ -71,7 +70,7 @@ export const ChannelTile = memo(function ChannelTileContent({
             {channel.name}
           </AppText>
           <AppText color="muted" numberOfLines={2}>
-            {programmeTitle}
+            {programme?.title ?? t('tv.noProgramme')}
           </AppText>
         </Column>
         {programme && <ProgrammeProgress programme={programme} nowMs={nowMs} />}

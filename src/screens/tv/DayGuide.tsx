@@ -4,7 +4,7 @@ import {
   toTimeRange,
   TV_ARCHIVE_HOURS,
 } from '@domivo/domain';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -18,7 +18,11 @@ const PAST_DAY_COUNT = TV_ARCHIVE_HOURS / 24;
 const NEAR_DAY_KEYS = ['tv.yesterday', 'tv.today', 'tv.tomorrow'] as const;
 
 /** One day's programmes, with arrows to the other days. */
-export function DayGuide({ programmes, ...cardProps }: GuideProps): ReactNode {
+export const DayGuide = memo(function DayGuideContent({
+  programmes,
+  playingProgramme,
+  ...cardProps
+}: GuideProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const [dayOffset, setDayOffset] = useState(0);
@@ -60,6 +64,7 @@ export function DayGuide({ programmes, ...cardProps }: GuideProps): ReactNode {
           key={programme.startsAt}
           {...cardProps}
           programme={programme}
+          isPlaying={programme === playingProgramme}
         />
       ))}
       {dayProgrammes.length === 0 && (
@@ -67,4 +72,4 @@ export function DayGuide({ programmes, ...cardProps }: GuideProps): ReactNode {
       )}
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GUTTER, SPACING } from '../../theme/metrics';
 import { type GuideProps, ProgrammeCard } from './ProgrammeCard';
@@ -10,7 +10,11 @@ const NEIGHBOUR_COUNT = 6;
 const PREVIOUS_TILE_FRACTION = 0.3;
 
 /** The programmes before and after the picture on screen. */
-export function EpgStrip({ programmes, ...cardProps }: GuideProps): ReactNode {
+export const EpgStrip = memo(function EpgStripContent({
+  programmes,
+  playingProgramme,
+  ...cardProps
+}: GuideProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const tileWidth = TILE_WIDTH * useWindowDimensions().fontScale;
   const positionMs = cardProps.playback.getPositionMs();
@@ -44,12 +48,13 @@ export function EpgStrip({ programmes, ...cardProps }: GuideProps): ReactNode {
             key={programme.startsAt}
             {...cardProps}
             programme={programme}
+            isPlaying={programme === playingProgramme}
             tileWidth={tileWidth}
           />
         ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },

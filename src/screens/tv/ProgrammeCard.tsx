@@ -1,5 +1,5 @@
 import type { Programme } from '@domivo/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardButton } from '../../components/CardButton';
@@ -19,15 +19,16 @@ export interface GuideProps {
   nowMs: number;
 }
 
-interface ProgrammeCardProps extends Omit<GuideProps, 'programmes'> {
+interface ProgrammeCardProps extends Pick<GuideProps, 'playback' | 'nowMs'> {
+  isPlaying: boolean;
   programme: Programme;
   /** Makes it a tile of the strip in place of a full-width row. */
   tileWidth?: number;
 }
 
-export function ProgrammeCard({
+export const ProgrammeCard = memo(function ProgrammeCardContent({
   programme,
-  playingProgramme,
+  isPlaying,
   playback,
   nowMs,
   tileWidth,
@@ -35,7 +36,6 @@ export function ProgrammeCard({
   const { colors } = useTheme();
   const { formatTime } = useFormatter();
   const availability = getAvailability(programme, nowMs);
-  const isPlaying = programme === playingProgramme;
   return (
     <CardButton
       disabled={!isPlayable(availability)}
@@ -65,7 +65,7 @@ export function ProgrammeCard({
       </Column>
     </CardButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: 'stretch', padding: SPACING.md },

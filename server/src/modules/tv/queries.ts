@@ -24,7 +24,7 @@ import {
   selectSearchVector,
 } from './tables';
 
-const LINEUP_TTL_MS = 10_000;
+export const LINEUP_TTL_MS = 10_000;
 const SEARCH_RESULT_COUNT = 50;
 const DAY_SECONDS = 86_400;
 const ARCHIVE_SECONDS = TV_ARCHIVE_HOURS * 3600;

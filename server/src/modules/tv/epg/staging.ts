@@ -5,7 +5,6 @@ import {
   parseText,
 } from '@domivo/domain';
 import { sql } from 'drizzle-orm';
-import { BATCH_SIZE } from '../../../database/batches';
 import type { Transaction } from '../../../database/connection';
 import { channels } from '../tables';
 import { parseXmltvTime, type XmltvProgramme } from './xmltv';
@@ -13,6 +12,8 @@ import { parseXmltvTime, type XmltvProgramme } from './xmltv';
 export const PROGRAMME_RETENTION_SECONDS = 7 * 86_400;
 /** A time further ahead than this is a typing error. */
 const MAX_FUTURE_MS = 366 * 86_400_000;
+/** Larger batches outlive V8's young generation, which raises the peak memory. */
+const BATCH_SIZE = 100;
 const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 1_000;
 const MAX_UNKNOWN_ID_COUNT = 50;

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  failWithNetworkError,
+  ProblemResponse,
+} from '../../../dev/testing/app/FakeApi';
+import {
+  advanceTime,
+  pressControl,
+  runAndSettle,
+  TestApp,
+  typeText,
+} from '../../../dev/testing/app/TestApp';
+import { STALL_TIMEOUT_MS } from '../../components/player/Playback';
+
+const CHANNELS = ['Meridian One', 'Globe 24'].map((name, index) => ({
+  id: `00000000-0000-4000-8000-00000000010${index}`,
+  name,
+  number: index + 1,
+  streamUrl: 'live',
+  archiveHours: 72,
+  logoUrl: null,
+  favourite: false,
+  programmes: [],
+}));
+const PLAYBACK_ROUTE = `GET /channels/${CHANNELS[0].id}/playback`;
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+let app: TestApp;
+
+const getVideoUrl = () => screen.queryByTestId('video')?.props.url;
+const listChannelNames = () =>
+  screen
+    .getAllByText(/^(Meridian One|Globe 24)$/)
+    .map(text => text.props.children);
+
+async function openTv() {
+  await app.launchAndSignIn();
+  await pressControl(/^TV/);
+}
+
+async function openChannel() {
+  await openTv();
+  await pressControl(/Meridian One\s*No programme guide/);
+}
+
+beforeEach(() => {
+  app = new TestApp();
+  Object.assign(app.api.routes, {
+    'GET /channels': () => ({
+      ...EMPTY_PAGE,
+      items: CHANNELS,
+      serviceStatus: 'active',
+    }),
+    'GET /programmes': () => EMPTY_PAGE,
+    [`GET /channels/${CHANNELS[0].id}/programmes`]: () => EMPTY_PAGE,
+    [PLAYBACK_ROUTE]: () => ({
+      url: `live-${app.api.listRequests(PLAYBACK_ROUTE).length}`,
+      startsAt: new Date().toISOString(),
+      endsAt: null,
+    }),
+  });
+});
+
+test('the tab and the tile are absent when the server lacks TV', async () => {
+  const getHome = app.api.routes['GET /home'];
+  app.api.routes['GET /home'] = (...request) => ({
+    ...getHome(...request),
+    unavailableFeatures: ['tv'],
+  });
+  await app.launchAndSignIn();
+  expect(screen.getByTestId('balance')).toBeTruthy();
+  expect(screen.queryByText('TV')).toBeNull();
+});
+
+test('a failed favourite is undone, and search narrows the grid', async () => {
+  app.api.routes[`PATCH /channels/${CHANNELS[1].id}`] = failWithNetworkError;
+  await openTv();
+  await pressControl('Add Globe 24 to favourites');
+  expect(screen.getByText(/^No connection/)).toBeTruthy();
+  expect(listChannelNames()).toEqual(['Meridian One', 'Globe 24']);
+  await typeText('Search channels and programmes', 'GLOBE24');
+  expect(listChannelNames()).toEqual(['Globe 24']);
+});
+
+test('a token refresh keeps the source, and the background releases it', async () => {
+  await openChannel();
+  app.api.revokeAccessTokens();
+  await app.emitAppState('active');
+  expect(app.api.listRequests('POST /auth/refresh')).toHaveLength(1);
+  expect(getVideoUrl()).toBe('live-1');
+
+  await app.emitAppState('background');
+  expect(getVideoUrl()).toBeUndefined();
+  await app.emitAppState('active');
+  expect(getVideoUrl()).toBe('live-2');
+});
+
+test('a stall recovers with a message, and a suspension says why', async () => {
+  await openChannel();
+  await advanceTime(STALL_TIMEOUT_MS + 1_000);
+  expect(screen.getByText('Reconnecting…')).toBeTruthy();
+  fireEvent(screen.getByTestId('video'), 'progress', 1);
+  expect(screen.queryByText('Reconnecting…')).toBeNull();
+
+  app.api.routes[PLAYBACK_ROUTE] = () => {
+    throw new ProblemResponse('service_suspended');
+  };
+  await runAndSettle(screen.getByTestId('video').props.onError);
+  await advanceTime(20_000);
+  expect(screen.getByText(/^This service is suspended/)).toBeTruthy();
+  expect(app.api.listRequests(PLAYBACK_ROUTE)).toHaveLength(3);
+});
