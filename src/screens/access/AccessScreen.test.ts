@@ -91,3 +91,9 @@ it('opens a pinned door from the cache before Home has loaded', async () => {
   expect(screen.getByText('Opened')).toBeOnTheScreen();
   expect(app.api.requests.map(getRoute)).toEqual(['GET /home', OPEN_ROUTE]);
 });
+
+it('opens again from the same tile of Home', async () => {
+  await pressControl(/^Home/);
+  await pressControl('Intercom');
+  expect(getButton(OPEN_LABEL)).toBeOnTheScreen();
+});

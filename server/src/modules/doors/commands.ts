@@ -1,22 +1,14 @@
-import type { DoorCommandSource, DoorKind, DoorResult } from '@domivo/domain';
-import { eq, sql } from 'drizzle-orm';
+import type { DoorKind, DoorResult } from '@domivo/domain';
 import type { Config } from '../../config';
-import { getOnlyRow } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { DoorOutcome } from '../../integrations/doors/DoorController';
 import { createSecretCipher, type SecretCipher } from '../../secretCipher';
 import type { ServerContext } from '../../ServerContext';
+import { type CommandEntry, prepareCommandLog } from './commandLog';
 import { type Door, type DoorSelector, prepareDoorQueries } from './queries';
-import { doorCommands } from './tables';
 
 /** On whose behalf a command is sent. */
-export interface CommandOrigin {
-  source: DoorCommandSource;
-  contractId?: string;
-  userId?: string;
-  staffId?: string;
-  passId?: string;
-}
+export type CommandOrigin = Omit<CommandEntry, `door${string}`>;
 
 /** Each call takes up to 4 s, so none belongs inside a transaction. */
 export interface DoorCommands {
@@ -47,25 +39,7 @@ export function prepareDoorCommands({
 }: ServerContext): DoorCommands {
   const queries = prepareDoorQueries(database);
   const cipher = createDevicePasswordCipher(config);
-  const insertQuery = database
-    .insert(doorCommands)
-    .values({
-      doorKind: sql.placeholder('doorKind'),
-      doorId: sql.placeholder('doorId'),
-      doorName: sql.placeholder('doorName'),
-      source: sql.placeholder('source'),
-      contractId: sql.placeholder('contractId'),
-      userId: sql.placeholder('userId'),
-      staffId: sql.placeholder('staffId'),
-      passId: sql.placeholder('passId'),
-    })
-    .returning({ id: doorCommands.id })
-    .prepare('insert_door_command');
-  const resultQuery = database
-    .update(doorCommands)
-    .set({ result: sql`${sql.placeholder('result')}` })
-    .where(eq(doorCommands.id, sql.placeholder('id')))
-    .prepare('update_door_command');
+  const commandLog = prepareCommandLog(database);
 
   async function callDevice(door: Door): Promise<DoorOutcome> {
     let password: string;
@@ -83,21 +57,15 @@ export function prepareDoorCommands({
   async function sendCommand(
     doorKind: DoorKind,
     door: Door,
-    { source, contractId, userId, staffId, passId }: CommandOrigin,
+    origin: CommandOrigin,
   ): Promise<DoorResult> {
     // The row commits first, so that a crash leaves no opening out of the log.
-    const { id } = getOnlyRow(
-      await insertQuery.execute({
-        doorKind,
-        doorId: door.id,
-        doorName: door.name,
-        source,
-        contractId,
-        userId,
-        staffId,
-        passId,
-      }),
-    );
+    const id = await commandLog.insertEntry({
+      ...origin,
+      doorKind,
+      doorId: door.id,
+      doorName: door.name,
+    });
     const { result, reason } = await callDevice(door);
     if (reason) {
       logger.warn(
@@ -106,7 +74,7 @@ export function prepareDoorCommands({
       );
     }
     // The device has acted, so the caller gets its result in any case.
-    await resultQuery.execute({ id, result }).catch((error: unknown) => {
+    await commandLog.storeResult({ id, result }).catch((error: unknown) => {
       logger.error(
         { err: error, commandId: id, result },
         'door command result was not stored',

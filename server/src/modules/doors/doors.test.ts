@@ -170,6 +170,34 @@ test('concurrent repeats of an Idempotency-Key fire the relay once', async () =>
   expect(await listOpenedDoorIds(backend, subscriber)).toEqual([doorId]);
 });
 
+test('concurrent commands are each logged with their own result', async () => {
+  const subscriber = await backend.createSubscriber();
+  const expectedResults = {};
+  for (const [index, result] of [
+    'failed',
+    'opened',
+    'opened',
+    'failed',
+    'opened',
+  ].entries()) {
+    const doorId = await addEntrance(subscriber, `B${index}`, true);
+    expectedResults[doorId] = result;
+    if (result === 'failed') {
+      backend.fakes.door.refusingDeviceIds.add(doorId);
+    }
+  }
+  await Promise.all(
+    Object.keys(expectedResults).map(doorId =>
+      openDoor(subscriber, doorId, { 'idempotency-key': doorId }),
+    ),
+  );
+
+  const rows = await listLogRows(subscriber);
+  expect(
+    Object.fromEntries(rows.map(row => [row.door_id, row.result])),
+  ).toEqual(expectedResults);
+});
+
 test('the rate limit applies to each user separately', async () => {
   const subscriber = await backend.createSubscriber();
   const member = await backend.createHouseholdUser(subscriber, 'member');

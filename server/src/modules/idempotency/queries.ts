@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { batchCalls } from '../../database/batchedCalls';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { idempotencyKeys } from './tables';
@@ -22,25 +23,34 @@ export interface IdempotencyQueries {
   deleteKey(claim: KeyClaim): Promise<unknown>;
 }
 
+function serializeClaim({ userId, key, requestHash }: KeyClaim): string {
+  return `${userId} ${requestHash} ${key}`;
+}
+
 export function prepareIdempotencyQueries(
   database: Database,
 ): IdempotencyQueries {
-  const userId = sql.placeholder('userId');
-  const key = sql.placeholder('key');
   const isClaimedKey = and(
-    eq(idempotencyKeys.userId, userId),
-    eq(idempotencyKeys.key, key),
+    eq(idempotencyKeys.userId, sql.placeholder('userId')),
+    eq(idempotencyKeys.key, sql.placeholder('key')),
   );
+  // The select list follows the order of the table's columns. The sort order
+  // keeps two batches that have the same keys from deadlocking.
   const insertQuery = database
     .insert(idempotencyKeys)
-    .values({
-      userId,
-      key,
-      requestHash: sql.placeholder('requestHash'),
-      expiresAt: addSecondsToNow(KEY_TTL_SECONDS),
-    })
+    .select(
+      sql`select *, null, null, now(), ${addSecondsToNow(KEY_TTL_SECONDS)}
+        from json_to_recordset(${sql.placeholder('claims')})
+          as claim("userId" uuid, key text, "requestHash" text)
+        order by "userId", key`,
+    )
     .onConflictDoNothing()
-    .prepare('insert_idempotency_key');
+    .returning({
+      userId: idempotencyKeys.userId,
+      key: idempotencyKeys.key,
+      requestHash: idempotencyKeys.requestHash,
+    })
+    .prepare('insert_idempotency_keys');
   const selectQuery = database
     .select()
     .from(idempotencyKeys)
@@ -60,7 +70,14 @@ export function prepareIdempotencyQueries(
     .prepare('delete_idempotency_key');
 
   return {
-    insertKey: async claim => (await insertQuery.execute(claim)).rowCount === 1,
+    insertKey: batchCalls(async claims => {
+      const rows = await insertQuery.execute({
+        claims: JSON.stringify(claims),
+      });
+      const insertedClaims = new Set(rows.map(serializeClaim));
+      // Of equal claims in one batch, only the first owns the key.
+      return claims.map(claim => insertedClaims.delete(serializeClaim(claim)));
+    }),
     findKey: async claim => (await selectQuery.execute(claim))[0],
     storeResponse: (claim, response) =>
       updateQuery.execute({ ...claim, ...response }),
