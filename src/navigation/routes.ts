@@ -8,7 +8,7 @@ import type {
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-export type AccessSectionId = 'intercoms' | 'barriers' | 'passes' | 'calls';
+export type AccessSectionId = 'intercoms' | 'barriers' | 'passes';
 
 export type TabParamList = {
   Home: undefined;

@@ -191,8 +191,14 @@ export function useShortcuts(placement: Placement): Shortcut[] {
         id,
         icon,
         label: t(labelKey),
+        // A nested navigator ignores a params object that it has already handled.
         open: () =>
-          navigation.dispatch(CommonActions.navigate(route.name, route.params)),
+          navigation.dispatch(
+            CommonActions.navigate(
+              route.name,
+              route.params && { ...route.params },
+            ),
+          ),
       };
     },
   );
