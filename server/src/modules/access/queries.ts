@@ -1,12 +1,10 @@
 import type { ContractRole } from '@domivo/domain';
-import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
+import { batchCalls } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
 import { contractLinks } from '../contracts/tables';
 import { matchLiveSession } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
-
-const MAX_BATCH_SIZE = 100;
 
 export interface ContractAccess {
   contractId: string;
@@ -25,18 +23,11 @@ export interface AccessQueries {
  */
 function batchBySession<Row extends { sessionId: string }>(query: {
   execute(parameters: { sessionIds: readonly string[] }): Promise<Row[]>;
-}): DataLoader<string, Row[]> {
-  return new DataLoader(
-    async sessionIds => {
-      const rows = await query.execute({ sessionIds });
-      return sessionIds.map(id => rows.filter(row => row.sessionId === id));
-    },
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: setImmediate,
-    },
-  );
+}): (sessionId: string) => Promise<Row[]> {
+  return batchCalls(async sessionIds => {
+    const rows = await query.execute({ sessionIds });
+    return sessionIds.map(id => rows.filter(row => row.sessionId === id));
+  });
 }
 
 export function prepareAccessQueries(database: Database): AccessQueries {
@@ -44,14 +35,14 @@ export function prepareAccessQueries(database: Database): AccessQueries {
   const isLive = matchLiveSession(
     sql`any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`,
   );
-  const sessionLoader = batchBySession(
+  const loadSessionRows = batchBySession(
     database
       .select({ sessionId: authSessions.id })
       .from(authSessions)
       .where(isLive)
       .prepare('select_live_sessions'),
   );
-  const linkLoader = batchBySession(
+  const loadLinkRows = batchBySession(
     database
       .select({
         sessionId: authSessions.id,
@@ -69,10 +60,10 @@ export function prepareAccessQueries(database: Database): AccessQueries {
 
   return {
     async isSessionLive(sessionId) {
-      return (await sessionLoader.load(sessionId)).length > 0;
+      return (await loadSessionRows(sessionId)).length > 0;
     },
     async listSessionLinks(sessionId) {
-      const rows = await linkLoader.load(sessionId);
+      const rows = await loadLinkRows(sessionId);
       return rows.length > 0 ? rows.flatMap(row => row.link ?? []) : null;
     },
   };
