@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
@@ -40,7 +40,10 @@ export function PickerBox({
           styles.box,
           { borderColor: errorMessage ? colors.error : colors.inputBorder },
         ]}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
       >
         <Row>
           <AppText

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ApiErrorCode } from '../../services/apiError';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import type { PendingUpload } from './usePhotoUploads';
@@ -31,26 +31,32 @@ export function UploadRow({
 }: UploadRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const getErrorMessage = useErrorMessage();
   const percent = Math.round(progress * 100);
 
+  const canRetry = error && !PERMANENT_ERROR_CODES.includes(error.code);
+
   return (
-    <Row>
-      <Image
-        aria-hidden
-        source={{ uri: photo.uri }}
-        style={[styles.preview, { backgroundColor: colors.mutedTint }]}
-      />
-      <Column isFlexible gap="sm">
-        {error ? (
-          <AppText role="alert" color="error">
-            {getErrorMessage(error)}
-          </AppText>
-        ) : (
-          <>
+    <Column gap="sm">
+      <Row>
+        <Image
+          aria-hidden
+          source={{ uri: photo.uri }}
+          style={[styles.preview, { backgroundColor: colors.mutedTint }]}
+        />
+        <Column isFlexible gap="sm">
+          {canRetry ? (
+            <Button
+              isSmall
+              variant="secondary"
+              label={t('common.retry')}
+              onPress={onRetry}
+            />
+          ) : (
             <AppText color="muted">
-              {t('photos.uploading', { percent })}
+              {error ? t('photos.refused') : t('photos.uploading', { percent })}
             </AppText>
+          )}
+          {!error && (
             <View style={[styles.bar, { backgroundColor: colors.mutedTint }]}>
               <View
                 style={[
@@ -59,19 +65,16 @@ export function UploadRow({
                 ]}
               />
             </View>
-          </>
-        )}
-        {error && !PERMANENT_ERROR_CODES.includes(error.code) && (
-          <Button
-            isSmall
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={onRetry}
-          />
-        )}
-      </Column>
-      <IconButton icon="close" label={t('photos.discard')} onPress={onRemove} />
-    </Row>
+          )}
+        </Column>
+        <IconButton
+          icon="close"
+          label={t('photos.discard')}
+          onPress={onRemove}
+        />
+      </Row>
+      <ErrorNotice error={error} />
+    </Column>
   );
 }
 

@@ -8,6 +8,7 @@ import { Dialog } from '../../components/dialog/Dialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { PageTitle } from '../../components/screen/PageTitle';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
@@ -63,9 +64,11 @@ function NextStep({ ticket }: TicketProps): ReactNode {
   const { id, topic, status, replyChannel } = ticket;
   const { t } = useTranslation();
   const [closeTicket, { isLoading, error }] = useCloseTicketMutation();
+  const staffNote = ticket.history.at(-1)?.reason;
 
   return (
     <Column gap="xs">
+      {staffNote ? <Notice message={staffNote} /> : null}
       <AppText color="muted" isCentered>
         {t(
           status === 'open'

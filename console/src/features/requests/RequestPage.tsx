@@ -78,7 +78,9 @@ function RequestDetails({ request }: RequestProps): ReactNode {
         <RecordField label="requests.fields.subject">
           <SubjectField />
         </RecordField>
-        <RecordField source="status" field={RequestStatusField} />
+        <RecordField source="status">
+          <RequestStatusField />
+        </RecordField>
         {request.replyChannel && (
           <RecordField label="requests.fields.replyChannel">
             <ReplyChannelField />

@@ -49,7 +49,12 @@ function TariffInputs(): ReactNode {
   return (
     <>
       <EnumInput {...KIND_PROPS} values={SERVICE_KINDS} isRequired />
-      <TextInput source="name" helperText="tariffs.nameHint" isRequired />
+      <TextInput
+        source="name"
+        helperText="tariffs.nameHint"
+        sx={{ mb: 2 }}
+        isRequired
+      />
       <AmountInput
         source="monthlyPrice"
         range={TARIFF_PRICE_RANGE}
