@@ -1,5 +1,12 @@
+import type { Page } from '@playwright/test';
 import { createImage } from '../dev/testing/photos';
 import { expect, test } from './support/fixtures';
+
+/** Waits for the dialog to close, because it holds the focus until then. */
+async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
+  await expect(page.getByRole('radiogroup')).toBeHidden();
+}
 
 test.beforeEach(async ({ app, control }) => {
   await app.openSignedIn(await control.createSubscriber());
@@ -13,7 +20,7 @@ test('acceptance check 3: block a duplicate request', async ({
   async function requestTvSuspension() {
     await app.getButton('Request suspension').last().click();
     await app.getButton(/^Service:/).click();
-    await page.getByRole('radio', { name: 'TV Family' }).click();
+    await selectOption(page, 'TV Family');
     await app.getField('Comment').fill('Away until <b>May</b>');
     await app.getButton('Send request').click();
   }
@@ -68,7 +75,7 @@ test('acceptance check 12: notify on ticket reply', async ({
 
   await app.getButton('Support').click();
   await app.getButton(/^Topic:/).click();
-  await page.getByRole('radio', { name: 'Internet' }).click();
+  await selectOption(page, 'Internet');
   await app.getField('Message').fill(question);
   await choosePhoto(Buffer.from('not an image'));
   await expect(app.getText(/^We can’t read this file/)).toBeVisible();

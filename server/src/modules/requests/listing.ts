@@ -19,7 +19,8 @@ const ENTRY_COLUMNS = sql`id, type, contract_id, status, is_cancelled, topic, te
 /** PostgreSQL writes the JSON, which costs far less than mapping 13 columns. */
 export function prepareRequestListing(database: Database): RequestListing {
   const isAfterCursor = matchRowsAfterCursor(sql`updated_at`, sql`id`);
-  const pageOrder = sql`order by updated_at desc, id desc`;
+  // Without its own limit, a branch is planned as a sort of all its rows.
+  const pageOrder = sql`order by updated_at desc, id desc limit ${sql.placeholder('rowLimit')}`;
   const pageQuery = database
     .select({ json: sql<string>`row_to_json(entry)::text` })
     .from(
@@ -40,7 +41,7 @@ export function prepareRequestListing(database: Database): RequestListing {
             where user_id = ${sql.placeholder('userId')} and is_private
               and ${isAfterCursor}
             ${pageOrder})
-          ${pageOrder} limit ${sql.placeholder('rowLimit')}
+          ${pageOrder}
         ) as page
       ) as entry`,
     )
