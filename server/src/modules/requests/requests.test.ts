@@ -19,7 +19,10 @@ const changeStatus = (id, status, reason) =>
 
 test('accepts one of several equal requests, and another once it is finished', async () => {
   const { api } = await backend.createSubscriber();
-  const body = await createSuspensionBody(api);
+  const body = {
+    ...(await createSuspensionBody(api)),
+    comment: 'x'.repeat(500),
+  };
 
   const responses = await Promise.all(
     Array.from({ length: 6 }, () => api.post('/requests', body)),
@@ -30,7 +33,7 @@ test('accepts one of several equal requests, and another once it is finished', a
   ]);
   const { items } = (await api.get('/requests')).body;
   expect(items).toMatchObject([
-    { ...body, status: 'new', comment: '', tariffName: 'TV Family' },
+    { ...body, status: 'new', tariffName: 'TV Family' },
   ]);
   expect(
     (await api.post('/requests', { ...body, action: 'connect' })).status,

@@ -55,5 +55,6 @@ export async function createServiceRequest(
     ...values,
     ...(await getRequestedProduct(transaction, values)),
     type: 'service',
+    text: values.comment,
   });
 }
