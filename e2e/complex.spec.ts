@@ -112,7 +112,7 @@ test('a resident registers and sends a request and a reading to the dispatcher',
     await app.getField('New reading').fill('999');
     await app.getButton('Send reading').click();
     await app.confirmDialog('Yes, send');
-    await app.getButton('Correct').click();
+    await app.getButton('Edit').click();
     await app.getField('Corrected reading').fill('00123,456');
     await app.getButton('Save correction').click();
     await expect(app.getDetail('Last reading')).toContainText('123.456');

@@ -54,7 +54,7 @@ export function createMeterValueField(
 export const meterReadingSchema = z.object({
   id: z.string(),
   value: meterValueSchema,
-  /** Null for the reading with which the meter was registered. */
+  /** Null unless this contract submitted the reading. */
   previousValue: meterValueSchema.nullable(),
   takenAt: instantSchema,
 });

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import type { Language } from '@domivo/domain';
 import { stringify } from 'csv-stringify';
 import type { FastifyReply } from 'fastify';
@@ -36,8 +36,10 @@ export function sendCsv(
     quoted_string: true,
     cast: { number: value => String(value).replace('.', decimal) },
   });
+  // A failure destroys `stringifier`, which Fastify logs and reports.
+  pipeline(rows, stringifier, () => {});
   return reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${fileName}.csv"`)
-    .send(Readable.from(rows).compose(stringifier));
+    .send(stringifier);
 }

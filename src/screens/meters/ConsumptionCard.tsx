@@ -50,7 +50,9 @@ export function ConsumptionCard({
         selectedMonth={selection.month}
         formatValue={formatQuantity}
         formatCaption={average =>
-          t('meters.average', { consumption: formatQuantity(average) })
+          t('meters.average', {
+            consumption: formatQuantity(Number(average.toPrecision(3))),
+          })
         }
         onSelect={setChosenMonth}
       />

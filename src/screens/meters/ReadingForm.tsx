@@ -103,7 +103,7 @@ export function ReadingForm({
     >
       <StaleNotice queries={[query]} />
       <SectionCard>
-        <Column>
+        <Column gap="xs">
           <AppText color="muted">{t('meters.lastReading')}</AppText>
           <AppText variant="display">
             {formatQuantity(lastReading.value)}

@@ -142,7 +142,7 @@ test("another flat's meter is missing, and a new resident sees no earlier histor
   await confirmMembership(successor, backend);
   const meter = await getMeter(successor);
   expect(meter).toMatchObject({
-    lastReading: { value: 124 },
+    lastReading: { value: 124, previousValue: null },
     isLastReadingCorrectable: false,
   });
   expect(meter.months.filter(month => month.lastValue !== null)).toEqual([]);

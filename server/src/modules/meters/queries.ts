@@ -88,15 +88,18 @@ export function prepareMeterQueries(
   async function listMeters(contractId: string): Promise<Meter[]> {
     const rows = await metersQuery.execute({ contractId });
     requireMembership(rows[0], contractId);
-    return rows.flatMap(({ meter, reading }) =>
-      meter && reading
-        ? {
-            ...meter,
-            lastReading: serializeReading(reading),
-            isLastReadingCorrectable: reading.contractId === contractId,
-          }
-        : [],
-    );
+    return rows.flatMap(({ meter, reading }) => {
+      if (!meter || !reading) {
+        return [];
+      }
+      const isOwn = reading.contractId === contractId;
+      const previousValue = isOwn ? reading.previousValue : null;
+      return {
+        ...meter,
+        lastReading: serializeReading({ ...reading, previousValue }),
+        isLastReadingCorrectable: isOwn,
+      };
+    });
   }
 
   return {
