@@ -22,7 +22,7 @@ async function openCameraForm(app: AppDriver) {
 async function submitCameraForm(app: AppDriver, name: string) {
   await app.getField('Name').fill(name);
   await app.getButton('Add camera').click();
-  await expect(app.getButton(`Watch ${name}`)).toBeVisible();
+  await expect(app.getText(name)).toBeVisible();
 }
 
 async function expectDecodedFrames(page: Page) {
@@ -75,7 +75,7 @@ test('cameras are added by typing and by scanning, starred, renamed and removed'
   const subscriber = await control.createSubscriber();
   const stockSerial = `DV${subscriber.contractNumber}`;
   const consolePage = await openConsole('admin');
-  const cards = app.getButton(/^Watch /);
+  const cards = app.getButton(/-day archive$/);
   await app.openSignedIn(subscriber);
   await app.openTab('Cameras');
   await expect(app.getHeading('No cameras yet')).toBeVisible();
@@ -118,7 +118,7 @@ test('cameras are added by typing and by scanning, starred, renamed and removed'
   });
 
   await test.step('rename and remove', async () => {
-    await app.getButton('Watch Hallway').click();
+    await app.getButton(/^Hallway/).click();
     await app.getButton('Camera settings').click();
     await app.getField('Name').fill('Porch');
     await app.getButton('Save').click();
@@ -154,7 +154,7 @@ test('a camera plays live and from its archive, and a clip is shared and saved',
   await openCameraForm(app);
   await app.getField('Serial number').fill(subscriber.cameraSerial);
   await submitCameraForm(app, 'Hallway');
-  await app.getButton('Watch Hallway').click();
+  await app.getButton(/^Hallway/).click();
   await expectDecodedFrames(page);
 
   await test.step("the picked time is in the contract's zone", async () => {

@@ -7,7 +7,7 @@ import { useTheme } from '../theme/ThemeProvider';
 export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.bar, { backgroundColor: colors.mutedTint }]}>
+    <View style={[styles.bar, { backgroundColor: colors.border }]}>
       <View
         style={[
           styles.bar,

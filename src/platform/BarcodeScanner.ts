@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 export interface BarcodeScannerProps {
   /** Called repeatedly while a code is in view. */
   onScan(text: string): void;
-  /** The device has no usable camera. */
+  /** The camera has failed to start or has stopped. */
   onError(): void;
 }
 

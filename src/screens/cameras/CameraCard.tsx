@@ -63,13 +63,11 @@ function Thumbnail({ camera, thumbnailVersion }: CameraCardProps): ReactNode {
 
 export function CameraCard(props: CameraCardProps): ReactNode {
   const { camera } = props;
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
       <Touchable
-        aria-label={t('cameras.watch', { name: camera.name })}
         onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}
       >
         <Column

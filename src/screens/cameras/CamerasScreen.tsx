@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -39,7 +39,9 @@ function DownloadsLink(): ReactNode {
 export function CamerasScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useGetCamerasQuery(useContract().id);
+  const query = useGetCamerasQuery(useContract().id, {
+    pollingInterval: useIsFocused() ? MINUTE_MS : 0,
+  });
   const refresh = useRefresh([query]);
   const cameras = getVisibleData(query)?.items ?? [];
   const thumbnailVersion = Math.floor(

@@ -37,7 +37,7 @@ it.each([
 ])(
   "plays %s in the contract's zone and within the retention, from %s",
   async (wallClock, expectedStartTime) => {
-    await pressControl('Watch Hallway');
+    await pressControl(/^Hallway/);
 
     await pickTime('Date and time', wallClock);
 
@@ -52,7 +52,7 @@ it.each([
   ['10:00', '10:00', 'Min 10 s', true],
   ['10:03', '10:16', 'Download 3 min', false],
 ])('a clip from %s to %s shows "%s"', async (from, to, name, disabled) => {
-  await pressControl('Watch Hallway');
+  await pressControl(/^Hallway/);
   await pressControl('Create clip');
 
   await pickTime('Start', `2025-03-04T${from}`);
@@ -102,7 +102,7 @@ it('keeps the scanner closed without the camera permission', async () => {
 
 it('keeps the typed name after a failed save', async () => {
   app.api.routes[`PATCH ${CAMERA_PATH}`] = failWithNetworkError;
-  await pressControl('Watch Hallway');
+  await pressControl(/^Hallway/);
   await pressControl('Camera settings');
 
   await typeText('Name', 'Porch');

@@ -35,7 +35,7 @@ beforeEach(async () => {
   addCameraRoutes(app.api);
   await app.launchAndSignIn();
   await pressControl(/^Cameras/);
-  await pressControl('Watch Hallway');
+  await pressControl(/^Hallway/);
   await queueClip();
 });
 

@@ -16,7 +16,7 @@ type Assignment = Pick<
   'contractId' | 'buildingId' | 'name'
 >;
 
-/** Residents refetch a building's cameras when they open the list. */
+/** A building's residents get no event: the open list polls. */
 export async function publishCameraChanges(
   executor: Executor,
   changedCameras: Assignment[],
