@@ -7,7 +7,12 @@ interface ConfirmButtonProps {
   variant?: ButtonVariant;
   isSmall?: boolean;
   isLoading?: boolean;
-  dialog: { title: string; message: string; confirmLabel: string };
+  dialog: {
+    title: string;
+    message: string;
+    confirmLabel: string;
+    dismissLabel?: string;
+  };
   onConfirm(): void;
 }
 

@@ -8,6 +8,8 @@ import { Dialog, type DialogProps } from './Dialog';
 interface ConfirmDialogProps extends DialogProps {
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where the confirmed action is itself a cancellation. */
+  dismissLabel?: string;
   confirmVariant?: ButtonVariant;
   /** Called after `onClose`. */
   onConfirm(): void;
@@ -16,6 +18,7 @@ interface ConfirmDialogProps extends DialogProps {
 export function ConfirmDialog({
   message,
   confirmLabel,
+  dismissLabel,
   confirmVariant = 'destructive',
   onConfirm,
   ...dialogProps
@@ -28,7 +31,7 @@ export function ConfirmDialog({
       </AppText>
       <Grid columnCount={2} gap="md">
         <Button
-          label={t('common.cancel')}
+          label={dismissLabel ?? t('common.cancel')}
           variant="secondary"
           onPress={dialogProps.onClose}
         />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import type { ApiErrorCode } from '../../services/apiError';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
+import { ProgressBar } from '../ProgressBar';
 import type { PendingUpload } from './usePhotoUploads';
 
 /** Sending the same file again cannot succeed after these errors. */
@@ -56,16 +57,7 @@ export function UploadRow({
               {error ? t('photos.refused') : t('photos.uploading', { percent })}
             </AppText>
           )}
-          {!error && (
-            <View style={[styles.bar, { backgroundColor: colors.mutedTint }]}>
-              <View
-                style={[
-                  styles.bar,
-                  { width: `${percent}%`, backgroundColor: colors.primary },
-                ]}
-              />
-            </View>
-          )}
+          {!error && <ProgressBar fraction={progress} />}
         </Column>
         <IconButton
           icon="close"
@@ -80,5 +72,4 @@ export function UploadRow({
 
 const styles = StyleSheet.create({
   preview: { width: 52, height: 52, borderRadius: RADIUS.sm },
-  bar: { height: 6, borderRadius: RADIUS.round },
 });

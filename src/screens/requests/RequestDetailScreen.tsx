@@ -91,6 +91,7 @@ function CancelButton({ request }: { request: RequestDetail }): ReactNode {
         title: t('requests.cancelTitle'),
         message: t('requests.cancelMessage'),
         confirmLabel: t('requests.cancelConfirm'),
+        dismissLabel: t('requests.keep'),
       }}
       onConfirm={submitCancellation}
     />
