@@ -1,6 +1,11 @@
 import type { CallDetail } from '@domivo/domain';
 import type { TestBackend, TestSubscriber } from './testBackend';
 
+/** Breaks the database connection that holds the gateway's lock. */
+export const TERMINATE_LEADER_SQL = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = current_database() and application_name = 'domivo_calls'`;
+
 export interface TestCall extends CallDetail {
   path: string;
   /** Descriptions that the fake panel accepts, although no media follow. */

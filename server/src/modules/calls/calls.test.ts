@@ -1,7 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { startBackend } from '../../../../dev/startBackend';
 import { createApiClient } from '../../../../dev/testing/apiClient';
-import { backdateCall, ringFlat } from '../../../../dev/testing/calls';
+import {
+  backdateCall,
+  ringFlat,
+  TERMINATE_LEADER_SQL,
+} from '../../../../dev/testing/calls';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
@@ -261,10 +265,7 @@ test('a call is answered through a process that does not hold the gateway', asyn
 
 test('after the leader loses its lock, its calls end and new calls ring', async () => {
   const { owner, call } = await startCall();
-  await backend.runSql(
-    `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and application_name = 'domivo_calls'`,
-  );
+  await backend.runSql(TERMINATE_LEADER_SQL);
 
   await expect.poll(() => listCallNotifications(owner)).toHaveLength(1);
   expect(callGateway.listCommands(call.id)).toEqual([]);
