@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { waitForJobs } from '../../../../dev/jobQueue';
 import {
   createCamera,
@@ -171,6 +171,22 @@ test('playback is limited to retentionDays and skips a gap', async () => {
     ),
   ).toBe(404);
   expect((await getPlayback(owner, camera, gap.from)).startsAt).toBe(gap.to);
+});
+
+test('a seeded camera plays live at the time of a recording gap', async () => {
+  const camera = await addAssignedCamera(await backend.createSubscriber());
+  const clock = vi
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse('2025-03-04T10:10Z'));
+  onTestFinished(() => clock.mockRestore());
+
+  const playlist = await (await fetch(camera.liveUrl)).text();
+
+  expect(
+    await getUrlStatus(
+      new URL(playlist.match(/segment-.*/)[0], camera.liveUrl),
+    ),
+  ).toBe(200);
 });
 
 test('a URL issued for one camera opens no other', async () => {
