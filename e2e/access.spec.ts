@@ -11,13 +11,13 @@ test('a pinned door opens from Home, and a failure or a lost link is reported', 
   await app.openSignedIn(await control.createSubscriber({ balance: -350 }));
   await app.getButton('Intercom').click();
   await app.getButton('Pin to Home: Entrance 1').click();
-  await app.expectAccessible();
   await app.waitUntilStored('pinnedDoors');
   await app.waitUntilStored('Entrance 1');
   await page.reload();
 
   await app.getButton('Open: Entrance 1').click();
   await expect(app.getText('Opened')).toBeVisible();
+  await app.expectAccessible();
 
   await control.setFault('door', 'error');
   await app.getButton('Barriers').click();

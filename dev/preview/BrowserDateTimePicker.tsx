@@ -13,7 +13,7 @@ export function BrowserDateTimePicker({
 }: DateTimePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   const style: CSSProperties = {
-    padding: SPACING.lg,
+    padding: SPACING.md,
     border: `1px solid ${colors.inputBorder}`,
     borderRadius: RADIUS.md,
     background: 'none',

@@ -5,6 +5,7 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/screen/Screen';
+import { showToast } from '../../components/ToastHost';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useContract } from '../../hooks/useAccount';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
@@ -28,6 +29,14 @@ export function NewPassScreen({
     navigation.replace('PassDetail', { pass });
   });
 
+  function handleSubmit(): void {
+    // A date field takes no focus, so its error can be outside the viewport.
+    if (!form.parsedValues) {
+      showToast('error', t('errors.validation_failed'));
+    }
+    void submitForm();
+  }
+
   return (
     <Screen
       title={t('passes.new')}
@@ -36,7 +45,7 @@ export function NewPassScreen({
         <SubmitButton
           form={form}
           label={t('passes.create')}
-          onPress={submitForm}
+          onPress={handleSubmit}
         />
       }
     >

@@ -82,7 +82,7 @@ function BarrierInputs(): ReactNode {
 function DeviceList({ addressFields }: { addressFields: string[] }): ReactNode {
   return (
     <ListPage filters={SEARCH_FILTERS}>
-      <Column source="name" />
+      <Column source="name" sx={{ minWidth: 140 }} />
       {addressFields.map(source => (
         <Column key={source} source={source} />
       ))}
