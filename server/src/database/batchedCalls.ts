@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 const MAX_BATCH_SIZE = 100;
 
@@ -16,4 +17,12 @@ export function batchCalls<Input, Result>(
     batchScheduleFn: setImmediate,
   });
   return input => loader.load(input);
+}
+
+/**
+ * Matches `column` against the uuid array of the parameter `placeholderName`.
+ * The subquery hides the array's length, so PostgreSQL reuses one plan.
+ */
+export function matchAnyId(column: SQLWrapper, placeholderName: string): SQL {
+  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
 }

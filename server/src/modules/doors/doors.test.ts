@@ -13,6 +13,7 @@ import { signIn } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { entrances } from '../addresses/tables';
 import { assignFlat } from '../contracts/queries';
+import { prepareDoorQueries } from './queries';
 import { intercoms } from './tables';
 
 const backend = await startTestBackend({ DOOR_COMMANDS_PER_MINUTE: '6' });
@@ -196,6 +197,19 @@ test('concurrent commands are each logged with their own result', async () => {
   expect(
     Object.fromEntries(rows.map(row => [row.door_id, row.result])),
   ).toEqual(expectedResults);
+});
+
+test("a lookup batched with the resident's gives another user no door", async () => {
+  const resident = await backend.createSubscriber();
+  const otherUser = await backend.createSubscriber();
+  const { doorId } = await getIntercom(resident);
+  const { findPermittedDoor } = prepareDoorQueries(database);
+  const doors = await Promise.all(
+    [resident, otherUser].map(({ userId }) =>
+      findPermittedDoor({ kind: 'intercom', doorId, userId }),
+    ),
+  );
+  expect(doors.map(door => door?.id)).toEqual([doorId, undefined]);
 });
 
 test('the rate limit applies to each user separately', async () => {

@@ -4,11 +4,11 @@ import {
   type Intercom,
   PERMITTED_ROLES,
 } from '@domivo/domain';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import type { Database, Executor } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { DoorDevice } from '../../integrations/doors/DoorController';
-import { buildings } from '../addresses/tables';
 import { contractLinks, contracts } from '../contracts/tables';
 import { selectBuildingComplexId } from '../staff/scope';
 import { barriers, intercoms } from './tables';
@@ -28,7 +28,7 @@ export interface DoorSelector {
   contractId?: string;
 }
 
-type PermittedDoor = Door & { contractId: string };
+type PermittedDoor = Door & { contractId: string; userId: string };
 
 export interface DoorQueries {
   listIntercoms(contractId: string): Promise<Intercom[]>;
@@ -69,9 +69,9 @@ function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
 function preparePermittedDoorQuery(
   database: Database,
   kind: DoorKind,
-): { execute(parameters: Record<string, unknown>): Promise<PermittedDoor[]> } {
+): DoorQueries['findPermittedDoor'] {
   const { table, idColumn, isContractDoor } = DOOR_SOURCES[kind];
-  return database
+  const query = database
     .select({
       id: idColumn,
       name: table.name,
@@ -81,19 +81,36 @@ function preparePermittedDoorQuery(
       encryptedPassword: table.encryptedPassword,
       relayNumber: table.relayNumber,
       contractId: contracts.id,
+      userId: contractLinks.userId,
     })
     .from(contractLinks)
     .innerJoin(contracts, eq(contracts.id, contractLinks.contractId))
     .innerJoin(table, isContractDoor)
     .where(
       and(
-        eq(idColumn, sql.placeholder('doorId')),
-        eq(contractLinks.userId, sql.placeholder('userId')),
+        matchAnyId(idColumn, 'doorIds'),
+        matchAnyId(contractLinks.userId, 'userIds'),
         inArray(contractLinks.role, PERMITTED_ROLES.doors),
       ),
     )
     .orderBy(contractLinks.createdAt)
     .prepare(`select_permitted_${kind}`);
+
+  return batchCalls(async selectors => {
+    const doors = await query.execute({
+      doorIds: selectors.map(selector => selector.doorId),
+      userIds: selectors.map(selector => selector.userId),
+    });
+    // The rows belong to several users, so each selector must match its own.
+    return selectors.map(({ doorId, userId, contractId }) =>
+      doors.find(
+        door =>
+          door.userId === userId &&
+          door.id === doorId.toLowerCase() &&
+          (!contractId || door.contractId === contractId.toLowerCase()),
+      ),
+    );
+  });
 }
 
 export function prepareDoorQueries(database: Database): DoorQueries {
@@ -128,15 +145,8 @@ export function prepareDoorQueries(database: Database): DoorQueries {
       sortByName(await intercomQuery.execute({ contractId })),
     listBarriers: async contractId =>
       sortByName(await barrierQuery.execute({ contractId })),
-    async findPermittedDoor({ kind, doorId, userId, contractId }) {
-      const doors = await permittedDoorQueries[kind].execute({
-        doorId,
-        userId,
-      });
-      return doors.find(
-        door => !contractId || door.contractId === contractId.toLowerCase(),
-      );
-    },
+    findPermittedDoor: selector =>
+      permittedDoorQueries[selector.kind](selector),
   };
 }
 

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { batchCalls } from '../../database/batchedCalls';
+import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { idempotencyKeys } from './tables';
@@ -59,11 +59,30 @@ export function prepareIdempotencyQueries(
   const updateQuery = database
     .update(idempotencyKeys)
     .set({
-      responseStatus: sql`${sql.placeholder('status')}`,
-      responseBody: sql`${sql.placeholder('body')}`,
+      responseStatus: sql`response.status`,
+      responseBody: sql`response.body`,
     })
-    .where(isClaimedKey)
-    .prepare('update_idempotency_key');
+    .from(
+      sql`json_to_recordset(${sql.placeholder('responses')})
+        as response("userId" uuid, key text, status integer, body text)`,
+    )
+    .where(
+      and(
+        matchAnyId(idempotencyKeys.userId, 'userIds'),
+        eq(idempotencyKeys.userId, sql`response."userId"`),
+        eq(idempotencyKeys.key, sql`response.key`),
+      ),
+    )
+    .prepare('update_idempotency_keys');
+  const storeClaimResponse = batchCalls(
+    async (responses: readonly (KeyClaim & StoredResponse)[]) => {
+      await updateQuery.execute({
+        responses: JSON.stringify(responses),
+        userIds: responses.map(response => response.userId),
+      });
+      return responses;
+    },
+  );
   const deleteQuery = database
     .delete(idempotencyKeys)
     .where(isClaimedKey)
@@ -80,7 +99,7 @@ export function prepareIdempotencyQueries(
     }),
     findKey: async claim => (await selectQuery.execute(claim))[0],
     storeResponse: (claim, response) =>
-      updateQuery.execute({ ...claim, ...response }),
+      storeClaimResponse({ ...claim, ...response }),
     deleteKey: claim => deleteQuery.execute(claim),
   };
 }
