@@ -31,7 +31,11 @@ export function BrowserVideoPlayer({
   const reportInterruption = useEffectEvent(onInterruption);
 
   useEffect(() => {
-    const hls = new Hls({ maxMaxBufferLength: MAX_BUFFER_SECONDS });
+    const hls = new Hls({
+      maxMaxBufferLength: MAX_BUFFER_SECONDS,
+      // Otherwise a playlist that arrives early waits for a 100 ms timer.
+      startFragPrefetch: true,
+    });
     hls.on(Hls.Events.ERROR, (_event, { fatal, response }) => {
       // hls.js would retry a refused token for several seconds.
       if (fatal || response?.code === 403) {
