@@ -12,7 +12,7 @@ const STYLES = `
     --primary: #64b5f6; --on-primary: #121212; --tint: #1a3a5a; --error: #ef9a9a; }
 }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--page); color: var(--text); font: 16px/1.35 system-ui, sans-serif; }
+body { background: var(--page); color: var(--text); font: 16px/1.35 -apple-system, Roboto, Arial, sans-serif; }
 main { display: grid; gap: 16px; max-width: 430px; margin: auto; padding: 20px 16px; overflow-wrap: anywhere; }
 header { display: grid; gap: 4px; justify-items: center; text-align: center; }
 h1, h2 { font-size: 16px; font-weight: 600; }

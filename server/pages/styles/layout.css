@@ -7,7 +7,11 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.4 system-ui,
+    1rem/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
   text-size-adjust: 100%;

@@ -35,12 +35,24 @@ export async function storeAccounts(
   accounts: BillingAccount[],
   requestedAt: Date,
 ): Promise<void> {
-  const contractIds = await upsertAccounts(transaction, accounts, requestedAt);
-  if (contractIds.length > 0) {
-    await deleteInvalidLinks(transaction, contractIds);
-    await context.runHook(transaction, accountsChangedHook, { contractIds });
-    await publishBillingChanges(transaction, contractIds);
+  const changedContracts = await upsertAccounts(
+    transaction,
+    accounts,
+    requestedAt,
+  );
+  if (changedContracts.length === 0) {
+    return;
   }
+  const contractIds = changedContracts.map(({ id }) => id);
+  await deleteInvalidLinks(transaction, contractIds);
+  await context.runHook(transaction, accountsChangedHook, { contractIds });
+  const closedContracts = changedContracts.filter(({ isClosed }) => isClosed);
+  if (closedContracts.length > 0) {
+    await context.runHook(transaction, contractsClosedHook, {
+      contractIds: closedContracts.map(({ id }) => id),
+    });
+  }
+  await publishBillingChanges(transaction, contractIds);
 }
 
 /**

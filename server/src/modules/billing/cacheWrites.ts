@@ -29,17 +29,19 @@ const ENTRY_COLUMNS = `"entryId" text, "accountId" text, "productId" text,
   note text`;
 const SCHEDULE_COLUMNS = '"accountId" text, "nextChargeAt" timestamptz(3)';
 
+type ChangedContract = { id: string; isClosed: boolean };
+
 /**
- * Returns the ids of the existing contracts that changed. A row that was
+ * Returns the existing contracts that changed. A row that was
  * requested later than `requestedAt` is newer and is kept.
  */
 export async function upsertAccounts(
   transaction: Transaction,
   accounts: BillingAccount[],
   requestedAt: Date,
-): Promise<string[]> {
+): Promise<ChangedContract[]> {
   // The outer query's snapshot still holds the values from before the upsert.
-  const { rows } = await transaction.execute<{ id: string }>(sql`
+  const { rows } = await transaction.execute<ChangedContract>(sql`
     with stored as (
       insert into contracts (billing_account_id, number, holder_name, address,
         phone, balance, currency, is_closed, synchronized_at)
@@ -60,11 +62,12 @@ export async function upsertAccounts(
       where contracts.synchronized_at <= excluded.synchronized_at
       returning *
     )
-    select id from stored join contracts as previous using (id)
+    select id, stored.is_closed as "isClosed"
+    from stored join contracts as previous using (id)
     where to_jsonb(stored) - 'synchronized_at'
       <> to_jsonb(previous) - 'synchronized_at'
   `);
-  return rows.map(row => row.id);
+  return rows;
 }
 
 async function countChangedRows(

@@ -14,6 +14,10 @@ export interface ContractSynchronization {
 export const accountsChangedHook =
   defineHook<AccountChanges>('accounts_changed');
 
+/** Runs after accountsChangedHook, for those of its contracts that are closed. */
+export const contractsClosedHook =
+  defineHook<AccountChanges>('contracts_closed');
+
 /** Runs when one contract has been synchronized together with its ledger. */
 export const contractSynchronizedHook = defineHook<ContractSynchronization>(
   'contract_synchronized',

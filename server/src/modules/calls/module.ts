@@ -1,7 +1,7 @@
 import { handleHook } from '../../database/hooks';
 import { scheduleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { registerForwardingRoutes } from './forwardingRoutes';
 import { GatewayLeadership } from './GatewayLeadership';
 import { deleteClosedContractCalls, deleteOldCalls } from './retention';
@@ -10,7 +10,7 @@ import { registerSipAccountRoutes } from './sipAccountRoutes';
 
 export const callsModule: ServerModule = {
   jobs: [scheduleJob('delete_old_calls', '20 1 * * *', deleteOldCalls)],
-  hooks: [handleHook(accountsChangedHook, deleteClosedContractCalls)],
+  hooks: [handleHook(contractsClosedHook, deleteClosedContractCalls)],
   registerRoutes(app, context) {
     registerCallRoutes(app, context);
     registerForwardingRoutes(app, context);

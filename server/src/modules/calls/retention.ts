@@ -1,9 +1,8 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { inArray, lt } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
 import type { AccountChanges } from '../billing/hooks';
-import { contracts } from '../contracts/tables';
 import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { calls, contractCalls } from './tables';
 
@@ -24,13 +23,7 @@ export async function deleteClosedContractCalls(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  const closedContractIds = transaction
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(
-      and(inArray(contracts.id, contractIds), eq(contracts.isClosed, true)),
-    );
   await transaction
     .delete(contractCalls)
-    .where(inArray(contractCalls.contractId, closedContractIds));
+    .where(inArray(contractCalls.contractId, contractIds));
 }

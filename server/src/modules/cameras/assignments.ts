@@ -1,4 +1,4 @@
-import { and, inArray, type SQL } from 'drizzle-orm';
+import { inArray, type SQL } from 'drizzle-orm';
 import {
   type Executor,
   getOnlyRow,
@@ -6,7 +6,6 @@ import {
 } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
 import { publishContractEvent } from '../contracts/links';
-import { contracts } from '../contracts/tables';
 import { deleteClips } from './clipDeletion';
 import { enqueueStreamSynchronization } from './streams';
 import { clips, cameraDevices, cameras } from './tables';
@@ -81,12 +80,5 @@ export function releaseCamerasOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  const closedContractIds = transaction
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
-  return releaseCameras(
-    transaction,
-    inArray(cameras.contractId, closedContractIds),
-  );
+  return releaseCameras(transaction, inArray(cameras.contractId, contractIds));
 }

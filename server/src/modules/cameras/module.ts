@@ -1,7 +1,7 @@
 import { handleHook } from '../../database/hooks';
 import { handleJob, scheduleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { userErasureHook } from '../users/hooks';
 import { releaseCamerasOfClosedContracts } from './assignments';
 import { deleteExpiredClips, deleteUserClips } from './clipDeletion';
@@ -19,7 +19,7 @@ export const camerasModule: ServerModule = {
     scheduleJob('delete_expired_clips', '25 * * * *', deleteExpiredClips),
   ],
   hooks: [
-    handleHook(accountsChangedHook, releaseCamerasOfClosedContracts),
+    handleHook(contractsClosedHook, releaseCamerasOfClosedContracts),
     handleHook(userErasureHook, deleteUserClips),
   ],
   registerRoutes(app, context) {

@@ -2,7 +2,6 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
 import type { FlatAssignment } from '../contracts/flatHooks';
-import { contracts } from '../contracts/tables';
 import { lockRequests } from '../requests/queries';
 import { withdrawRequest } from '../requests/service';
 import { requests } from '../requests/tables';
@@ -13,15 +12,9 @@ export async function endMembershipsOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  await transaction.delete(memberships).where(
-    inArray(
-      memberships.contractId,
-      transaction
-        .select({ id: contracts.id })
-        .from(contracts)
-        .where(and(inArray(contracts.id, contractIds), contracts.isClosed)),
-    ),
-  );
+  await transaction
+    .delete(memberships)
+    .where(inArray(memberships.contractId, contractIds));
 }
 
 /** Also cancels the open requests about the previous flat. */

@@ -1,6 +1,6 @@
 import { handleHook } from '../../database/hooks';
 import type { ServerModule } from '../../ServerModule';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { flatAssignedHook } from '../contracts/flatHooks';
 import {
   endMembershipOfMovedContract,
@@ -12,7 +12,7 @@ import { registerMembershipStaffRoutes } from './staffRoutes';
 
 export const membershipsModule: ServerModule = {
   hooks: [
-    handleHook(accountsChangedHook, endMembershipsOfClosedContracts),
+    handleHook(contractsClosedHook, endMembershipsOfClosedContracts),
     handleHook(flatAssignedHook, endMembershipOfMovedContract),
   ],
   registerRoutes(app, context) {

@@ -69,10 +69,7 @@ export function revokePassesOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  return revokeActivePasses(
-    transaction,
-    and(inArray(contracts.id, contractIds), contracts.isClosed),
-  );
+  return revokeActivePasses(transaction, inArray(contracts.id, contractIds));
 }
 
 export function revokePassesOfFormerComplex(

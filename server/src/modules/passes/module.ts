@@ -1,6 +1,6 @@
 import { handleHook } from '../../database/hooks';
 import type { ServerModule } from '../../ServerModule';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { flatAssignedHook } from '../contracts/flatHooks';
 import {
   revokePassesOfClosedContracts,
@@ -13,7 +13,7 @@ import { registerPassRoutes } from './routes';
 
 export const passesModule: ServerModule = {
   hooks: [
-    handleHook(accountsChangedHook, revokePassesOfClosedContracts),
+    handleHook(contractsClosedHook, revokePassesOfClosedContracts),
     handleHook(flatAssignedHook, revokePassesOfFormerComplex),
   ],
   async registerRoutes(app, context) {

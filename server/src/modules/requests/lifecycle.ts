@@ -2,7 +2,6 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
-import { contracts } from '../contracts/tables';
 import type { UserErasure } from '../users/hooks';
 import { publishRequestUpdate } from './audience';
 import { IS_UNFINISHED, lockRequests } from './queries';
@@ -27,13 +26,9 @@ export function withdrawRequestsOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  const closedContractIds = transaction
-    .select({ id: contracts.id })
-    .from(contracts)
-    .where(and(inArray(contracts.id, contractIds), contracts.isClosed));
   return withdrawUnfinishedRequests(
     transaction,
-    inArray(requests.contractId, closedContractIds),
+    inArray(requests.contractId, contractIds),
     eq(requests.isPrivate, false),
   );
 }

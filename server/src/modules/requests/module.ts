@@ -1,6 +1,6 @@
 import { handleHook } from '../../database/hooks';
 import type { ServerModule } from '../../ServerModule';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { userErasureHook } from '../users/hooks';
 import {
   eraseUserRequests,
@@ -11,7 +11,7 @@ import { registerRequestRoutes } from './routes';
 
 export const requestsModule: ServerModule = {
   hooks: [
-    handleHook(accountsChangedHook, withdrawRequestsOfClosedContracts),
+    handleHook(contractsClosedHook, withdrawRequestsOfClosedContracts),
     handleHook(userErasureHook, eraseUserRequests),
   ],
 
