@@ -66,6 +66,8 @@ const SERVER_MODULE_ORDER = [
   'notices',
   'meters',
   'home',
+  'metrics',
+  'retention',
 ];
 
 const serverModuleZones = readdirSync(

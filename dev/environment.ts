@@ -2,6 +2,9 @@
 export const DEV_ENVIRONMENT = {
   SECRET_KEY: 'development-secret-key-of-32-characters',
   LOG_LEVEL: 'error',
+  // A busy workstation is not an overloaded server.
+  OVERLOAD_EVENT_LOOP_DELAY_MS: '0',
+  OVERLOAD_DATABASE_QUEUE_LENGTH: '0',
   OPERATOR_COUNTRY: 'RU',
   OPERATOR_CURRENCY: 'RUB',
   OPERATOR_TIME_ZONE: 'Europe/Moscow',

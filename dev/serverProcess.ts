@@ -9,6 +9,8 @@ const HEALTH_POLL_INTERVAL_MS = 100;
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** Null until the process exits, and after a signal kills it. */
+  getExitCode(): number | null;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -44,6 +46,7 @@ export async function startServerProcess(
   return {
     url,
     pid: child.pid,
+    getExitCode: () => child.exitCode,
     async stop(signal) {
       child.kill(signal);
       await exit;

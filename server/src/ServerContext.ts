@@ -12,4 +12,6 @@ export interface ServerContext extends Adapters {
   database: Database;
   pushSender: PushSender;
   runHook: HookRunner;
+  /** True from the end of start-up until the start of shutdown. */
+  isReady(): boolean;
 }

@@ -13,6 +13,7 @@ import {
   positiveIntegerSchema,
 } from './integrations/configFields';
 import { localDiskConfigSchema } from './integrations/files/localDisk';
+import { S3_VARIABLE_GROUP, s3ConfigSchema } from './integrations/files/s3';
 import { mediaConfigSchema } from './integrations/media/mediaConfig';
 import { hyperswitchConfigSchema } from './integrations/payments/hyperswitch';
 import { kannelConfigSchema } from './integrations/sms/kannel';
@@ -37,11 +38,16 @@ const countrySchema = z
   .refine(isSupportedCountry, 'expected an ISO 3166-1 alpha-2 code, such as DE')
   .transform(country => country as CountryCode);
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+const nonNegativeIntegerSchema = z.coerce.number().int().min(0);
+
 export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(?:ql)?:\/\//),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4100),
+  PORT: portSchema.default(4100),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: baseUrlSchema,
   TRUSTED_PROXIES: createListSchema(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
@@ -51,6 +57,10 @@ export const configSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   JOB_CONCURRENCY: positiveIntegerSchema.default(10),
+  OVERLOAD_EVENT_LOOP_DELAY_MS: nonNegativeIntegerSchema.default(200),
+  OVERLOAD_DATABASE_QUEUE_LENGTH: nonNegativeIntegerSchema.default(200),
+  SHUTDOWN_DELAY_MS: nonNegativeIntegerSchema.default(0),
+  AUDIT_RETENTION_DAYS: positiveIntegerSchema.max(36_500).default(1_095),
   OPERATOR_NAME: z.string().default('Domivo'),
   OPERATOR_COUNTRY: countrySchema,
   OPERATOR_CURRENCY: z.string().regex(/^[A-Z]{3}$/),
@@ -74,6 +84,7 @@ export const configSchema = z.object({
   ...callConfigSchema.shape,
   ...mediaConfigSchema.shape,
   ...localDiskConfigSchema.shape,
+  ...s3ConfigSchema.shape,
 });
 
 export type Config = z.output<typeof configSchema>;
@@ -88,7 +99,10 @@ export const productionConfigSchema = configSchema.extend({
 export class ConfigError extends Error {}
 
 /** The optional variables of a group are set together or not at all. */
-const VARIABLE_GROUPS: (keyof Config)[][] = [...CALL_VARIABLE_GROUPS];
+const VARIABLE_GROUPS: (keyof Config)[][] = [
+  ...CALL_VARIABLE_GROUPS,
+  S3_VARIABLE_GROUP,
+];
 
 /**
  * Throws one ConfigError that lists every invalid variable of `environment`,

@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import { createDatabase, createPool } from './database/connection';
 import { createHookRunner } from './database/hooks';
 import { migrateDatabase } from './database/migrate';
 import { createHttpApp, type HttpApp } from './http/app';
+import { enableConnectionDraining } from './http/draining';
+import { enableLoadShedding } from './http/loadShedding';
 import { registerOpenApi } from './http/openApi';
 import type { Adapters } from './integrations/adapters';
 import { startJobWorker } from './jobs/worker';
@@ -26,6 +29,7 @@ import { importantMessagesModule } from './modules/importantMessages/module';
 import { mediaModule } from './modules/media/module';
 import { membershipsModule } from './modules/memberships/module';
 import { metersModule } from './modules/meters/module';
+import { enableMetrics } from './modules/metrics/listener';
 import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
@@ -35,6 +39,7 @@ import { passesModule } from './modules/passes/module';
 import { paymentsModule } from './modules/payments/module';
 import { profileModule } from './modules/profile/module';
 import { requestsModule } from './modules/requests/module';
+import { retentionModule } from './modules/retention/module';
 import { servicesModule } from './modules/services/module';
 import { sessionsModule } from './modules/sessions/module';
 import { socketModule } from './modules/socket/module';
@@ -85,6 +90,7 @@ const MODULES: ServerModule[] = [
   noticesModule,
   metersModule,
   homeModule,
+  retentionModule,
 ];
 
 export interface Server {
@@ -106,6 +112,7 @@ export async function createServer(
     logger,
   );
   const database = createDatabase(pool);
+  let isReady = false;
   const context: ServerContext = {
     ...adapters,
     config,
@@ -113,10 +120,14 @@ export async function createServer(
     database,
     pushSender: createSocketPushSender(database),
     runHook: createHookRunner(MODULES.flatMap(module => module.hooks ?? [])),
+    isReady: () => isReady,
   };
   await migrateDatabase(context.database, logger);
 
   const app = await createHttpApp(context);
+  enableConnectionDraining(app);
+  enableMetrics(app, context);
+  await enableLoadShedding(app, context);
   enforceAccessRules(app, context);
   enableIdempotency(app, context);
   await registerOpenApi(app);
@@ -129,10 +140,13 @@ export async function createServer(
     context,
     MODULES.flatMap(module => module.jobs ?? []),
   );
+  isReady = true;
   return {
     app,
     context,
     async close() {
+      isReady = false;
+      await sleep(config.SHUTDOWN_DELAY_MS);
       await Promise.all([app.close(), worker.stop()]);
       await pool.end();
     },

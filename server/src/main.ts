@@ -6,6 +6,13 @@ import { createLogger } from './logger';
 
 const LOG_BUFFER_BYTES = 4096;
 const LOG_FLUSH_INTERVAL_MS = 500;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+}
 
 async function runServer(): Promise<void> {
   const config = loadConfig(process.env, productionConfigSchema);
@@ -22,9 +29,15 @@ async function runServer(): Promise<void> {
     logger,
     createAdapters(config, logger),
   );
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, server.close);
-  }
+
+  logger.info({ signal: await waitForStopSignal() }, 'server stopping');
+  setTimeout(() => {
+    logger.error(
+      `shutdown exceeded SHUTDOWN_TIMEOUT_MS=${SHUTDOWN_TIMEOUT_MS}`,
+    );
+    process.exit(1);
+  }, config.SHUTDOWN_DELAY_MS + SHUTDOWN_TIMEOUT_MS).unref();
+  await server.close();
 }
 
 try {

@@ -8,6 +8,7 @@ const UNKNOWN_OUTCOME_CODES: ApiErrorCode[] = [
   'network_error',
   'timeout',
   'request_in_progress',
+  'server_overloaded',
   'service_unavailable',
   'unexpected_error',
 ];

@@ -56,6 +56,7 @@ export const PROBLEM_STATUSES = {
   payment_gateway_unavailable: 503,
   media_unavailable: 503,
   service_unavailable: 503,
+  server_overloaded: 503,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

@@ -52,6 +52,8 @@ export async function createHttpApp({
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A proxy can still send a request on an open connection during shutdown.
+    return503OnClosing: false,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>();

@@ -8,6 +8,7 @@ import type { DoorController } from './doors/DoorController';
 import { createHttpDoorController } from './doors/httpDoorController';
 import type { FileStorage } from './files/FileStorage';
 import { createLocalDiskStorage } from './files/localDisk';
+import { createS3Storage } from './files/s3';
 import { createFlussonicServer } from './media/flussonic';
 import type { MediaServer } from './media/MediaServer';
 import { createHyperswitchGateway } from './payments/hyperswitch';
@@ -38,6 +39,6 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     smsGateway: createKannelGateway(config),
     callGateway: createJanusGateway(config),
     mediaServer: createFlussonicServer(config),
-    fileStorage: createLocalDiskStorage(config),
+    fileStorage: createS3Storage(config) ?? createLocalDiskStorage(config),
   };
 }

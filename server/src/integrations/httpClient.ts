@@ -99,7 +99,7 @@ export function isSuccessStatus(status: number): boolean {
 
 /** Throws unless the status is 2xx. `errorCode` is the vendor's own code. */
 export function assertSuccess(
-  { operation, status }: HttpResponse,
+  { operation, status }: Pick<HttpResponse, 'operation' | 'status'>,
   errorCode?: string,
 ): void {
   if (!isSuccessStatus(status)) {

@@ -3,6 +3,17 @@ import type { Readable } from 'node:stream';
 /** A key is "<directory>/<name>.<extension>", as in "clips/<uuid>.mp4". */
 export const FILE_KEY_PATTERN = /^[a-z]+\/[\w-]+\.[a-z\d]+$/;
 
+export function assertFileKey(key: string): void {
+  if (!FILE_KEY_PATTERN.test(key)) {
+    throw new Error(`key=${key} does not match FILE_KEY_PATTERN`);
+  }
+}
+
+/** An error before the first read would be uncaught. Reading rethrows it. */
+export function deferStreamError(stream: Readable): void {
+  stream.on('error', () => {});
+}
+
 export interface StoredFile {
   /** The caller consumes or destroys it. */
   stream: Readable;

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
-import { FILE_KEY_PATTERN, type FileStorage } from './FileStorage';
+import {
+  assertFileKey,
+  deferStreamError,
+  type FileStorage,
+} from './FileStorage';
 
 export const localDiskConfigSchema = z.object({
   FILE_STORAGE_DIRECTORY: z.string().default('data/files'),
@@ -14,17 +18,14 @@ export function createLocalDiskStorage(
   config: z.output<typeof localDiskConfigSchema>,
 ): FileStorage {
   function resolveKey(key: string): string {
-    if (!FILE_KEY_PATTERN.test(key)) {
-      throw new Error(`key=${key} does not match FILE_KEY_PATTERN`);
-    }
+    assertFileKey(key);
     return path.resolve(config.FILE_STORAGE_DIRECTORY, key);
   }
 
   return {
     async writeFile(key, content) {
       if (!Buffer.isBuffer(content)) {
-        // An error before the first read would be uncaught. Reading rethrows it.
-        content.on('error', () => {});
+        deferStreamError(content);
       }
       const filePath = resolveKey(key);
       const temporaryPath = `${filePath}.${randomUUID()}.partial`;

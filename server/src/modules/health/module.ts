@@ -3,7 +3,14 @@ import { ProblemError } from '../../http/problems';
 import type { ServerModule } from '../../ServerModule';
 
 export const healthModule: ServerModule = {
-  registerRoutes(app, { database }) {
+  registerRoutes(app, { database, isReady }) {
+    async function checkDatabase(): Promise<{ status: 'ok' }> {
+      await database.execute('select 1').catch(() => {
+        throw new ProblemError('service_unavailable', 'database is down');
+      });
+      return { status: 'ok' };
+    }
+
     app.get(
       '/health',
       {
@@ -13,12 +20,18 @@ export const healthModule: ServerModule = {
           response: { 200: z.object({ status: z.literal('ok') }) },
         },
       },
-      async () => {
-        await database.execute('select 1').catch(() => {
-          throw new ProblemError('service_unavailable', 'database is down');
-        });
-        return { status: 'ok' as const };
-      },
+      checkDatabase,
     );
+
+    // For load balancers. The app probes /health, which a draining process passes.
+    app.get('/ready', { config: { access: 'public' } }, async () => {
+      if (!isReady()) {
+        throw new ProblemError(
+          'service_unavailable',
+          'the process is starting or stopping',
+        );
+      }
+      return checkDatabase();
+    });
   },
 };
