@@ -1,7 +1,26 @@
+// Compiles the server and assembles the release, after the pages and the console.
+import { execSync } from 'node:child_process';
+import { cp, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { build } from 'esbuild';
+import rootManifest from '../package.json' with { type: 'json' };
 import serverManifest from '../server/package.json' with { type: 'json' };
 
+const RELEASE_DIRECTORY = 'build/release';
+const RELEASE_CONTENTS = [
+  'server/dist',
+  'server/migrations',
+  'deploy',
+  'package-lock.json',
+];
+
 // The domain workspace exports TypeScript source, so only it is bundled.
+const dependencies = Object.fromEntries(
+  Object.entries(serverManifest.dependencies).filter(
+    ([packageName]) => packageName !== '@domivo/domain',
+  ),
+);
+
 await build({
   entryPoints: ['server/src/main.ts', 'server/src/createAdmin.ts'],
   outdir: 'server/dist',
@@ -10,7 +29,32 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  external: Object.keys(serverManifest.dependencies).filter(
-    packageName => packageName !== '@domivo/domain',
-  ),
+  external: Object.keys(dependencies),
+});
+
+await rm(RELEASE_DIRECTORY, { recursive: true, force: true });
+for (const sourcePath of RELEASE_CONTENTS) {
+  const targetPath = path.join(RELEASE_DIRECTORY, path.basename(sourcePath));
+  await cp(sourcePath, targetPath, { recursive: true });
+}
+const releaseManifest = {
+  name: 'domivo-server',
+  version: serverManifest.version,
+  private: true,
+  type: 'module',
+  engines: rootManifest.engines,
+  scripts: {
+    server: 'node dist/main.js',
+    'create-admin': 'node dist/createAdmin.js',
+  },
+  dependencies,
+  overrides: rootManifest.overrides,
+};
+await writeFile(
+  path.join(RELEASE_DIRECTORY, 'package.json'),
+  `${JSON.stringify(releaseManifest, null, 2)}\n`,
+);
+// npm keeps the locked versions and removes the packages that nothing needs.
+execSync('npm prune --package-lock-only --offline --no-audit --no-fund', {
+  cwd: RELEASE_DIRECTORY,
 });
