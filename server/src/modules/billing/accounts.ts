@@ -13,7 +13,7 @@ import {
 } from '../contracts/links';
 import { type ContractRecord, findOpenContract } from '../contracts/queries';
 import { upsertAccounts } from './cacheWrites';
-import { accountsChangedHook } from './hooks';
+import { accountsChangedHook, contractsClosedHook } from './hooks';
 
 /** Limit on a billing call for which a user is waiting. */
 export const INTERACTIVE_TIMEOUT_MS = 4_000;
