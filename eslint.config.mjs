@@ -65,6 +65,7 @@ const SERVER_MODULE_ORDER = [
   'memberships',
   'notices',
   'meters',
+  'imports',
   'home',
   'metrics',
   'retention',

@@ -34,6 +34,7 @@ export * from './schemas/events';
 export * from './schemas/fields';
 export * from './schemas/home';
 export * from './schemas/importantMessages';
+export * from './schemas/imports';
 export * from './schemas/meters';
 export * from './schemas/notifications';
 export * from './schemas/offers';

@@ -11,6 +11,7 @@ const STAFF_RESOURCES = {
   session: { write: ['agent', 'dispatcher', 'guard'] },
   accounts: {},
   'audit-log': {},
+  imports: {},
   'sip-accounts': {},
   subscribers: { write: ['agent'] },
   'flat-assignments': {},

@@ -26,6 +26,7 @@ import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
 import { importantMessagesModule } from './modules/importantMessages/module';
+import { importsModule } from './modules/imports/module';
 import { mediaModule } from './modules/media/module';
 import { membershipsModule } from './modules/memberships/module';
 import { metersModule } from './modules/meters/module';
@@ -89,6 +90,7 @@ const MODULES: ServerModule[] = [
   membershipsModule,
   noticesModule,
   metersModule,
+  importsModule,
   homeModule,
   retentionModule,
 ];

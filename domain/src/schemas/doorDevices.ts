@@ -29,7 +29,7 @@ export const PLATE_EVENT_OUTCOMES = [
 const nameSchema = createTextField({ minLength: 1, maxLength: 60 });
 const normalizedTextSchema = requiredTextSchema.transform(normalizeInput);
 
-const deviceInputSchema = z
+export const deviceInputSchema = z
   .object({
     name: nameSchema,
     model: z.enum(DEVICE_MODELS),

@@ -6,7 +6,7 @@ import { HttpError, useRecordContext, useTranslate } from 'react-admin';
 import { ActionButton } from '../../components/ActionButton';
 import { EMPTY_VALUE, EnumField, TimeField } from '../../components/fields';
 import { Column, ListPage } from '../../components/lists';
-import { getUploadedFile, UploadInput } from './UploadInput';
+import { getUploadedFile, UploadInput } from '../../components/UploadInput';
 
 /** Keeps the dialog open, with the cause, after a failed import. */
 function assertImported({ failureReason }: EpgImport): void {

@@ -12,7 +12,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { TimeField } from '../../components/fields';
 import { Column, ListPage } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
-import { getUploadedFile, UploadInput } from './UploadInput';
+import { getUploadedFile, UploadInput } from '../../components/UploadInput';
 
 const FILTERS = [<SearchInput key="q" source="q" alwaysOn />];
 

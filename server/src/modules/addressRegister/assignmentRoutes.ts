@@ -39,8 +39,7 @@ export function registerAssignmentRoutes(
       if (change.previousFlatId !== (flatId && flatId.toLowerCase())) {
         await assignFlat(transaction, contractId, flatId);
         await context.runHook(transaction, flatAssignedHook, {
-          ...change,
-          contractId,
+          contractIds: [contractId],
         });
         await publishResidentUpdates(transaction, isContract);
       }

@@ -5,7 +5,8 @@ import {
   type Transaction,
 } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
-import { publishContractEvent } from '../contracts/links';
+import { listPermittedUsers } from '../contracts/links';
+import { publishMessages } from '../events/channel';
 import { deleteClips } from './clipDeletion';
 import { enqueueStreamSynchronization } from './streams';
 import { clips, cameraDevices, cameras } from './tables';
@@ -20,14 +21,15 @@ export async function publishCameraChanges(
   executor: Executor,
   changedCameras: Assignment[],
 ): Promise<void> {
-  for (const { contractId } of changedCameras) {
-    if (contractId) {
-      await publishContractEvent(executor, 'cameras', {
-        type: 'cameras.updated',
-        contractId,
-      });
-    }
-  }
+  const contractIds = changedCameras.flatMap(row => row.contractId ?? []);
+  const recipients = await listPermittedUsers(executor, contractIds, 'cameras');
+  await publishMessages(
+    executor,
+    recipients.map(({ userId, contractId }) => ({
+      userId,
+      event: { type: 'cameras.updated', contractId },
+    })),
+  );
 }
 
 /** Starts a new stream for the locked `device`, and returns the camera's id. */

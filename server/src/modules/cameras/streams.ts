@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { defineJob, enqueueJobs } from '../../jobs/definitions';
+import { defineJob, enqueueJobs, type Job } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import type { StreamArchive } from '../media/playback';
 import { ensureRecordedStream, requireMediaServer } from '../media/streams';
@@ -37,10 +37,11 @@ export function getCameraArchive(camera: {
 export function enqueueStreamSynchronization(
   executor: Executor,
   changedCameras: { id: string }[],
+  priority: Job<StreamJob>['priority'] = 'normal',
 ): Promise<void> {
   return enqueueJobs(
     executor,
-    cameraStreamJob,
+    { ...cameraStreamJob, priority },
     changedCameras.map(({ id }) => ({ cameraId: id })),
   );
 }

@@ -1,10 +1,8 @@
 import { defineHook } from '../../database/hooks';
 
-export interface FlatAssignment {
-  contractId: string;
-  previousFlatId: string | null;
-  flatId: string | null;
+export interface FlatAssignments {
+  contractIds: string[];
 }
 
-/** Runs when staff have moved a contract to another flat, or out of its flat. */
-export const flatAssignedHook = defineHook<FlatAssignment>('flat_assigned');
+/** Runs when staff have moved contracts to other flats, or out of their flats. */
+export const flatAssignedHook = defineHook<FlatAssignments>('flat_assigned');

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
-import type { FlatAssignment } from '../contracts/flatHooks';
+import type { FlatAssignments } from '../contracts/flatHooks';
 import { lockRequests } from '../requests/queries';
 import { withdrawRequest } from '../requests/service';
 import { requests } from '../requests/tables';
@@ -18,17 +18,17 @@ export async function endMembershipsOfClosedContracts(
 }
 
 /** Also cancels the open requests about the previous flat. */
-export async function endMembershipOfMovedContract(
+export async function endMembershipsOfMovedContracts(
   transaction: Transaction,
-  { contractId }: FlatAssignment,
+  { contractIds }: FlatAssignments,
 ): Promise<void> {
   await transaction
     .delete(memberships)
-    .where(eq(memberships.contractId, contractId));
+    .where(inArray(memberships.contractId, contractIds));
   const openRequests = await lockRequests(
     transaction,
     and(
-      eq(requests.contractId, contractId),
+      inArray(requests.contractId, contractIds),
       eq(requests.type, 'management'),
       IS_REQUEST_OPEN,
     ),

@@ -3,7 +3,7 @@ import type { ServerModule } from '../../ServerModule';
 import { contractsClosedHook } from '../billing/hooks';
 import { flatAssignedHook } from '../contracts/flatHooks';
 import {
-  endMembershipOfMovedContract,
+  endMembershipsOfMovedContracts,
   endMembershipsOfClosedContracts,
 } from './lifecycle';
 import { registerManagementRequestRoutes } from './requestRoutes';
@@ -13,7 +13,7 @@ import { registerMembershipStaffRoutes } from './staffRoutes';
 export const membershipsModule: ServerModule = {
   hooks: [
     handleHook(contractsClosedHook, endMembershipsOfClosedContracts),
-    handleHook(flatAssignedHook, endMembershipOfMovedContract),
+    handleHook(flatAssignedHook, endMembershipsOfMovedContracts),
   ],
   registerRoutes(app, context) {
     registerMembershipRoutes(app, context);

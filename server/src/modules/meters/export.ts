@@ -40,7 +40,7 @@ const HEADER_ROWS: Record<Language, CsvRow> = {
   ],
 };
 
-const KIND_CELLS: Record<MeterKind, Record<Language, CsvRow>> = {
+export const KIND_CELLS: Record<MeterKind, Record<Language, CsvRow>> = {
   cold_water: { en: ['Cold water', 'm³'], ru: ['Холодная вода', 'м³'] },
   hot_water: { en: ['Hot water', 'm³'], ru: ['Горячая вода', 'м³'] },
   electricity: { en: ['Electricity', 'kWh'], ru: ['Электричество', 'кВт·ч'] },

@@ -10,7 +10,7 @@ import {
 } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { AccountChanges } from '../billing/hooks';
-import type { FlatAssignment } from '../contracts/flatHooks';
+import type { FlatAssignments } from '../contracts/flatHooks';
 import { matchPermittedUser, publishContractEvent } from '../contracts/links';
 import { contracts } from '../contracts/tables';
 import { selectBuildingComplexId } from '../staff/scope';
@@ -74,12 +74,12 @@ export function revokePassesOfClosedContracts(
 
 export function revokePassesOfFormerComplex(
   transaction: Transaction,
-  { contractId }: FlatAssignment,
+  { contractIds }: FlatAssignments,
 ): Promise<void> {
   return revokeActivePasses(
     transaction,
     and(
-      eq(contracts.id, contractId),
+      inArray(contracts.id, contractIds),
       sql`${passes.complexId} is distinct from ${selectBuildingComplexId(contracts.buildingId)}`,
     ),
   );

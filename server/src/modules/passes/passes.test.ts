@@ -37,9 +37,7 @@ const moveContract = ({ contractId }, flatId) =>
   runTransaction(database, async transaction => {
     await assignFlat(transaction, contractId, flatId);
     await runHook(transaction, flatAssignedHook, {
-      contractId,
-      flatId,
-      previousFlatId: null,
+      contractIds: [contractId],
     });
   });
 

@@ -43,6 +43,8 @@ export interface StaffChange<
   /** The audit entry's verb. Its record is `params.id`, or else `result.id`. */
   action: string;
   params?: z.ZodType<Params>;
+  /** Parses `request.query`, for a route whose body is a file. */
+  querystring?: z.ZodType;
   /** Without a schema, the route answers 204. */
   response?: z.ZodType;
   statusCode?: 200 | 201;
@@ -124,6 +126,7 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
     schema: {
       summary,
       ...(params && { params }),
+      ...(change.querystring && { querystring: change.querystring }),
       ...(body && { body }),
       response: { [statusCode]: response ?? z.null() },
     },

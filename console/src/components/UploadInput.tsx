@@ -6,7 +6,7 @@ export function getUploadedFile(values: FieldValues): File {
   return values.file.rawFile;
 }
 
-/** The one file of a dialog, which `getUploadedFile` makes the request's body. */
+/** The one file of a form, which `getUploadedFile` makes the request's body. */
 export function UploadInput(): ReactNode {
   return (
     <FileInput source="file" label={false} validate={required()}>
