@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 
 test.use(CALL_TEST_OPTIONS);
 
-test('a call that rings for 30 s is missed, and a notification is listed', async ({
+test('acceptance check 8: a call that rings for 30 s is missed, with a notification', async ({
   app,
   control,
 }) => {
@@ -86,4 +86,24 @@ test('with the microphone denied, video and Open door work', async ({
   await device.expectVideo();
   await app.getButton('Open door').click();
   await expect(app.getText('Door opened')).toBeVisible();
+});
+
+test('a call covers and mutes a playing channel, and Open door ends the ring', async ({
+  app,
+  control,
+  page,
+}) => {
+  const subscriber = await control.createSubscriber();
+  await control.seedChannels();
+  await app.openSignedIn(subscriber);
+  await app.openTab('TV');
+  await app.getButton(/^1\s*Meridian One/).click();
+  const channelVideo = page.locator('video').first();
+  await expect(channelVideo).toHaveJSProperty('paused', false);
+
+  await control.ringFlat(subscriber);
+  await expect(channelVideo).toHaveJSProperty('muted', true);
+  await app.getButton('Open door').click();
+  await expect(app.getText('Door opened')).toBeVisible();
+  await expect(channelVideo).toHaveJSProperty('muted', false);
 });

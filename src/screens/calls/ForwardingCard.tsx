@@ -37,7 +37,7 @@ export function ForwardingCard({
       <SwitchRow
         label={t('calls.forwarding')}
         description={t('calls.forwardingHint', {
-          phone: formatPhone(forwarding.phone),
+          phone: formatPhone(forwarding.phone).replaceAll(' ', '\u00a0'),
         })}
         isOn={forwarding.enabled}
         onChange={saveSetting}
