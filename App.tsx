@@ -8,6 +8,7 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './src/components/ToastHost';
 import { SessionGate } from './src/navigation/SessionGate';
+import { UpdateGate } from './src/navigation/UpdateGate';
 import type { PlatformServices } from './src/platform/PlatformServices';
 import { createRuntime } from './src/runtime/createRuntime';
 import { RuntimeContext } from './src/runtime/RuntimeContext';
@@ -30,7 +31,9 @@ export function App({ platform, apiUrl }: AppProps): ReactNode {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ThemeProvider>
-                <SessionGate />
+                <UpdateGate>
+                  <SessionGate />
+                </UpdateGate>
                 <ToastHost />
               </ThemeProvider>
             </SafeAreaProvider>

@@ -5,12 +5,17 @@ const openCache = (): Promise<Cache> => caches.open('downloads');
 
 /** Keeps the files in Cache Storage, so that they outlast a reload. */
 export const browserDownloads: Downloads = {
-  async downloadFile({ url, fileName, signal, onProgress }) {
+  async downloadFile({ url, headers, fileName, signal, onProgress }) {
     // The server sends no CORS headers, so the preview's proxy fetches the file.
     const { pathname, search } = new URL(url);
-    const { status, body } = await window.fetch(API_PATH + pathname + search, {
-      signal,
-    });
+    const pathPrefix = pathname.startsWith(API_PATH) ? '' : API_PATH;
+    const { status, body } = await window.fetch(
+      pathPrefix + pathname + search,
+      {
+        headers,
+        signal,
+      },
+    );
     if (status !== 200 || !body) {
       throw new Error(
         `download of fileName=${fileName} returned status=${status}`,

@@ -4,6 +4,7 @@ import { seedCalls } from './calls';
 import { seedCameras } from './cameras';
 import { seedComplex } from './complex';
 import { createContract } from './contracts';
+import { seedHelp } from './help';
 import { seedImportantMessages } from './importantMessages';
 import { seedOffers } from './offers';
 import { seedAccess } from './passes';
@@ -32,5 +33,6 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedCameras(devContext);
   await seedCalls(devContext);
   await seedOffers(devContext);
+  await seedHelp(devContext);
   await seedImportantMessages(devContext);
 }

@@ -1,2 +1,17 @@
-/** A feature that needs an integration which an operator may not have. */
-export type FeatureId = 'tv' | 'cameras' | 'calls';
+/** The ids of the app's shortcuts that staff can hide. They never change. */
+export const HIDEABLE_MENU_IDS = [
+  'autopay',
+  'tv',
+  'cameras',
+  'barriers',
+  'passes',
+  'complex',
+  'callHistory',
+  'services',
+  'support',
+  'requests',
+  'offers',
+] as const;
+
+/** A feature that staff can hide, or whose integration an operator may lack. */
+export type FeatureId = (typeof HIDEABLE_MENU_IDS)[number] | 'calls';

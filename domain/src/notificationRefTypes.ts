@@ -11,6 +11,8 @@ export const NOTIFICATION_REF_TYPES = [
   'ticket',
   'membership',
   'notice',
+  'outage',
+  'charge_reminder',
 ] as const;
 
 export type NotificationRefType = (typeof NOTIFICATION_REF_TYPES)[number];

@@ -41,6 +41,11 @@ const STAFF_RESOURCES = {
   'data-deletions': { write: ['agent'] },
   channels: { read: ['agent'] },
   'epg-imports': {},
+  outages: { write: ['agent'] },
+  'faq-entries': { write: ['agent'] },
+  'support-contacts': { read: ['agent'] },
+  'privacy-policy': {},
+  'app-settings': {},
 } satisfies Record<string, ResourceRoles>;
 
 export type StaffResourceName = keyof typeof STAFF_RESOURCES;

@@ -40,6 +40,10 @@ export class ControlClient {
     ).items;
   }
 
+  sendChargeReminders({ contractId }: Subscriber) {
+    return this.sendRequest('POST', '/charge-reminders', { contractId });
+  }
+
   expireTokens({ contractId }: Subscriber) {
     return this.sendRequest('POST', '/tokens/expire', { contractId });
   }

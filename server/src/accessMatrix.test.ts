@@ -21,6 +21,7 @@ const PUBLIC_OPERATIONS = [
   'GET /channel-logos/{id}',
   'GET /files/{directory}/{name}',
   'GET /health',
+  'GET /help',
   'GET /media/authorize',
   'GET /payments/return',
   'POST /auth/code',

@@ -12,16 +12,21 @@ import type { Adapters } from './integrations/adapters';
 import { startJobWorker } from './jobs/worker';
 import { enforceAccessRules } from './modules/access/enforcement';
 import { addressRegisterModule } from './modules/addressRegister/module';
+import { enforceMinimumVersion } from './modules/appSettings/minimumVersion';
+import { appSettingsModule } from './modules/appSettings/module';
 import { authModule } from './modules/auth/module';
 import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
 import { callsModule } from './modules/calls/module';
 import { camerasModule } from './modules/cameras/module';
+import { chargeRemindersModule } from './modules/chargeReminders/module';
 import { chargesModule } from './modules/charges/module';
 import { consoleModule } from './modules/console/module';
+import { documentsModule } from './modules/documents/module';
 import { doorsModule } from './modules/doors/module';
 import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
+import { helpModule } from './modules/help/module';
 import { homeModule } from './modules/home/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
@@ -35,6 +40,7 @@ import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
 import { createSocketPushSender } from './modules/notifications/push';
 import { offersModule } from './modules/offers/module';
+import { outagesModule } from './modules/outages/module';
 import { pagesModule } from './modules/pages/module';
 import { passesModule } from './modules/passes/module';
 import { paymentsModule } from './modules/payments/module';
@@ -91,6 +97,11 @@ const MODULES: ServerModule[] = [
   noticesModule,
   metersModule,
   importsModule,
+  documentsModule,
+  chargeRemindersModule,
+  outagesModule,
+  appSettingsModule,
+  helpModule,
   homeModule,
   retentionModule,
 ];
@@ -130,6 +141,7 @@ export async function createServer(
   enableConnectionDraining(app);
   enableMetrics(app, context);
   await enableLoadShedding(app, context);
+  enforceMinimumVersion(app, context);
   enforceAccessRules(app, context);
   enableIdempotency(app, context);
   await registerOpenApi(app);

@@ -17,6 +17,7 @@ export interface Account {
   billing: BillingOverview | null;
   inbox: Home['inbox'];
   offers: Home['offers'];
+  outages: Home['outages'];
   /** The query that all of the above come from. */
   query: QueryResult<Home>;
 }
@@ -38,7 +39,7 @@ export function canLinkContracts({ user }: Account): boolean {
   return user.signInMethod === 'phone';
 }
 
-/** False when the server lacks the integration that `featureId` needs. */
+/** False when staff have hidden `featureId` or the server lacks its integration. */
 export function hasFeature({ query }: Account, featureId: FeatureId): boolean {
   return !query.currentData?.unavailableFeatures.includes(featureId);
 }

@@ -18,8 +18,10 @@ function selectAccount(
   const { user, contracts, inbox, offers } = home;
   const contract =
     contracts.find(({ id }) => id === contractId) ?? home.contract;
-  const billing = contract?.id === home.contract?.id ? home.billing : null;
-  return { user, contracts, contract, billing, inbox, offers };
+  const isLoaded = contract?.id === home.contract?.id;
+  const billing = isLoaded ? home.billing : null;
+  const outages = isLoaded ? home.outages : [];
+  return { user, contracts, contract, billing, outages, inbox, offers };
 }
 
 /** Holds the one subscription to GET /home, which every screen reads. */

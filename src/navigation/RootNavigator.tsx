@@ -1,13 +1,6 @@
 import { type Contract, hasPermission } from '@domivo/domain';
-import {
-  DefaultTheme,
-  type LinkingOptions,
-  NavigationContainer,
-  type Theme,
-} from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useAccount } from '../hooks/useAccount';
 import { AutopayScreen } from '../screens/autopay/AutopayScreen';
 import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
@@ -21,6 +14,9 @@ import { ComplexScreen } from '../screens/complex/ComplexScreen';
 import { NewManagementRequestScreen } from '../screens/complex/NewManagementRequestScreen';
 import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
+import { ContactsScreen } from '../screens/help/ContactsScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
+import { PrivacyPolicyScreen } from '../screens/help/PrivacyPolicyScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
 import { MeterScreen } from '../screens/meters/MeterScreen';
 import { ImportantMessageScreen } from '../screens/notifications/ImportantMessageScreen';
@@ -38,17 +34,16 @@ import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { NewServiceRequestScreen } from '../screens/services/NewServiceRequestScreen';
 import { ServicesScreen } from '../screens/services/ServicesScreen';
+import { TariffChangeScreen } from '../screens/services/TariffChangeScreen';
 import { TariffsScreen } from '../screens/services/TariffsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
 import { ChannelScreen } from '../screens/tv/ChannelScreen';
-import { useTheme } from '../theme/ThemeProvider';
 import { ContractNavigationProvider } from './ContractNavigationProvider';
 import type { RootStackParamList } from './routes';
+import { Stack, STACK_OPTIONS, StackContainer } from './StackContainer';
 import { TabNavigator } from './TabNavigator';
-
-const Stack = createStackNavigator<RootStackParamList>();
 
 /** A route exists only while the user's role in `contract` permits it. */
 function renderContractRoutes({ id, role }: Contract): ReactNode {
@@ -62,6 +57,9 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
       />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
       <Stack.Screen
         name="PaymentResult"
         component={PaymentResultScreen}
@@ -115,10 +113,13 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
           </>
         )}
         {hasPermission(role, 'serviceRequests') && (
-          <Stack.Screen
-            name="NewServiceRequest"
-            component={NewServiceRequestScreen}
-          />
+          <>
+            <Stack.Screen
+              name="NewServiceRequest"
+              component={NewServiceRequestScreen}
+            />
+            <Stack.Screen name="TariffChange" component={TariffChangeScreen} />
+          </>
         )}
         {hasPermission(role, 'offers') && (
           <>
@@ -154,33 +155,15 @@ export function RootNavigator({
   linking: LinkingOptions<RootStackParamList>;
 }): ReactNode {
   const { contract } = useAccount();
-  const { colors, scheme } = useTheme();
-  const navigationTheme = useMemo<Theme>(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: {
-        ...colors,
-        background: colors.page,
-        card: colors.bar,
-        notification: colors.accent,
-      },
-    }),
-    [colors, scheme],
-  );
 
   return (
-    <NavigationContainer
+    <StackContainer
       // Remounts, so that no closing screen renders without a contract.
       key={contract ? 'linked' : 'unlinked'}
       linking={linking}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
     >
       <ContractNavigationProvider>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, cardStyle: styles.card }}
-        >
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           {contract ? (
             renderContractRoutes(contract)
           ) : (
@@ -193,8 +176,6 @@ export function RootNavigator({
         </Stack.Navigator>
         <NotificationBanner />
       </ContractNavigationProvider>
-    </NavigationContainer>
+    </StackContainer>
   );
 }
-
-const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -14,6 +14,8 @@ const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
     name: 'ImportantMessage',
     params: { messageId },
   }),
+  outage: () => ({ name: 'Tabs', params: { screen: 'Home' } }),
+  charge_reminder: () => ({ name: 'Pay' }),
   offer: offerId => ({ name: 'Offer', params: { offerId } }),
   payment: paymentId => ({ name: 'PaymentResult', params: { paymentId } }),
 };

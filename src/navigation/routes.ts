@@ -34,6 +34,7 @@ export type RootStackParamList = {
   Tariffs: undefined;
   /** `productId` preselects a service or a tariff. */
   NewServiceRequest: { action: ServiceAction; productId?: string };
+  TariffChange: { tariffId: string; serviceId: string };
   Requests: undefined;
   RequestDetail: { requestId: string };
   NewTicket: { topic: TicketTopic } | undefined;
@@ -60,6 +61,11 @@ export type RootStackParamList = {
   CameraSettings: { cameraId: string };
   Downloads: undefined;
   Settings: undefined;
+  Help: undefined;
+  /** With the two below, the only routes without a session. */
+  SignIn: undefined;
+  Contacts: undefined;
+  PrivacyPolicy: undefined;
 };
 
 export type RouteTarget = {

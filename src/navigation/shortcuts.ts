@@ -1,4 +1,8 @@
-import { type ContractPermission, hasPermission } from '@domivo/domain';
+import {
+  type ContractPermission,
+  hasPermission,
+  HIDEABLE_MENU_IDS,
+} from '@domivo/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +20,7 @@ import type { RouteTarget } from './routes';
 type Placement = 'home' | 'menu';
 
 interface ShortcutDefinition {
+  /** Staff can hide the shortcut if HIDEABLE_MENU_IDS lists it. */
   id: string;
   icon: IconName;
   /** The shortcut appears wherever it has a label. */
@@ -164,6 +169,18 @@ const SHORTCUTS: ShortcutDefinition[] = [
     labelKeys: { home: 'settings.title', menu: 'settings.title' },
     route: { name: 'Settings' },
   },
+  {
+    id: 'help',
+    icon: 'help-circle-outline',
+    labelKeys: { menu: 'help.title' },
+    route: { name: 'Help' },
+  },
+  {
+    id: 'contacts',
+    icon: 'phone-outline',
+    labelKeys: { menu: 'help.contacts' },
+    route: { name: 'Contacts' },
+  },
 ];
 
 export interface Shortcut {
@@ -184,7 +201,15 @@ export function useShortcuts(placement: Placement): Shortcut[] {
     ({ id, icon, labelKeys, route, permission, isAvailable }) => {
       const labelKey = labelKeys[placement];
       const isPermitted = !permission || hasPermission(role, permission);
-      if (!labelKey || !isPermitted || isAvailable?.(account) === false) {
+      const isHidden = HIDEABLE_MENU_IDS.some(
+        menuId => menuId === id && !hasFeature(account, menuId),
+      );
+      if (
+        !labelKey ||
+        isHidden ||
+        !isPermitted ||
+        isAvailable?.(account) === false
+      ) {
         return [];
       }
       return {

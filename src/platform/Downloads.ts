@@ -1,5 +1,6 @@
 export interface DownloadRequest {
   url: string;
+  headers?: Record<string, string>;
   fileName: string;
   /** Stops the transfer and rejects its promise. */
   signal: AbortSignal;

@@ -2,6 +2,7 @@ import {
   type Language,
   selectLanguage,
   type ServerEvent,
+  type StoreUrls,
 } from '@domivo/domain';
 import type { i18n as I18n } from 'i18next';
 import { persistStore } from 'redux-persist';
@@ -11,7 +12,7 @@ import type { PushGateway } from '../platform/PushGateway';
 import { api } from '../services/api';
 import { createApiClient } from '../services/apiClient';
 import { ClipDownloader } from '../services/ClipDownloader';
-import { createHttpClient } from '../services/httpClient';
+import { createHttpClient, enableVersionCheck } from '../services/httpClient';
 import { Session } from '../services/Session';
 import { type AppStore, createStore } from '../store/createStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
@@ -29,6 +30,8 @@ export interface Runtime {
   /** Events of the socket. `ready` is emitted only after a reconnection. */
   serverEvents: Emitter<ServerEvent>;
   pushGateway: PushGateway;
+  /** Emits when the server refuses this version of the app. */
+  versionRefusals: Emitter<StoreUrls>;
   /** Restores the persisted state and the session. Returns the stop function. */
   start(): () => void;
 }
@@ -38,6 +41,12 @@ export function createRuntime(
   apiUrl: string,
 ): Runtime {
   const httpClient = createHttpClient(apiUrl, getLanguage);
+  const versionRefusals = new Emitter<StoreUrls>();
+  enableVersionCheck(
+    httpClient,
+    platform.deviceInfo.getAppVersion(),
+    storeUrls => versionRefusals.emit(storeUrls),
+  );
   const session = new Session(httpClient, platform.secureStorage, {
     onStart(userId) {
       if (store.getState().cacheOwnerId !== userId) {
@@ -100,6 +109,7 @@ export function createRuntime(
     clipDownloader,
     serverEvents,
     pushGateway,
+    versionRefusals,
     start,
   };
 }

@@ -13,6 +13,8 @@ export interface ApiRequest extends Pick<
   /** In wire form: encode a body that has amounts with its schema. */
   body?: unknown;
   idempotencyKey?: string;
+  /** Sends no token, so the request works without a session. */
+  isPublic?: boolean;
   /** Validates the response and converts its amounts to minor units. */
   responseSchema: z.ZodType;
 }
@@ -34,13 +36,13 @@ export function createApiClient(
 ): ApiClient {
   async function sendWithToken(
     { body, idempotencyKey, responseSchema, ...config }: ApiRequest,
-    accessToken: string,
+    accessToken: string | undefined,
   ): Promise<unknown> {
     const response = await httpClient.request({
       ...config,
       data: body,
       headers: {
-        Authorization: `Bearer ${accessToken}`,
+        Authorization: accessToken && `Bearer ${accessToken}`,
         'Idempotency-Key': idempotencyKey,
       },
     });
@@ -48,7 +50,10 @@ export function createApiClient(
   }
 
   return {
-    async sendRequest(request) {
+    async sendRequest({ isPublic, ...request }) {
+      if (isPublic) {
+        return sendWithToken(request, undefined);
+      }
       const accessToken = await session.getAccessToken();
       try {
         return await sendWithToken(request, accessToken);

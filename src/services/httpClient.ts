@@ -1,5 +1,11 @@
-import { API_TIMEOUT_MS, type Language } from '@domivo/domain';
-import axios, { type AxiosInstance } from 'axios';
+import {
+  API_TIMEOUT_MS,
+  APP_VERSION_HEADER,
+  type Language,
+  type StoreUrls,
+  versionRefusalSchema,
+} from '@domivo/domain';
+import axios, { type AxiosError, type AxiosInstance } from 'axios';
 
 /** Returns the axios instance for all requests. It adds no credentials. */
 export function createHttpClient(
@@ -12,4 +18,20 @@ export function createHttpClient(
     return config;
   });
   return httpClient;
+}
+
+/** Sends `appVersion` with each request, and reports when the server refuses it. */
+export function enableVersionCheck(
+  httpClient: AxiosInstance,
+  appVersion: string,
+  onRefusal: (storeUrls: StoreUrls) => void,
+): void {
+  httpClient.defaults.headers.common[APP_VERSION_HEADER] = appVersion;
+  httpClient.interceptors.response.use(null, (error: AxiosError) => {
+    const refusal = versionRefusalSchema.safeParse(error.response?.data).data;
+    if (refusal) {
+      onRefusal(refusal.storeUrls);
+    }
+    throw error;
+  });
 }

@@ -5,7 +5,7 @@ import { createTransform, type PersistedState, REHYDRATE } from 'redux-persist';
 const CACHE_KEY = 'cache';
 
 /** Increment when a response schema changes: an older cache is discarded. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 const MAX_ENTRIES_PER_ENDPOINT = 12;
 

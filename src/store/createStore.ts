@@ -2,6 +2,7 @@ import {
   combineReducers,
   configureStore,
   type Middleware,
+  type Reducer,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -9,6 +10,7 @@ import {
 import {
   createMigrate,
   FLUSH,
+  type MigrationManifest,
   PERSIST,
   persistReducer,
   REHYDRATE,
@@ -20,6 +22,7 @@ import { cachePersistence } from './cachePersistence';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { downloadsSlice } from './downloadsSlice';
+import { helpSlice } from './helpSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { cacheOwnerReducer, sessionSlice } from './sessionSlice';
 import { userDataSlice } from './userDataSlice';
@@ -30,6 +33,7 @@ const reducers = {
   clock: clockSlice.reducer,
   connectivity: connectivitySlice.reducer,
   downloads: downloadsSlice.reducer,
+  help: helpSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   userData: userDataSlice.reducer,
@@ -50,8 +54,8 @@ const retainCacheEntries: Middleware = () => next => action =>
 
 /**
  * Each slice with a key is a separate record, so a keystroke in a form does not
- * rewrite the cache. When the shape of such a slice changes, increment its
- * version and add a migration.
+ * rewrite the cache. When the shape of such a slice changes, add a migration
+ * under its next version number.
  */
 export function createStore(
   storage: KeyValueStorage,
@@ -60,35 +64,27 @@ export function createStore(
   // After a timeout, redux-persist would overwrite a record it has not read.
   const storageConfig = { storage, timeout: 0 };
 
+  function persistSlice<State>(
+    key: string,
+    reducer: Reducer<State>,
+    migrations: MigrationManifest = {},
+  ): Reducer<State> {
+    const version = Math.max(1, ...Object.keys(migrations).map(Number));
+    const config = {
+      ...storageConfig,
+      key,
+      version,
+      migrate: createMigrate(migrations),
+    };
+    return persistReducer(config, reducer) as Reducer;
+  }
+
   const rootReducer = combineReducers({
     ...reducers,
-    downloads: persistReducer(
-      {
-        ...storageConfig,
-        key: 'downloads',
-        version: 1,
-        migrate: createMigrate({}),
-      },
-      reducers.downloads,
-    ),
-    preferences: persistReducer(
-      {
-        ...storageConfig,
-        key: 'preferences',
-        version: 1,
-        migrate: createMigrate({}),
-      },
-      reducers.preferences,
-    ),
-    userData: persistReducer(
-      {
-        ...storageConfig,
-        key: 'userData',
-        version: 1,
-        migrate: createMigrate({}),
-      },
-      reducers.userData,
-    ),
+    downloads: persistSlice('downloads', reducers.downloads),
+    help: persistSlice('help', reducers.help),
+    preferences: persistSlice('preferences', reducers.preferences),
+    userData: persistSlice('userData', reducers.userData),
   });
 
   return configureStore({

@@ -8,6 +8,10 @@ import { type ReactNode, useState } from 'react';
 import {
   AutocompleteInput,
   type AutocompleteInputProps,
+  CheckboxGroupInput,
+  type CheckboxGroupInputProps,
+  DateTimeInput,
+  type DateTimeInputProps,
   PasswordInput,
   ReferenceInput,
   SelectInput,
@@ -17,17 +21,51 @@ import {
 } from 'react-admin';
 import { useSession } from '../api/useSession';
 
-/** A value's translation key is `labelPrefix`.VALUE. */
+interface EnumProps {
+  values: readonly string[];
+  /** A value's translation key is `labelPrefix`.VALUE. */
+  labelPrefix: string;
+}
+
+function listChoices({ values, labelPrefix }: EnumProps): object[] {
+  return values.map(id => ({ id, name: `${labelPrefix}.${id}` }));
+}
+
 export function EnumInput({
   values,
   labelPrefix,
   ...inputProps
-}: SelectInputProps & {
-  values: readonly string[];
-  labelPrefix: string;
-}): ReactNode {
-  const choices = values.map(id => ({ id, name: `${labelPrefix}.${id}` }));
-  return <SelectInput choices={choices} {...inputProps} />;
+}: SelectInputProps & EnumProps): ReactNode {
+  return (
+    <SelectInput
+      choices={listChoices({ values, labelPrefix })}
+      {...inputProps}
+    />
+  );
+}
+
+/** Selects any number of `values`. */
+export function EnumGroupInput({
+  values,
+  labelPrefix,
+  ...inputProps
+}: CheckboxGroupInputProps & EnumProps): ReactNode {
+  return (
+    <CheckboxGroupInput
+      choices={listChoices({ values, labelPrefix })}
+      {...inputProps}
+    />
+  );
+}
+
+/** Its text is a time in the browser's zone, and its value an ISO instant. */
+export function InstantInput(inputProps: DateTimeInputProps): ReactNode {
+  return (
+    <DateTimeInput
+      parse={(text: string) => (text ? new Date(text).toJSON() : null)}
+      {...inputProps}
+    />
+  );
 }
 
 /** Selects a record of `reference`, whose list has the filter `q`. */

@@ -87,6 +87,8 @@
             <button value="/tickets/answer">Answer tickets</button>
             <button value="/requests/advance">Advance service requests</button>
             <button value="/important-messages">Message the building</button>
+            <button value="/outages">Announce an outage</button>
+            <button value="/charge-reminders">Send charge reminders</button>
             <button value="/services/status">Set the service status</button>
             <button value="/tokens/expire">Expire tokens</button>
             <button value="/flat-codes">Issue a My Complex code</button>

@@ -50,6 +50,11 @@ export class FakeApi {
     'POST /auth/refresh': ({ data }) =>
       this.rotateTokens(JSON.parse(data).refreshToken),
     'POST /auth/sign-out': () => '',
+    'GET /help': () => ({
+      contacts: [],
+      faqEntries: [],
+      privacyPolicy: { text: { en: '', ru: '' } },
+    }),
   };
 
   issueTokens(sub = USER_ID, sid = `session-${this.tokenCount}`) {
@@ -80,7 +85,7 @@ export class FakeApi {
     this.requests.push(config);
     const response = { config, headers: {}, status: 200, statusText: '' };
     try {
-      const userId = config.url!.startsWith('/auth/')
+      const userId = /^\/(auth\/|help$)/.test(config.url!)
         ? ''
         : this.authenticateRequest(config);
       const handler = this.routes[getRoute(config)];

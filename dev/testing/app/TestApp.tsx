@@ -88,6 +88,7 @@ export class TestApp {
 
   async launchAndSignIn() {
     await this.launch();
+    this.api.requests = [];
     await this.signIn();
   }
 

@@ -43,6 +43,8 @@ export const INPUT_ERROR_CODES = [
   'contract_not_found',
   'clip_too_short',
   'clip_too_long',
+  'version_format',
+  'time_in_past',
 ] as const;
 
 export type InputErrorCode = (typeof INPUT_ERROR_CODES)[number];

@@ -4,6 +4,7 @@ import { contractSchema } from './contracts';
 import { amountSchema, idSchema, instantSchema } from './fields';
 import { inboxSummarySchema } from './notifications';
 import { featuredOfferSchema } from './offers';
+import { outageSchema } from './outages';
 
 const billingOverviewSchema = z.object({
   /** The contract holder's name in the billing system. */
@@ -30,12 +31,14 @@ export const homeSchema = z.object({
   contracts: z.array(contractSchema),
   /** Null without a contract or without the billing permission. */
   billing: billingOverviewSchema.nullable(),
-  /** Each FeatureId that this server lacks. An app ignores unknown ids. */
+  /** Each FeatureId that is absent or hidden. An app ignores unknown ids. */
   unavailableFeatures: z.array(z.string()).default([]),
   /** Covers every contract of the user. */
   inbox: inboxSummarySchema,
   /** Empty without a contract or without the offers permission. */
   offers: z.array(featuredOfferSchema),
+  /** The active outages that affect the user in `contract`. */
+  outages: z.array(outageSchema).default([]),
   serverTime: instantSchema,
 });
 

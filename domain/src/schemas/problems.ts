@@ -20,6 +20,7 @@ export const PROBLEM_STATUSES = {
   camera_already_added: 409,
   card_required: 409,
   message_already_sent: 409,
+  outage_ended: 409,
   offer_ended: 409,
   pass_limit_reached: 409,
   complex_pass_limit_reached: 409,
@@ -45,6 +46,7 @@ export const PROBLEM_STATUSES = {
   unsupported_media_type: 415,
   idempotency_key_reused: 422,
   no_recording: 422,
+  app_update_required: 426,
   too_many_requests: 429,
   clip_queue_full: 429,
   clip_limit_reached: 429,
@@ -66,6 +68,12 @@ const fieldErrorSchema = z.object({
   code: z.enum(INPUT_ERROR_CODES),
 });
 
+/** Every released app parses this part of a problem, so it never changes. */
+export const versionRefusalSchema = z.object({
+  code: z.literal('app_update_required'),
+  storeUrls: z.object({ android: z.string(), ios: z.string() }),
+});
+
 /** An RFC 9457 problem document. `detail` is for programmers. */
 export const problemSchema = z.object({
   title: z.string(),
@@ -74,7 +82,9 @@ export const problemSchema = z.object({
   detail: z.string(),
   errors: z.array(fieldErrorSchema).optional(),
   retryAfterSeconds: z.int().optional(),
+  storeUrls: versionRefusalSchema.shape.storeUrls.optional(),
 });
 
+export type StoreUrls = z.output<typeof versionRefusalSchema>['storeUrls'];
 export type FieldError = z.output<typeof fieldErrorSchema>;
 export type Problem = z.output<typeof problemSchema>;

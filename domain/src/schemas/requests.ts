@@ -36,10 +36,12 @@ export const requestEntrySchema = z.object({
   /** What the author wrote. A list shortens it unless the type is `service`. */
   comment: z.string(),
   action: z.enum(SERVICE_ACTIONS).nullable(),
-  /** Null when the request names a tariff of the catalogue. */
+  /** Null when the request adds a tariff of the catalogue. */
   serviceId: idSchema.nullable(),
   serviceKind: z.enum(SERVICE_KINDS).nullable(),
   tariffName: z.string().nullable(),
+  /** Set in a tariff change: the tariff that `tariffName` replaces. */
+  previousTariffName: z.string().nullish(),
   desiredDate: z.iso.date().nullable(),
   updatedAt: instantSchema,
 });
@@ -88,7 +90,7 @@ export const serviceRequestCreationSchema = contractScopeSchema
   .extend({
     action: z.enum(SERVICE_ACTIONS),
     serviceId: idSchema.nullish(),
-    /** Replaces `serviceId` in a request to connect a tariff of the catalogue. */
+    /** A tariff of the catalogue to connect; with `serviceId`, as its new tariff. */
     tariffId: idSchema.nullish(),
     /** Today or later in the contract's time zone. */
     desiredDate: z.iso.date(),
@@ -98,11 +100,10 @@ export const serviceRequestCreationSchema = contractScopeSchema
     path: ['serviceId'],
     message: 'required',
   })
-  .refine(
-    ({ action, serviceId, tariffId }) =>
-      !tariffId || (action === 'connect' && !serviceId),
-    { path: ['tariffId'], message: 'invalid_value' },
-  );
+  .refine(({ action, tariffId }) => !tariffId || action === 'connect', {
+    path: ['tariffId'],
+    message: 'invalid_value',
+  });
 
 /** A row of a staff queue. */
 export const queuedRequestSchema = requestEntrySchema.extend({

@@ -9,7 +9,10 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
-type ProblemExtensions = Pick<Problem, 'errors' | 'retryAfterSeconds'>;
+type ProblemExtensions = Pick<
+  Problem,
+  'errors' | 'retryAfterSeconds' | 'storeUrls'
+>;
 
 /** An expected refusal. `detail` is sent to the client and is not logged. */
 export class ProblemError extends Error {

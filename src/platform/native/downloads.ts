@@ -11,6 +11,7 @@ function getFilePath(fileName: string): string {
 
 async function downloadFile({
   url,
+  headers,
   fileName,
   signal,
   onProgress,
@@ -26,6 +27,7 @@ async function downloadFile({
       }
       const { jobId, promise } = RNFS.downloadFile({
         fromUrl: url,
+        headers,
         toFile: getFilePath(fileName),
         progressInterval: PROGRESS_INTERVAL_MS,
         // iOS reports progress only when `begin` is set.

@@ -27,7 +27,9 @@ it('passes the language and the theme to the login page and the API', async () =
     tokenEndpoint: 'https://api.domivo.test/auth/token',
     parameters: { ui_locales: 'ru', theme: 'dark' },
   });
-  expect(app.api.requests[0].headers['Accept-Language']).toBe('ru');
+  expect(app.api.listRequests('GET /home')[0].headers['Accept-Language']).toBe(
+    'ru',
+  );
 });
 
 it('reports a failed sign-in, but not a closed login page', async () => {

@@ -15,6 +15,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { HelpLinks } from '../help/HelpLinks';
 import { PreferenceToggles } from './PreferenceToggles';
 
 const SIGN_IN_METHODS = [
@@ -85,7 +86,10 @@ export function SignInScreen({
           />
         </SectionCard>
       </Column>
-      <VersionLine />
+      <Column>
+        <HelpLinks />
+        <VersionLine />
+      </Column>
     </Screen>
   );
 }

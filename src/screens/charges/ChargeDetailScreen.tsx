@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DetailRow } from '../../components/DetailRow';
+import { DocumentButton } from '../../components/DocumentButton';
 import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
@@ -55,6 +56,13 @@ export function ChargeDetailScreen({
           <DetailRow label={t('charges.number')} value={charge.id} />
         </Column>
       </SectionCard>
+      {charge.type === 'payment' && (
+        <DocumentButton
+          label={t('documents.receipt')}
+          path={`/charges/${charge.id}/receipt`}
+          fileName={`receipt-${charge.id}.pdf`}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DocumentButton } from '../../components/DocumentButton';
 import { MonthPager } from '../../components/MonthPager';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
@@ -86,6 +87,11 @@ export function ChargesScreen({
               />
               <MonthTotals
                 summary={months.find(summary => summary.month === month)}
+              />
+              <DocumentButton
+                label={t('documents.statement')}
+                path={`/statements/${month}?contractId=${contractId}`}
+                fileName={`statement-${month}.pdf`}
               />
             </>
           )}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ContactCard } from '../../components/ContactCard';
 import { RefreshButton } from '../../components/screen/RefreshButton';
 import { Screen } from '../../components/screen/Screen';
 import { StaleNotice } from '../../components/StaleNotice';
@@ -16,7 +17,6 @@ import { useGetMetersQuery } from '../../services/endpoints/metersApi';
 import type { QueryResult } from '../../services/queryResult';
 import { MeterCard } from '../meters/MeterCard';
 import { RequestRow } from '../requests/RequestRow';
-import { ContactCard } from './ContactCard';
 import { NoticeCard } from './NoticeCard';
 import { OverviewSection } from './OverviewSection';
 

@@ -1,6 +1,7 @@
 import { hasPermission } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { Column } from '../../components/Layout';
+import { OutageNotices } from '../../components/OutageNotices';
 import { RefreshButton } from '../../components/screen/RefreshButton';
 import { Screen } from '../../components/screen/Screen';
 import { StaleNotice } from '../../components/StaleNotice';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
         <ContractSwitcher />
       </Column>
       <StaleNotice queries={[query]} billingStaleSince={refresh.staleSince} />
+      <OutageNotices />
       <PinnedDoors />
       {hasPermission(role, 'billing') && <BalanceCard />}
       <QuickTiles />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DocumentButton } from '../../components/DocumentButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { useContract } from '../../hooks/useAccount';
@@ -68,6 +69,13 @@ export function PaymentResultScreen({
               isPollingExpired={isPollingExpired}
             />
             <PaymentDetails payment={loadedPayment} />
+            {loadedPayment.status === 'succeeded' && (
+              <DocumentButton
+                label={t('documents.receipt')}
+                path={`/payments/${loadedPayment.id}/receipt`}
+                fileName={`receipt-${loadedPayment.id.slice(0, 8)}.pdf`}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -50,6 +50,12 @@ function RequestSummary({ request }: { request: RequestDetail }): ReactNode {
         {tariffName !== null && (
           <DetailRow label={t('services.tariff')} value={tariffName} />
         )}
+        {request.previousTariffName ? (
+          <DetailRow
+            label={t('tariffChange.previousTariff')}
+            value={request.previousTariffName}
+          />
+        ) : null}
         {desiredDate !== null && (
           <DetailRow
             label={t('requests.desiredDate')}

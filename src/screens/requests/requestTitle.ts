@@ -8,8 +8,11 @@ export function getTopicLabel(t: TFunction, topic: string): string {
 
 export function getRequestTitle(
   t: TFunction,
-  { type, topic, action }: RequestEntry,
+  { type, topic, action, previousTariffName }: RequestEntry,
 ): string {
+  if (previousTariffName) {
+    return t('tariffChange.requestTitle');
+  }
   if (action) {
     return t(`requests.actions.${action}`);
   }

@@ -12,7 +12,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useGetTariffsQuery } from '../../services/endpoints/requestsApi';
 import { useGetServicesQuery } from '../../services/endpoints/servicesApi';
 import { PlanCard } from './PlanCard';
-import { isOnTariff } from './tariffMatching';
+import { canChangeToTariff, isOnTariff } from './tariffMatching';
 
 export function TariffsScreen({
   navigation,
@@ -29,6 +29,9 @@ export function TariffsScreen({
 
   function renderTariff(tariff: Tariff): ReactElement {
     const isCurrent = services.some(service => isOnTariff(service, tariff));
+    const serviceId = services.find(service =>
+      canChangeToTariff(service, tariff),
+    )?.id;
     return (
       <PlanCard
         {...tariff}
@@ -43,12 +46,19 @@ export function TariffsScreen({
           <Button
             isSmall
             variant="secondary"
-            label={t('services.connect.title')}
+            label={t(
+              serviceId ? 'tariffChange.compare' : 'services.connect.title',
+            )}
             onPress={() =>
-              navigation.navigate('NewServiceRequest', {
-                action: 'connect',
-                productId: tariff.id,
-              })
+              serviceId
+                ? navigation.navigate('TariffChange', {
+                    tariffId: tariff.id,
+                    serviceId,
+                  })
+                : navigation.navigate('NewServiceRequest', {
+                    action: 'connect',
+                    productId: tariff.id,
+                  })
             }
           />
         )}

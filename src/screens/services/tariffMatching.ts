@@ -4,3 +4,7 @@ import type { Service, Tariff } from '@domivo/domain';
 export function isOnTariff(service: Service, tariff: Tariff): boolean {
   return service.kind === tariff.kind && service.tariffName === tariff.name;
 }
+
+export function canChangeToTariff(service: Service, tariff: Tariff): boolean {
+  return service.kind === tariff.kind && !isOnTariff(service, tariff);
+}

@@ -12,12 +12,30 @@ import type { QueryResult } from '../../services/queryResult';
 import { isOnTariff } from './tariffMatching';
 
 /** A service or a tariff, as an option of the request form. */
-interface Product {
+export interface Product {
   value: string;
   label: string;
   description: string;
   /** The request's field that takes `value`. */
   idField: keyof Pick<ServiceRequestCreation, 'serviceId' | 'tariffId'>;
+}
+
+type ProductFactory = (
+  idField: Product['idField'],
+  name: string,
+  source: Pick<Service, 'id' | 'kind' | 'monthlyPrice'>,
+) => Product;
+
+export function useProductFactory(): ProductFactory {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatter();
+  return (idField, name, { id, kind, monthlyPrice }) => ({
+    idField,
+    value: id,
+    label: `${t(`common.serviceKinds.${kind}`)} · ${name}`,
+    description:
+      formatAmount(monthlyPrice, { isCompact: true }) + t('services.perMonth'),
+  });
 }
 
 /**
@@ -28,28 +46,12 @@ export function useRequestableProducts(action: ServiceAction): {
   products: Product[];
   query: QueryResult;
 } {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormatter();
+  const createProduct = useProductFactory();
   const isConnection = action === 'connect';
   const servicesQuery = useGetServicesQuery(useContract().id);
   const tariffsQuery = useGetTariffsQuery(undefined, { skip: !isConnection });
   const services = servicesQuery.currentData?.items ?? [];
   const tariffs = tariffsQuery.currentData?.items ?? [];
-
-  function createProduct(
-    idField: Product['idField'],
-    name: string,
-    { id, kind, monthlyPrice }: Pick<Service, 'id' | 'kind' | 'monthlyPrice'>,
-  ): Product {
-    return {
-      idField,
-      value: id,
-      label: `${t(`common.serviceKinds.${kind}`)} · ${name}`,
-      description:
-        formatAmount(monthlyPrice, { isCompact: true }) +
-        t('services.perMonth'),
-    };
-  }
 
   return {
     query:

@@ -11,6 +11,7 @@ import { PhotoField } from '../../components/form/PhotoField';
 import { SelectField } from '../../components/form/SelectField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { IconButton } from '../../components/IconButton';
+import { OutageNotices } from '../../components/OutageNotices';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { useAccount, useContract } from '../../hooks/useAccount';
@@ -65,6 +66,7 @@ export function NewTicketScreen({
         />
       }
     >
+      <OutageNotices />
       <SectionCard>
         <SelectField
           control={form.control}

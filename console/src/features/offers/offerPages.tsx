@@ -2,7 +2,6 @@ import { SERVICE_KINDS, staffOfferSchema } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import {
   BooleanInput,
-  DateTimeInput,
   EditButton,
   InfiniteListBase,
   InfinitePagination,
@@ -18,7 +17,7 @@ import {
   StatusField,
   TimeField,
 } from '../../components/fields';
-import { EnumInput } from '../../components/inputs';
+import { EnumInput, InstantInput } from '../../components/inputs';
 import { Column, ListPage, RecordTable } from '../../components/lists';
 import { CreatePage, EditPage, ShowPage } from '../../components/pages';
 import { DetailGrid, SectionCard } from '../../components/SectionCard';
@@ -59,11 +58,6 @@ export function OfferList(): ReactNode {
   );
 }
 
-/** The input's text is a time in the browser's zone. */
-function parseLocalTime(text: string): string | null {
-  return text ? new Date(text).toJSON() : null;
-}
-
 function OfferInputs(): ReactNode {
   return (
     <>
@@ -75,8 +69,8 @@ function OfferInputs(): ReactNode {
         helperText="offers.serviceHint"
         sx={{ mb: 2 }}
       />
-      <DateTimeInput source="startsAt" parse={parseLocalTime} isRequired />
-      <DateTimeInput source="endsAt" parse={parseLocalTime} isRequired />
+      <InstantInput source="startsAt" isRequired />
+      <InstantInput source="endsAt" isRequired />
       <BooleanInput
         source="shouldNotify"
         helperText="offers.notificationHint"

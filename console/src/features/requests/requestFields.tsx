@@ -39,10 +39,14 @@ export function RequestStatusField(): ReactNode {
 /** What is asked for: a topic, or an action with its service. */
 export function SubjectField(): ReactNode {
   const translate = useTranslate();
-  const { action, serviceKind, tariffName, topic } =
+  const { action, serviceKind, tariffName, previousTariffName, topic } =
     useRecordContext<QueuedRequest>() ?? {};
   if (action) {
-    return `${translate(`requests.actions.${action}`)}: ${translate(`tariffs.kinds.${serviceKind}`)} · ${tariffName}`;
+    const actionName = translate(
+      `requests.actions.${previousTariffName ? 'change' : action}`,
+    );
+    const tariffNames = [previousTariffName, tariffName].filter(Boolean);
+    return `${actionName}: ${translate(`tariffs.kinds.${serviceKind}`)} · ${tariffNames.join(' → ')}`;
   }
   if (!topic) {
     return translate('requests.buildingConnection');

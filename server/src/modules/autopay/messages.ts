@@ -1,8 +1,5 @@
-import {
-  type Language,
-  type LocalizedText,
-  toDecimalAmount,
-} from '@domivo/domain';
+import type { LocalizedText } from '@domivo/domain';
+import { formatAmount } from '../../formatting';
 import type { PaymentRecord } from '../payments/tables';
 
 export type AttemptOutcome = 'succeeded' | 'declined' | 'postponed';
@@ -11,24 +8,20 @@ export function getAttemptTitle(
   outcome: AttemptOutcome,
   { amount, currency }: PaymentRecord,
 ): LocalizedText {
-  const formatAmount = (language: Language): string =>
-    toDecimalAmount(amount).toLocaleString(language, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-    });
+  const englishAmount = formatAmount(amount, currency, 'en');
+  const russianAmount = formatAmount(amount, currency, 'ru');
   const titles: Record<AttemptOutcome, LocalizedText> = {
     succeeded: {
-      en: `Autopay topped up your balance by ${formatAmount('en')}`,
-      ru: `Автоплатёж пополнил баланс на ${formatAmount('ru')}`,
+      en: `Autopay topped up your balance by ${englishAmount}`,
+      ru: `Автоплатёж пополнил баланс на ${russianAmount}`,
     },
     declined: {
-      en: `Autopay is paused: your bank declined ${formatAmount('en')}`,
-      ru: `Автоплатёж приостановлен: банк отклонил списание ${formatAmount('ru')}`,
+      en: `Autopay is paused: your bank declined ${englishAmount}`,
+      ru: `Автоплатёж приостановлен: банк отклонил списание ${russianAmount}`,
     },
     postponed: {
-      en: `Autopay of ${formatAmount('en')} did not go through. We will try again tomorrow`,
-      ru: `Автоплатёж на ${formatAmount('ru')} не прошёл. Повторим попытку завтра`,
+      en: `Autopay of ${englishAmount} did not go through. We will try again tomorrow`,
+      ru: `Автоплатёж на ${russianAmount} не прошёл. Повторим попытку завтра`,
     },
   };
   return titles[outcome];

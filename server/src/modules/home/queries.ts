@@ -5,9 +5,11 @@ import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';
+import { createAppSettingsCache } from '../appSettings/queries';
 import { autopays } from '../autopay/tables';
 import { contractLinks, contracts } from '../contracts/tables';
 import { createFeaturedOfferCache } from '../offers/queries';
+import { prepareOutageListing } from '../outages/queries';
 import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
 import { users } from '../users/tables';
 import { listUnavailableFeatures } from './features';
@@ -38,6 +40,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         balance: contracts.balance,
         currency: contracts.currency,
         monthlyFee: contracts.monthlyFee,
+        buildingId: contracts.buildingId,
       },
       synchronizedAt: selectIsoInstant(contracts.synchronizedAt),
       timeZone: zoneName,
@@ -58,6 +61,8 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
     .orderBy(contractLinks.createdAt)
     .prepare('select_home');
   const featuredOfferCache = createFeaturedOfferCache(database);
+  const appSettingsCache = createAppSettingsCache(database);
+  const listOutages = prepareOutageListing(database);
 
   return {
     async getHome(userId, contractId) {
@@ -68,6 +73,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         account: firstAccount,
       } = rows[0] ?? {};
       const selectedId = contractId?.toLowerCase() ?? firstAccount?.id;
+      const { hiddenMenuIds } = await appSettingsCache.get();
       const home: Home = {
         user: {
           id: userId,
@@ -79,7 +85,8 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         billing: null,
         inbox: { unreadCount: 0, lastSequence },
         offers: [],
-        unavailableFeatures,
+        outages: [],
+        unavailableFeatures: [...unavailableFeatures, ...hiddenMenuIds],
         serverTime: new Date().toISOString(),
       };
       for (const row of rows) {
@@ -104,6 +111,10 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         home.inbox.unreadCount += row.unreadCount ?? 0;
         if (account.id === selectedId) {
           home.contract = contract;
+          const { buildingId } = account;
+          home.outages = buildingId
+            ? await listOutages({ userId, contractId: account.id, buildingId })
+            : [];
           home.billing = canReadBilling
             ? {
                 holderName: account.holderName,
@@ -118,7 +129,11 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       if (contractId && !home.contract) {
         throw createNotFoundProblem('contract', contractId);
       }
-      if (home.contract && hasPermission(home.contract.role, 'offers')) {
+      if (
+        home.contract &&
+        hasPermission(home.contract.role, 'offers') &&
+        !hiddenMenuIds.includes('offers')
+      ) {
         home.offers = await featuredOfferCache.get();
       }
       return home;

@@ -14,7 +14,8 @@ type RequestListing = (
 ) => Promise<string>;
 
 const ENTRY_COLUMNS = sql`id, type, contract_id, status, is_cancelled, topic, text,
-  action, service_id, service_kind, tariff_name, desired_date, updated_at`;
+  action, service_id, service_kind, tariff_name, previous_tariff_name,
+  desired_date, updated_at`;
 
 /** PostgreSQL writes the JSON, which costs far less than mapping 13 columns. */
 export function prepareRequestListing(database: Database): RequestListing {
@@ -29,7 +30,8 @@ export function prepareRequestListing(database: Database): RequestListing {
           is_cancelled as "isCancelled", topic,
           case type when 'service' then text else left(text, 160) end as comment,
           action, service_id as "serviceId", service_kind as "serviceKind",
-          tariff_name as "tariffName", desired_date as "desiredDate",
+          tariff_name as "tariffName", previous_tariff_name as "previousTariffName",
+          desired_date as "desiredDate",
           to_char(updated_at at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
         from (
           (select ${ENTRY_COLUMNS} from requests

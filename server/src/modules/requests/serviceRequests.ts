@@ -12,29 +12,59 @@ import type { RequestRecord } from './tables';
 
 type ServiceRequestValues = ServiceRequestCreation & ContractUser;
 
-async function getRequestedProduct(
+type Product = Pick<RequestRecord, 'serviceKind' | 'tariffName'>;
+
+async function getPublishedTariff(
   transaction: Transaction,
-  { contractId, serviceId, tariffId }: ServiceRequestValues,
-): Promise<Pick<RequestRecord, 'serviceKind' | 'tariffName'>> {
-  if (tariffId) {
-    const [tariff] = await transaction
-      .select({ serviceKind: tariffs.kind, tariffName: tariffs.name })
-      .from(tariffs)
-      .where(and(eq(tariffs.id, tariffId), eq(tariffs.isPublished, true)))
-      .for('key share');
-    return requireFound(tariff, 'tariff', tariffId);
-  }
+  tariffId: string,
+): Promise<Product> {
+  const [tariff] = await transaction
+    .select({ serviceKind: tariffs.kind, tariffName: tariffs.name })
+    .from(tariffs)
+    .where(and(eq(tariffs.id, tariffId), eq(tariffs.isPublished, true)))
+    .for('key share');
+  return requireFound(tariff, 'tariff', tariffId);
+}
+
+async function getContractService(
+  transaction: Transaction,
+  contractId: string,
+  serviceId: string,
+): Promise<Product> {
   const [service] = await transaction
     .select({ serviceKind: services.kind, tariffName: services.tariffName })
     .from(services)
     .where(
       and(
-        sql`${services.id} = ${serviceId}`,
+        eq(services.id, serviceId),
         eq(services.contractId, contractId),
         ne(services.status, 'terminated'),
       ),
     );
-  return requireFound(service, 'service', String(serviceId));
+  return requireFound(service, 'service', serviceId);
+}
+
+/** A request that names both a service and a tariff is a tariff change. */
+async function getRequestedProduct(
+  transaction: Transaction,
+  { contractId, serviceId, tariffId }: ServiceRequestValues,
+): Promise<Partial<Product & Pick<RequestRecord, 'previousTariffName'>>> {
+  const service = serviceId
+    ? await getContractService(transaction, contractId, serviceId)
+    : null;
+  const tariff = tariffId
+    ? await getPublishedTariff(transaction, tariffId)
+    : null;
+  if (!service || !tariff) {
+    return { ...service, ...tariff };
+  }
+  if (
+    service.serviceKind !== tariff.serviceKind ||
+    service.tariffName === tariff.tariffName
+  ) {
+    throw createFieldProblem([{ field: 'tariffId', code: 'invalid_value' }]);
+  }
+  return { ...tariff, previousTariffName: service.tariffName };
 }
 
 export async function createServiceRequest(

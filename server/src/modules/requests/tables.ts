@@ -59,6 +59,8 @@ export const requests = pgTable(
     /** With `tariffName`, a copy from the time of the request. */
     serviceKind: serviceKindEnum(),
     tariffName: text(),
+    /** Set in a tariff change. */
+    previousTariffName: text(),
     desiredDate: date(),
     createdAt: defineInstantColumn().notNull().defaultNow(),
     updatedAt: defineInstantColumn().notNull().defaultNow(),

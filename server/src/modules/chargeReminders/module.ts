@@ -1,0 +1,11 @@
+import { scheduleJob } from '../../jobs/definitions';
+import type { ServerModule } from '../../ServerModule';
+import { sendChargeReminders } from './service';
+
+export const chargeRemindersModule: ServerModule = {
+  jobs: [
+    scheduleJob('send_charge_reminders', '45 * * * *', context =>
+      sendChargeReminders(context, new Date()),
+    ),
+  ],
+};

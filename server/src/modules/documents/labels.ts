@@ -1,0 +1,58 @@
+import type { Language } from '@domivo/domain';
+
+const ENGLISH_LABELS = {
+  statement: 'Statement for',
+  receipt: 'Payment receipt',
+  contract: 'Contract',
+  holder: 'Holder',
+  address: 'Address',
+  date: 'Date',
+  description: 'Description',
+  service: 'Service',
+  amount: 'Amount',
+  card: 'Card',
+  reference: 'Reference',
+  transactionNumber: 'Transaction number',
+  charge: 'Charge',
+  payment: 'Payment',
+  refund: 'Refund',
+  chargeTotal: 'Charged',
+  paymentTotal: 'Paid',
+  refundTotal: 'Refunded',
+  balanceAt: 'Balance on',
+  noCharges: 'No charges or payments in this month.',
+  issuedAt: 'Issued',
+  timeZone: 'Time zone',
+  receiptNotice: 'This document confirms the payment. It is not a tax receipt.',
+};
+
+export type DocumentLabels = typeof ENGLISH_LABELS;
+
+export const DOCUMENT_LABELS: Record<Language, DocumentLabels> = {
+  en: ENGLISH_LABELS,
+  ru: {
+    statement: 'Выписка за',
+    receipt: 'Квитанция об оплате',
+    contract: 'Договор',
+    holder: 'Абонент',
+    address: 'Адрес',
+    date: 'Дата',
+    description: 'Описание',
+    service: 'Услуга',
+    amount: 'Сумма',
+    card: 'Карта',
+    reference: 'Идентификатор платежа',
+    transactionNumber: 'Номер операции',
+    charge: 'Списание',
+    payment: 'Платёж',
+    refund: 'Возврат',
+    chargeTotal: 'Начислено',
+    paymentTotal: 'Оплачено',
+    refundTotal: 'Возвращено',
+    balanceAt: 'Баланс на',
+    noCharges: 'В этом месяце не было списаний и платежей.',
+    issuedAt: 'Сформировано',
+    timeZone: 'Часовой пояс',
+    receiptNotice: 'Документ подтверждает оплату и не является кассовым чеком.',
+  },
+};
