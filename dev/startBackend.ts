@@ -5,6 +5,7 @@ import { OAUTH_REDIRECT_URI, PAYMENT_RETURN_URI } from '@domivo/domain';
 import type { DestinationStream } from 'pino';
 import { loadConfig } from '../server/src/config';
 import { createServer } from '../server/src/createServer';
+import type { HttpApp } from '../server/src/http/app';
 import { createAdapters } from '../server/src/integrations/adapters';
 import { createLogger } from '../server/src/logger';
 import { startControlPanel } from './controlPanel/server';
@@ -28,6 +29,7 @@ export interface BackendOptions {
 }
 
 export interface Backend extends DevContext {
+  app: HttpApp;
   apiUrl: string;
   controlUrl: string;
   close(): Promise<void>;
@@ -73,6 +75,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   );
   return {
     ...devContext,
+    app: server.app,
     apiUrl,
     controlUrl: controlPanel.listeningOrigin,
     async close() {

@@ -13,15 +13,21 @@ export interface TestStaff extends StaffMember {
   headers: Record<string, string>;
 }
 
+export function createStaffHeaders(
+  member: StaffMember,
+): Record<string, string> {
+  return {
+    cookie: `${STAFF_COOKIE_NAME}=${member.sessionToken}`,
+    [STAFF_CSRF_HEADER]: '1',
+  };
+}
+
 export async function createTestStaff(
   backend: Backend,
   options: StaffMemberOptions,
 ): Promise<TestStaff> {
   const member = await createStaffMember(backend, options);
-  const headers = {
-    cookie: `${STAFF_COOKIE_NAME}=${member.sessionToken}`,
-    [STAFF_CSRF_HEADER]: '1',
-  };
+  const headers = createStaffHeaders(member);
   const api = createApiClient(backend.apiUrl, undefined, headers);
   return { ...member, api, headers };
 }

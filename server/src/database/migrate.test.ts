@@ -28,9 +28,7 @@ test('the migrations match the table definitions', async () => {
   )('drizzle-kit/api');
   const tables = Object.assign(
     {},
-    ...Object.values(
-      import.meta.glob('../modules/*/tables.ts', { eager: true }),
-    ),
+    ...Object.values(import.meta.glob('../**/tables.ts', { eager: true })),
   );
   const fileNames = await readdir(`${MIGRATIONS_DIRECTORY}/meta`);
   const snapshot = await readMetadata(

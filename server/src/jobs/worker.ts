@@ -7,9 +7,10 @@ import {
   Logger as WorkerLogger,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
-import { createPool } from '../database/connection';
+import { createDatabase, createPool } from '../database/connection';
 import type { ServerContext } from '../ServerContext';
 import type { JobHandler } from './definitions';
+import { maintainLeases } from './leases';
 
 /** These fetch and complete jobs. Each runner listens on one more. */
 const QUEUE_CONNECTION_COUNT = 2;
@@ -25,14 +26,21 @@ export function createWorkerLogger(logger: Logger): WorkerLogger {
   });
 }
 
-function createTask(context: ServerContext, handler: JobHandler): Task {
-  return async (payload, { abortSignal }) => {
+function createTask(
+  context: ServerContext,
+  handler: JobHandler,
+  runningJobIds: Set<number>,
+): Task {
+  return async (payload, { abortSignal, job }) => {
+    runningJobIds.add(Number(job.id));
     try {
       await handler.handle(context, payload, abortSignal);
     } catch (error) {
       context.logger.error({ err: error, job: handler.job.name }, 'job failed');
       // The queue logs and stores the message unredacted, so it gets a new one.
       throw new Error(`job=${handler.job.name} failed`);
+    } finally {
+      runningJobIds.delete(Number(job.id));
     }
   };
 }
@@ -64,6 +72,7 @@ export async function startJobWorker(
   const logRejection = (error: unknown): void =>
     logger.error({ err: error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
+  const runningJobIds = new Set<number>();
   const startRunner = (
     runnerHandlers: JobHandler[],
     options: RunnerOptions,
@@ -76,7 +85,7 @@ export async function startJobWorker(
       taskList: Object.fromEntries(
         runnerHandlers.map(handler => [
           handler.job.name,
-          createTask(context, handler),
+          createTask(context, handler, runningJobIds),
         ]),
       ),
       ...options,
@@ -96,9 +105,18 @@ export async function startJobWorker(
       }),
     ),
   ]);
+  const leaseController = new AbortController();
+  // On the queue's connections, a renewal does not wait behind requests.
+  const leaseMaintenance = maintainLeases(createDatabase(pool), logger, {
+    runningJobIds,
+    leaseSeconds: config.JOB_LEASE_SECONDS,
+    signal: leaseController.signal,
+  });
   return {
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()));
+      leaseController.abort();
+      await leaseMaintenance;
       await pool.end();
       process.off('unhandledRejection', logRejection);
     },

@@ -18,6 +18,9 @@ export interface DoorOutcome {
 }
 
 export interface DoorController {
-  /** Sends one command, which is never repeated. It does not reject. */
-  openDoor(device: DoorDevice): Promise<DoorOutcome>;
+  /**
+   * Sends one command, which is never repeated. It does not reject. The timeout
+   * counts from `requestTimeMs`, which defaults to now, and nothing is sent later.
+   */
+  openDoor(device: DoorDevice, requestTimeMs?: number): Promise<DoorOutcome>;
 }

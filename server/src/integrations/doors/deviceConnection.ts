@@ -50,6 +50,14 @@ export function sendDeviceRequest(
     url.protocol === 'https:' ? HTTPS_TRANSPORT : HTTP_TRANSPORT;
 
   return new Promise((resolve, reject) => {
+    if (Date.now() >= deadlineMs) {
+      throw new IntegrationError(
+        'device request was not sent before its deadline',
+        {
+          isConnectionFailure: true,
+        },
+      );
+    }
     const request = client.request(url, { method, agent });
     let isConnected = false;
     const timer = setTimeout(

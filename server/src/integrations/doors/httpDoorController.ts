@@ -53,9 +53,9 @@ export function createHttpDoorController(
   timeoutMs: number = DOOR_COMMAND_TIMEOUT_MS,
 ): DoorController {
   return {
-    async openDoor(device) {
+    async openDoor(device, requestTimeMs = Date.now()) {
       try {
-        const response = await sendCommand(device, Date.now() + timeoutMs);
+        const response = await sendCommand(device, requestTimeMs + timeoutMs);
         return interpretResponse(device, response);
       } catch (error) {
         const wasSent =

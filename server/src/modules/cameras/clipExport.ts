@@ -20,7 +20,7 @@ interface ClipJob {
   clipId: string;
 }
 
-/** A clip that is queued for longer counts as failed: a crash lost its job. */
+/** A clip that is queued for longer counts as failed, as after repeated crashes. */
 const QUEUE_TIMEOUT_SECONDS = 30 * 60;
 
 export const IS_CLIP_QUEUED = sql<boolean>`(${clips.status} = 'queued' and ${clips.createdAt} > ${addSecondsToNow(-QUEUE_TIMEOUT_SECONDS)})`;

@@ -10,18 +10,23 @@ import { type Door, type DoorSelector, prepareDoorQueries } from './queries';
 /** On whose behalf a command is sent. */
 export type CommandOrigin = Omit<CommandEntry, `door${string}`>;
 
-/** Each call takes up to 4 s, so none belongs inside a transaction. */
+/**
+ * A command ends 4 s after `requestTimeMs`, so that a slow database cannot open a
+ * door after its caller has left. No call belongs inside a transaction.
+ */
 export interface DoorCommands {
   /** Throws `not_found` unless a contract of the user has the door. */
   openUserDoor(
     selector: DoorSelector,
     source: 'app' | 'call',
+    requestTimeMs: number,
   ): Promise<DoorResult>;
   /** Logs and sends one command. The caller has authorized it. */
   sendCommand(
     kind: DoorKind,
     door: Door,
     origin: CommandOrigin,
+    requestTimeMs: number,
   ): Promise<DoorResult>;
 }
 
@@ -41,7 +46,10 @@ export function prepareDoorCommands({
   const cipher = createDevicePasswordCipher(config);
   const commandLog = prepareCommandLog(database);
 
-  async function callDevice(door: Door): Promise<DoorOutcome> {
+  async function callDevice(
+    door: Door,
+    requestTimeMs: number,
+  ): Promise<DoorOutcome> {
     let password: string;
     try {
       password = cipher.decrypt(door.encryptedPassword);
@@ -51,13 +59,14 @@ export function prepareDoorCommands({
         reason: 'the device password was encrypted with another SECRET_KEY',
       };
     }
-    return doorController.openDoor({ ...door, password });
+    return doorController.openDoor({ ...door, password }, requestTimeMs);
   }
 
   async function sendCommand(
     doorKind: DoorKind,
     door: Door,
     origin: CommandOrigin,
+    requestTimeMs: number,
   ): Promise<DoorResult> {
     // The row commits first, so that a crash leaves no opening out of the log.
     const id = await commandLog.insertEntry({
@@ -66,7 +75,7 @@ export function prepareDoorCommands({
       doorId: door.id,
       doorName: door.name,
     });
-    const { result, reason } = await callDevice(door);
+    const { result, reason } = await callDevice(door, requestTimeMs);
     if (reason) {
       logger.warn(
         { doorId: door.id, result, reason },
@@ -85,18 +94,23 @@ export function prepareDoorCommands({
 
   return {
     sendCommand,
-    async openUserDoor(selector, source) {
+    async openUserDoor(selector, source, requestTimeMs) {
       const { kind, doorId, userId } = selector;
       const door = requireFound(
         await queries.findPermittedDoor(selector),
         'door',
         doorId,
       );
-      return sendCommand(kind, door, {
-        source,
-        userId,
-        contractId: door.contractId,
-      });
+      return sendCommand(
+        kind,
+        door,
+        {
+          source,
+          userId,
+          contractId: door.contractId,
+        },
+        requestTimeMs,
+      );
     },
   };
 }

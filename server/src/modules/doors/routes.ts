@@ -9,8 +9,9 @@ import {
   idParamsSchema,
   intercomPageSchema,
 } from '@domivo/domain';
-import type { FastifyContextConfig } from 'fastify';
+import type { FastifyContextConfig, FastifyReply } from 'fastify';
 import type { HttpApp } from '../../http/app';
+import { getRequestTimeMs } from '../../http/requestTime';
 import type { ServerContext } from '../../ServerContext';
 import type { Principal } from '../sessions/tokens';
 import { prepareDoorCommands } from './commands';
@@ -39,6 +40,7 @@ export function registerDoorRoutes(app: HttpApp, context: ServerContext): void {
     kind: DoorKind,
     doorId: string,
     { principal, body }: { principal: Principal; body: ContractScope },
+    reply: FastifyReply,
   ): Promise<DoorCommandResult> {
     const selector = {
       kind,
@@ -46,7 +48,13 @@ export function registerDoorRoutes(app: HttpApp, context: ServerContext): void {
       userId: principal.userId,
       contractId: body.contractId,
     };
-    return { result: await commands.openUserDoor(selector, 'app') };
+    return {
+      result: await commands.openUserDoor(
+        selector,
+        'app',
+        getRequestTimeMs(reply),
+      ),
+    };
   }
 
   app.get(
@@ -91,7 +99,8 @@ export function registerDoorRoutes(app: HttpApp, context: ServerContext): void {
         ...commandSchema,
       },
     },
-    request => openDoor('intercom', request.params.doorId, request),
+    (request, reply) =>
+      openDoor('intercom', request.params.doorId, request, reply),
   );
 
   app.post(
@@ -104,6 +113,6 @@ export function registerDoorRoutes(app: HttpApp, context: ServerContext): void {
         ...commandSchema,
       },
     },
-    request => openDoor('barrier', request.params.id, request),
+    (request, reply) => openDoor('barrier', request.params.id, request, reply),
   );
 }

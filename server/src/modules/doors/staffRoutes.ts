@@ -12,6 +12,7 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { createFieldProblem } from '../../http/problems';
+import { getRequestTimeMs } from '../../http/requestTime';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, complexes, entrances } from '../addresses/tables';
 import { registerStaffCrud } from '../staff/crud';
@@ -125,11 +126,16 @@ export function registerGuardBarrierRoutes(
     summary: 'Open a barrier without a pass',
     response: doorCommandResultSchema,
     apply: (transaction, { record }) => getBarrierDoor(transaction, record),
-    complete: async (door, { staff }) => ({
-      result: await commands.sendCommand('barrier', door, {
-        source: 'guard',
-        staffId: staff.id,
-      }),
+    complete: async (door, { staff, reply }) => ({
+      result: await commands.sendCommand(
+        'barrier',
+        door,
+        {
+          source: 'guard',
+          staffId: staff.id,
+        },
+        getRequestTimeMs(reply),
+      ),
     }),
   });
 }

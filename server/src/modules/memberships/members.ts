@@ -1,7 +1,7 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { FastifyContextConfig } from 'fastify';
-import type { Executor } from '../../database/connection';
+import type { Executor, Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
 import { type ContractUser, listPermittedUsers } from '../contracts/links';
@@ -54,6 +54,19 @@ export async function getMember(
     .from(members)
     .where(eq(members.contractId, contractId));
   return requireMembership(member, contractId);
+}
+
+/** As getMember, and delays the end of the membership until the transaction ends. */
+export async function lockMember(
+  transaction: Transaction,
+  contractId: string,
+): Promise<Member> {
+  await transaction
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(eq(memberships.contractId, contractId))
+    .for('key share');
+  return getMember(transaction, contractId);
 }
 
 /** Refreshes the open My Complex screens of the contracts' users, and returns them. */

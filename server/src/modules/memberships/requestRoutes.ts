@@ -16,7 +16,7 @@ import { loadRequestView } from '../requests/queries';
 import { registerRequestQueue } from '../requests/queues';
 import { createRequest, runSubmission } from '../requests/service';
 import { requests } from '../requests/tables';
-import { getMember, RESIDENT_ROUTE } from './members';
+import { getMember, lockMember, RESIDENT_ROUTE } from './members';
 
 export function registerManagementRequestRoutes(
   app: HttpApp,
@@ -75,7 +75,7 @@ export function registerManagementRequestRoutes(
     },
     async ({ principal: { userId }, contractAccess, body }, reply) => {
       const record = await runSubmission(context, userId, async transaction => {
-        const { contractId, complexId } = await getMember(
+        const { contractId, complexId } = await lockMember(
           transaction,
           contractAccess.contractId,
         );

@@ -9,7 +9,7 @@ import {
 import { runTransaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
-import { getMember, RESIDENT_ROUTE } from '../memberships/members';
+import { lockMember, RESIDENT_ROUTE } from '../memberships/members';
 import {
   type AttemptLimit,
   runWithinLimit,
@@ -80,7 +80,7 @@ export function registerMeterRoutes(
         contractId,
         () =>
           runTransaction(database, async transaction => {
-            const member = await getMember(transaction, contractId);
+            const member = await lockMember(transaction, contractId);
             return saveReading(transaction, params.id, member, body);
           }),
       );

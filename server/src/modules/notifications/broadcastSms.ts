@@ -5,7 +5,7 @@ import {
   runTransaction,
   type Transaction,
 } from '../../database/connection';
-import { IntegrationError } from '../../integrations/IntegrationError';
+import { isCertainlyUnsent } from '../../integrations/sms/failures';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import type { ContractUser } from '../contracts/links';
@@ -70,14 +70,6 @@ async function claimDuePhones(
     )
     .returning({ phone: broadcastSms.phone });
   return rows.map(row => row.phone);
-}
-
-/** After a timeout, also a proxy's, the gateway may have accepted the SMS. */
-function isCertainlyUnsent(error: unknown): boolean {
-  return (
-    error instanceof IntegrationError &&
-    (error.isConnectionFailure || ![null, 504].includes(error.responseStatus))
-  );
 }
 
 /** Returns the number of SMS that the gateway accepted. */

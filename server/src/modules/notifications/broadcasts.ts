@@ -126,7 +126,7 @@ export function continueBroadcast(
   });
 }
 
-/** The queue keeps the job of a crashed process locked for hours. */
+/** Replaces a job that used up its attempts, or that the queue merged into a running one. */
 export async function resumeBroadcasts({
   database,
 }: ServerContext): Promise<void> {

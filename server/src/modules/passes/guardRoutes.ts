@@ -7,6 +7,7 @@ import {
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
+import { getRequestTimeMs } from '../../http/requestTime';
 import type { ServerContext } from '../../ServerContext';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
@@ -97,14 +98,19 @@ export function registerGuardRoutes(
         entry: await recordEntry(transaction, id),
       };
     },
-    complete: async ({ door, entry }, { staff }) => ({
+    complete: async ({ door, entry }, { staff, reply }) => ({
       result:
         door &&
-        (await commands.sendCommand('barrier', door, {
-          ...entry,
-          source: 'guard',
-          staffId: staff.id,
-        })),
+        (await commands.sendCommand(
+          'barrier',
+          door,
+          {
+            ...entry,
+            source: 'guard',
+            staffId: staff.id,
+          },
+          getRequestTimeMs(reply),
+        )),
     }),
   });
 }

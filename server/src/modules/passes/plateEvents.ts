@@ -45,9 +45,10 @@ export async function openBarrierForPlate(
   barrier: typeof barriers.$inferSelect,
   { plate, capturedAtMs }: PlateEvent,
 ): Promise<PlateEventOutcome> {
+  const nowMs = Date.now();
   if (
     capturedAtMs === null ||
-    Math.abs(Date.now() - capturedAtMs) > MAX_EVENT_AGE_MS
+    Math.abs(nowMs - capturedAtMs) > MAX_EVENT_AGE_MS
   ) {
     return 'stale';
   }
@@ -70,10 +71,15 @@ export async function openBarrierForPlate(
   if (!(await claimCapture(database, pass.passId, barrier.id, capturedAtMs))) {
     return 'repeated';
   }
-  const result = await commands.sendCommand('barrier', barrier, {
-    ...pass,
-    source: 'plate',
-  });
+  const result = await commands.sendCommand(
+    'barrier',
+    barrier,
+    {
+      ...pass,
+      source: 'plate',
+    },
+    nowMs,
+  );
   if (result === 'opened') {
     await recordEntry(database, pass.passId);
   }

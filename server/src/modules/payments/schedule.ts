@@ -62,7 +62,7 @@ export async function scheduleCheck(
   );
 }
 
-/** The queue keeps a crashed worker's job locked for hours; this replaces it. */
+/** Replaces a job that used up its attempts, or that the queue merged into a running one. */
 export async function enqueueOverdueChecks({
   database,
 }: ServerContext): Promise<void> {

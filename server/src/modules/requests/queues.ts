@@ -10,7 +10,7 @@ import {
   type StaffResourceName,
   statusUpdateSchema,
 } from '@domivo/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -26,6 +26,7 @@ import {
   registerStaffResource,
   type StaffResource,
 } from '../staff/resources';
+import { selectBuildingComplexId } from '../staff/scope';
 import { users } from '../users/tables';
 import { notifyRequestAudience } from './audience';
 import {
@@ -39,13 +40,14 @@ import { requests } from './tables';
 
 export type RequestQueue = StaffResource<typeof requests, QueuedRequest>;
 
+/** A management company does not learn where a former resident has moved. */
+const ADDRESS = sql`case
+  when ${requests.complexId} is null
+    or ${requests.complexId} = ${selectBuildingComplexId(contracts.buildingId)}
+  then ${contracts.address} end`;
+
 const QUEUE_FILTERS = {
-  q: filterByText(
-    requests.id,
-    contracts.number,
-    contracts.holderName,
-    contracts.address,
-  ),
+  q: filterByText(requests.id, contracts.number, contracts.holderName, ADDRESS),
   /** One status, or several with commas between them. */
   status: defineFilter(
     z
@@ -82,7 +84,7 @@ export function registerRequestQueue(
       comment: requests.text,
       contractNumber: contracts.number,
       holderName: contracts.holderName,
-      address: contracts.address,
+      address: ADDRESS,
       phone: AUTHOR_PHONE,
     },
     joins: [
