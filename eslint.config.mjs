@@ -59,6 +59,7 @@ const SERVER_MODULE_ORDER = [
   'tv',
   'calls',
   'socket',
+  'household',
   'importantMessages',
   'offers',
   'profile',

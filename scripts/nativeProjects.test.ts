@@ -110,6 +110,8 @@ describe('Android project', () => {
       'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',
       'WAKE_LOCK',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'WRITE_EXTERNAL_STORAGE',
       'READ_EXTERNAL_STORAGE',
     ]);

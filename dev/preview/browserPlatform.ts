@@ -7,6 +7,7 @@ import { createSocketPushGateway } from '../../src/platform/socketPushGateway';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { callAudio, webRtc } from './browserCalls';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDeviceAuthenticator } from './browserDeviceAuthenticator';
 import { browserDownloads } from './browserDownloads';
 import { browserImagePicker } from './browserImagePicker';
 import { browserPermissions } from './browserPermissions';
@@ -56,7 +57,9 @@ export const browserPlatform: PlatformServices = {
   },
   dateTimePicker: { isModal: false, Picker: BrowserDateTimePicker },
   createPushGateway: createSocketPushGateway,
+  deviceAuthenticator: browserDeviceAuthenticator,
   deviceInfo: {
+    getDeviceName: () => 'Web browser',
     getAppVersion: () => version,
     getLanguageTags: () => [...navigator.languages],
   },

@@ -5,6 +5,7 @@ import { seedCameras } from './cameras';
 import { seedComplex } from './complex';
 import { createContract } from './contracts';
 import { seedHelp } from './help';
+import { seedHousehold } from './household';
 import { seedImportantMessages } from './importantMessages';
 import { seedOffers } from './offers';
 import { seedAccess } from './passes';
@@ -35,4 +36,5 @@ export async function seedDatabase(devContext: DevContext): Promise<void> {
   await seedOffers(devContext);
   await seedHelp(devContext);
   await seedImportantMessages(devContext);
+  await seedHousehold(devContext);
 }

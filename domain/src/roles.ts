@@ -1,5 +1,9 @@
 export const CONTRACT_ROLES = ['owner', 'member', 'access_only'] as const;
 
+/** The roles that an owner can give by invitation. */
+export const INVITED_ROLES = ['member', 'access_only'] as const;
+
+export type InvitedRole = (typeof INVITED_ROLES)[number];
 export type ContractRole = (typeof CONTRACT_ROLES)[number];
 
 const OWNER_ROLES: readonly ContractRole[] = ['owner'];
@@ -22,6 +26,10 @@ export const PERMITTED_ROLES = {
   passes: HOUSEHOLD_ROLES,
   /** The management company's section. */
   complex: HOUSEHOLD_ROLES,
+  /** Inviting and removing members. */
+  household: OWNER_ROLES,
+  /** Ending one's own access. */
+  leaving: INVITED_ROLES as readonly ContractRole[],
 };
 
 export type ContractPermission = keyof typeof PERMITTED_ROLES;

@@ -49,7 +49,10 @@ export class AppDriver {
   async openSignedIn({ accessToken, refreshToken }: Subscriber) {
     await this.page.goto('/callback.html');
     await this.page.evaluate(
-      secret => localStorage.setItem('secret:session', secret),
+      secret => {
+        localStorage.setItem('hasLaunched', 'true');
+        localStorage.setItem('secret:session', secret);
+      },
       JSON.stringify({ accessToken, refreshToken, receivedAt: Date.now() }),
     );
     await this.page.goto('/');

@@ -28,6 +28,7 @@ import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
 import { helpModule } from './modules/help/module';
 import { homeModule } from './modules/home/module';
+import { householdModule } from './modules/household/module';
 import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
 import { importantMessagesModule } from './modules/importantMessages/module';
@@ -90,6 +91,7 @@ const MODULES: ServerModule[] = [
   tvModule,
   camerasModule,
   callsModule,
+  householdModule,
   importantMessagesModule,
   offersModule,
   profileModule,

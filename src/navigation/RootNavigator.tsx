@@ -14,9 +14,13 @@ import { ComplexScreen } from '../screens/complex/ComplexScreen';
 import { NewManagementRequestScreen } from '../screens/complex/NewManagementRequestScreen';
 import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
+import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { ContactsScreen } from '../screens/help/ContactsScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { PrivacyPolicyScreen } from '../screens/help/PrivacyPolicyScreen';
+import { FirstContractScreen } from '../screens/household/FirstContractScreen';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { NewInvitationScreen } from '../screens/household/NewInvitationScreen';
 import { LinkContractScreen } from '../screens/linkContract/LinkContractScreen';
 import { MeterScreen } from '../screens/meters/MeterScreen';
 import { ImportantMessageScreen } from '../screens/notifications/ImportantMessageScreen';
@@ -56,6 +60,7 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
         component={ImportantMessageScreen}
       />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
@@ -141,6 +146,10 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
             <Stack.Screen name="Downloads" component={DownloadsScreen} />
           </>
         )}
+        <Stack.Screen name="Household" component={HouseholdScreen} />
+        {hasPermission(role, 'household') && (
+          <Stack.Screen name="NewInvitation" component={NewInvitationScreen} />
+        )}
         {hasPermission(role, 'autopay') && (
           <Stack.Screen name="Autopay" component={AutopayScreen} />
         )}
@@ -167,10 +176,16 @@ export function RootNavigator({
           {contract ? (
             renderContractRoutes(contract)
           ) : (
-            <Stack.Screen
-              name="LinkFirstContract"
-              component={LinkContractScreen}
-            />
+            <>
+              <Stack.Screen
+                name="LinkFirstContract"
+                component={FirstContractScreen}
+              />
+              <Stack.Screen
+                name="LinkContract"
+                component={LinkContractScreen}
+              />
+            </>
           )}
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { startLiveUpdates } from '../runtime/startLiveUpdates';
+import { AppLockGate } from '../screens/appLock/AppLockGate';
 import { CallHost } from '../screens/calls/CallHost';
 import { IncomingCallProvider } from '../screens/calls/IncomingCallProvider';
 import { useHelpPrefetch } from '../screens/help/useHelp';
@@ -31,7 +32,9 @@ export function SessionGate(): ReactNode {
   return (
     <IncomingCallProvider key={userId}>
       <AccountProvider>
-        <RootNavigator linking={linking} />
+        <AppLockGate>
+          <RootNavigator linking={linking} />
+        </AppLockGate>
         <CallHost />
       </AccountProvider>
     </IncomingCallProvider>

@@ -53,6 +53,9 @@ export type RootStackParamList = {
   Offers: undefined;
   Offer: { offerId: string };
   Profile: undefined;
+  Devices: undefined;
+  Household: undefined;
+  NewInvitation: undefined;
   DataDeletion: undefined;
   /** Plays from `startMs`, or else live. */
   Channel: { channelId: string; startMs?: number };

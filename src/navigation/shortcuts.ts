@@ -151,6 +151,12 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'offers',
   },
   {
+    id: 'household',
+    icon: 'account-multiple-outline',
+    labelKeys: { menu: 'household.title' },
+    route: { name: 'Household' },
+  },
+  {
     id: 'profile',
     icon: 'account-outline',
     labelKeys: { menu: 'profile.title' },

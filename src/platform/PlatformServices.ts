@@ -2,6 +2,7 @@ import type { Language, TokenPair } from '@domivo/domain';
 import type { BarcodeScanner } from './BarcodeScanner';
 import type { CallAudio } from './CallAudio';
 import type { DateTimePicker } from './DateTimePicker';
+import type { DeviceAuthenticator } from './DeviceAuthenticator';
 import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
@@ -14,7 +15,11 @@ export interface SignInRequest {
   authorizationEndpoint: string;
   tokenEndpoint: string;
   /** Extra query parameters of the authorization request. */
-  parameters: { ui_locales: Language; theme: 'light' | 'dark' };
+  parameters: {
+    ui_locales: Language;
+    theme: 'light' | 'dark';
+    device_name: string;
+  };
 }
 
 export interface Browser {
@@ -54,6 +59,8 @@ export interface Connectivity {
 
 export interface DeviceInfo {
   getAppVersion(): string;
+  /** The brand and the model, as in "Apple iPhone 15". */
+  getDeviceName(): string;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
 }
@@ -66,6 +73,7 @@ export interface PlatformServices {
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   deviceInfo: DeviceInfo;
+  deviceAuthenticator: DeviceAuthenticator;
   createPushGateway(connection: PushConnection): PushGateway;
   imagePicker: ImagePicker;
   permissions: Permissions;

@@ -18,6 +18,7 @@ import { type AppStore, createStore } from '../store/createStore';
 import { sessionEnded, sessionStarted } from '../store/sessionSlice';
 import { Emitter } from '../utils/Emitter';
 import { connectPushGateway } from './connectPushGateway';
+import { restoreSession } from './restoreSession';
 
 /** The objects that live as long as the app. */
 export interface Runtime {
@@ -92,7 +93,9 @@ export function createRuntime(
   function start(): () => void {
     const unsubscribe = store.subscribe(applySavedLanguage);
     const stopDownloads = clipDownloader.start();
-    const persistor = persistStore(store, null, () => session.restore());
+    const persistor = persistStore(store, null, () =>
+      restoreSession(session, platform.keyValueStorage),
+    );
     return () => {
       unsubscribe();
       stopDownloads();

@@ -50,13 +50,22 @@ export class Session {
     private readonly listener: SessionListener,
   ) {}
 
-  /** Resumes the stored session. Missing or unreadable tokens mean none. */
-  async restore(): Promise<void> {
+  /**
+   * Resumes the stored session, or with `shouldSignOut` revokes it. Missing or
+   * unreadable tokens mean none.
+   */
+  async restore({
+    shouldSignOut,
+  }: { shouldSignOut?: boolean } = {}): Promise<void> {
     try {
       const secret = await this.secureStorage.getSecret(STORAGE_KEY);
-      this.activateTokens(
-        storedTokensSchema.parse(JSON.parse(secret ?? 'null')),
-      );
+      const tokens = storedTokensSchema.parse(JSON.parse(secret ?? 'null'));
+      if (shouldSignOut) {
+        this.tokens = tokens;
+        await this.signOut();
+      } else {
+        this.activateTokens(tokens);
+      }
     } catch {
       this.listener.onEnd(null, 'signedOut');
     }

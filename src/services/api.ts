@@ -20,6 +20,8 @@ const TAG_TYPES = [
   'Inbox',
   'Offer',
   'Profile',
+  'Household',
+  'Session',
 ] as const;
 
 type TagType = (typeof TAG_TYPES)[number];

@@ -11,6 +11,8 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
         'Payment',
         'Complex',
         'Cameras',
+        'Door',
+        'Inbox',
         { type: 'Billing', id: event.contractId },
       ];
     case 'complex.updated':
@@ -24,6 +26,8 @@ export function getEventTags(event: ServerEvent): ApiTag[] {
       return ['Home', { type: 'Autopay', id: event.contractId }];
     case 'cameras.updated':
       return ['Cameras'];
+    case 'household.updated':
+      return ['Home', 'Household'];
     case 'pass.updated':
       return ['Pass'];
     case 'payment.updated':

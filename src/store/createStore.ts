@@ -18,6 +18,7 @@ import {
 import type { KeyValueStorage } from '../platform/PlatformServices';
 import { api } from '../services/api';
 import type { ApiClient } from '../services/apiClient';
+import { appLockSlice } from './appLockSlice';
 import { cachePersistence } from './cachePersistence';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
@@ -29,6 +30,7 @@ import { userDataSlice } from './userDataSlice';
 
 const reducers = {
   api: api.reducer,
+  appLock: appLockSlice.reducer,
   cacheOwnerId: cacheOwnerReducer,
   clock: clockSlice.reducer,
   connectivity: connectivitySlice.reducer,
@@ -81,6 +83,10 @@ export function createStore(
 
   const rootReducer = combineReducers({
     ...reducers,
+    appLock: persistReducer(
+      { ...storageConfig, key: 'appLock', whitelist: ['isEnabled'] },
+      reducers.appLock,
+    ),
     downloads: persistSlice('downloads', reducers.downloads),
     help: persistSlice('help', reducers.help),
     preferences: persistSlice('preferences', reducers.preferences),

@@ -175,3 +175,13 @@ export function createFormatter(options: FormatterOptions): Formatter {
     getCurrentMonth: () => getCurrentDate().slice(0, 7),
   };
 }
+
+/** Formats YYYY-MM-DD as "4 March 2025". It needs no contract. */
+export function formatFullDate(language: Language, date: string): string {
+  return new Intl.DateTimeFormat(LOCALES[language], {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }).format(new Date(date));
+}

@@ -1,4 +1,5 @@
 import { PAYMENT_RETURN_URI } from '@domivo/domain';
+import type { AuthenticationResult } from '../../../src/platform/DeviceAuthenticator';
 import type { PermissionStatus } from '../../../src/platform/Permissions';
 import type { PlatformServices } from '../../../src/platform/PlatformServices';
 import { FakeCallAudio, FakeWebRtc } from './FakeCalls';
@@ -61,7 +62,14 @@ export class FakePlatform implements PlatformServices {
   pushGateway = new FakePushGateway();
   createPushGateway = () => this.pushGateway;
 
+  deviceAuthenticator = {
+    authenticateUser: jest.fn(
+      async (): Promise<AuthenticationResult> => 'authenticated',
+    ),
+  };
+
   deviceInfo = {
+    getDeviceName: () => 'Google Pixel 8',
     getAppVersion: () => '1.2.3',
     getLanguageTags: () => this.languageTags,
   };

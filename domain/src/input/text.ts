@@ -15,6 +15,7 @@ export const INPUT_ERROR_CODES = [
   'amount_above_maximum',
   'phone_format',
   'phone_country_not_allowed',
+  'phone_has_access',
   'contract_number_format',
   'code_format',
   'password_too_short',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   contractNumberSchema,
+  createTextField,
   idSchema,
   newPasswordSchema,
   requiredTextSchema,
@@ -22,6 +23,8 @@ export const codeChallengeSchema = z.string().regex(/^[\w-]{43}$/);
 const authorizationRequestSchema = z.object({
   codeChallenge: codeChallengeSchema,
   redirectUri: requiredTextSchema,
+  /** Names the auth session in the list of signed-in devices. */
+  deviceName: createTextField({ minLength: 0, maxLength: 100 }).optional(),
 });
 
 export const verifyRequestSchema = z.union([

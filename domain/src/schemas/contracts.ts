@@ -12,6 +12,8 @@ export const contractSchema = z.object({
   number: z.string(),
   address: z.string(),
   role: z.enum(CONTRACT_ROLES),
+  /** The last day of the user's access, in `timeZone`, if it has one. */
+  accessEndDate: z.iso.date().optional(),
   /** Negative for a debt; null for a role without the billing permission. */
   balance: amountSchema.nullable(),
   currency: z.string(),

@@ -40,6 +40,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     sequence: z.int(),
   }),
   z.object({ type: z.literal('notification.read') }),
+  z.object({ type: z.literal('household.updated') }),
 ]);
 
 export type SocketAuthentication = z.output<typeof socketAuthenticationSchema>;

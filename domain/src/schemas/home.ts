@@ -39,6 +39,8 @@ export const homeSchema = z.object({
   offers: z.array(featuredOfferSchema),
   /** The active outages that affect the user in `contract`. */
   outages: z.array(outageSchema).default([]),
+  /** True when GET /invitations has items to show. */
+  hasInvitations: z.boolean().optional(),
   serverTime: instantSchema,
 });
 

@@ -22,6 +22,7 @@ export const PROBLEM_STATUSES = {
   message_already_sent: 409,
   outage_ended: 409,
   offer_ended: 409,
+  household_limit_reached: 409,
   pass_limit_reached: 409,
   complex_pass_limit_reached: 409,
   passes_unavailable: 409,

@@ -39,6 +39,7 @@ export async function verifyCredentials(
     ...credentials,
     codeChallenge: requireQueryParameter('code_challenge'),
     redirectUri: requireQueryParameter('redirect_uri'),
+    deviceName: getQueryParameter('device_name') ?? undefined,
   };
   const { code } = await postJson<{ code: string }>('auth/verify', request);
   return buildAppUrl(request.redirectUri, {

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { GUTTER, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
@@ -19,6 +20,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { colors } = useTheme();
+  const isLocked = useIsContentLocked();
   return (
     <Modal
       transparent
@@ -26,7 +28,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && !isLocked}
       onRequestClose={onClose}
     >
       <SafeAreaView style={[styles.scrim, { backgroundColor: colors.scrim }]}>

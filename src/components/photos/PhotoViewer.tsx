@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
@@ -26,6 +27,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLocked = useIsContentLocked();
   const insets = useSafeAreaInsets();
   const title = t('photos.position', { number: index + 1, total: urls.length });
 
@@ -35,6 +37,7 @@ export function PhotoViewer({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      visible={!isLocked}
       onRequestClose={onClose}
     >
       <Column

@@ -4,6 +4,7 @@ import { createBrowser } from './browser';
 import { createCallAudio } from './callAudio';
 import { createConnectivity } from './connectivity';
 import { createDateTimePicker } from './dateTimePicker';
+import { createDeviceAuthenticator } from './deviceAuthenticator';
 import { createDeviceInfo } from './deviceInfo';
 import { createDownloads } from './downloads';
 import { createGallery } from './gallery';
@@ -25,6 +26,7 @@ export function createNativePlatform(): PlatformServices {
     dateTimePicker: createDateTimePicker(),
     createPushGateway: createSocketPushGateway,
     deviceInfo: createDeviceInfo(),
+    deviceAuthenticator: createDeviceAuthenticator(),
     webRtc: createWebRtc(),
     callAudio: createCallAudio(),
     imagePicker: createImagePicker(),

@@ -25,7 +25,11 @@ it('passes the language and the theme to the login page and the API', async () =
   expect(app.platform.browser.signIn).toHaveBeenCalledWith({
     authorizationEndpoint: 'https://api.domivo.test/auth/authorize',
     tokenEndpoint: 'https://api.domivo.test/auth/token',
-    parameters: { ui_locales: 'ru', theme: 'dark' },
+    parameters: {
+      ui_locales: 'ru',
+      theme: 'dark',
+      device_name: 'Google Pixel 8',
+    },
   });
   expect(app.api.listRequests('GET /home')[0].headers['Accept-Language']).toBe(
     'ru',

@@ -40,7 +40,11 @@ export function SignInScreen({
       const tokenPair = await platform.browser.signIn({
         authorizationEndpoint: `${apiUrl}/auth/authorize`,
         tokenEndpoint: `${apiUrl}/auth/token`,
-        parameters: { ui_locales: language, theme: scheme },
+        parameters: {
+          ui_locales: language,
+          theme: scheme,
+          device_name: platform.deviceInfo.getDeviceName(),
+        },
       });
       if (tokenPair) {
         await session.signIn(tokenPair);

@@ -96,7 +96,12 @@ export class CallSession {
   }
 
   async refreshCall(): Promise<void> {
-    const call = await this.client.getCall().catch(() => null);
+    const call = await this.client.getCall().catch((error: unknown) => {
+      // The user has lost the contract that was called.
+      if (!this.isStopped && toApiError(error).code === 'not_found') {
+        this.dismissCall();
+      }
+    });
     if (!call || this.isStopped) {
       return;
     }

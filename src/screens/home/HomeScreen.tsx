@@ -8,8 +8,10 @@ import { StaleNotice } from '../../components/StaleNotice';
 import { useAccount, useContract } from '../../hooks/useAccount';
 import { useBillingRefresh } from '../../hooks/useBillingRefresh';
 import { PinnedDoors } from '../access/PinnedDoors';
+import { ReceivedInvitations } from '../household/ReceivedInvitations';
 import { InboxButton } from '../notifications/InboxButton';
 import { OfferCarousel } from '../offers/OfferCarousel';
+import { AccessOverview } from './AccessOverview';
 import { BalanceCard } from './BalanceCard';
 import { ContractSwitcher } from './ContractSwitcher';
 import { Greeting } from './Greeting';
@@ -33,7 +35,8 @@ export function HomeScreen(): ReactNode {
       </Column>
       <StaleNotice queries={[query]} billingStaleSince={refresh.staleSince} />
       <OutageNotices />
-      <PinnedDoors />
+      {query.currentData?.hasInvitations && <ReceivedInvitations />}
+      {role === 'access_only' ? <AccessOverview /> : <PinnedDoors />}
       {hasPermission(role, 'billing') && <BalanceCard />}
       <QuickTiles />
       {hasPermission(role, 'offers') && <OfferCarousel />}

@@ -62,7 +62,7 @@ export function CodeStep({
     onLinked();
     selectContract(contractId);
     showToast('success', t('linkContract.linked'));
-    if (!isFirstContract) {
+    if (account.contract) {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     }
   });

@@ -9,6 +9,8 @@ import { SignOutButton } from '../../components/SignOutButton';
 import { useSignedInLabel } from '../../hooks/useSignedInLabel';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGetProfileQuery } from '../../services/endpoints/profileApi';
+import { AppLockSetting } from '../appLock/AppLockSetting';
+import { ReceivedInvitations } from '../household/ReceivedInvitations';
 import { ContractList } from './ContractList';
 import { NotificationToggles } from './NotificationToggles';
 
@@ -20,6 +22,7 @@ export function ProfileScreen({
 
   return (
     <Screen title={t('profile.title')} subtitle={useSignedInLabel()}>
+      <ReceivedInvitations />
       <Column gap="md">
         <SectionTitle title={t('home.contractsTitle')} />
         <ContractList />
@@ -31,6 +34,16 @@ export function ProfileScreen({
             <NotificationToggles settings={profile.notificationSettings} />
           )}
         </QueryState>
+      </Column>
+      <Column gap="md">
+        <SectionTitle title={t('profile.security')} />
+        <AppLockSetting />
+        <ListCard
+          icon="cellphone-key"
+          title={t('devices.title')}
+          subtitle={t('devices.description')}
+          onPress={() => navigation.navigate('Devices')}
+        />
       </Column>
       <Column gap="md">
         <SectionTitle title={t('profile.appAndData')} />

@@ -1,7 +1,8 @@
 import type { ContractRole } from '@domivo/domain';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { batchCalls } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
+import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { matchLiveSession } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
@@ -52,7 +53,10 @@ export function prepareAccessQueries(database: Database): AccessQueries {
         },
       })
       .from(authSessions)
-      .leftJoin(contractLinks, eq(contractLinks.userId, authSessions.userId))
+      .leftJoin(
+        contractLinks,
+        and(eq(contractLinks.userId, authSessions.userId), IS_LINK_ACTIVE),
+      )
       .where(isLive)
       .orderBy(contractLinks.createdAt)
       .prepare('select_session_links'),

@@ -12,6 +12,7 @@ const CODE_TTL_SECONDS = 300;
 export interface AuthorizationRequest {
   codeChallenge: string;
   redirectUri: string;
+  deviceName?: string;
 }
 
 interface CodeExchange {
@@ -27,7 +28,7 @@ function computeSha256(text: string): string {
 export async function issueAuthorizationCode(
   executor: Executor,
   userId: string,
-  { codeChallenge, redirectUri }: AuthorizationRequest,
+  { codeChallenge, redirectUri, deviceName }: AuthorizationRequest,
 ): Promise<string> {
   const code = randomBytes(32).toString('base64url');
   await executor.insert(authorizationCodes).values({
@@ -35,6 +36,7 @@ export async function issueAuthorizationCode(
     userId,
     codeChallenge,
     redirectUri,
+    deviceName: deviceName || null,
     expiresAt: addSecondsToNow(CODE_TTL_SECONDS),
   });
   return code;
@@ -73,6 +75,7 @@ export function exchangeAuthorizationCode(
       transaction,
       config.SECRET_KEY,
       grant.userId,
+      grant.deviceName,
     );
     await transaction
       .update(authorizationCodes)

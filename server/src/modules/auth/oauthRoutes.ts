@@ -57,6 +57,7 @@ export async function registerOAuthRoutes(
           state: z.string().optional(),
           ui_locales: z.string().optional(),
           theme: z.string().optional(),
+          device_name: z.string().optional(),
         }),
       },
     },

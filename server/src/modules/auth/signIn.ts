@@ -1,10 +1,9 @@
 import type { Language } from '@domivo/domain';
-import { parsePhone } from '@domivo/domain/phone';
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { runTransaction } from '../../database/connection';
-import { createFieldProblem, ProblemError } from '../../http/problems';
+import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { refreshContract } from '../billing/contractSynchronization';
 import { selectOpenContractId } from '../contracts/queries';
@@ -16,6 +15,7 @@ import {
   sendCode,
   throttleResend,
 } from '../verification/codes';
+import { parseSmsPhone } from '../verification/phones';
 import {
   type AuthorizationRequest,
   issueAuthorizationCode,
@@ -25,15 +25,7 @@ import { contractPasswords } from './tables';
 
 /** The scope's subject is `phoneText` in E.164 form. */
 function getSignInScope(config: Config, phoneText: string): CodeScope {
-  const result = parsePhone(
-    phoneText,
-    config.OPERATOR_COUNTRY,
-    config.SMS_ALLOWED_COUNTRIES ?? [config.OPERATOR_COUNTRY],
-  );
-  if (!result.ok) {
-    throw createFieldProblem([{ field: 'phone', code: result.error }]);
-  }
-  return { purpose: 'sign_in', subject: result.value };
+  return { purpose: 'sign_in', subject: parseSmsPhone(config, phoneText) };
 }
 
 export async function requestSignInCode(

@@ -16,6 +16,7 @@ export const authorizationCodes = pgTable('authorization_codes', {
   userId: defineUserColumn(),
   codeChallenge: text().notNull(),
   redirectUri: text().notNull(),
+  deviceName: text(),
   /** The auth session that the code was exchanged for, once it is used. */
   sessionId: uuid(),
   expiresAt: defineInstantColumn().notNull(),

@@ -44,7 +44,7 @@ export async function storeAccounts(
     return;
   }
   const contractIds = changedContracts.map(({ id }) => id);
-  await deleteInvalidLinks(transaction, contractIds);
+  await deleteInvalidLinks(context, transaction, contractIds);
   await context.runHook(transaction, accountsChangedHook, { contractIds });
   const closedContracts = changedContracts.filter(({ isClosed }) => isClosed);
   if (closedContracts.length > 0) {

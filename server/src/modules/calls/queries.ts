@@ -5,11 +5,10 @@ import {
   type IntercomCall,
   type Page,
   type PageQuery,
-  PERMITTED_ROLES,
   RING_TIMEOUT_MS,
   type ServerEvent,
 } from '@domivo/domain';
-import { and, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { addSecondsToNow, selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import {
@@ -19,7 +18,7 @@ import {
 } from '../../http/paging';
 import { requireFound } from '../../http/problems';
 import { buildings } from '../addresses/tables';
-import { matchPermittedUser } from '../contracts/links';
+import { matchPermittedLink, matchPermittedUser } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { intercoms } from '../doors/tables';
 import { calls, contractCalls } from './tables';
@@ -103,7 +102,7 @@ export function prepareCallQueries(database: Database): CallQueries {
     .where(
       and(
         eq(contractLinks.userId, sql.placeholder('userId')),
-        inArray(contractLinks.role, PERMITTED_ROLES.doors),
+        matchPermittedLink('doors'),
         gt(contractCalls.startedAt, addSecondsToNow(-RING_TIMEOUT_MS / 1000)),
         eq(calls.state, 'ringing'),
       ),

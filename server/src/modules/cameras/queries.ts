@@ -1,7 +1,8 @@
-import { type Camera, compareCameras, PERMITTED_ROLES } from '@domivo/domain';
-import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { type Camera, compareCameras } from '@domivo/domain';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
+import { matchPermittedLink } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
 import { selectServiceStatus } from '../media/entitlement';
 import { requireMediaServer } from '../media/streams';
@@ -81,7 +82,7 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
         eq(cameras.id, sql.placeholder('cameraId')),
         isNotNull(cameras.name),
         eq(contractLinks.userId, userIdParameter),
-        inArray(contractLinks.role, PERMITTED_ROLES.cameras),
+        matchPermittedLink('cameras'),
       ),
     )
     .prepare('select_camera');

@@ -1,5 +1,6 @@
 import {
   type ContractPermission,
+  type ContractRole,
   PERMITTED_ROLES,
   type ServerEvent,
 } from '@domivo/domain';
@@ -16,6 +17,8 @@ import {
 } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '../../database/connection';
+import { defineHook } from '../../database/hooks';
+import type { ServerContext } from '../../ServerContext';
 import { publishMessages } from '../events/channel';
 import { contractLinks, contracts } from './tables';
 
@@ -28,6 +31,44 @@ const CONTRACT_USER_COLUMNS = {
   userId: contractLinks.userId,
   contractId: contractLinks.contractId,
 };
+
+export interface DeletedLink extends ContractUser {
+  role: ContractRole;
+}
+
+/** Runs when users have lost contracts, except in a data deletion. */
+export const linksDeletedHook = defineHook<DeletedLink[]>('links_deleted');
+
+export const IS_LINK_ENDED = sql`${contractLinks.endsAt} <= now()`;
+export const IS_LINK_ACTIVE = sql`(${IS_LINK_ENDED}) is not true`;
+
+/** The last calendar day before `endsAt`, in the zone `zoneName`. */
+export function selectEndDate(
+  endsAt: SQLWrapper,
+  zoneName: SQLWrapper,
+): SQL<string | null> {
+  return sql`((${endsAt} - interval '1 second') at time zone ${zoneName})::date`;
+}
+
+export function matchLink({
+  userId,
+  contractId,
+}: ContractUser): SQL | undefined {
+  return and(
+    eq(contractLinks.userId, userId),
+    eq(contractLinks.contractId, contractId),
+  );
+}
+
+/** Matches the links that grant `permission` now. */
+export function matchPermittedLink(
+  permission: ContractPermission,
+): SQL | undefined {
+  return and(
+    inArray(contractLinks.role, PERMITTED_ROLES[permission]),
+    IS_LINK_ACTIVE,
+  );
+}
 
 /** The ownership predicate of a query that selects an object by its id. */
 export function matchPermittedUser(
@@ -43,7 +84,7 @@ export function matchPermittedUser(
         and(
           eq(contractLinks.userId, userId),
           eq(contractLinks.contractId, contractId),
-          inArray(contractLinks.role, PERMITTED_ROLES[permission]),
+          matchPermittedLink(permission),
         ),
       ),
   );
@@ -60,7 +101,7 @@ export function listPermittedUsers(
     .where(
       and(
         inArray(contractLinks.contractId, contractIds),
-        inArray(contractLinks.role, PERMITTED_ROLES[permission]),
+        matchPermittedLink(permission),
       ),
     );
 }
@@ -100,7 +141,12 @@ export async function linkOwner(
   contractUser: ContractUser,
   confirmedPhone: string | null,
 ): Promise<void> {
-  const values = { role: 'owner' as const, confirmedPhone };
+  const values = {
+    role: 'owner' as const,
+    confirmedPhone,
+    memberName: null,
+    endsAt: null,
+  };
   await transaction
     .insert(contractLinks)
     .values({ ...contractUser, ...values })
@@ -111,32 +157,54 @@ export async function linkOwner(
   await publishContractUpdates(transaction, [contractUser]);
 }
 
+export async function deleteLinks(
+  { runHook }: ServerContext,
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<DeletedLink[]> {
+  const links = await transaction
+    .delete(contractLinks)
+    .where(condition)
+    .returning({ ...CONTRACT_USER_COLUMNS, role: contractLinks.role });
+  if (links.length > 0) {
+    await runHook(transaction, linksDeletedHook, links);
+    await publishContractUpdates(transaction, links);
+  }
+  return links;
+}
+
 /**
- * Deletes the links of closed contracts, and links confirmed through a phone
- * that billing has replaced. A missing phone replaces nothing, so an incomplete
+ * Matches a row of a closed contract, or one confirmed through a phone that
+ * billing has replaced. A missing phone replaces nothing, so an incomplete
  * reply from billing does not unlink every household.
  */
-export async function deleteInvalidLinks(
-  transaction: Transaction,
-  contractIds: string[],
-): Promise<void> {
-  const isInvalid = exists(
-    transaction
+export function matchInvalidConfirmation(
+  table: Record<'contractId' | 'confirmedPhone', SQLWrapper>,
+): SQL {
+  return exists(
+    new QueryBuilder()
       .select({ one: sql`1` })
       .from(contracts)
       .where(
         and(
-          eq(contracts.id, contractLinks.contractId),
-          or(
-            contracts.isClosed,
-            ne(contracts.phone, contractLinks.confirmedPhone),
-          ),
+          eq(contracts.id, table.contractId),
+          or(contracts.isClosed, ne(contracts.phone, table.confirmedPhone)),
         ),
       ),
   );
-  const deletedLinks = await transaction
-    .delete(contractLinks)
-    .where(and(inArray(contractLinks.contractId, contractIds), isInvalid))
-    .returning(CONTRACT_USER_COLUMNS);
-  await publishContractUpdates(transaction, deletedLinks);
+}
+
+export async function deleteInvalidLinks(
+  context: ServerContext,
+  transaction: Transaction,
+  contractIds: string[],
+): Promise<void> {
+  await deleteLinks(
+    context,
+    transaction,
+    and(
+      inArray(contractLinks.contractId, contractIds),
+      matchInvalidConfirmation(contractLinks),
+    ),
+  );
 }

@@ -88,8 +88,12 @@ export const contractLinks = pgTable(
     userId: defineUserColumn(),
     contractId: defineContractColumn(),
     role: contractRoleEnum().notNull(),
-    /** The contract's phone when an owner's link was confirmed. */
+    /** The contract's phone when the owner, or a member's inviter, was confirmed. */
     confirmedPhone: text(),
+    /** The name that the owner gave an invited user. */
+    memberName: text(),
+    /** From this time the link grants nothing: queries apply IS_LINK_ACTIVE. */
+    endsAt: defineInstantColumn(),
     /** Stored on the link, with which its notifications are deleted. */
     unreadNotificationCount: integer().notNull().default(0),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
@@ -97,5 +101,8 @@ export const contractLinks = pgTable(
   table => [
     primaryKey({ columns: [table.userId, table.contractId] }),
     index('contract_links_contract_index').on(table.contractId),
+    index('contract_links_end_index')
+      .on(table.endsAt)
+      .where(sql`${table.endsAt} is not null`),
   ],
 );

@@ -1,14 +1,10 @@
-import {
-  type Barrier,
-  type DoorKind,
-  type Intercom,
-  PERMITTED_ROLES,
-} from '@domivo/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { type Barrier, type DoorKind, type Intercom } from '@domivo/domain';
+import { and, eq, sql } from 'drizzle-orm';
 import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import type { Database, Executor } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { DoorDevice } from '../../integrations/doors/DoorController';
+import { matchPermittedLink } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
 import { selectBuildingComplexId } from '../staff/scope';
 import { barriers, intercoms } from './tables';
@@ -90,7 +86,7 @@ function preparePermittedDoorQuery(
       and(
         matchAnyId(idColumn, 'doorIds'),
         matchAnyId(contractLinks.userId, 'userIds'),
-        inArray(contractLinks.role, PERMITTED_ROLES.doors),
+        matchPermittedLink('doors'),
       ),
     )
     .orderBy(contractLinks.createdAt)

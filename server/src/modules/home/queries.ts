@@ -1,5 +1,5 @@
 import { type Contract, hasPermission, type Home } from '@domivo/domain';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { selectIsoInstant } from '../../database/columns';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -7,6 +7,7 @@ import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';
 import { createAppSettingsCache } from '../appSettings/queries';
 import { autopays } from '../autopay/tables';
+import { IS_LINK_ACTIVE, selectEndDate } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
 import { createFeaturedOfferCache } from '../offers/queries';
 import { prepareOutageListing } from '../outages/queries';
@@ -28,9 +29,11 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
   const homeQuery = database
     .select({
       userPhone: users.phone,
+      hasInvitations: users.hasInvitations,
       lastSequence: users.notificationSequence,
       unreadCount: contractLinks.unreadNotificationCount,
       role: contractLinks.role,
+      accessEndDate: selectEndDate(contractLinks.endsAt, zoneName),
       account: {
         id: contracts.id,
         number: contracts.number,
@@ -53,7 +56,10 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       autopayStatus: autopays.status,
     })
     .from(users)
-    .leftJoin(contractLinks, eq(contractLinks.userId, users.id))
+    .leftJoin(
+      contractLinks,
+      and(eq(contractLinks.userId, users.id), IS_LINK_ACTIVE),
+    )
     .leftJoin(contracts, eq(contracts.id, contractLinks.contractId))
     .leftJoin(buildings, eq(buildings.id, contracts.buildingId))
     .leftJoin(autopays, eq(autopays.contractId, contracts.id))
@@ -69,6 +75,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       const rows = await homeQuery.execute({ userId });
       const {
         userPhone,
+        hasInvitations,
         lastSequence = 0,
         account: firstAccount,
       } = rows[0] ?? {};
@@ -87,6 +94,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         offers: [],
         outages: [],
         unavailableFeatures: [...unavailableFeatures, ...hiddenMenuIds],
+        hasInvitations: hasInvitations || undefined,
         serverTime: new Date().toISOString(),
       };
       for (const row of rows) {
@@ -100,6 +108,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
           number: account.number,
           address: account.address,
           role,
+          accessEndDate: row.accessEndDate ?? undefined,
           balance: canReadBilling ? account.balance : null,
           currency: account.currency,
           autopayId: canReadBilling ? row.autopayId : null,

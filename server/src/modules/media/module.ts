@@ -1,3 +1,4 @@
+import { hasPermission } from '@domivo/domain';
 import { ProblemError } from '../../http/problems';
 import { MEDIA_AUTHORIZATION_PATH } from '../../integrations/media/mediaConfig';
 import type { ServerModule } from '../../ServerModule';
@@ -20,7 +21,12 @@ export const mediaModule: ServerModule = {
       serviceKind,
     }: StreamViewer): Promise<boolean> {
       const links = await accessQueries.listSessionLinks(sessionId);
-      if (!links?.some(link => link.contractId === contractId)) {
+      const role = links?.find(link => link.contractId === contractId)?.role;
+      // A token outlasts a member's removal and new invitation as access_only.
+      if (
+        !role ||
+        !hasPermission(role, serviceKind === 'tv' ? 'tv' : 'cameras')
+      ) {
         return false;
       }
       return (

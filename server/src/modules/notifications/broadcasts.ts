@@ -9,7 +9,7 @@ import {
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { buildings } from '../addresses/tables';
-import type { ContractUser } from '../contracts/links';
+import { type ContractUser, IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
 import {
   type BroadcastReference,
@@ -75,6 +75,7 @@ function listNextRecipients(
     .from(contractLinks)
     .where(
       and(
+        IS_LINK_ACTIVE,
         lastUserId ? gt(userId, lastUserId) : undefined,
         permission ? inArray(role, PERMITTED_ROLES[permission]) : undefined,
         inArray(contractId, contractQuery).if(complexId ?? buildingId),

@@ -2,7 +2,11 @@ import type { ContractPermission } from '@domivo/domain';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { enqueueJobs } from '../../jobs/definitions';
-import { type ContractUser, listPermittedUsers } from '../contracts/links';
+import {
+  type ContractUser,
+  listPermittedUsers,
+  IS_LINK_ACTIVE,
+} from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { users } from '../users/tables';
 import { sendPushJob } from './push';
@@ -41,7 +45,7 @@ export async function notifyUsers(
       join ${users} on ${users.id} = requested."userId"
       join ${contractLinks} on ${contractLinks.userId} = requested."userId"
         and ${contractLinks.contractId} = requested."contractId"
-      where ${kind} <> all(${users.mutedNotificationTopics})
+      where ${IS_LINK_ACTIVE} and ${kind} <> all(${users.mutedNotificationTopics})
       order by ${users.id}
       for no key update of ${users}, ${contractLinks}
     ), inbox as (

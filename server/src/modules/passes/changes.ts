@@ -11,7 +11,11 @@ import {
 import { requireFound } from '../../http/problems';
 import type { AccountChanges } from '../billing/hooks';
 import type { FlatAssignments } from '../contracts/flatHooks';
-import { matchPermittedUser, publishContractEvent } from '../contracts/links';
+import {
+  type DeletedLink,
+  matchPermittedUser,
+  publishContractEvent,
+} from '../contracts/links';
 import { contracts } from '../contracts/tables';
 import { selectBuildingComplexId } from '../staff/scope';
 import { IS_ACTIVE, PASS_FIELDS } from './queries';
@@ -70,6 +74,21 @@ export function revokePassesOfClosedContracts(
   { contractIds }: AccountChanges,
 ): Promise<void> {
   return revokeActivePasses(transaction, inArray(contracts.id, contractIds));
+}
+
+/** Otherwise a former member's own pass would still open the barrier. */
+export async function revokePassesOfFormerMembers(
+  transaction: Transaction,
+  links: DeletedLink[],
+): Promise<void> {
+  for (const { userId, contractId, role } of links) {
+    if (role !== 'owner') {
+      await revokeActivePasses(
+        transaction,
+        and(eq(passes.userId, userId), eq(passes.contractId, contractId)),
+      );
+    }
+  }
 }
 
 export function revokePassesOfFormerComplex(

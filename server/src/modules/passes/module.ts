@@ -2,9 +2,11 @@ import { handleHook } from '../../database/hooks';
 import type { ServerModule } from '../../ServerModule';
 import { contractsClosedHook } from '../billing/hooks';
 import { flatAssignedHook } from '../contracts/flatHooks';
+import { linksDeletedHook } from '../contracts/links';
 import {
   revokePassesOfClosedContracts,
   revokePassesOfFormerComplex,
+  revokePassesOfFormerMembers,
 } from './changes';
 import { registerGuardRoutes } from './guardRoutes';
 import { registerPlateCameraRoutes } from './plateCameraRoutes';
@@ -15,6 +17,7 @@ export const passesModule: ServerModule = {
   hooks: [
     handleHook(contractsClosedHook, revokePassesOfClosedContracts),
     handleHook(flatAssignedHook, revokePassesOfFormerComplex),
+    handleHook(linksDeletedHook, revokePassesOfFormerMembers),
   ],
   async registerRoutes(app, context) {
     registerPassRoutes(app, context);

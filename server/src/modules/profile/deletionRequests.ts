@@ -8,6 +8,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
+import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { runSubmission } from '../requests/service';
 import { type RequestRecord, requests } from '../requests/tables';
@@ -38,7 +39,7 @@ export async function listContractIds(
   const links = await executor
     .select({ contractId: contractLinks.contractId })
     .from(contractLinks)
-    .where(eq(contractLinks.userId, userId))
+    .where(and(eq(contractLinks.userId, userId), IS_LINK_ACTIVE))
     .orderBy(contractLinks.createdAt);
   return links.map(link => link.contractId);
 }

@@ -5,6 +5,7 @@ import {
   type ContractUser,
   listPermittedUsers,
   matchPermittedUser,
+  IS_LINK_ACTIVE,
 } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { publishMessages } from '../events/channel';
@@ -27,7 +28,7 @@ async function listRecipients(
   return transaction
     .select()
     .from(contractLinks)
-    .where(sql`${contractLinks.userId} = ${userId}`)
+    .where(sql`${contractLinks.userId} = ${userId} and ${IS_LINK_ACTIVE}`)
     .orderBy(contractLinks.createdAt)
     .limit(1);
 }

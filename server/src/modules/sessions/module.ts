@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ProblemError } from '../../http/problems';
 import { scheduleExpiredRowDeletion } from '../../jobs/expiry';
 import type { ServerModule } from '../../ServerModule';
+import { registerDeviceRoutes } from './deviceRoutes';
 import { endSession, refreshSession } from './service';
 import { authSessions } from './tables';
 
@@ -10,6 +11,8 @@ export const sessionsModule: ServerModule = {
   jobs: [scheduleExpiredRowDeletion(authSessions)],
 
   registerRoutes(app, context) {
+    registerDeviceRoutes(app, context);
+
     app.post(
       '/auth/refresh',
       {

@@ -27,21 +27,27 @@ export async function createSession(
   executor: Executor,
   secretKey: string,
   userId: string,
+  deviceName: string | null = null,
 ): Promise<{ sessionId: string; tokens: TokenPair }> {
   const { id: sessionId, generation } = getOnlyRow(
     await executor
       .insert(authSessions)
-      .values({ userId, expiresAt: addSecondsToNow(SESSION_IDLE_TTL_SECONDS) })
+      .values({
+        userId,
+        deviceName,
+        expiresAt: addSecondsToNow(SESSION_IDLE_TTL_SECONDS),
+      })
       .returning(),
   );
   const tokens = createTokenPair(secretKey, { userId, sessionId }, generation);
   return { sessionId, tokens };
 }
 
-async function revokeMatchingSessions(
+/** Returns the number of revoked sessions. */
+export async function revokeMatchingSessions(
   transaction: Transaction,
   condition: SQL,
-): Promise<void> {
+): Promise<number> {
   const messages = await transaction
     .delete(authSessions)
     .where(condition)
@@ -50,20 +56,21 @@ async function revokeMatchingSessions(
       revokedSessionId: authSessions.id,
     });
   await publishMessages(transaction, messages);
+  return messages.length;
 }
 
-export function revokeSession(
+export async function revokeSession(
   transaction: Transaction,
   sessionId: string,
 ): Promise<void> {
-  return revokeMatchingSessions(transaction, eq(authSessions.id, sessionId));
+  await revokeMatchingSessions(transaction, eq(authSessions.id, sessionId));
 }
 
-export function revokeUserSessions(
+export async function revokeUserSessions(
   transaction: Transaction,
   userIds: string[],
 ): Promise<void> {
-  return revokeMatchingSessions(
+  await revokeMatchingSessions(
     transaction,
     inArray(authSessions.userId, userIds),
   );

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
 import { defineUserColumn } from '../users/tables';
 
@@ -8,6 +8,7 @@ export const authSessions = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     userId: defineUserColumn(),
+    deviceName: text(),
     /** Number of rotations, which identifies the current refresh token. */
     generation: integer().notNull().default(0),
     /** Times of the latest rotations, newest first. */

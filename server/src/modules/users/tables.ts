@@ -1,6 +1,7 @@
 import { LANGUAGES, type NotificationTopic } from '@domivo/domain';
 import type { NotNull } from 'drizzle-orm';
 import {
+  boolean,
   integer,
   pgTable,
   type PgUUIDBuilderInitial,
@@ -24,6 +25,8 @@ export const users = pgTable('users', {
     .default([]),
   /** The `sequence` of the user's newest notification. */
   notificationSequence: integer().notNull().default(0),
+  /** Saves GET /home a read of household_invitations. */
+  hasInvitations: boolean().notNull().default(false),
   createdAt: defineInstantColumn().notNull().defaultNow(),
 });
 

@@ -1,4 +1,5 @@
 export { default as access } from './access.json';
+export { default as appLock } from './appLock.json';
 export { default as auth } from './auth.json';
 export { default as autopay } from './autopay.json';
 export { default as calls } from './calls.json';
@@ -7,10 +8,12 @@ export { default as charges } from './charges.json';
 export { default as clips } from './clips.json';
 export { default as common } from './common.json';
 export { default as complex } from './complex.json';
+export { default as devices } from './devices.json';
 export { default as documents } from './documents.json';
 export { default as errors } from './errors.json';
 export { default as help } from './help.json';
 export { default as home } from './home.json';
+export { default as household } from './household.json';
 export { default as inputErrors } from './inputErrors.json';
 export { default as linkContract } from './linkContract.json';
 export { default as menu } from './menu.json';

@@ -1,0 +1,53 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import type { Transaction } from '../../database/connection';
+import { hangUpCall } from '../calls/commands';
+import { calls, contractCalls } from '../calls/tables';
+import { lockCall } from '../calls/transitions';
+import type { DeletedLink } from '../contracts/links';
+import { publishMessages } from '../events/channel';
+import { authSessions } from '../sessions/tables';
+
+/** Stops the ring on the unlinked users' devices, and ends a call that one answered. */
+export async function disconnectUnlinkedUsers(
+  transaction: Transaction,
+  links: DeletedLink[],
+): Promise<void> {
+  const activeCalls = await transaction
+    .select({ callId: calls.id, contractId: contractCalls.contractId })
+    .from(calls)
+    .innerJoin(contractCalls, eq(contractCalls.callId, calls.id))
+    .where(
+      and(
+        isNull(calls.endedAt),
+        inArray(
+          contractCalls.contractId,
+          links.map(link => link.contractId),
+        ),
+      ),
+    )
+    .orderBy(calls.id);
+
+  for (const { callId, contractId } of activeCalls) {
+    const userIds = links
+      .filter(link => link.contractId === contractId)
+      .map(link => link.userId);
+    const call = await lockCall(transaction, callId);
+    const principals = await transaction
+      .select({ userId: authSessions.userId, sessionId: authSessions.id })
+      .from(authSessions)
+      .where(inArray(authSessions.userId, userIds));
+    const answeringPrincipal = principals.find(
+      ({ sessionId }) => sessionId === call?.answerSessionId,
+    );
+    if (call && answeringPrincipal) {
+      await hangUpCall(transaction, call, answeringPrincipal);
+    }
+    await publishMessages(
+      transaction,
+      userIds.map(userId => ({
+        userId,
+        event: { type: 'call.updated', contractId, callId },
+      })),
+    );
+  }
+}

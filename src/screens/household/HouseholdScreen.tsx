@@ -1,0 +1,101 @@
+import type { InvitedRole } from '@domivo/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmButton } from '../../components/dialog/ConfirmButton';
+import { Column } from '../../components/Layout';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/screen/Screen';
+import { SectionCard } from '../../components/SectionCard';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useContract } from '../../hooks/useAccount';
+import { useResultToast } from '../../hooks/useResultToast';
+import {
+  useGetHouseholdQuery,
+  useLeaveHouseholdMutation,
+} from '../../services/endpoints/householdApi';
+import { AccessSummary } from './AccessSummary';
+import { PersonCard } from './PersonCard';
+
+const SECTION_IDS = ['members', 'invitations'] as const;
+
+function OwnerView(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, address } = useContract();
+  const query = useGetHouseholdQuery(id);
+  const sectionIds = SECTION_IDS.filter(
+    sectionId => query.currentData?.[sectionId].length,
+  );
+  const inviteAction = {
+    label: t('household.invite.title'),
+    onPress: () => navigation.navigate('NewInvitation'),
+  };
+
+  return (
+    <Screen
+      title={t('household.title')}
+      subtitle={address}
+      footer={sectionIds.length > 0 ? <Button {...inviteAction} /> : undefined}
+    >
+      <QueryState
+        query={query}
+        emptyState={{
+          isEmpty: sectionIds.length === 0,
+          icon: 'account-multiple-plus-outline',
+          title: t('household.emptyTitle'),
+          message: t('household.emptyMessage'),
+          action: inviteAction,
+        }}
+      >
+        {household =>
+          sectionIds.map(sectionId => (
+            <Column key={sectionId} gap="md">
+              <SectionTitle title={t(`household.sections.${sectionId}`)} />
+              {household[sectionId].map(person => (
+                <PersonCard
+                  key={person.id}
+                  person={person}
+                  isPending={sectionId === 'invitations'}
+                />
+              ))}
+            </Column>
+          ))
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function MemberView({ role }: { role: InvitedRole }): ReactNode {
+  const { t } = useTranslation();
+  const { id, address, accessEndDate } = useContract();
+  const showResult = useResultToast();
+  const [leaveHousehold, { isLoading }] = useLeaveHouseholdMutation();
+
+  return (
+    <Screen title={t('household.title')} subtitle={address}>
+      <SectionCard title={t('household.yourAccess')}>
+        <AccessSummary role={role} endDate={accessEndDate} />
+      </SectionCard>
+      <ConfirmButton
+        label={t('household.leave.action')}
+        isLoading={isLoading}
+        dialog={{
+          title: t('household.leave.title'),
+          message: t('household.leave.message'),
+          confirmLabel: t('household.leave.confirm'),
+        }}
+        onConfirm={async () =>
+          showResult(await leaveHousehold(id), t('household.leave.done'))
+        }
+      />
+    </Screen>
+  );
+}
+
+export function HouseholdScreen(): ReactNode {
+  const { role } = useContract();
+  return role === 'owner' ? <OwnerView /> : <MemberView role={role} />;
+}
