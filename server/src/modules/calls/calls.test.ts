@@ -11,7 +11,7 @@ import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { createTestDatabase } from '../../../../dev/testing/testDatabase';
 import { createServer } from '../../createServer';
 import { runTransaction } from '../../database/connection';
-import { accountsChangedHook } from '../billing/hooks';
+import { contractsClosedHook } from '../billing/hooks';
 import { assignFlat, getContract } from '../contracts/queries';
 
 const backend = await startTestBackend();
@@ -240,7 +240,7 @@ test('pages the history, which neither a new resident nor a reopened contract in
     owner.contractId,
   ]);
   await runTransaction(context.database, transaction =>
-    context.runHook(transaction, accountsChangedHook, {
+    context.runHook(transaction, contractsClosedHook, {
       contractIds: [owner.contractId],
     }),
   );
