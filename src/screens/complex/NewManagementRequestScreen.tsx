@@ -1,13 +1,7 @@
-import {
-  MANAGEMENT_TOPICS,
-  managementRequestSchema,
-  TICKET_TEXT_RULES,
-} from '@domivo/domain';
+import { MANAGEMENT_TOPICS, managementRequestSchema } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MultilineField } from '../../components/form/MultilineField';
-import { PhotoField } from '../../components/form/PhotoField';
-import { SelectField } from '../../components/form/SelectField';
+import { RequestFields } from '../../components/form/RequestFields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
@@ -51,27 +45,17 @@ export function NewManagementRequestScreen({
       }
     >
       <SectionCard>
-        <SelectField
+        <RequestFields
           control={form.control}
-          name="topic"
-          label={t('complex.requests.category')}
-          placeholder={t('complex.requests.chooseCategory')}
-          options={MANAGEMENT_TOPICS.map(value => ({
-            value,
-            label: t(`requests.topics.${value}`),
-          }))}
-        />
-        <MultilineField
-          control={form.control}
-          name="text"
-          label={t('complex.requests.text')}
-          placeholder={t('complex.requests.textPlaceholder')}
-          rules={TICKET_TEXT_RULES}
-        />
-        <PhotoField
-          control={form.control}
-          name="photoUrls"
-          label={t('photos.label')}
+          topics={MANAGEMENT_TOPICS}
+          topicField={{
+            label: t('complex.requests.category'),
+            placeholder: t('complex.requests.chooseCategory'),
+          }}
+          textField={{
+            label: t('complex.requests.text'),
+            placeholder: t('complex.requests.textPlaceholder'),
+          }}
           onPendingChange={setHasPendingPhotos}
         />
       </SectionCard>

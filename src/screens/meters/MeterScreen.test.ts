@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { createComplexRoutes } from '../../../dev/testing/app/complexRoutes';
 import {
   failWithNetworkError,
   ProblemResponse,
 } from '../../../dev/testing/app/FakeApi';
-import {
-  CONTRACT_ID,
-  SERVER_TIME,
-  USER_ID,
-} from '../../../dev/testing/app/fixtures';
+import { SERVER_TIME } from '../../../dev/testing/app/fixtures';
 import {
   pressControl,
   TestApp,
@@ -34,30 +31,7 @@ let app: TestApp;
 
 beforeEach(async () => {
   app = new TestApp();
-  const servePage =
-    (...items) =>
-    () => ({ items, nextCursor: null });
-  Object.assign(app.api.routes, {
-    'GET /complex': () => ({
-      contractId: CONTRACT_ID,
-      complex: {
-        id,
-        name: 'Linden Park',
-        buildingAddress: '12 Garden Street',
-        contact: null,
-      },
-      membership: {
-        id,
-        userId: USER_ID,
-        complexId: id,
-        flat: '45',
-        status: 'confirmed',
-      },
-      connectionRequestedAt: null,
-    }),
-    'GET /notices': servePage(),
-    'GET /complex/requests': servePage(),
-    'GET /meters': servePage(METER),
+  Object.assign(app.api.routes, createComplexRoutes([METER]), {
     [`GET /meters/${id}`]: () => METER,
   });
   await app.launchAndSignIn();

@@ -1,13 +1,11 @@
 import {
   REPLY_CHANNELS,
-  TICKET_TEXT_RULES,
   TICKET_TOPICS,
   ticketFormSchema,
 } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MultilineField } from '../../components/form/MultilineField';
-import { PhotoField } from '../../components/form/PhotoField';
+import { RequestFields } from '../../components/form/RequestFields';
 import { SelectField } from '../../components/form/SelectField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { IconButton } from '../../components/IconButton';
@@ -68,27 +66,17 @@ export function NewTicketScreen({
     >
       <OutageNotices />
       <SectionCard>
-        <SelectField
+        <RequestFields
           control={form.control}
-          name="topic"
-          label={t('support.topic')}
-          placeholder={t('support.chooseTopic')}
-          options={TICKET_TOPICS.map(value => ({
-            value,
-            label: t(`requests.topics.${value}`),
-          }))}
-        />
-        <MultilineField
-          control={form.control}
-          name="text"
-          label={t('support.text')}
-          placeholder={t('support.textPlaceholder')}
-          rules={TICKET_TEXT_RULES}
-        />
-        <PhotoField
-          control={form.control}
-          name="photoUrls"
-          label={t('photos.label')}
+          topics={TICKET_TOPICS}
+          topicField={{
+            label: t('support.topic'),
+            placeholder: t('support.chooseTopic'),
+          }}
+          textField={{
+            label: t('support.text'),
+            placeholder: t('support.textPlaceholder'),
+          }}
           onPendingChange={setHasPendingPhotos}
         />
         {hasPhone && (
