@@ -10,7 +10,7 @@ import {
   useCameraDevice,
   useObjectOutput,
 } from 'react-native-vision-camera';
-import type { BarcodeScanner, BarcodeScannerProps } from '../BarcodeScanner';
+import type { BarcodeScannerProps } from '../BarcodeScanner';
 import {
   SCAN_FRAME_SIZE,
   type ScanFrame,
@@ -73,5 +73,7 @@ function BackCamera(
   );
 }
 
-export const NativeBarcodeScanner: BarcodeScanner =
-  Platform.OS === 'ios' ? IosScanner : AndroidScanner;
+export function NativeBarcodeScanner(props: BarcodeScannerProps): ReactNode {
+  const Scanner = Platform.OS === 'ios' ? IosScanner : AndroidScanner;
+  return <Scanner {...props} />;
+}

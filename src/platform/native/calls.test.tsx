@@ -19,6 +19,19 @@ it('vibrates for the whole ring, and stops on request', () => {
   expect(InCallManager.stopRingtone).toHaveBeenCalled();
 });
 
+it('routes a voice session to the earpiece on request, and ends it', () => {
+  const callAudio = createCallAudio();
+  const stopVoiceSession = callAudio.startVoiceSession();
+  callAudio.setSpeakerOn(false);
+
+  expect(InCallManager.start).toHaveBeenCalledWith({ media: 'video' });
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(false);
+  expect(InCallManager.stop).not.toHaveBeenCalled();
+
+  stopVoiceSession();
+  expect(InCallManager.stop).toHaveBeenCalled();
+});
+
 it('opens the microphone without the camera, and frees its native source', async () => {
   const webRtc = createWebRtc();
   const stream = await webRtc.openMicrophone();

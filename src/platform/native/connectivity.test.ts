@@ -31,6 +31,18 @@ it.each([
   expect(listener.mock.calls).toEqual([[expectedIsConnected]]);
 });
 
+it('reports a change of the link type as a lost link and a new one', () => {
+  const listener = jest.fn();
+  createConnectivity().subscribe(listener);
+
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+  for (const type of ['wifi', 'wifi', 'cellular']) {
+    emitState({ type, isConnected: true });
+  }
+
+  expect(listener.mock.calls.flat()).toEqual([true, true, false, true]);
+});
+
 it('removes the NetInfo listener on unsubscribe', () => {
   const removeListener = jest.fn();
   NetInfo.addEventListener.mockReturnValue(removeListener);

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { Connectivity } from '../PlatformServices';
 
 export function createConnectivity(): Connectivity {
@@ -7,8 +7,21 @@ export function createConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    subscribe: listener =>
-      // isConnected is null while the link state is unknown.
-      NetInfo.addEventListener(state => listener(state.isConnected ?? true)),
+    subscribe(listener) {
+      let previousState: NetInfoState | undefined;
+      return NetInfo.addEventListener(state => {
+        // A handover, as from Wi-Fi to cellular, breaks open connections.
+        if (
+          previousState?.isConnected &&
+          state.isConnected &&
+          previousState.type !== state.type
+        ) {
+          listener(false);
+        }
+        previousState = state;
+        // isConnected is null while the link state is unknown.
+        listener(state.isConnected ?? true);
+      });
+    },
   };
 }
