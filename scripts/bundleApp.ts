@@ -9,6 +9,7 @@ import path from 'node:path';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const FORBIDDEN_DIRECTORIES = ['dev', 'e2e', 'server'];
+const MAX_BYTECODE_BYTES = 6_000_000;
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build', 'bundle');
@@ -63,10 +64,6 @@ function assertNoForbiddenSources(sourceMapPath: string): void {
   }
 }
 
-function formatFileSize(filePath: string): string {
-  return `${Math.round(statSync(filePath).size / 1024)} KiB`;
-}
-
 const hermescPath = resolveHermescPath();
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
@@ -92,13 +89,20 @@ for (const platform of PLATFORMS) {
   runCommand(hermescPath, [
     '-emit-binary',
     '-O',
+    // Moves the debug information out of the bytecode. It is Gradle's default,
+    // and Xcode passes it because ios/.xcode.env sets SOURCEMAP_FILE.
+    '-output-source-map',
     '-w',
     '-max-diagnostic-width=80',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
 
-  console.log(
-    `${platform}: JavaScript ${formatFileSize(bundlePath)}, Hermes bytecode ${formatFileSize(bytecodePath)}`,
-  );
+  const byteCount = statSync(bytecodePath).size;
+  console.log(`${platform}: ${byteCount} bytes of Hermes bytecode`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(
+      `platform=${platform} has byteCount=${byteCount}, above MAX_BYTECODE_BYTES=${MAX_BYTECODE_BYTES}`,
+    );
+  }
 }
