@@ -1,27 +1,20 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { APP_LINK_PREFIX, LANGUAGES, OAUTH_REDIRECT_URI } from '@domivo/domain';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { name as componentName } from '../app.json';
+import {
+  findCaptures,
+  readProjectFile,
+  resolveProjectPath,
+} from '../dev/testing/projectFiles';
 import { version } from '../package.json';
 import { operatorConfig } from '../src/config/operatorConfig';
 
 // RFC 8252, section 7.1: the redirect scheme is the application id.
 const [applicationId] = OAUTH_REDIRECT_URI.split(':');
 const [appLinkScheme] = APP_LINK_PREFIX.split(':');
-
-function resolveProjectPath(filePath) {
-  return path.resolve(import.meta.dirname, '..', filePath);
-}
-
-function readProjectFile(filePath) {
-  return readFileSync(resolveProjectPath(filePath), 'utf8');
-}
-
-function findCaptures(text, pattern) {
-  return [...text.matchAll(pattern)].map(match => match[1]);
-}
 
 function findPlistStrings(plist, key) {
   const [element] = plist.match(
@@ -93,6 +86,15 @@ describe('Android project', () => {
     expect(findCaptures(buildScript, /signingConfigs\.(\w+)/g)).toEqual([
       'debug',
       'release',
+    ]);
+  });
+
+  it('reads the release key from the environment', () => {
+    expect(findCaptures(buildScript, /System\.getenv\("(\w+)"\)/g)).toEqual([
+      'ANDROID_KEYSTORE_PATH',
+      'ANDROID_KEYSTORE_PASSWORD',
+      'ANDROID_KEY_ALIAS',
+      'ANDROID_KEY_PASSWORD',
     ]);
   });
 
@@ -208,6 +210,7 @@ describe('iOS project', () => {
     ['CFBundleDisplayName', [operatorConfig.name]],
     ['CFBundleURLSchemes', [applicationId, appLinkScheme]],
     ['CFBundleLocalizations', LANGUAGES],
+    ['UIBackgroundModes', ['audio']],
   ])('sets %s to %j', (key, expectedValues) => {
     expect(findPlistStrings(releasePlist, key)).toEqual(expectedValues);
   });
@@ -237,6 +240,40 @@ describe('iOS project', () => {
     expect(
       findCaptures(readProjectFile(`ios/${filePath}`), /^"(\w+)" = ".+";$/gm),
     ).toEqual(findCaptures(releasePlist, /<key>(\w+UsageDescription)</g));
+  });
+
+  it('has a handler and a usage description for each requested permission', () => {
+    const handlerNames = findCaptures(
+      readProjectFile('ios/Podfile').match(/setup_permissions\(.*\)/)[0],
+      /'(\w+)'/g,
+    );
+    const requestedNames = findCaptures(
+      readProjectFile('src/platform/native/permissions.ts'),
+      /PERMISSIONS\.IOS\.(\w+)/g,
+    );
+
+    expect(handlerNames.map(name => name.toUpperCase())).toEqual(
+      requestedNames.map(name => name.replaceAll('_', '')),
+    );
+    for (const name of handlerNames) {
+      expect(releasePlist).toContain(`<key>NS${name}UsageDescription</key>`);
+    }
+  });
+
+  it('ships a privacy manifest with the required API reasons and no tracking', () => {
+    const manifest = readProjectFile('ios/Domivo/PrivacyInfo.xcprivacy');
+
+    expect(project).toContain('PrivacyInfo.xcprivacy in Resources */,');
+    expect(
+      findCaptures(manifest, /NSPrivacyAccessedAPICategory(\w+)/g),
+    ).toEqual(['FileTimestamp', 'UserDefaults', 'SystemBootTime', 'DiskSpace']);
+    expect(manifest).not.toMatch(/Tracking<\/key>\s*<true/);
+  });
+
+  it('compiles the bytecode without debug information, as `npm run bundle` does', () => {
+    expect(readProjectFile('ios/.xcode.env')).toMatch(
+      /^export SOURCEMAP_FILE=/m,
+    );
   });
 
   it('adds only local network access in debug', () => {

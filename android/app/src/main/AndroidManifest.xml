@@ -55,5 +55,8 @@
                 <data android:scheme="domivo" />
             </intent-filter>
         </activity>
+
+        <!-- react-native-webrtc declares it for screen sharing, which the app lacks. -->
+        <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
     </application>
 </manifest>
