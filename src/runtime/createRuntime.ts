@@ -5,6 +5,7 @@ import {
   type StoreUrls,
 } from '@domivo/domain';
 import type { i18n as I18n } from 'i18next';
+import { AppState } from 'react-native';
 import { persistStore } from 'redux-persist';
 import { createI18n } from '../i18n/createI18n';
 import type { PlatformServices } from '../platform/PlatformServices';
@@ -96,7 +97,14 @@ export function createRuntime(
     const persistor = persistStore(store, null, () =>
       restoreSession(session, platform.keyValueStorage),
     );
+    // redux-persist writes on a timer, and timers stop in the background.
+    const appStateSubscription = AppState.addEventListener('change', status => {
+      if (status === 'background') {
+        void persistor.flush();
+      }
+    });
     return () => {
+      appStateSubscription.remove();
       unsubscribe();
       stopDownloads();
       persistor.pause();

@@ -12,6 +12,14 @@ const MAX_ENTRIES_PER_ENDPOINT = 12;
 /** Merges the writes that a screen's parallel requests cause. */
 const WRITE_THROTTLE_MS = 50;
 
+/** Guides are large and soon out of date. Every write would serialize them again. */
+const TRANSIENT_ENDPOINTS = ['getProgrammes', 'searchProgrammes'];
+
+/** True for an entry that is not part of the offline cache. */
+export function isTransientEntry(queryCacheKey: string): boolean {
+  return TRANSIENT_ENDPOINTS.some(name => queryCacheKey.startsWith(`${name}(`));
+}
+
 interface CacheEntry {
   endpointName: string;
   status: QueryStatus;
@@ -40,7 +48,9 @@ function createSnapshot(state: CacheSnapshot): CacheSnapshot {
   };
   const entryCounts = new Map<string, number>();
   const newestEntries = Object.entries(state.queries)
-    .filter(([, entry]) => entry.data !== undefined)
+    .filter(
+      ([key, entry]) => entry.data !== undefined && !isTransientEntry(key),
+    )
     .sort(
       ([, first], [, second]) =>
         second.fulfilledTimeStamp - first.fulfilledTimeStamp,

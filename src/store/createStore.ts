@@ -19,7 +19,7 @@ import type { KeyValueStorage } from '../platform/PlatformServices';
 import { api } from '../services/api';
 import type { ApiClient } from '../services/apiClient';
 import { appLockSlice } from './appLockSlice';
-import { cachePersistence } from './cachePersistence';
+import { cachePersistence, isTransientEntry } from './cachePersistence';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { downloadsSlice } from './downloadsSlice';
@@ -52,7 +52,10 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
  * offline cache. Keeping them is safe, because a screen refetches when it opens.
  */
 const retainCacheEntries: Middleware = () => next => action =>
-  api.internalActions.removeQueryResult.match(action) ? action : next(action);
+  api.internalActions.removeQueryResult.match(action) &&
+  !isTransientEntry(action.payload.queryCacheKey)
+    ? action
+    : next(action);
 
 /**
  * Each slice with a key is a separate record, so a keystroke in a form does not

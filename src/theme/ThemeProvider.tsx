@@ -1,5 +1,16 @@
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+} from 'react';
+import {
+  Appearance,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+  View,
+} from 'react-native';
 import { useAppSelector } from '../store/hooks';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { COLORS, type Colors, type ColorScheme } from './colors';
@@ -28,6 +39,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     () => ({ scheme, colors: COLORS[scheme] }),
     [scheme],
   );
+  // Gives the system's pickers, share sheets and text menus the same theme.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

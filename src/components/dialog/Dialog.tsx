@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { GUTTER, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -21,6 +21,8 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { colors } = useTheme();
   const isLocked = useIsContentLocked();
+  // On iOS, a SafeAreaView inside a Modal finds no provider above it.
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -31,7 +33,16 @@ export function Dialog({
       visible={isVisible && !isLocked}
       onRequestClose={onClose}
     >
-      <SafeAreaView style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+      <View
+        style={[
+          styles.scrim,
+          {
+            paddingTop: GUTTER + insets.top,
+            paddingBottom: GUTTER + insets.bottom,
+            backgroundColor: colors.scrim,
+          },
+        ]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -51,7 +62,7 @@ export function Dialog({
           </AppText>
           {children}
         </ScrollView>
-      </SafeAreaView>
+      </View>
     </Modal>
   );
 }
@@ -61,7 +72,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: GUTTER,
+    paddingHorizontal: GUTTER,
   },
   card: {
     flexGrow: 0,

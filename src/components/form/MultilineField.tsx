@@ -15,6 +15,8 @@ export function MultilineField<Input extends FieldValues, Output>({
   return (
     <TextField
       multiline
+      // iOS keeps the caret in view only if the page scrolls instead of the field.
+      scrollEnabled={false}
       counter={`${codePointCount} / ${maxLength}`}
       showsErrorWhileTyping={codePointCount > maxLength}
       errorValues={{ context: 'withLength', minLength: String(minLength) }}

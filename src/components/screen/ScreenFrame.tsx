@@ -5,6 +5,7 @@ import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Column } from '../Layout';
 import { Header, type HeaderProps } from './Header';
+import { useBottomInset } from './useBottomInset';
 
 export interface ScreenFrameProps extends HeaderProps, PropsWithChildren {
   hasHeader?: boolean;
@@ -42,12 +43,13 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the home bar, for which the content is padded.
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-bottomInset}
       style={[
         styles.frame,
         {

@@ -1,9 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { RefreshControl, type ScrollViewProps, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useBottomInset } from './useBottomInset';
 
 /** The state and the action of pull to refresh. */
 export interface Refresh {
@@ -24,15 +22,13 @@ export function useScrollProps({
   refresh,
 }: ScrollOptions): ScrollViewProps {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasFooter || hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
 
   return {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.content,
-      { gap, paddingBottom: GUTTER + bottomInset },
+      { gap, paddingBottom: GUTTER + (hasFooter ? 0 : bottomInset) },
     ],
     refreshControl: refresh && (
       <RefreshControl
