@@ -4,12 +4,12 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
-import { dependencies } from '../package.json';
 import {
   findCaptures,
   readProjectFile,
   resolveProjectPath,
 } from '../dev/testing/projectFiles';
+import { dependencies } from '../package.json';
 
 const CODEGEN_TIMEOUT_MS = 120_000;
 

@@ -1,5 +1,5 @@
-import { FakePlatform } from '../../dev/testing/app/FakePlatform';
 import { persistStore } from 'redux-persist';
+import { FakePlatform } from '../../dev/testing/app/FakePlatform';
 import { api } from '../services/api';
 import '../services/endpoints/tvApi';
 import { createStore } from './createStore';

@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import {
+  COMPLEX_STATE,
+  createComplexRoutes,
+} from '../../../dev/testing/app/complexRoutes';
 import { failWithNetworkError } from '../../../dev/testing/app/FakeApi';
 import { CONTRACT_ID } from '../../../dev/testing/app/fixtures';
 import {
@@ -6,10 +10,6 @@ import {
   TestApp,
   typeText,
 } from '../../../dev/testing/app/TestApp';
-import {
-  COMPLEX_STATE,
-  createComplexRoutes,
-} from '../../../dev/testing/app/complexRoutes';
 
 const TEXT = 'The lift stops between floors';
 
