@@ -32,6 +32,7 @@ test('a warm start draws the cache first and sends one request', async ({
   await app.openSignedIn(subscriber);
   await app.waitUntilStored(subscriber.contractNumber);
   await app.waitUntilStored('isDeviceRegistered');
+  await app.waitUntilStored('faqEntries');
   const unansweredPaths: string[] = [];
   await page.route('**/api/**', route => {
     unansweredPaths.push(new URL(route.request().url()).pathname);

@@ -33,6 +33,11 @@ function createCheckedSchema(
   }, message);
 }
 
+const scheduleSchema = createCheckedSchema(
+  match => parseCronItem({ task: 'validation', match }),
+  'expected a five-field cron expression',
+);
+
 const countrySchema = z
   .string()
   .refine(isSupportedCountry, 'expected an ISO 3166-1 alpha-2 code, such as DE')
@@ -74,10 +79,8 @@ export const configSchema = z.object({
   SMS_ALLOWED_COUNTRIES: createListSchema(countrySchema).optional(),
   SMS_DAILY_CODE_LIMIT: positiveIntegerSchema.default(20_000),
   DOOR_COMMANDS_PER_MINUTE: positiveIntegerSchema.default(60),
-  BILLING_SYNC_SCHEDULE: createCheckedSchema(
-    match => parseCronItem({ task: 'validation', match }),
-    'expected a five-field cron expression',
-  ).default('15 * * * *'),
+  BILLING_SYNC_SCHEDULE: scheduleSchema.default('15 * * * *'),
+  CHARGE_REMINDER_SCHEDULE: scheduleSchema.default('45 * * * *'),
   EPG_URL: z.url({ protocol: /^https?$/ }).optional(),
   ...tmForumConfigSchema.shape,
   ...hyperswitchConfigSchema.shape,

@@ -63,8 +63,6 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
-      <Stack.Screen name="Contacts" component={ContactsScreen} />
-      <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
       <Stack.Screen
         name="PaymentResult"
         component={PaymentResultScreen}
@@ -188,6 +186,8 @@ export function RootNavigator({
             </>
           )}
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+          <Stack.Screen name="Contacts" component={ContactsScreen} />
+          <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
         </Stack.Navigator>
         <NotificationBanner />
       </ContractNavigationProvider>

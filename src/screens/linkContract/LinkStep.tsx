@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SignOutButton } from '../../components/SignOutButton';
 import { useSignedInLabel } from '../../hooks/useSignedInLabel';
+import { HelpLinks } from '../help/HelpLinks';
 import { DataDeletionButton } from '../profile/DataDeletionButton';
 
 interface LinkStepProps extends PropsWithChildren {
@@ -45,6 +46,7 @@ export function LinkStep({
           </AppText>
           <SignOutButton variant="text" />
           <DataDeletionButton />
+          <HelpLinks />
         </Column>
       )}
     </Screen>

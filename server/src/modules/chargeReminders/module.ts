@@ -4,8 +4,10 @@ import { sendChargeReminders } from './service';
 
 export const chargeRemindersModule: ServerModule = {
   jobs: [
-    scheduleJob('send_charge_reminders', '45 * * * *', context =>
-      sendChargeReminders(context, new Date()),
+    scheduleJob(
+      'send_charge_reminders',
+      config => config.CHARGE_REMINDER_SCHEDULE,
+      context => sendChargeReminders(context, new Date()),
     ),
   ],
 };
