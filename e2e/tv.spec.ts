@@ -76,6 +76,32 @@ test('acceptance check 4: scrubbing to 80 hours ago plays from 72', async ({
   await expect(page.locator('video')).toHaveCount(0);
 });
 
+test('a short rewind plays past the moment at which it was made', async ({
+  app,
+  control,
+  page,
+}) => {
+  await app.openSignedIn(await control.createSubscriber());
+  await app.openTab('TV');
+  await app.getButton(/^1\s*Meridian One/).click();
+  await expectDecodedFrames(page);
+  const playedTimeMs = await measurePlayedTimeMs(page, () =>
+    app.getButton(/30 seconds/).dispatchEvent('click'),
+  );
+  expect(Date.now() - playedTimeMs).toBeGreaterThan(30_000);
+
+  const video = (await page.locator('video').elementHandle())!;
+  const initialSeconds = await video.evaluate((element: HTMLVideoElement) => {
+    element.currentTime = element.duration - 5;
+    return element.duration;
+  });
+  await expect
+    .poll(() =>
+      video.evaluate((element: HTMLVideoElement) => element.currentTime),
+    )
+    .toBeGreaterThan(initialSeconds + 1);
+});
+
 test('a programme imported in the console is found and played from its start', async ({
   app,
   control,

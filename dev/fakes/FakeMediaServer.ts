@@ -6,7 +6,7 @@ import { FakeServer } from './FakeServer';
 import { FakeStream } from './media/FakeStream';
 import { formatGuide } from './media/guide';
 import { getLoopPath } from './media/loopFormat';
-import { formatPlaylist, getLiveRange } from './media/playlists';
+import { formatPlaylist, getEventRange, getLiveRange } from './media/playlists';
 import { createClip, createSegment } from './media/remuxLoop';
 
 const USERNAME = 'domivo';
@@ -46,13 +46,17 @@ async function createStreamFile(
         .initialization;
   }
   const [, start, duration, extension] =
-    fileName.match(/^(?:archive|segment)-(\d+)-(\d{1,5})\.(m3u8|mp4|m4s)$/) ??
-    [];
+    fileName.match(
+      /^(?:archive|segment)-(\d+)-(\d{1,5}|now)\.(m3u8|mp4|m4s)$/,
+    ) ?? [];
   const startMs = Number(start) * 1000;
-  const ranges = intersectRanges(stream.listRecordedRanges(), {
-    startMs,
-    endMs: startMs + Number(duration) * 1000,
-  });
+  const isGrowing = duration === 'now';
+  const ranges = intersectRanges(
+    stream.listRecordedRanges(),
+    isGrowing
+      ? getEventRange(startMs)
+      : { startMs, endMs: startMs + Number(duration) * 1000 },
+  );
   if (!ranges[0]) {
     return null;
   }
@@ -61,7 +65,7 @@ async function createStreamFile(
   }
   return extension === 'mp4'
     ? createClip(scene, ranges)
-    : formatPlaylist('archive', ranges, token);
+    : formatPlaylist(isGrowing ? 'EVENT' : 'VOD', ranges, token);
 }
 
 /**

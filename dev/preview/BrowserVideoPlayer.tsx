@@ -19,6 +19,7 @@ const VIDEO_STYLE: CSSProperties = {
 
 export function BrowserVideoPlayer({
   url,
+  isLive,
   isPaused,
   isMuted,
   onProgress,
@@ -32,6 +33,7 @@ export function BrowserVideoPlayer({
 
   useEffect(() => {
     const hls = new Hls({
+      startPosition: isLive ? -1 : 0,
       maxMaxBufferLength: MAX_BUFFER_SECONDS,
       // Otherwise a playlist that arrives early waits for a 100 ms timer.
       startFragPrefetch: true,
@@ -44,8 +46,9 @@ export function BrowserVideoPlayer({
     });
     hls.loadSource(url);
     hls.attachMedia(videoRef.current as HTMLVideoElement);
-    return () => hls.destroy();
-  }, [url]);
+    // The next player requests its playlist first.
+    return () => void setTimeout(() => hls.destroy());
+  }, [url, isLive]);
 
   useEffect(() => {
     if (isPaused) {

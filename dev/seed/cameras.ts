@@ -14,8 +14,8 @@ import {
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import { contracts } from '../../server/src/modules/contracts/tables';
 import type { DevContext } from '../DevContext';
+import { FakeStream } from '../fakes/media/FakeStream';
 import { getSceneSourceUrl, type Scene } from '../fakes/media/loopFormat';
-import { OnlineCameraStream } from '../fakes/media/OnlineCameraStream';
 
 export const TEST_VERIFICATION_CODE = 'KQWRTZ';
 
@@ -69,7 +69,7 @@ function startFakeStream(
   const { streamName, retentionSeconds } = getCameraArchive(camera);
   fakes.media.streams.set(
     streamName,
-    new OnlineCameraStream({
+    new FakeStream({
       retentionSeconds,
       sourceUrl: createSourceUrlCipher(config).decrypt(encryptedSourceUrl),
       authorizationUrl: config.PUBLIC_URL + MEDIA_AUTHORIZATION_PATH,

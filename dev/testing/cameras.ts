@@ -24,7 +24,7 @@ export async function getPeriodNearGap(
 ): Promise<ClipRequest> {
   const { body } = await api.get(`/cameras/${camera.id}/ranges`);
   const gapStartMs = Date.parse(
-    String((body as Page<Period>).items[2]?.endsAt),
+    String((body as Page<Period>).items.at(-3)?.endsAt),
   );
   const getInstant = (offset: number): string =>
     new Date(gapStartMs + offset * 1000).toISOString();

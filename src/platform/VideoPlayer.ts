@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 export interface VideoPlayerProps {
   /** An HLS playlist. */
   url: string;
+  /** Starts at the newest segment. Otherwise at the first, also if the playlist grows. */
+  isLive: boolean;
   isPaused: boolean;
   isMuted: boolean;
   /**

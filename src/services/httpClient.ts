@@ -12,7 +12,12 @@ export function createHttpClient(
   apiUrl: string,
   getLanguage: () => Language,
 ): AxiosInstance {
-  const httpClient = axios.create({ baseURL: apiUrl, timeout: API_TIMEOUT_MS });
+  const httpClient = axios.create({
+    baseURL: apiUrl,
+    timeout: API_TIMEOUT_MS,
+    // The API uses no cookie, and in a browser each request would wait to read one.
+    withXSRFToken: false,
+  });
   httpClient.interceptors.request.use(config => {
     config.headers.set('Accept-Language', getLanguage());
     return config;

@@ -3,7 +3,7 @@ import { CAMERA_SCENES, type Scene, SCENES } from './loopFormat';
 import { getLiveRange } from './playlists';
 
 const MINUTE_MS = 60_000;
-/** A camera records nothing from 04:05 to 04:15 UTC, and so every six hours. */
+/** A camera's backdated archive has a gap from 04:05 to 04:15 UTC, and so every six hours. */
 const GAP_INTERVAL_MS = 360 * MINUTE_MS;
 const GAP_END_OFFSET_MS = 255 * MINUTE_MS;
 const GAP_DURATION_MS = 10 * MINUTE_MS;
@@ -14,9 +14,15 @@ export interface FakeStreamSettings {
   authorizationUrl: string;
 }
 
+function getPreviousGapEndMs(timeMs: number): number {
+  return timeMs - ((timeMs - GAP_END_OFFSET_MS) % GAP_INTERVAL_MS);
+}
+
 export class FakeStream {
   /** A new stream starts with one live playlist, so that it plays at once. */
   recordingStartMs = getLiveRange().startMs;
+  /** No gap is later, so live and recent video play at any time of day. */
+  private readonly lastGapEndMs = getPreviousGapEndMs(this.recordingStartMs);
 
   constructor(public settings: FakeStreamSettings) {}
 
@@ -39,8 +45,8 @@ export class FakeStream {
     }
     const ranges: TimeRange[] = [];
     for (
-      let timeMs = startMs - ((startMs - GAP_END_OFFSET_MS) % GAP_INTERVAL_MS);
-      timeMs < endMs;
+      let timeMs = getPreviousGapEndMs(startMs);
+      timeMs < this.lastGapEndMs;
       timeMs += GAP_INTERVAL_MS
     ) {
       ranges.push({
@@ -48,6 +54,7 @@ export class FakeStream {
         endMs: timeMs + GAP_INTERVAL_MS - GAP_DURATION_MS,
       });
     }
+    ranges.push({ startMs: this.lastGapEndMs, endMs });
     return intersectRanges(ranges, { startMs, endMs });
   }
 }

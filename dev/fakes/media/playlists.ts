@@ -11,6 +11,13 @@ export function getLiveRange(): TimeRange {
   return { startMs: endMs - LIVE_SEGMENT_COUNT * segmentMs, endMs };
 }
 
+/** The completed segments from `startMs` to the present. */
+export function getEventRange(startMs: number): TimeRange {
+  const nowMs = Date.now();
+  const elapsedMs = nowMs - getKeyframeSeconds(startMs) * 1000;
+  return { startMs, endMs: nowMs - (elapsedMs % (SEGMENT_SECONDS * 1000)) };
+}
+
 function formatSegments({ startMs, endMs }: TimeRange, token: string): string {
   const firstSecond = getKeyframeSeconds(startMs);
   const endSecond = Math.floor(endMs / 1000);
@@ -32,7 +39,7 @@ function formatSegments({ startMs, endMs }: TimeRange, token: string): string {
 }
 
 export function formatPlaylist(
-  type: 'live' | 'archive',
+  type: 'live' | 'EVENT' | 'VOD',
   ranges: TimeRange[],
   token: string,
 ): string {
@@ -45,11 +52,11 @@ export function formatPlaylist(
     `#EXT-X-TARGETDURATION:${SEGMENT_SECONDS}`,
     type === 'live'
       ? `#EXT-X-MEDIA-SEQUENCE:${sequenceNumber}`
-      : '#EXT-X-PLAYLIST-TYPE:VOD',
+      : `#EXT-X-PLAYLIST-TYPE:${type}`,
     `#EXT-X-MAP:URI="init.mp4?token=${token}"`,
     ranges
       .map(range => formatSegments(range, token))
       .join('\n#EXT-X-DISCONTINUITY\n'),
-    type === 'live' ? '' : '#EXT-X-ENDLIST\n',
+    type === 'VOD' ? '#EXT-X-ENDLIST\n' : '',
   ].join('\n');
 }

@@ -9,6 +9,7 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
+import { streamSourceUrlSchema } from './playback';
 import { SERVICE_STATUSES } from './services';
 
 export const MAX_RETENTION_DAYS = 90;
@@ -56,21 +57,17 @@ export const cameraSchema = z.object({
 
 export const cameraPageSchema = createPageSchema(cameraSchema);
 
-const sourceUrlSchema = z
-  .url({ protocol: /^(?:rtsps?|rtmps?|https?|srt)$/ })
-  .regex(/^[!-~]{1,2000}$/);
-
 /** A secret that is absent or null stays unchanged. */
 export const cameraDeviceUpdateSchema = z.object({
   serial: serialSchema,
   model: createTextField({ minLength: 1, maxLength: 100 }),
   retentionDays: z.int().min(1).max(MAX_RETENTION_DAYS),
-  sourceUrl: sourceUrlSchema.nullish(),
+  sourceUrl: streamSourceUrlSchema.nullish(),
   verificationCode: verificationCodeSchema.nullish(),
 });
 
 export const cameraDeviceCreationSchema = cameraDeviceUpdateSchema.extend({
-  sourceUrl: sourceUrlSchema,
+  sourceUrl: streamSourceUrlSchema,
 });
 
 export const cameraDeviceSchema = z.object({

@@ -27,7 +27,7 @@ export const playbackQuerySchema = contractScopeSchema.extend({
 export const playbackWindowSchema = z.object({
   url: z.string(),
   startsAt: instantSchema,
-  /** Null for the live stream. */
+  /** Null for the live stream. A playlist that ends at the present grows past it. */
   endsAt: instantSchema.nullable(),
 });
 

@@ -61,6 +61,33 @@ test('paused live TV continues from the archive', async () => {
   expect(getUrl()).toBe('12:00:05');
 });
 
+test('a short pause of live TV keeps its source', async () => {
+  await playFor(5);
+  const { source } = playback.getState();
+  playback.pause();
+  await advanceTime(5_000);
+  playback.resume();
+  expect(playback.getState()).toMatchObject({
+    source,
+    isLive: true,
+    isPaused: false,
+  });
+});
+
+test('a window that has grown continues from the last position played', async () => {
+  loadWindow.mockImplementationOnce(async startsAt => ({
+    url: 'growing',
+    startsAt,
+    endsAt: new Date().toISOString(),
+  }));
+  playback.seekTo(parseTime('11:59:00'));
+  await playFor(180);
+  expect(getUrl()).toBe('growing');
+  playback.handleEnd();
+  await advanceTime(0);
+  expect(getUrl()).toBe('12:02:00');
+});
+
 test('a late answer to an earlier seek is ignored', async () => {
   loadWindow.mockImplementationOnce(
     () => new Promise(resolve => setTimeout(resolve, 500, { url: 'late' })),

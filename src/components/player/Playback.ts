@@ -8,6 +8,8 @@ import { Emitter } from '../../utils/Emitter';
 
 /** HLS players start about three segments behind the present. */
 const LIVE_LATENCY_MS = 12_000;
+/** A window that arrives sooner replaces the previous one in a single render. */
+const RELEASE_DELAY_MS = 100;
 const BUFFERING_TIMEOUT_MS = 1_500;
 export const STALL_TIMEOUT_MS = 12_000;
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -55,7 +57,7 @@ export class Playback {
   private requestId = 0;
   private failureCount = 0;
   private lastProgress = { positionSeconds: 0, deviceTimeMs: 0 };
-  /** The stall timeout or the retry delay. */
+  /** The release delay, the stall timeout or the retry delay. */
   private timer?: ReturnType<typeof setTimeout>;
   private readonly changes = new Emitter<void>();
 
@@ -87,11 +89,10 @@ export class Playback {
   seekTo = (positionMs: number): void => {
     const nowMs = this.dependencies.getServerTime();
     this.positionMs = Math.min(positionMs, nowMs - LIVE_LATENCY_MS);
-    this.updateState({
-      isLive: positionMs >= nowMs - LIVE_EDGE_MS,
+    this.restartPlayback({
+      isLive: this.isAtLiveEdge(positionMs),
       isPaused: false,
     });
-    this.reload();
   };
 
   skipBy = (offsetMs: number): void => this.seekTo(this.positionMs + offsetMs);
@@ -108,8 +109,10 @@ export class Playback {
   };
 
   resume = (): void => {
-    if (this.state.source?.endsAt) {
-      this.updateState({ isPaused: false });
+    const { source } = this.state;
+    if (source && (source.endsAt || this.isAtLiveEdge(this.positionMs))) {
+      this.lastProgress.deviceTimeMs = Date.now();
+      this.updateState({ isPaused: false, isLive: !source.endsAt });
       this.startStallTimer();
     } else {
       // A live playlist has moved on, so the archive continues from the pause.
@@ -117,11 +120,7 @@ export class Playback {
     }
   };
 
-  reload = (): void => {
-    this.failureCount = 0;
-    this.updateState({ status: 'loading', error: null });
-    void this.openWindow();
-  };
+  reload = (): void => this.restartPlayback({});
 
   handleProgress = (positionSeconds: number): void => {
     const { source, status, isPaused } = this.state;
@@ -153,7 +152,7 @@ export class Playback {
   handleEnd = (): void => {
     const endsAt = this.state.source?.endsAt;
     if (endsAt) {
-      this.seekTo(Date.parse(endsAt));
+      this.seekTo(Math.max(Date.parse(endsAt), this.positionMs));
     } else {
       this.handleError();
     }
@@ -164,6 +163,15 @@ export class Playback {
       this.scheduleRetry(null);
     }
   };
+
+  private isAtLiveEdge(positionMs: number): boolean {
+    return positionMs >= this.dependencies.getServerTime() - LIVE_EDGE_MS;
+  }
+
+  private restartPlayback(changes: Partial<PlaybackState>): void {
+    this.failureCount = 0;
+    void this.openWindow({ ...changes, status: 'loading', error: null });
+  }
 
   private updateState(changes: Partial<PlaybackState>): void {
     this.state = { ...this.state, ...changes };
@@ -192,13 +200,15 @@ export class Playback {
     );
   }
 
-  private async openWindow(): Promise<void> {
+  private async openWindow(changes?: Partial<PlaybackState>): Promise<void> {
     const id = ++this.requestId;
-    clearTimeout(this.timer);
-    this.updateState({ source: null });
+    this.state = { ...this.state, ...changes, source: null };
     if (!this.isActive) {
+      clearTimeout(this.timer);
+      this.changes.emit();
       return;
     }
+    this.setTimer(RELEASE_DELAY_MS, () => this.changes.emit());
     const result = await this.dependencies
       .loadWindow(
         this.state.isLive ? undefined : new Date(this.positionMs).toISOString(),

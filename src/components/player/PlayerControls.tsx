@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
@@ -14,6 +15,8 @@ import { useAutoHide } from './useAutoHide';
 import { usePlaybackState } from './usePlayback';
 
 const SKIP_MS = 30_000;
+/** A faster seek shows no spinner. */
+const SPINNER_DELAY_MS = 250;
 const MAIN_BUTTON_SIZE = 60;
 
 interface PlayerControlsProps extends PropsWithChildren {
@@ -41,6 +44,8 @@ export function PlayerControls({
   const [isVisible, setIsVisible] = useAutoHide(
     status === 'playing' && !isPaused,
   );
+  const isLoading = status === 'loading';
+  const isSlow = useDebouncedValue(isLoading, SPINNER_DELAY_MS);
   const panelStyle = [styles.panel, { backgroundColor: colors.scrim }];
 
   function renderButton(
@@ -71,7 +76,7 @@ export function PlayerControls({
         MAIN_BUTTON_SIZE,
       );
     }
-    return status === 'loading' ? (
+    return isLoading && isSlow ? (
       <Spinner size="large" color="text" />
     ) : (
       renderButton('pause', t('player.pause'), playback.pause, MAIN_BUTTON_SIZE)

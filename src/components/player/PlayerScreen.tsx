@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../theme/colors';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { DarkTheme } from '../../theme/ThemeProvider';
+import { LandscapeLock } from './LandscapeLock';
 import type { Playback } from './Playback';
 import { PlayerControls } from './PlayerControls';
 import { Timeline, type TimelineOptions } from './Timeline';
@@ -65,17 +66,27 @@ export function PlayerScreen({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
+  // Full screen that began with a turn of the phone also ends with one.
+  const [isRequested, setIsRequested] = useState(false);
   const isLowLandscape = width > height && height < MIN_SPLIT_HEIGHT;
   // Android's video surface ignores a rotation; there the window itself turns.
   const isRotated = isExpanded && height > width && Platform.OS !== 'android';
 
-  useEffect(() => setIsExpanded(isLowLandscape), [isLowLandscape]);
+  function setFullScreen(isFullScreen: boolean): void {
+    setIsExpanded(isFullScreen);
+    setIsRequested(isFullScreen);
+  }
+
+  useEffect(() => {
+    setIsExpanded(isLowLandscape);
+    setIsRequested(wasRequested => wasRequested && isLowLandscape);
+  }, [isLowLandscape]);
   // The swipe that goes back would take over a drag on the timeline.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: false }),
     [navigation],
   );
-  usePreventRemove(isExpanded, () => setIsExpanded(false));
+  usePreventRemove(isExpanded, () => setFullScreen(false));
 
   const expandedStyle = isRotated
     ? getRotatedStyle(width, height - 2 * Math.max(insets.top, insets.bottom))
@@ -84,6 +95,9 @@ export function PlayerScreen({
   return (
     <DarkTheme>
       {isFocused && <StatusBar barStyle="light-content" hidden={isExpanded} />}
+      {Platform.OS === 'android' && (
+        <LandscapeLock isEnabled={isRequested && isFocused} />
+      )}
       <View
         style={[
           styles.screen,
@@ -102,7 +116,7 @@ export function PlayerScreen({
             playback={playback}
             title={title}
             isFullScreen={isExpanded}
-            onToggleFullScreen={() => setIsExpanded(!isExpanded)}
+            onToggleFullScreen={() => setFullScreen(!isExpanded)}
             onBack={navigation.goBack}
           >
             {isExpanded && timeline && (

@@ -1,5 +1,10 @@
 import type { TimeRange } from '@domivo/domain';
-import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  startTransition,
+  useRef,
+} from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
@@ -95,7 +100,8 @@ export function Scrubber({
         if (timeMs !== touchStart.current.startMs) {
           onSeek(timeMs);
         }
-        onPreview(null);
+        // An urgent render would precede the request of the seek.
+        startTransition(() => onPreview(null));
       }}
       onResponderTerminate={() => onPreview(null)}
     >

@@ -14,6 +14,7 @@ export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
       <VideoPlayer
         key={source.id}
         url={source.url}
+        isLive={source.endsAt === null}
         isPaused={isPaused}
         isMuted={isMuted || hasCall}
         onProgress={playback.handleProgress}

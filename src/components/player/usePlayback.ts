@@ -3,7 +3,7 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useContract } from '../../hooks/useAccount';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { getPlaybackWindow } from '../../services/endpoints/playbackApi';
+import { loadPlaybackWindow } from '../../services/endpoints/playbackApi';
 import { Playback, type PlaybackState } from './Playback';
 
 /**
@@ -19,14 +19,7 @@ export function usePlayback(path: string, startMs?: number): Playback {
       new Playback(
         {
           loadWindow: startTime =>
-            store
-              .dispatch(
-                getPlaybackWindow.initiate(
-                  { path, contractId, startTime },
-                  { track: false },
-                ),
-              )
-              .unwrap(),
+            store.dispatch(loadPlaybackWindow(path, { contractId, startTime })),
           getServerTime: () => Date.now() + store.getState().clock.offsetMs,
         },
         startMs,

@@ -4,8 +4,12 @@ import Video from 'react-native-video';
 import { useIncomingCall } from '../../hooks/useIncomingCall';
 import type { VideoPlayerProps } from '../VideoPlayer';
 
+/** On Android, a `startPosition` of 0 selects the newest segment. */
+const FIRST_POSITION_MS = 1;
+
 export function NativeVideoPlayer({
   url,
+  isLive,
   isPaused,
   isMuted,
   onProgress,
@@ -13,8 +17,15 @@ export function NativeVideoPlayer({
   onError,
   onInterruption,
 }: VideoPlayerProps): ReactNode {
-  const source = useMemo(() => ({ uri: url, type: 'm3u8' }), [url]);
   const hasCall = useIncomingCall() !== null;
+  const source = useMemo(
+    () => ({
+      uri: url,
+      type: 'm3u8',
+      startPosition: isLive ? undefined : FIRST_POSITION_MS,
+    }),
+    [url, isLive],
+  );
   return (
     <Video
       source={source}
@@ -25,6 +36,7 @@ export function NativeVideoPlayer({
       // category, which has no microphone. On Android it takes the audio focus.
       disableAudioSessionManagement={hasCall}
       disableFocus={hasCall}
+      preventsDisplaySleepDuringVideoPlayback
       paused={isPaused}
       muted={isMuted}
       onProgress={({ currentTime }) => onProgress(currentTime)}

@@ -1,5 +1,5 @@
 import type { Channel } from '@domivo/domain';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { usePositionSelector } from '../../components/player/usePlayback';
 import { QueryState } from '../../components/QueryState';
 import { useScrollProps } from '../../components/screen/useScrollProps';
 import { useContract } from '../../hooks/useAccount';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetProgrammesQuery } from '../../services/endpoints/tvApi';
@@ -19,6 +20,9 @@ import { ChannelLogo } from './ChannelLogo';
 import { DayGuide } from './DayGuide';
 import { EpgStrip } from './EpgStrip';
 import { findProgrammeAt, GUIDE_CLOCK_INTERVAL_MS } from './programmeTiming';
+
+/** After a seek, drawing the guide must not delay the first frame. */
+const GUIDE_DELAY_MS = 300;
 
 /** What lies below the player: the programme on screen and the channel's guide. */
 export function ChannelDetails({
@@ -40,8 +44,7 @@ export function ChannelDetails({
     findProgrammeAt(programmes, positionMs),
   );
   const nowMs = useServerTime(GUIDE_CLOCK_INTERVAL_MS);
-  // After a seek, drawing the guide must not delay the first frame.
-  const playingProgramme = useDeferredValue(programme);
+  const playingProgramme = useDebouncedValue(programme, GUIDE_DELAY_MS);
   const guideProps = { programmes, playingProgramme, playback, nowMs };
 
   return (

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardButton } from '../../components/CardButton';
 import { Column, Row } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useFormatter } from '../../hooks/useFormatter';
-import { RADIUS, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/metrics';
 import { ChannelFavouriteButton } from './ChannelFavouriteButton';
 import { ChannelLogo } from './ChannelLogo';
 import { findProgrammeAt } from './programmeTiming';
@@ -21,19 +21,13 @@ function ProgrammeProgress({
   nowMs: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatTime } = useFormatter();
   const { startMs, endMs } = toTimeRange(programme);
   return (
     <Row gap="sm" style={styles.progress}>
-      <View style={[styles.track, { backgroundColor: colors.border }]}>
-        <View
-          style={{
-            width: `${(100 * (nowMs - startMs)) / (endMs - startMs)}%`,
-            backgroundColor: colors.primary,
-          }}
-        />
-      </View>
+      <Column isFlexible>
+        <ProgressBar fraction={(nowMs - startMs) / (endMs - startMs)} />
+      </Column>
       <AppText variant="caption" color="muted">
         {t('tv.until', { time: formatTime(endMs) })}
       </AppText>
@@ -93,11 +87,4 @@ const styles = StyleSheet.create({
   },
   favourite: { position: 'absolute', top: 0, right: 0 },
   progress: { marginTop: 'auto' },
-  track: {
-    flex: 1,
-    flexDirection: 'row',
-    height: 4,
-    overflow: 'hidden',
-    borderRadius: RADIUS.round,
-  },
 });

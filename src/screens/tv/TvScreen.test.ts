@@ -40,7 +40,7 @@ async function openTv() {
 
 async function openChannel() {
   await openTv();
-  await pressControl(/Meridian One\s*No programme guide/);
+  await pressControl(/^Meridian One$/);
 }
 
 beforeEach(() => {

@@ -4,8 +4,9 @@ import {
   MAX_FIELD_LENGTH,
   type Programme,
 } from '@domivo/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useContract } from '../../hooks/useAccount';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchProgrammesQuery } from '../../services/endpoints/tvApi';
 
 const DEBOUNCE_MS = 300;
@@ -35,11 +36,7 @@ export function useTvSearch(
   text: string,
 ): TvSearch {
   const searchText = listSearchWords(text).join(' ').slice(0, MAX_FIELD_LENGTH);
-  const [debouncedText, setDebouncedText] = useState(searchText);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(searchText), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [searchText]);
+  const debouncedText = useDebouncedValue(searchText, DEBOUNCE_MS);
 
   const query = useSearchProgrammesQuery(
     { contractId: useContract().id, q: debouncedText },

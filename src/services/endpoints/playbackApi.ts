@@ -3,20 +3,18 @@ import {
   type PlaybackWindow,
   playbackWindowSchema,
 } from '@domivo/domain';
-import { api } from '../api';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { ApiClient } from '../apiClient';
 
-export const { getPlaybackWindow } = api.injectEndpoints({
-  endpoints: build => ({
-    // As a query it would be cached and refetched, which restarts playback.
-    getPlaybackWindow: build.mutation<
-      PlaybackWindow,
-      PlaybackQuery & { path: string }
-    >({
-      query: ({ path, ...params }) => ({
-        url: path,
-        params,
-        responseSchema: playbackWindowSchema,
-      }),
-    }),
-  }),
-}).endpoints;
+/** Not an RTK Query endpoint: a window is never cached, and store updates delay a seek. */
+export function loadPlaybackWindow(
+  path: string,
+  params: PlaybackQuery,
+): ThunkAction<Promise<PlaybackWindow>, unknown, ApiClient, UnknownAction> {
+  return (_dispatch, _getState, apiClient) =>
+    apiClient.sendRequest({
+      url: path,
+      params,
+      responseSchema: playbackWindowSchema,
+    }) as Promise<PlaybackWindow>;
+}

@@ -18,7 +18,10 @@ export interface StreamDefinition {
 /** Records streams and serves them as HLS. A failed call throws IntegrationError. */
 export interface MediaServer {
   getLiveUrl(access: StreamAccess): string;
-  /** `range` lies inside one recorded range. */
+  /**
+   * `range` lies inside one recorded range. With an `endMs` of Infinity, the
+   * playlist grows as the recording does.
+   */
   getArchiveUrl(access: StreamAccess, range: TimeRange): string;
   /** A JPEG of a recent frame. */
   getThumbnailUrl(access: StreamAccess): string;

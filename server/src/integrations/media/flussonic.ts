@@ -30,7 +30,9 @@ const authorizationQuerySchema = z.object({
 
 function formatArchiveName({ startMs, endMs }: TimeRange): string {
   const startSeconds = Math.floor(startMs / 1000);
-  return `archive-${startSeconds}-${Math.floor(endMs / 1000) - startSeconds}`;
+  const duration =
+    endMs === Infinity ? 'now' : Math.floor(endMs / 1000) - startSeconds;
+  return `archive-${startSeconds}-${duration}`;
 }
 
 function formatStreamUrl(

@@ -14,7 +14,7 @@ import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { synchronizeContract } from '../billing/contractSynchronization';
 import { deleteFileJob } from '../files/deletion';
 import { exportClipJob } from './clipExport';
-import { cameraStreamJob } from './streams';
+import { cameraStreamJob, getStreamName, synchronizeStream } from './streams';
 
 const backend = await startTestBackend();
 const { database } = backend.context;
@@ -173,12 +173,15 @@ test('playback is limited to retentionDays and skips a gap', async () => {
   expect((await getPlayback(owner, camera, gap.from)).startsAt).toBe(gap.to);
 });
 
-test('a seeded camera plays live at the time of a recording gap', async () => {
-  const camera = await addAssignedCamera(await backend.createSubscriber());
+test('a camera plays live at the time of day of a recording gap', async () => {
+  const owner = await backend.createSubscriber();
+  const camera = await addAssignedCamera(owner);
   const clock = vi
     .spyOn(Date, 'now')
     .mockReturnValue(Date.parse('2025-03-04T10:10Z'));
   onTestFinished(() => clock.mockRestore());
+  backend.fakes.media.streams.delete(getStreamName(camera.id));
+  await synchronizeStream(backend.context, { cameraId: camera.id });
 
   const playlist = await (await fetch(camera.liveUrl)).text();
 

@@ -50,23 +50,23 @@ export async function createPlaybackWindow(
   startTime: string | undefined,
 ): Promise<PlaybackWindow> {
   const mediaServer = requireMediaServer(context);
-  if (viewer.serviceKind) {
-    await assertServiceActive(
-      context.database,
-      viewer.contractId,
-      viewer.serviceKind,
-    );
-  }
   const access = createStreamAccess(
     context.config.SECRET_KEY,
     archive.streamName,
     viewer,
   );
   const liveEdgeMs = Date.now() - LIVE_EDGE_MS;
-  const ranges =
+  const [ranges] = await Promise.all([
     startTime && Date.parse(startTime) < liveEdgeMs
-      ? await listRetainedRanges(context, archive, Date.parse(startTime))
-      : [];
+      ? listRetainedRanges(context, archive, Date.parse(startTime))
+      : [],
+    viewer.serviceKind &&
+      assertServiceActive(
+        context.database,
+        viewer.contractId,
+        viewer.serviceKind,
+      ),
+  ]);
   const range = ranges.find(
     ({ startMs, endMs }) => endMs - startMs >= MIN_WINDOW_MS,
   );
@@ -84,7 +84,10 @@ export async function createPlaybackWindow(
     ),
   };
   return {
-    url: mediaServer.getArchiveUrl(access, windowRange),
+    url: mediaServer.getArchiveUrl(access, {
+      startMs: windowRange.startMs,
+      endMs: windowRange.endMs >= liveEdgeMs ? Infinity : windowRange.endMs,
+    }),
     ...toPeriod(windowRange),
   };
 }

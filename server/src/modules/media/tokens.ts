@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { ServiceKind } from '@domivo/domain';
 import type { StreamAccess } from '../../integrations/media/MediaServer';
 import { computeKeyedHash, isEqualInConstantTime } from '../../keyedHash';
@@ -15,24 +16,29 @@ export interface StreamViewer {
   serviceKind?: ServiceKind;
 }
 
-function signClaims(
-  secretKey: string,
-  streamName: string,
-  claims: string,
-): string {
-  return `${claims}.${computeKeyedHash(secretKey, ['stream', streamName, claims])}`;
+export type StreamSigner = (streamName: string) => StreamAccess;
+
+/**
+ * An HMAC of `claims` is the key of each stream's signature. SHA-512/256 has no
+ * length extension, so a key prefix makes it a MAC, at a fraction of HMAC's cost.
+ */
+function createClaimsSigner(secretKey: string, claims: string): StreamSigner {
+  const claimsKey = computeKeyedHash(secretKey, ['stream', claims]);
+  return streamName => ({
+    streamName,
+    token: `${claims}.${hash('sha512-256', claimsKey + streamName, 'base64url')}`,
+  });
 }
 
 /**
- * Issues a token for one stream. `viewer` is null only for this server's own
- * requests, such as a clip export. The token is constant within a clock hour,
- * so that a refetched list keeps its URLs.
+ * Returns a function that issues a token for one stream. `viewer` is null only
+ * for this server's own requests, such as a clip export. A token is constant
+ * within a clock hour, so that a refetched list keeps its URLs.
  */
-export function createStreamAccess(
+export function createStreamSigner(
   secretKey: string,
-  streamName: string,
   viewer: StreamViewer | null,
-): StreamAccess {
+): StreamSigner {
   const expiryHour = Math.ceil(Date.now() / HOUR_MS) + STREAM_TOKEN_TTL_HOURS;
   const claims = [
     expiryHour,
@@ -40,7 +46,15 @@ export function createStreamAccess(
     viewer?.contractId,
     viewer?.serviceKind,
   ].join('.');
-  return { streamName, token: signClaims(secretKey, streamName, claims) };
+  return createClaimsSigner(secretKey, claims);
+}
+
+export function createStreamAccess(
+  secretKey: string,
+  streamName: string,
+  viewer: StreamViewer | null,
+): StreamAccess {
+  return createStreamSigner(secretKey, viewer)(streamName);
 }
 
 /** Returns null for a token that is forged, expired or for another stream. */
@@ -51,8 +65,9 @@ export function verifyStreamAccess(
   const claims = token.slice(0, token.lastIndexOf('.'));
   const [expiryHour, sessionId, contractId = '', serviceKind] =
     claims.split('.');
+  const expectedToken = createClaimsSigner(secretKey, claims)(streamName).token;
   if (
-    !isEqualInConstantTime(token, signClaims(secretKey, streamName, claims)) ||
+    !isEqualInConstantTime(token, expectedToken) ||
     Number(expiryHour) * HOUR_MS <= Date.now()
   ) {
     return null;

@@ -1,6 +1,5 @@
 import {
-  type ChannelPage,
-  compareChannels,
+  channelSchema,
   getChannelLogoPath,
   GUIDE_FUTURE_DAY_COUNT,
   listSearchWords,
@@ -8,6 +7,7 @@ import {
   TV_ARCHIVE_HOURS,
 } from '@domivo/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { z } from 'zod';
 import { addSecondsToNow, NOW, selectIsoInstant } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
 import { requireFound } from '../../http/problems';
@@ -15,7 +15,7 @@ import { createProcessCache } from '../../processCache';
 import type { ServerContext } from '../../ServerContext';
 import { selectServiceStatus } from '../media/entitlement';
 import { requireMediaServer } from '../media/streams';
-import { createStreamAccess, type StreamViewer } from '../media/tokens';
+import { createStreamSigner, type StreamViewer } from '../media/tokens';
 import { getChannelArchive } from './streams';
 import {
   channelFavourites,
@@ -37,13 +37,24 @@ const PROGRAMME_FIELDS = {
   description: programmes.description,
 };
 
-type LineupEntry = Omit<
-  ChannelPage['items'][number],
-  'streamUrl' | 'favourite'
->;
+const lineupEntrySchema = channelSchema.omit({
+  streamUrl: true,
+  favourite: true,
+});
+
+type LineupEntry = z.output<typeof lineupEntrySchema>;
+
+/** What every viewer's list has in common, serialized once for all of them. */
+interface SerializedChannel {
+  id: string;
+  streamName: string;
+  /** The JSON of a LineupEntry, without its braces. */
+  jsonFields: string;
+}
 
 export interface TvQueries {
-  listChannels(userId: string, viewer: StreamViewer): Promise<ChannelPage>;
+  /** Returns the JSON of a ChannelPage. */
+  serializeChannelPage(userId: string, viewer: StreamViewer): Promise<Buffer>;
   /** Returns `id` as it is stored, or throws `not_found`. */
   requireChannelId(id: string): Promise<string>;
   /** Covers whole days of the archive and of the future, in any time zone. */
@@ -53,10 +64,11 @@ export interface TvQueries {
   clearLineupCache(): void;
 }
 
+/** Returns the channels by id, in the order of their numbers. */
 async function loadLineup({
   database,
   config,
-}: ServerContext): Promise<Map<string, LineupEntry>> {
+}: ServerContext): Promise<Map<string, SerializedChannel>> {
   const upcoming = database
     .select({
       startsAt: programmes.startsAt,
@@ -101,7 +113,16 @@ async function loadLineup({
     }
     lineup.set(channel.id, entry);
   }
-  return lineup;
+  return new Map(
+    Array.from(lineup, ([id, entry]) => [
+      id,
+      {
+        id,
+        streamName: getChannelArchive(id).streamName,
+        jsonFields: JSON.stringify(lineupEntrySchema.parse(entry)).slice(1, -1),
+      },
+    ]),
+  );
 }
 
 export function prepareTvQueries(context: ServerContext): TvQueries {
@@ -136,29 +157,26 @@ export function prepareTvQueries(context: ServerContext): TvQueries {
     .prepare('select_programmes');
 
   return {
-    async listChannels(userId, viewer) {
+    async serializeChannelPage(userId, viewer) {
       const mediaServer = requireMediaServer(context);
       const lineup = await lineupCache.get();
       const { favouriteIds, serviceStatus } = getOnlyRow(
         await viewerQuery.execute({ userId, contractId: viewer.contractId }),
       );
       const favourites = new Set(favouriteIds);
-      const items = Array.from(lineup.values(), entry => ({
-        favourite: favourites.has(entry.id),
-        streamUrl: mediaServer.getLiveUrl(
-          createStreamAccess(
-            config.SECRET_KEY,
-            getChannelArchive(entry.id).streamName,
-            viewer,
-          ),
-        ),
-        ...entry,
-      }));
-      return {
-        items: items.sort(compareChannels),
-        nextCursor: null,
-        serviceStatus,
-      };
+      const signStream = createStreamSigner(config.SECRET_KEY, viewer);
+      const favouriteItems: string[] = [];
+      const otherItems: string[] = [];
+      for (const [id, { streamName, jsonFields }] of lineup) {
+        const isFavourite = favourites.has(id);
+        const streamUrl = mediaServer.getLiveUrl(signStream(streamName));
+        (isFavourite ? favouriteItems : otherItems).push(
+          `{${jsonFields},"favourite":${isFavourite},"streamUrl":${JSON.stringify(streamUrl)}}`,
+        );
+      }
+      return Buffer.from(
+        `{"items":[${favouriteItems.concat(otherItems).join()}],"nextCursor":null,"serviceStatus":${JSON.stringify(serviceStatus)}}`,
+      );
     },
     async requireChannelId(id) {
       const lineup = await lineupCache.get();

@@ -10,7 +10,7 @@ import {
   programmeSearchSchema,
 } from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import { requireFound } from '../../http/problems';
@@ -51,8 +51,15 @@ export function registerTvRoutes(
         response: { 200: channelPageSchema },
       },
     },
-    request =>
-      queries.listChannels(request.principal.userId, getViewer(request)),
+    async (request, reply: FastifyReply) =>
+      reply
+        .type('application/json; charset=utf-8')
+        .send(
+          await queries.serializeChannelPage(
+            request.principal.userId,
+            getViewer(request),
+          ),
+        ),
   );
 
   app.patch(

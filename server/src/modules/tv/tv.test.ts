@@ -1,5 +1,6 @@
+import { channelSchema } from '@domivo/domain';
 import { BufferSource, Input, MP4 } from 'mediabunny';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { waitForJobs } from '../../../../dev/jobQueue';
 import { createChannel } from '../../../../dev/testing/channels';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
@@ -25,6 +26,7 @@ function requestPlayback(startTime = '', { api } = viewer) {
 
 test('lists channels with a logo, a stream and the current programme', async () => {
   expect(channels).toHaveLength(20);
+  expect(channelSchema.parse(channel)).toEqual(channel);
   expect(channel).toMatchObject({
     number: 1,
     name: 'Meridian One',
@@ -102,6 +104,17 @@ describe('playback', () => {
         endsAt: `${date}T13:00:00.000Z`,
       });
     }
+  });
+
+  test('a window that reaches the present keeps its segments and gains more', async () => {
+    const { url } = (await requestPlayback(getPastTime(1 / 60))).body;
+    const playlist = await (await fetch(url)).text();
+    const laterMs = Date.now() + 9_000;
+    const clock = vi.spyOn(Date, 'now').mockReturnValue(laterMs);
+    onTestFinished(() => clock.mockRestore());
+    const laterPlaylist = await (await fetch(url)).text();
+    expect(laterPlaylist).toContain(`${playlist}#EXTINF`);
+    expect(laterPlaylist).not.toContain('ENDLIST');
   });
 
   test('no time and a future time are live; other text is refused', async () => {

@@ -1,0 +1,14 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Follows `value` once it has not changed for `delayMs`, in a non-urgent render. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => startTransition(() => setDebouncedValue(value)),
+      delayMs,
+    );
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
