@@ -1,22 +1,9 @@
 import type { Page } from '@playwright/test';
 import { formatProgramme } from '../dev/fakes/media/guide';
 import { expect, test } from './support/fixtures';
+import { expectDecodedFrames } from './support/video';
 
 const HOUR_MS = 3_600_000;
-
-async function expectDecodedFrames(page: Page) {
-  await expect
-    .poll(() =>
-      page
-        .locator('video')
-        .evaluate((video: HTMLVideoElement) =>
-          video.currentTime > 0.5
-            ? video.getVideoPlaybackQuality().totalVideoFrames
-            : 0,
-        ),
-    )
-    .toBeGreaterThan(10);
-}
 
 /** Runs `seek`, waits for frames, and returns the Unix time of the one on screen. */
 async function measurePlayedTimeMs(page: Page, seek: () => Promise<unknown>) {

@@ -47,7 +47,9 @@ export function BrowserVideoPlayer({
     hls.loadSource(url);
     hls.attachMedia(videoRef.current as HTMLVideoElement);
     // The next player requests its playlist first.
-    return () => void setTimeout(() => hls.destroy());
+    return () => {
+      setTimeout(() => hls.destroy());
+    };
   }, [url, isLive]);
 
   useEffect(() => {

@@ -14,7 +14,10 @@ import {
 } from './integrations/configFields';
 import { localDiskConfigSchema } from './integrations/files/localDisk';
 import { S3_VARIABLE_GROUP, s3ConfigSchema } from './integrations/files/s3';
-import { mediaConfigSchema } from './integrations/media/mediaConfig';
+import {
+  MEDIA_VARIABLE_GROUP,
+  mediaConfigSchema,
+} from './integrations/media/mediaConfig';
 import { hyperswitchConfigSchema } from './integrations/payments/hyperswitch';
 import { kannelConfigSchema } from './integrations/sms/kannel';
 
@@ -105,6 +108,7 @@ export class ConfigError extends Error {}
 /** The optional variables of a group are set together or not at all. */
 const VARIABLE_GROUPS: (keyof Config)[][] = [
   ...CALL_VARIABLE_GROUPS,
+  MEDIA_VARIABLE_GROUP,
   S3_VARIABLE_GROUP,
 ];
 

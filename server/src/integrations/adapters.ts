@@ -9,7 +9,7 @@ import { createHttpDoorController } from './doors/httpDoorController';
 import type { FileStorage } from './files/FileStorage';
 import { createLocalDiskStorage } from './files/localDisk';
 import { createS3Storage } from './files/s3';
-import { createFlussonicServer } from './media/flussonic';
+import { createMediaServer } from './media/createMediaServer';
 import type { MediaServer } from './media/MediaServer';
 import { createHyperswitchGateway } from './payments/hyperswitch';
 import type { PaymentGateway } from './payments/PaymentGateway';
@@ -38,7 +38,7 @@ export function createAdapters(config: Config, logger: Logger): Adapters {
     paymentGateway: createHyperswitchGateway(config),
     smsGateway: createKannelGateway(config),
     callGateway: createJanusGateway(config),
-    mediaServer: createFlussonicServer(config),
+    mediaServer: createMediaServer(config),
     fileStorage: createS3Storage(config) ?? createLocalDiskStorage(config),
   };
 }

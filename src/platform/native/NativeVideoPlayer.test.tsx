@@ -9,7 +9,7 @@ const URL = 'https://media.domivo.test/live?token=1';
 function createPlayer(props = {}, incomingCall = null) {
   return (
     <IncomingCallContext value={incomingCall}>
-      <NativeVideoPlayer url={URL} {...props} />
+      <NativeVideoPlayer url={URL} isLive {...props} />
     </IncomingCallContext>
   );
 }
@@ -22,6 +22,15 @@ it('declares the source as HLS, and keeps it over a pause', () => {
   expect(source).toEqual({ uri: URL, type: 'm3u8' });
   expect(screen.root.props.source).toBe(source);
   expect(screen.root.props.paused).toBe(true);
+});
+
+it('starts an archive at its beginning, and keeps the screen awake', () => {
+  render(createPlayer({ isLive: false }));
+
+  expect(screen.root.props).toMatchObject({
+    source: { startPosition: 1 },
+    preventsDisplaySleepDuringVideoPlayback: true,
+  });
 });
 
 it.each([

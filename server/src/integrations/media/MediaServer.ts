@@ -15,6 +15,11 @@ export interface StreamDefinition {
   retentionSeconds: number;
 }
 
+interface AuthorizationRequest {
+  query: unknown;
+  body: unknown;
+}
+
 /** Records streams and serves them as HLS. A failed call throws IntegrationError. */
 export interface MediaServer {
   getLiveUrl(access: StreamAccess): string;
@@ -41,8 +46,14 @@ export interface MediaServer {
   /** Succeeds for a stream that does not exist. */
   deleteStream(streamName: string): Promise<void>;
   /** Reads the vendor's authorization callback; null when it is malformed. */
-  parseAuthorizationRequest(request: {
-    query: unknown;
-    body: unknown;
-  }): StreamAccess | null;
+  parseAuthorizationRequest(request: AuthorizationRequest): StreamAccess | null;
+  /** For a vendor whose callback also asks about this server's own API calls. */
+  isServerRequest?(request: AuthorizationRequest): boolean;
+  /** For a vendor that loses its streams when it restarts. */
+  listStreamNames?(): Promise<string[]>;
+  /** For URLs that the vendor cannot serve. Returns null for an unknown file. */
+  readStreamFile?(
+    access: StreamAccess,
+    fileName: string,
+  ): Promise<string | Buffer | null>;
 }

@@ -5,7 +5,7 @@ import { mediaConfigSchema } from './mediaConfig';
 
 async function createAdapter(handleRequest) {
   const { url } = await startStubServer(handleRequest);
-  return createFlussonicServer(mediaConfigSchema.parse({ MEDIA_URL: url }));
+  return createFlussonicServer(mediaConfigSchema.parse({}), url);
 }
 
 test('reads every page of ranges, joins adjacent ones and cuts them to the bounds', async () => {

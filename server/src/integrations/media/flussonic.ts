@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { intersectRanges, type TimeRange } from '@domivo/domain';
 import { z } from 'zod';
 import {
@@ -9,8 +8,14 @@ import {
   sendRequest,
 } from '../httpClient';
 import { IntegrationError } from '../IntegrationError';
-import { MEDIA_AUTHORIZATION_PATH, type MediaConfig } from './mediaConfig';
-import type { MediaServer, StreamAccess } from './MediaServer';
+import { downloadMedia } from './download';
+import {
+  formatMediaAuthorization,
+  MEDIA_AUTHORIZATION_PATH,
+  type MediaConfig,
+} from './mediaConfig';
+import type { MediaServer } from './MediaServer';
+import { formatArchiveName, formatStreamUrl } from './streamUrls';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 const RANGE_PAGE_SIZE = 1_000;
@@ -28,21 +33,6 @@ const authorizationQuerySchema = z.object({
   token: z.string(),
 });
 
-function formatArchiveName({ startMs, endMs }: TimeRange): string {
-  const startSeconds = Math.floor(startMs / 1000);
-  const duration =
-    endMs === Infinity ? 'now' : Math.floor(endMs / 1000) - startSeconds;
-  return `archive-${startSeconds}-${duration}`;
-}
-
-function formatStreamUrl(
-  baseUrl: string,
-  { streamName, token }: StreamAccess,
-  fileName: string,
-): string {
-  return `${baseUrl}/${streamName}/${fileName}?token=${token}`;
-}
-
 function mergeRanges(ranges: TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
   for (const range of ranges.toSorted(
@@ -58,16 +48,11 @@ function mergeRanges(ranges: TimeRange[]): TimeRange[] {
   return mergedRanges;
 }
 
-/** Returns null unless MEDIA_URL is configured. */
 export function createFlussonicServer(
   config: MediaConfig & { PUBLIC_URL: string },
-): MediaServer | null {
-  const publicUrl = config.MEDIA_URL;
-  if (!publicUrl) {
-    return null;
-  }
+  publicUrl: string,
+): MediaServer {
   const apiUrl = config.MEDIA_API_URL ?? publicUrl;
-  const credentials = [config.MEDIA_USERNAME, config.MEDIA_PASSWORD].join(':');
 
   function callStreamApi(
     path: string,
@@ -76,9 +61,7 @@ export function createFlussonicServer(
     return sendRequest({
       ...request,
       url: `${apiUrl}/streamer/api/v3/streams/${path}`,
-      headers: {
-        authorization: `Basic ${Buffer.from(credentials).toString('base64')}`,
-      },
+      headers: { authorization: formatMediaAuthorization(config) },
       timeoutMs: config.MEDIA_TIMEOUT_MS,
     });
   }
@@ -117,26 +100,13 @@ export function createFlussonicServer(
       );
     },
 
-    async exportClip(access, range, signal) {
-      const timeoutSignal = AbortSignal.timeout(EXPORT_TIMEOUT_MS);
-      const response = await fetch(
-        formatStreamUrl(apiUrl, access, `${formatArchiveName(range)}.mp4`),
-        {
-          redirect: 'manual',
-          signal: signal
-            ? AbortSignal.any([signal, timeoutSignal])
-            : timeoutSignal,
-        },
-      ).catch(() => null);
-      if (!response?.ok || !response.body) {
-        await response?.body?.cancel();
-        throw new IntegrationError(
-          `Flussonic MP4 export failed with status=${response?.status ?? 'none'}`,
-          { responseStatus: response?.status },
-        );
-      }
-      return Readable.fromWeb(response.body);
-    },
+    exportClip: (access, range, signal) =>
+      downloadMedia({
+        operation: 'Flussonic MP4 export',
+        url: formatStreamUrl(apiUrl, access, `${formatArchiveName(range)}.mp4`),
+        timeoutMs: EXPORT_TIMEOUT_MS,
+        signal,
+      }),
 
     async ensureStream({ streamName, sourceUrl, retentionSeconds }) {
       assertSuccess(

@@ -10,12 +10,17 @@ import { registerClipRoutes } from './clipRoutes';
 import { prepareCameraQueries } from './queries';
 import { registerCameraRoutes } from './routes';
 import { registerCameraStaffRoutes } from './staffRoutes';
-import { cameraStreamJob, synchronizeStream } from './streams';
+import {
+  cameraStreamJob,
+  restoreCameraStreams,
+  synchronizeStream,
+} from './streams';
 
 export const camerasModule: ServerModule = {
   jobs: [
     handleJob(cameraStreamJob, synchronizeStream),
     handleJob(exportClipJob, exportClip),
+    scheduleJob('restore_camera_streams', '* * * * *', restoreCameraStreams),
     scheduleJob('delete_expired_clips', '25 * * * *', deleteExpiredClips),
   ],
   hooks: [

@@ -3,7 +3,11 @@ import type { Executor } from '../../database/connection';
 import { defineJob, enqueueJobs, type Job } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import type { StreamArchive } from '../media/playback';
-import { ensureRecordedStream, requireMediaServer } from '../media/streams';
+import {
+  ensureRecordedStream,
+  listLostStreams,
+  requireMediaServer,
+} from '../media/streams';
 import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { createSourceUrlCipher } from './secrets';
 import { cameraDevices, cameras } from './tables';
@@ -43,6 +47,20 @@ export function enqueueStreamSynchronization(
     executor,
     { ...cameraStreamJob, priority },
     changedCameras.map(({ id }) => ({ cameraId: id })),
+  );
+}
+
+export async function restoreCameraStreams(
+  context: ServerContext,
+): Promise<void> {
+  const { database } = context;
+  await enqueueStreamSynchronization(
+    database,
+    await listLostStreams(
+      context,
+      database.select({ id: cameras.id }).from(cameras),
+      getStreamName,
+    ),
   );
 }
 

@@ -6,7 +6,11 @@ import {
   verifyStreamAccess,
 } from './tokens';
 
-const backend = await startTestBackend({ MEDIA_URL: '' });
+const backend = await startTestBackend({
+  MEDIA_URL: '',
+  MEDIA_USERNAME: '',
+  MEDIA_PASSWORD: '',
+});
 
 test('without a media server, TV and cameras are reported as unavailable', async () => {
   const { api } = await backend.createSubscriber();

@@ -1,14 +1,25 @@
+import path from 'node:path';
 import { hasPermission } from '@domivo/domain';
+import { z } from 'zod';
 import { ProblemError } from '../../http/problems';
-import { MEDIA_AUTHORIZATION_PATH } from '../../integrations/media/mediaConfig';
+import {
+  MEDIA_AUTHORIZATION_PATH,
+  MEDIA_FILES_PATH,
+} from '../../integrations/media/mediaConfig';
+import type { StreamAccess } from '../../integrations/media/MediaServer';
 import type { ServerModule } from '../../ServerModule';
 import { prepareAccessQueries } from '../access/queries';
 import { getServiceStatus } from './entitlement';
-import { requireMediaServer } from './streams';
+import { callMediaServer, requireMediaServer } from './streams';
 import { type StreamViewer, verifyStreamAccess } from './tokens';
 
 /** The media server asks again about a running playback at this interval. */
 const AUTHORIZATION_TTL_SECONDS = 60;
+
+const CONTENT_TYPES: Record<string, string> = {
+  '.jpg': 'image/jpeg',
+  '.m3u8': 'application/vnd.apple.mpegurl',
+};
 
 export const mediaModule: ServerModule = {
   registerRoutes(app, context) {
@@ -35,25 +46,61 @@ export const mediaModule: ServerModule = {
       );
     }
 
+    async function assertStreamAccess(
+      access: StreamAccess | null,
+    ): Promise<void> {
+      const grant = access && verifyStreamAccess(config.SECRET_KEY, access);
+      if (!grant || (grant.viewer && !(await isViewerEntitled(grant.viewer)))) {
+        throw new ProblemError('forbidden', 'token does not open the stream');
+      }
+    }
+
+    app.route({
+      // Flussonic asks with GET, and MediaMTX with POST.
+      method: ['GET', 'POST'],
+      url: MEDIA_AUTHORIZATION_PATH,
+      config: { access: 'public' },
+      schema: {
+        summary: 'Tell the media server whether a token opens a stream',
+      },
+      async handler(request, reply) {
+        const mediaServer = requireMediaServer(context);
+        if (!mediaServer.isServerRequest?.(request)) {
+          await assertStreamAccess(
+            mediaServer.parseAuthorizationRequest(request),
+          );
+        }
+        return reply.header('x-authduration', AUTHORIZATION_TTL_SECONDS).send();
+      },
+    });
+
     app.get(
-      MEDIA_AUTHORIZATION_PATH,
+      `${MEDIA_FILES_PATH}/:streamName/:fileName`,
       {
         config: { access: 'public' },
         schema: {
-          summary: 'Tell the media server whether a token opens a stream',
+          summary: 'Download a playlist, a segment or a thumbnail of a stream',
+          params: z.object({ streamName: z.string(), fileName: z.string() }),
+          querystring: z.object({ token: z.string().default('') }),
         },
       },
-      async (request, reply) => {
-        const access =
-          requireMediaServer(context).parseAuthorizationRequest(request);
-        const grant = access && verifyStreamAccess(config.SECRET_KEY, access);
-        if (
-          !grant ||
-          (grant.viewer && !(await isViewerEntitled(grant.viewer)))
-        ) {
-          throw new ProblemError('forbidden', 'token does not open the stream');
+      async ({ params: { streamName, fileName }, query: { token } }, reply) => {
+        // The token is the only credential, so a player on any origin may read.
+        reply.header('access-control-allow-origin', '*');
+        const access = { streamName, token };
+        await assertStreamAccess(access);
+        const content = await callMediaServer(context, async mediaServer =>
+          mediaServer.readStreamFile?.(access, fileName),
+        );
+        if (!content) {
+          throw new ProblemError(
+            'not_found',
+            `streamName=${streamName} has no such file`,
+          );
         }
-        return reply.header('x-authduration', AUTHORIZATION_TTL_SECONDS).send();
+        return reply
+          .type(CONTENT_TYPES[path.extname(fileName)] ?? 'video/mp4')
+          .send(content);
       },
     );
   },

@@ -34,6 +34,21 @@ export async function callMediaServer<Result>(
   }
 }
 
+/** Returns the rows whose streams the media server has lost in a restart. */
+export async function listLostStreams(
+  { mediaServer }: ServerContext,
+  rowQuery: PromiseLike<{ id: string }[]>,
+  getStreamName: (id: string) => string,
+): Promise<{ id: string }[]> {
+  if (!mediaServer?.listStreamNames) {
+    return [];
+  }
+  const streamNames = new Set(await mediaServer.listStreamNames());
+  return (await rowQuery).filter(
+    ({ id }) => !streamNames.has(getStreamName(id)),
+  );
+}
+
 /**
  * Creates or updates a recorded stream. A token does not bound the time in a
  * URL, so the retention set here is what stops an edited URL.

@@ -11,7 +11,11 @@ import { PROGRAMME_RETENTION_SECONDS } from './epg/staging';
 import { prepareTvQueries } from './queries';
 import { registerTvRoutes } from './routes';
 import { registerChannelStaffRoutes } from './staffRoutes';
-import { channelStreamJob, synchronizeChannelStream } from './streams';
+import {
+  channelStreamJob,
+  restoreChannelStreams,
+  synchronizeChannelStream,
+} from './streams';
 import { epgImports, programmes } from './tables';
 
 const REPORT_RETENTION_SECONDS = 90 * 86_400;
@@ -48,6 +52,7 @@ async function deleteExpiredGuide({ database }: ServerContext): Promise<void> {
 export const tvModule: ServerModule = {
   jobs: [
     handleJob(channelStreamJob, synchronizeChannelStream),
+    scheduleJob('restore_channel_streams', '* * * * *', restoreChannelStreams),
     scheduleJob('import_epg', '20 */6 * * *', importScheduledGuide),
     scheduleJob('delete_expired_guide', '50 2 * * *', deleteExpiredGuide),
   ],

@@ -1,11 +1,15 @@
 import { TV_ARCHIVE_HOURS } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import type { Config } from '../../config';
-import { defineJob } from '../../jobs/definitions';
+import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import { createSecretCipher, type SecretCipher } from '../../secretCipher';
 import type { ServerContext } from '../../ServerContext';
 import type { StreamArchive } from '../media/playback';
-import { ensureRecordedStream, requireMediaServer } from '../media/streams';
+import {
+  ensureRecordedStream,
+  listLostStreams,
+  requireMediaServer,
+} from '../media/streams';
 import { channels } from './tables';
 
 interface ChannelJob {
@@ -30,6 +34,22 @@ export function getChannelArchive(channelId: string): StreamArchive {
     streamName: `channel-${channelId}`,
     retentionSeconds: TV_ARCHIVE_HOURS * 3600,
   };
+}
+
+export async function restoreChannelStreams(
+  context: ServerContext,
+): Promise<void> {
+  const { database } = context;
+  const rows = await listLostStreams(
+    context,
+    database.select({ id: channels.id }).from(channels),
+    id => getChannelArchive(id).streamName,
+  );
+  await enqueueJobs(
+    database,
+    channelStreamJob,
+    rows.map(({ id }) => ({ channelId: id })),
+  );
 }
 
 /** Creates, updates or deletes the stream so that it matches its channel. */
