@@ -28,8 +28,6 @@ export const PERMITTED_ROLES = {
   complex: HOUSEHOLD_ROLES,
   /** Inviting and removing members. */
   household: OWNER_ROLES,
-  /** Ending one's own access. */
-  leaving: INVITED_ROLES as readonly ContractRole[],
 };
 
 export type ContractPermission = keyof typeof PERMITTED_ROLES;

@@ -1,4 +1,4 @@
-import { CONTRACT_ROLES, INVITED_ROLES } from '@domivo/domain';
+import { CONTRACT_ROLES } from '@domivo/domain';
 import { invitePhone } from '../household';
 import {
   type AccessCase,
@@ -42,11 +42,6 @@ export const accessCases: AccessCases = {
       return { path: `/household/members/${userId}?contractId=${contractId}` };
     },
   },
-  'POST /household/leave': createContractCase(
-    INVITED_ROLES,
-    '/household/leave',
-    {},
-  ),
   'GET /invitations': {
     permittedRoles: CONTRACT_ROLES,
     isUserScoped: true,

@@ -9,11 +9,11 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useContract } from '../../hooks/useAccount';
+import { useAccount, useContract } from '../../hooks/useAccount';
 import { useResultToast } from '../../hooks/useResultToast';
 import {
   useGetHouseholdQuery,
-  useLeaveHouseholdMutation,
+  useRemoveMemberMutation,
 } from '../../services/endpoints/householdApi';
 import { AccessSummary } from './AccessSummary';
 import { PersonCard } from './PersonCard';
@@ -71,8 +71,9 @@ function OwnerView(): ReactNode {
 function MemberView({ role }: { role: InvitedRole }): ReactNode {
   const { t } = useTranslation();
   const { id, address, accessEndDate } = useContract();
+  const { user } = useAccount();
   const showResult = useResultToast();
-  const [leaveHousehold, { isLoading }] = useLeaveHouseholdMutation();
+  const [removeMember, { isLoading }] = useRemoveMemberMutation();
 
   return (
     <Screen title={t('household.title')} subtitle={address}>
@@ -88,7 +89,10 @@ function MemberView({ role }: { role: InvitedRole }): ReactNode {
           confirmLabel: t('household.leave.confirm'),
         }}
         onConfirm={async () =>
-          showResult(await leaveHousehold(id), t('household.leave.done'))
+          showResult(
+            await removeMember({ contractId: id, userId: user.id }),
+            t('household.leave.done'),
+          )
         }
       />
     </Screen>

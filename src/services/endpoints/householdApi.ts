@@ -20,7 +20,6 @@ export const {
   useDeclineInvitationMutation,
   useGetHouseholdQuery,
   useGetInvitationsQuery,
-  useLeaveHouseholdMutation,
   useRemoveMemberMutation,
   useWithdrawInvitationMutation,
 } = api.injectEndpoints({
@@ -63,16 +62,7 @@ export const {
         params: { contractId },
         responseSchema: z.unknown(),
       }),
-      invalidatesTags: ['Household'],
-    }),
-    leaveHousehold: build.mutation<unknown, string>({
-      query: contractId => ({
-        method: 'POST',
-        url: '/household/leave',
-        body: { contractId },
-        responseSchema: z.unknown(),
-      }),
-      invalidatesTags: ['Home'],
+      invalidatesTags: ['Home', 'Household'],
     }),
     getInvitations: build.query<Page<ReceivedInvitation>, void>({
       query: () => ({

@@ -182,7 +182,7 @@ test('an owner cannot be removed', async () => {
 
 test.each([
   ['removal', removeMember],
-  ['leaving', (_owner, member) => member.api.post('/household/leave', {})],
+  ['leaving', (_owner, member) => removeMember(member, member)],
   [
     'the end date',
     (_owner, member) =>

@@ -12,6 +12,7 @@ import { runTransaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { getRequestLanguage } from '../../http/language';
 import type { ServerContext } from '../../ServerContext';
+import { assertPermission } from '../access/enforcement';
 import { matchPermittedUser } from '../contracts/links';
 import {
   acceptInvitation,
@@ -93,15 +94,22 @@ export function registerOwnerRoutes(
   app.delete(
     '/household/members/:id',
     {
-      config: { access },
+      config: { access: { permission: 'doors' } },
       schema: {
-        summary: "End a member's access to a contract",
+        summary:
+          "Remove a member, or with the user's own id leave the contract",
         params: idParamsSchema,
         querystring: contractScopeSchema,
         response: NO_CONTENT,
       },
     },
-    async ({ contractAccess: { contractId }, params }, reply) => {
+    async (
+      { principal, contractAccess: { contractId, role }, params },
+      reply,
+    ) => {
+      if (params.id.toLowerCase() !== principal.userId) {
+        assertPermission(role, 'household');
+      }
       await removeMember(context, { userId: params.id, contractId });
       return reply.code(204).send(null);
     },
@@ -159,25 +167,6 @@ export function registerInviteeRoutes(
       await runTransaction(context.database, transaction =>
         deletePendingInvitation(transaction, params.id, matchInvitee(userId)),
       );
-      return reply.code(204).send(null);
-    },
-  );
-
-  app.post(
-    '/household/leave',
-    {
-      config: { access: { permission: 'leaving' } },
-      schema: {
-        summary: "End the user's own access to a contract",
-        body: contractScopeSchema,
-        response: NO_CONTENT,
-      },
-    },
-    async (
-      { principal: { userId }, contractAccess: { contractId } },
-      reply,
-    ) => {
-      await removeMember(context, { userId, contractId });
       return reply.code(204).send(null);
     },
   );

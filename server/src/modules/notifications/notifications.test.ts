@@ -113,7 +113,7 @@ test('a user who loses a contract loses its notifications', async () => {
     lostContract.contractId,
   ]);
   await runTransaction(database, transaction =>
-    deleteInvalidLinks(transaction, [lostContract.contractId]),
+    deleteInvalidLinks(backend.context, transaction, [lostContract.contractId]),
   );
 
   expect(await listInbox(user)).toMatchObject([
