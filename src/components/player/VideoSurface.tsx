@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIncomingCall } from '../../hooks/useIncomingCall';
+import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { Playback } from './Playback';
 import { usePlaybackState } from './usePlayback';
@@ -9,6 +10,7 @@ export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
   const { VideoPlayer } = useRuntime().platform;
   const { source, isPaused, isMuted } = usePlaybackState(playback);
   const hasCall = useIncomingCall() !== null;
+  const isLocked = useIsContentLocked();
   return (
     source && (
       <VideoPlayer
@@ -16,7 +18,7 @@ export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
         url={source.url}
         isLive={source.endsAt === null}
         isPaused={isPaused}
-        isMuted={isMuted || hasCall}
+        isMuted={isMuted || hasCall || isLocked}
         onProgress={playback.handleProgress}
         onEnd={playback.handleEnd}
         onError={playback.handleError}
