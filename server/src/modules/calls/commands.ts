@@ -5,7 +5,7 @@ import type { Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { authSessions } from '../sessions/tables';
 import type { Principal } from '../sessions/tokens';
-import { listCallRecipients, publishCallEvent } from './recipients';
+import { listCallRecipients, publishCallUpdate } from './recipients';
 import type { CallRecord } from './tables';
 import { applyTrigger, type LockedCall, saveCall } from './transitions';
 
@@ -64,7 +64,7 @@ export async function declineCall(
     await applyTrigger(transaction, call, 'decline');
   } else {
     await saveCall(transaction, call, { declinedUserIds, isPresented: true });
-    await publishCallEvent(transaction, 'call.updated', call.id);
+    await publishCallUpdate(transaction, call.id);
   }
 }
 

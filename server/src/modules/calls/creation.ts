@@ -1,13 +1,39 @@
-import { parseFlatNumber } from '@domivo/domain';
-import { and, eq, not, or } from 'drizzle-orm';
-import { runTransaction } from '../../database/connection';
+import { parseFlatNumber, PERMITTED_ROLES } from '@domivo/domain';
 import type { PanelCall } from '../../integrations/calls/CallGateway';
 import type { ServerContext } from '../../ServerContext';
-import { flats } from '../addresses/tables';
-import { contracts } from '../contracts/tables';
-import { intercoms } from '../doors/tables';
-import { publishCallEvent } from './recipients';
-import { calls, contractCalls } from './tables';
+import { EVENT_CHANNEL } from '../events/channel';
+
+/**
+ * One round trip, since the phones ring only at its commit. A conflict is the
+ * caller's repeat of an attempt whose commit was not acknowledged.
+ */
+const CREATION_STATEMENT = {
+  name: 'create_call',
+  text: `
+    with recipient as (
+      select contracts.id
+      from intercoms
+      join flats on flats.building_id = intercoms.building_id
+        and (intercoms.is_shared or flats.entrance_id = intercoms.entrance_id)
+      join contracts on contracts.flat_id = flats.id and not contracts.is_closed
+      where intercoms.id = $2 and flats.number = $3
+    ), new_call as (
+      insert into calls (id, intercom_id, offer_sdp)
+      select $1::uuid, $2, $4 from recipient limit 1
+      on conflict do nothing
+    ), new_contract_call as (
+      insert into contract_calls (contract_id, call_id)
+      select id, $1 from recipient
+      on conflict do nothing
+    )
+    select (
+      select count(pg_notify('${EVENT_CHANNEL}', json_build_object(
+        'userId', user_id,
+        'event', json_build_object('type', 'call.ringing', 'contractId', contract_id, 'callId', $1)
+      )::text))
+      from contract_links where contract_id = recipient.id and role = any($5)
+    ) from recipient`,
+};
 
 /**
  * Rings the open contracts of the dialled flat. Returns false, and stores
@@ -21,33 +47,9 @@ export async function createCall(
   if (!flatNumber.ok) {
     return false;
   }
-  return runTransaction(database, async transaction => {
-    const recipients = await transaction
-      .select({ contractId: contracts.id })
-      .from(intercoms)
-      .innerJoin(flats, eq(flats.buildingId, intercoms.buildingId))
-      .innerJoin(contracts, eq(contracts.flatId, flats.id))
-      .where(
-        and(
-          eq(intercoms.id, intercomId),
-          eq(flats.number, flatNumber.value),
-          or(intercoms.isShared, eq(flats.entranceId, intercoms.entranceId)),
-          not(contracts.isClosed),
-        ),
-      );
-    if (recipients.length === 0) {
-      return false;
-    }
-    // The caller repeats an attempt whose commit was not acknowledged.
-    await transaction
-      .insert(calls)
-      .values({ id, intercomId, offerSdp })
-      .onConflictDoNothing();
-    await transaction
-      .insert(contractCalls)
-      .values(recipients.map(recipient => ({ ...recipient, callId: id })))
-      .onConflictDoNothing();
-    await publishCallEvent(transaction, 'call.ringing', id);
-    return true;
+  const { rows } = await database.$client.query({
+    ...CREATION_STATEMENT,
+    values: [id, intercomId, flatNumber.value, offerSdp, PERMITTED_ROLES.doors],
   });
+  return rows.length > 0;
 }

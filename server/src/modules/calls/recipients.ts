@@ -19,9 +19,8 @@ export async function listCallRecipients(
   );
 }
 
-export async function publishCallEvent(
+export async function publishCallUpdate(
   transaction: Transaction,
-  type: 'call.ringing' | 'call.updated',
   callId: string,
 ): Promise<void> {
   const recipients = await listCallRecipients(transaction, callId);
@@ -29,7 +28,7 @@ export async function publishCallEvent(
     transaction,
     recipients.map(({ userId, contractId }) => ({
       userId,
-      event: { type, contractId, callId },
+      event: { type: 'call.updated', contractId, callId },
     })),
   );
 }

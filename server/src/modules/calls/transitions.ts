@@ -18,7 +18,7 @@ import { notifyUsers } from '../notifications/service';
 import { isForwardingDue, listForwardingPhones } from './forwarding';
 import { getCallNotificationTitle } from './messages';
 import { CALL_ELAPSED_MS } from './queries';
-import { listCallRecipients, publishCallEvent } from './recipients';
+import { listCallRecipients, publishCallUpdate } from './recipients';
 import { type CallRecord, calls, contractCalls } from './tables';
 
 /** Carries the id of each changed call to the process that holds the gateway. */
@@ -78,7 +78,7 @@ export async function applyTrigger(
     ...(!isCallActive(state) && END_CHANGES),
     state,
   });
-  await publishCallEvent(transaction, 'call.updated', call.id);
+  await publishCallUpdate(transaction, call.id);
   await transaction.execute(sql`select pg_notify(${CALL_CHANNEL}, ${call.id})`);
   const title = getCallNotificationTitle(savedCall, call.intercomName);
   if (title) {
