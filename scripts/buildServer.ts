@@ -2,9 +2,9 @@
 import { execSync } from 'node:child_process';
 import { cp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
 import rootManifest from '../package.json' with { type: 'json' };
 import serverManifest from '../server/package.json' with { type: 'json' };
+import { compileServer, dependencies } from './compileServer';
 
 const RELEASE_DIRECTORY = 'build/release';
 const RELEASE_CONTENTS = [
@@ -14,23 +14,7 @@ const RELEASE_CONTENTS = [
   'package-lock.json',
 ];
 
-// The domain workspace exports TypeScript source, so only it is bundled.
-const dependencies = Object.fromEntries(
-  Object.entries(serverManifest.dependencies).filter(
-    ([packageName]) => packageName !== '@domivo/domain',
-  ),
-);
-
-await build({
-  entryPoints: ['server/src/main.ts', 'server/src/createAdmin.ts'],
-  outdir: 'server/dist',
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  external: Object.keys(dependencies),
-});
+await compileServer();
 
 await rm(RELEASE_DIRECTORY, { recursive: true, force: true });
 for (const sourcePath of RELEASE_CONTENTS) {

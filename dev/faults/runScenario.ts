@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { compileServer } from '../../scripts/compileServer';
 import { loadConfig } from '../../server/src/config';
 import { createServer } from '../../server/src/createServer';
 import { createPool } from '../../server/src/database/connection';
@@ -80,11 +81,12 @@ async function runWaves(
   await Promise.all(operations);
 }
 
-/** Runs a scenario on a new database. server/dist/main.js must be current. */
+/** Runs a scenario on a new build of the server and a new database. */
 export async function runScenario(
   createScenario: ScenarioFactory,
   options: RunOptions,
 ): Promise<ScenarioReport> {
+  await compileServer();
   const testDatabase = await createTestDatabase();
   const runningFakes = await startFakes();
   const { fakes } = runningFakes;

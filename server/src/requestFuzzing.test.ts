@@ -75,6 +75,13 @@ async function createUsers() {
 // Users are costly, so they are replaced only when a fixture needs new ones.
 let users = await createUsers();
 
+async function createUserHeaders(owner, permittedRoles) {
+  const { accessToken } = permittedRoles.includes('owner')
+    ? owner
+    : await backend.createHouseholdUser(owner, permittedRoles[0]);
+  return { authorization: `Bearer ${accessToken}` };
+}
+
 async function prepareRequest(name, { security }) {
   const { owner, admin } = users;
   const [method, pathTemplate] = name.split(' ');
@@ -88,7 +95,7 @@ async function prepareRequest(name, { security }) {
   const request = await accessCases[name].prepareRequest(owner, backend);
   const credentials = security[0].staffSession
     ? admin.headers
-    : { authorization: `Bearer ${owner.accessToken}` };
+    : await createUserHeaders(owner, accessCases[name].permittedRoles);
   return {
     method,
     ...request,
