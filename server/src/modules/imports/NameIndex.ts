@@ -1,9 +1,13 @@
 import { type ImportColumn, normalizeInput } from '@domivo/domain';
 import { refuseCell } from './ImportDefinition';
 
-/** Ignores case and leading zeros, which a spreadsheet drops from "01". */
+/** Ignores case, the style of quotes, the dots of "ё" and the zero of "01". */
 export function createNameKey(parentId: string, name: string): string {
-  const text = normalizeInput(name).normalize().toLowerCase();
+  const text = normalizeInput(name)
+    .normalize()
+    .toLowerCase()
+    .replace(/["«»“”„‘’]/g, "'")
+    .replaceAll('ё', 'е');
   return `${parentId}/${text.replace(/^0+(?=\d+$)/, '')}`;
 }
 

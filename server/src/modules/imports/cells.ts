@@ -22,12 +22,28 @@ const FORMULA_ERROR =
   /^#(?:N\/A|Н\/Д|(?:REF|VALUE|NAME|NUM|DIV\/0|ССЫЛКА|ЗНАЧ|ИМЯ|ЧИСЛО|ДЕЛ\/0)[!?])$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2},\d{3}(?![\d.,])/;
 
+const WHOLE_NUMBER_COLUMNS: ImportColumn[] = [
+  'entranceName',
+  'flatNumber',
+  'contractNumber',
+  'serial',
+  'relayNumber',
+  'retentionDays',
+];
+
 /** Ignores case, spaces and punctuation in a heading or in a choice. */
 export function normalizeLabel(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\d]/gu, '');
+}
+
+/** Removes the fraction that a column's number format adds, as in "12.00". */
+export function normalizeCell(column: ImportColumn, text: string): string {
+  return WHOLE_NUMBER_COLUMNS.includes(column)
+    ? text.replace(/^(\d+)[.,]00?$/, '$1')
+    : text;
 }
 
 /** Recognizes text that a spreadsheet has put in place of what was typed. */
@@ -75,10 +91,7 @@ export const booleanCell = createChoiceCell([true, false], value =>
   value ? ['yes', 'y', '1', 'да', 'истина'] : ['no', 'n', '0', 'нет', 'ложь'],
 );
 
-export const integerCell = z
-  .string()
-  .regex(/^\d+(?:[.,]0{1,2})?$/)
-  .transform(text => parseInt(text, 10));
+export const integerCell = z.string().regex(/^\d+$/).transform(Number);
 
 export const COMPLEX_CELLS = { complexName: complexInputSchema.shape.name };
 

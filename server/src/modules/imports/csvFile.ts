@@ -8,7 +8,7 @@ import {
 } from '@domivo/domain';
 import { CsvError, parse } from 'csv-parse';
 import { BATCH_SIZE } from '../../database/batches';
-import { type Cells, findConversionError } from './cells';
+import { type Cells, findConversionError, normalizeCell } from './cells';
 import { findHeader, type Header, PARSER_OPTIONS } from './header';
 import { ImportError } from './ImportDefinition';
 
@@ -79,7 +79,7 @@ function createRow(
   columns.forEach((column, index) => {
     const text = record[index]?.trim();
     if (column && text) {
-      row.cells[column] = text;
+      row.cells[column] = normalizeCell(column, text);
       const code = findConversionError(column, text, delimiter);
       if (code) {
         row.issues.push({ code, column });

@@ -79,6 +79,16 @@ test('the register is previewed, applied across batches, and then unchanged', as
   expect(await countRows(`${buildingSource} and is_connected`)).toBe(1);
 });
 
+test('formatted numbers and typographic quotes create no second record', async () => {
+  await importLines('addresses', ADDRESS_HEADER, `ЖК "Клёны";O'Neil Quay;1;12`);
+  const report = await importLines(
+    'addresses',
+    ADDRESS_HEADER,
+    'ЖК «Клены»;O’Neil Quay;1,00;12.0',
+  );
+  expect(getCounts(report)).toEqual([0, 0, 1]);
+});
+
 test('errors name their row and column, and no row is applied', async () => {
   const report = await importLines(
     'addresses',

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildingUpdateSchema } from '@domivo/domain';
 import { z } from 'zod';
+import { buildings, complexes, entrances, flats } from '../../addresses/tables';
 import { publishResidentUpdates } from '../../addressRegister/residents';
 import { loadTimeZones } from '../../addressRegister/timeZones';
-import { buildings, complexes, entrances, flats } from '../../addresses/tables';
 import { contracts } from '../../contracts/tables';
 import { booleanCell, ENTRANCE_CELLS, FLAT_CELLS } from '../cells';
 import {

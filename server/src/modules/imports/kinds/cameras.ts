@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cameraDeviceUpdateSchema, contractNumberSchema } from '@domivo/domain';
 import { eq, getTableColumns } from 'drizzle-orm';
-import { z } from 'zod';
+import type { z } from 'zod';
 import {
   publishCameraChanges,
   releaseCamerasOfClosedContracts,
