@@ -58,6 +58,7 @@ const SERVER_MODULE_ORDER = [
   'cameras',
   'tv',
   'calls',
+  'doorLog',
   'socket',
   'household',
   'importantMessages',

@@ -20,7 +20,7 @@ test('acceptance check 8: a call that rings for 30 s is missed, with a notificat
     .first()
     .click();
 
-  await expect(app.getHeading('Call history')).toBeVisible();
+  await expect(app.getHeading('Door log')).toBeVisible();
   await expect(app.getText('Missed')).toBeVisible();
   await app.expectAccessible();
 });
@@ -62,8 +62,10 @@ test('two devices ring, and one answers, talks and opens the door', async ({
   await app.getButton('Hang up').click();
   expect(await device.listMicrophoneStates()).not.toContain('live');
   await app.confirmDialog('Cancel');
-  await device.openCallHistory();
-  await expect(app.getText(/^Talked for .+ · Door opened$/)).toBeVisible();
+  await device.openDoorLog();
+  await expect(
+    app.getText(/^You took the call\sTalked for .+ · Door opened$/),
+  ).toBeVisible();
   expect(await control.listRelayCommands(subscriber)).toHaveLength(1);
 });
 

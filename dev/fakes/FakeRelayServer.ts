@@ -5,6 +5,7 @@ import {
   computeDigestResponse,
   parseDigestHeader,
 } from '../../server/src/integrations/doors/httpAuthentication';
+import { getVisitorSnapshot } from './calls/visitorSnapshot';
 import { FakeServer } from './FakeServer';
 import { RELAY_PROTOCOLS, type RelayProtocol } from './relayProtocols';
 
@@ -55,8 +56,11 @@ export class FakeRelayServer extends FakeServer {
     super();
     // Authentication precedes the faults, so that they apply to the command.
     this.app.addHook('onRequest', async (request, reply) => {
-      const protocol = Object.values(RELAY_PROTOCOLS).find(({ path }) =>
-        request.routeOptions.url?.endsWith(path),
+      const protocol = Object.values(RELAY_PROTOCOLS).find(
+        ({ path, snapshotPath = path }) =>
+          [path, snapshotPath].some(suffix =>
+            request.routeOptions.url?.endsWith(suffix),
+          ),
       );
       if (protocol && !this.isAuthenticated(request, protocol)) {
         return reply
@@ -75,6 +79,12 @@ export class FakeRelayServer extends FakeServer {
     );
     for (const model of DEVICE_MODELS) {
       const protocol = RELAY_PROTOCOLS[model];
+      if (protocol.snapshotPath) {
+        api.get(
+          `${DEVICE_PATH}:deviceId${protocol.snapshotPath}`,
+          getVisitorSnapshot,
+        );
+      }
       api.route<{ Params: { deviceId: string } }>({
         method: protocol.method,
         url: `${DEVICE_PATH}:deviceId${protocol.path}`,

@@ -6,6 +6,7 @@ import { z } from 'zod';
 export interface RelayProtocol {
   method: 'GET' | 'POST' | 'PUT';
   path: string;
+  snapshotPath?: string;
   /** A Digest algorithm, or Basic. */
   authentication: 'MD5' | 'SHA-256' | 'Basic';
   /** Yields the relay number, counted from 1, of a well-formed command. */
@@ -27,6 +28,7 @@ export const RELAY_PROTOCOLS: Record<DeviceModel, RelayProtocol> = {
   hikvision: {
     method: 'PUT',
     path: '/ISAPI/AccessControl/RemoteControl/door/:door',
+    snapshotPath: '/ISAPI/Streaming/channels/101/picture',
     authentication: 'MD5',
     commandSchema: z
       .object({
@@ -40,6 +42,7 @@ export const RELAY_PROTOCOLS: Record<DeviceModel, RelayProtocol> = {
   dahua: {
     method: 'GET',
     path: '/cgi-bin/accessControl.cgi',
+    snapshotPath: '/cgi-bin/snapshot.cgi',
     authentication: 'MD5',
     commandSchema: z
       .object({
@@ -76,6 +79,7 @@ export const RELAY_PROTOCOLS: Record<DeviceModel, RelayProtocol> = {
   beward: {
     method: 'GET',
     path: '/cgi-bin/intercom_cgi',
+    snapshotPath: '/cgi-bin/images_cgi',
     authentication: 'Basic',
     commandSchema: z
       .object({ query: z.object({ action: z.enum(['maindoor', 'altdoor']) }) })
@@ -86,6 +90,7 @@ export const RELAY_PROTOCOLS: Record<DeviceModel, RelayProtocol> = {
   '2n': {
     method: 'GET',
     path: '/api/switch/ctrl',
+    snapshotPath: '/api/camera/snapshot',
     authentication: 'Basic',
     commandSchema: z
       .object({

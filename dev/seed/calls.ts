@@ -6,6 +6,7 @@ import { calls, contractCalls } from '../../server/src/modules/calls/tables';
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
 import { prepareDoorQueries } from '../../server/src/modules/doors/queries';
 import type { DevContext } from '../DevContext';
+import { seedDoorLog } from './doorLog';
 import { TEST_LOGINS } from './testLogins';
 
 interface PastCall {
@@ -26,9 +27,8 @@ const PAST_CALLS: PastCall[] = [
 ];
 
 /** Gives the first test login a week of history, unless it has calls. */
-export async function seedCalls({
-  context: { database },
-}: DevContext): Promise<void> {
+export async function seedCalls({ context }: DevContext): Promise<void> {
+  const { database } = context;
   const contract = await findOpenContract(
     database,
     TEST_LOGINS[0].contractNumber,
@@ -67,4 +67,5 @@ export async function seedCalls({
   await database
     .insert(contractCalls)
     .values(rows.map(row => ({ ...row, contractId })));
+  await seedDoorLog(context, contractId);
 }

@@ -1,4 +1,9 @@
-import type { CallDetail } from '@domivo/domain';
+import type {
+  CallDetail,
+  DoorLogEntry,
+  IntercomCall,
+  Page,
+} from '@domivo/domain';
 import type { TestBackend, TestSubscriber } from './testBackend';
 
 /** Breaks the database connection that holds the gateway's lock. */
@@ -30,6 +35,13 @@ export async function ringFlat(
     answer: { sdp: sdp.replaceAll('a=setup:actpass', 'a=setup:active') },
     previewOffer: { sdp },
   };
+}
+
+export async function listLoggedCalls({
+  api,
+}: TestSubscriber): Promise<IntercomCall[]> {
+  const { items } = (await api.get('/door-log')).body as Page<DoorLogEntry>;
+  return items.flatMap(entry => (entry.kind === 'call' ? entry.call : []));
 }
 
 export async function backdateCall(

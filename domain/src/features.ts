@@ -6,7 +6,7 @@ export const HIDEABLE_MENU_IDS = [
   'barriers',
   'passes',
   'complex',
-  'callHistory',
+  'doorLog',
   'services',
   'support',
   'requests',
@@ -14,4 +14,4 @@ export const HIDEABLE_MENU_IDS = [
 ] as const;
 
 /** A feature that staff can hide, or whose integration an operator may lack. */
-export type FeatureId = (typeof HIDEABLE_MENU_IDS)[number] | 'calls';
+export type FeatureId = (typeof HIDEABLE_MENU_IDS)[number];

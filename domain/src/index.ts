@@ -31,6 +31,7 @@ export * from './schemas/complex';
 export * from './schemas/complexStaff';
 export * from './schemas/contracts';
 export * from './schemas/doorDevices';
+export * from './schemas/doorLog';
 export * from './schemas/doors';
 export * from './schemas/events';
 export * from './schemas/fields';

@@ -105,7 +105,7 @@ test('a call that the panel cancels is missed', async ({
   device,
   stack,
 }) => {
-  await device.openCallHistory();
+  await device.openDoorLog();
   const panel = await stack.dialNumber(credentials, FLAT_NUMBER);
   await expect(device.getButton('Answer')).toBeVisible();
 
@@ -132,7 +132,7 @@ test('simultaneous calls ring until their timeout', async ({
   device,
   stack,
 }) => {
-  await device.openCallHistory();
+  await device.openDoorLog();
   const panels = await Promise.all(
     Array.from({ length: MAX_CALL_COUNT }, () =>
       stack.dialNumber(credentials, FLAT_NUMBER),
@@ -156,8 +156,8 @@ test('a panel with a wrong password rings nobody', async ({
   );
 
   await panel.waitForOutput(/session closed: 407/);
-  await device.openCallHistory();
-  await expect(device.getText('No calls yet')).toBeVisible();
+  await device.openDoorLog();
+  await expect(device.getText('Nothing here yet')).toBeVisible();
 });
 
 test("with the app closed, a call reaches the resident's phone, whose DTMF reaches the panel", async ({
@@ -167,7 +167,7 @@ test("with the app closed, a call reaches the resident's phone, whose DTMF reach
   stack,
   subscriber,
 }) => {
-  await device.openCallHistory();
+  await device.openDoorLog();
   await Promise.all([
     page.waitForResponse(
       response =>
@@ -191,7 +191,7 @@ test("with the app closed, a call reaches the resident's phone, whose DTMF reach
   await panel.waitForOutput(/received .*'5'/);
 
   await page.goto('/');
-  await device.openCallHistory();
+  await device.openDoorLog();
   await expect(device.getText('Forwarded')).toBeVisible();
 });
 
@@ -200,7 +200,7 @@ test('a Janus crash ends its calls, and calls work after its restart', async ({
   device,
   stack,
 }) => {
-  await device.openCallHistory();
+  await device.openDoorLog();
   await stack.dialNumber(credentials, FLAT_NUMBER);
   await expect(device.getButton('Answer')).toBeVisible();
 
@@ -219,7 +219,7 @@ test('a failover of our server releases the panels, and later calls work', async
   device,
   stack,
 }) => {
-  await device.openCallHistory();
+  await device.openDoorLog();
   const panels = [
     await stack.dialNumber(credentials, FLAT_NUMBER),
     await stack.dialNumber(credentials, FLAT_NUMBER),

@@ -64,9 +64,9 @@ export class CallDevice extends AppDriver {
     );
   }
 
-  async openCallHistory() {
+  async openDoorLog() {
     await this.openTab('Menu');
-    await this.getButton('Intercom calls').click();
+    await this.getButton('Door log').click();
   }
 
   /** Waits until the newest connection decodes video, and the screen plays it. */

@@ -23,6 +23,7 @@ import { chargeRemindersModule } from './modules/chargeReminders/module';
 import { chargesModule } from './modules/charges/module';
 import { consoleModule } from './modules/console/module';
 import { documentsModule } from './modules/documents/module';
+import { doorLogModule } from './modules/doorLog/module';
 import { doorsModule } from './modules/doors/module';
 import { filesModule } from './modules/files/module';
 import { healthModule } from './modules/health/module';
@@ -91,6 +92,7 @@ const MODULES: ServerModule[] = [
   tvModule,
   camerasModule,
   callsModule,
+  doorLogModule,
   householdModule,
   importantMessagesModule,
   offersModule,

@@ -9,6 +9,9 @@ import { Column, Row } from './Layout';
 
 interface ListCardProps {
   icon: IconName;
+  iconSize?: 'small' | 'medium';
+  /** A picture in place of the icon. */
+  thumbnail?: ReactNode;
   tone?: Tone;
   title: string;
   subtitle?: string;
@@ -21,6 +24,8 @@ interface ListCardProps {
 
 export function ListCard({
   icon,
+  iconSize,
+  thumbnail,
   tone,
   title,
   subtitle,
@@ -30,7 +35,7 @@ export function ListCard({
 }: ListCardProps): ReactNode {
   return (
     <CardButton onPress={onPress}>
-      <IconCircle icon={icon} tone={tone} />
+      {thumbnail ?? <IconCircle icon={icon} size={iconSize} tone={tone} />}
       <Column isFlexible>
         <Row gap="sm" style={styles.titleRow}>
           <AppText variant="rowTitle">{title}</AppText>

@@ -3,7 +3,6 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '../hooks/useAccount';
 import { AutopayScreen } from '../screens/autopay/AutopayScreen';
-import { CallHistoryScreen } from '../screens/calls/CallHistoryScreen';
 import { AddCameraScreen } from '../screens/cameras/AddCameraScreen';
 import { CameraScreen } from '../screens/cameras/CameraScreen';
 import { CameraSettingsScreen } from '../screens/cameras/CameraSettingsScreen';
@@ -15,6 +14,7 @@ import { NewManagementRequestScreen } from '../screens/complex/NewManagementRequ
 import { NoticeScreen } from '../screens/complex/NoticeScreen';
 import { NoticesScreen } from '../screens/complex/NoticesScreen';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
+import { DoorLogScreen } from '../screens/doorLog/DoorLogScreen';
 import { ContactsScreen } from '../screens/help/ContactsScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { PrivacyPolicyScreen } from '../screens/help/PrivacyPolicyScreen';
@@ -71,7 +71,7 @@ function renderContractRoutes({ id, role }: Contract): ReactNode {
       {/* These screens close when another contract is selected. */}
       <Stack.Group navigationKey={id}>
         <Stack.Screen name="LinkContract" component={LinkContractScreen} />
-        <Stack.Screen name="CallHistory" component={CallHistoryScreen} />
+        <Stack.Screen name="DoorLog" component={DoorLogScreen} />
         {hasPermission(role, 'billing') && (
           <>
             <Stack.Screen name="Charges" component={ChargesScreen} />

@@ -9,7 +9,7 @@ const NOTIFICATION_TARGETS: Record<NotificationRefType, TargetFactory> = {
   notice: noticeId => ({ name: 'Notice', params: { noticeId } }),
   request: requestId => ({ name: 'RequestDetail', params: { requestId } }),
   ticket: ticketId => ({ name: 'Ticket', params: { ticketId } }),
-  call: () => ({ name: 'CallHistory' }),
+  call: () => ({ name: 'DoorLog' }),
   important_message: messageId => ({
     name: 'ImportantMessage',
     params: { messageId },

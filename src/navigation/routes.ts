@@ -29,7 +29,7 @@ export type RootStackParamList = {
   Pay: { amountMinorUnits: number } | undefined;
   PaymentResult: { paymentId: string };
   Autopay: undefined;
-  CallHistory: undefined;
+  DoorLog: undefined;
   Services: undefined;
   Tariffs: undefined;
   /** `productId` preselects a service or a tariff. */

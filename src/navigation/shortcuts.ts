@@ -115,12 +115,11 @@ const SHORTCUTS: ShortcutDefinition[] = [
     isAvailable: account => hasFeature(account, 'cameras'),
   },
   {
-    id: 'callHistory',
-    icon: 'phone-log-outline',
-    labelKeys: { menu: 'calls.title' },
-    route: { name: 'CallHistory' },
+    id: 'doorLog',
+    icon: 'history',
+    labelKeys: { menu: 'doorLog.title' },
+    route: { name: 'DoorLog' },
     permission: 'doors',
-    isAvailable: account => hasFeature(account, 'calls'),
   },
   {
     id: 'services',

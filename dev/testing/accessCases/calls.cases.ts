@@ -29,7 +29,7 @@ export const accessCases: AccessCases = {
     '/call-forwarding',
     { enabled: true },
   ),
-  'GET /calls': createContractCase(CONTRACT_ROLES, '/calls'),
+  'GET /door-log': createContractCase(CONTRACT_ROLES, '/door-log'),
   'GET /calls/{id}': createCallCase(''),
   'POST /calls/{id}/preview': createCallCase('/preview', 'previewOffer'),
   'POST /calls/{id}/answer': createCallCase('/answer', 'answer'),

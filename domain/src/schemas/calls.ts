@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { CALL_STATES } from '../callRules';
-import {
-  contractScopeSchema,
-  createPageSchema,
-  idSchema,
-  instantSchema,
-  pageQuerySchema,
-} from './fields';
+import { contractScopeSchema, idSchema, instantSchema } from './fields';
 
 const MAX_SDP_LENGTH = 32_768;
 
@@ -24,12 +18,6 @@ export const intercomCallSchema = z.object({
   answeredAt: instantSchema.nullable(),
   endedAt: instantSchema.nullable(),
 });
-
-export const intercomCallPageSchema = createPageSchema(intercomCallSchema);
-
-export const callHistoryQuerySchema = contractScopeSchema.extend(
-  pageQuerySchema.shape,
-);
 
 const iceServerSchema = z.object({
   urls: z.array(z.string()),

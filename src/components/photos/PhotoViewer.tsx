@@ -14,7 +14,9 @@ const MAX_ZOOM_SCALE = 4;
 interface PhotoViewerProps {
   urls: string[];
   index: number;
-  onIndexChange(index: number): void;
+  /** Defaults to the photo's position. */
+  title?: string;
+  onIndexChange?(index: number): void;
   onClose(): void;
 }
 
@@ -22,6 +24,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   urls,
   index,
+  title: customTitle,
   onIndexChange,
   onClose,
 }: PhotoViewerProps): ReactNode {
@@ -29,7 +32,9 @@ export function PhotoViewer({
   const { colors } = useTheme();
   const isLocked = useIsContentLocked();
   const insets = useSafeAreaInsets();
-  const title = t('photos.position', { number: index + 1, total: urls.length });
+  const title =
+    customTitle ??
+    t('photos.position', { number: index + 1, total: urls.length });
 
   return (
     <Modal
@@ -58,13 +63,13 @@ export function PhotoViewer({
                 icon="chevron-left"
                 label={t('photos.previous')}
                 isDisabled={index === 0}
-                onPress={() => onIndexChange(index - 1)}
+                onPress={() => onIndexChange?.(index - 1)}
               />
               <IconButton
                 icon="chevron-right"
                 label={t('photos.next')}
                 isDisabled={index === urls.length - 1}
-                onPress={() => onIndexChange(index + 1)}
+                onPress={() => onIndexChange?.(index + 1)}
               />
             </>
           )}

@@ -6,6 +6,7 @@ import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { useContract } from '../../hooks/useAccount';
 import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
+import { DoorLogLink } from '../doorLog/DoorLogLink';
 import { DOOR_ICONS, DoorCard } from './DoorCard';
 import { PinButton } from './PinButton';
 
@@ -36,6 +37,7 @@ function DoorList({ kind }: { kind: DoorKind }): ReactNode {
           <AppText variant="caption" color="muted" isCentered>
             {t(`access.${kind}.pinHint`)}
           </AppText>
+          <DoorLogLink />
         </Column>
       )}
     </QueryState>

@@ -1,25 +1,8 @@
-import {
-  type CallForwarding,
-  callForwardingSchema,
-  type IntercomCall,
-  intercomCallPageSchema,
-  type Page,
-} from '@domivo/domain';
+import { type CallForwarding, callForwardingSchema } from '@domivo/domain';
 import { api } from '../api';
-import { definePagedQuery, type PageCursor } from '../paging';
-
-const CALL_PAGE_SIZE = 20;
 
 const callsApi = api.injectEndpoints({
   endpoints: build => ({
-    getCalls: build.infiniteQuery<Page<IntercomCall>, string, PageCursor>({
-      ...definePagedQuery((contractId: string) => ({
-        url: '/calls',
-        params: { contractId, limit: CALL_PAGE_SIZE },
-        responseSchema: intercomCallPageSchema,
-      })),
-      providesTags: (_calls, _error, id) => [{ type: 'Call', id }],
-    }),
     getCallForwarding: build.query<CallForwarding, string>({
       query: contractId => ({
         url: '/call-forwarding',
@@ -54,8 +37,5 @@ const callsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetCallsInfiniteQuery,
-  useGetCallForwardingQuery,
-  useSaveCallForwardingMutation,
-} = callsApi;
+export const { useGetCallForwardingQuery, useSaveCallForwardingMutation } =
+  callsApi;

@@ -23,4 +23,6 @@ export interface DoorController {
    * counts from `requestTimeMs`, which defaults to now, and nothing is sent later.
    */
   openDoor(device: DoorDevice, requestTimeMs?: number): Promise<DoorOutcome>;
+  /** Resolves to null when the device offers none. Throws IntegrationError. */
+  fetchSnapshot(device: DoorDevice): Promise<Buffer | null>;
 }

@@ -8,16 +8,19 @@ export interface DeviceRequest {
   method: 'GET' | 'POST' | 'PUT';
   path: string;
   content?: { type: string; text: string };
+  /** Of the response, in bytes. */
+  maxBodyLength?: number;
 }
 
 export interface DeviceResponse {
   status: number;
   /** The values of WWW-Authenticate. */
   challenges: string[];
+  /** Latin-1, so each character is one byte. */
   body: string;
 }
 
-const MAX_BODY_LENGTH = 64 * 1024;
+const DEFAULT_MAX_BODY_LENGTH = 64 * 1024;
 
 /**
  * The authenticated request reuses the connection of its challenge. An idle one
@@ -42,7 +45,11 @@ const HTTPS_TRANSPORT = {
  */
 export function sendDeviceRequest(
   url: URL,
-  { method, content }: DeviceRequest,
+  {
+    method,
+    content,
+    maxBodyLength = DEFAULT_MAX_BODY_LENGTH,
+  }: Omit<DeviceRequest, 'path'>,
   deadlineMs: number,
   authorization?: string,
 ): Promise<DeviceResponse> {
@@ -91,8 +98,8 @@ export function sendDeviceRequest(
       response.on('error', handleError);
       response.on('data', (chunk: Buffer) => {
         body += chunk.toString('latin1');
-        if (body.length > MAX_BODY_LENGTH) {
-          abortRequest(`exceeded MAX_BODY_LENGTH=${MAX_BODY_LENGTH}`);
+        if (body.length > maxBodyLength) {
+          abortRequest(`exceeded maxBodyLength=${maxBodyLength}`);
         }
       });
       response.on('end', () => {

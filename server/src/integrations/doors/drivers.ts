@@ -10,6 +10,8 @@ export interface DoorDriver {
   createRequest(relayNumber: number): DeviceRequest;
   /** Several models report a failure in the body of a 200 response. */
   isAcknowledgement(body: string): boolean;
+  /** Returns the URL of a JPEG from the device's camera, if it offers one. */
+  getSnapshotUrl?(deviceUrl: string): string | undefined;
 }
 
 const AKUVOX_PULSE_SECONDS = 5;
@@ -34,6 +36,7 @@ function createJsonRequest(path: string, body: object): DeviceRequest {
 
 export const DOOR_DRIVERS: Record<DeviceModel, DoorDriver> = {
   hikvision: {
+    getSnapshotUrl: url => `${url}/ISAPI/Streaming/channels/101/picture`,
     allowsBasicAuthentication: false,
     createRequest: relayNumber => ({
       method: 'PUT',
@@ -46,6 +49,7 @@ export const DOOR_DRIVERS: Record<DeviceModel, DoorDriver> = {
     isAcknowledgement: body => /<statusCode>\s*[01]\s*</.test(body),
   },
   dahua: {
+    getSnapshotUrl: url => `${url}/cgi-bin/snapshot.cgi?channel=1`,
     allowsBasicAuthentication: false,
     createRequest: relayNumber => ({
       method: 'GET',
@@ -54,6 +58,9 @@ export const DOOR_DRIVERS: Record<DeviceModel, DoorDriver> = {
     isAcknowledgement: isOkText,
   },
   akuvox: {
+    // Behind a forwarded port or a proxy, port 8080 belongs to another device.
+    getSnapshotUrl: url =>
+      /^http:\/\/[^/:]+$/i.test(url) ? `${url}:8080/picture.jpg` : undefined,
     allowsBasicAuthentication: true,
     createRequest: relayNumber =>
       createJsonRequest('/api/relay/trig', {
@@ -69,6 +76,7 @@ export const DOOR_DRIVERS: Record<DeviceModel, DoorDriver> = {
     isAcknowledgement: matchJson({ retcode: z.number().min(0) }),
   },
   beward: {
+    getSnapshotUrl: url => `${url}/cgi-bin/images_cgi?channel=0`,
     allowsBasicAuthentication: true,
     createRequest: relayNumber => ({
       method: 'GET',
@@ -77,6 +85,7 @@ export const DOOR_DRIVERS: Record<DeviceModel, DoorDriver> = {
     isAcknowledgement: isOkText,
   },
   '2n': {
+    getSnapshotUrl: url => `${url}/api/camera/snapshot?width=640&height=480`,
     allowsBasicAuthentication: true,
     createRequest: relayNumber => ({
       method: 'GET',

@@ -109,9 +109,7 @@ test('an oversized response is cut off', async () => {
   const { url } = await startDevice((_request, response) =>
     response.write('x'.repeat(100_000)),
   );
-  expect((await openDoor('dahua', { url })).reason).toContain(
-    'MAX_BODY_LENGTH',
-  );
+  expect((await openDoor('dahua', { url })).reason).toContain('maxBodyLength');
 });
 
 test.each([

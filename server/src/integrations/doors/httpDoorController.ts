@@ -1,7 +1,11 @@
 import { DOOR_COMMAND_TIMEOUT_MS } from '@domivo/domain';
 import { isSuccessStatus } from '../httpClient';
 import { IntegrationError } from '../IntegrationError';
-import { type DeviceResponse, sendDeviceRequest } from './deviceConnection';
+import {
+  type DeviceRequest,
+  type DeviceResponse,
+  sendDeviceRequest,
+} from './deviceConnection';
 import type { DoorController, DoorDevice, DoorOutcome } from './DoorController';
 import { DOOR_DRIVERS } from './drivers';
 import {
@@ -9,14 +13,16 @@ import {
   createDigestAuthorization,
 } from './httpAuthentication';
 
+const MAX_SNAPSHOT_BYTES = 4 * 2 ** 20;
+
 /** A request that was answered with 401 had no effect, so one more may follow it. */
-async function sendCommand(
+async function sendAuthenticatedRequest(
   device: DoorDevice,
+  url: URL,
+  request: Omit<DeviceRequest, 'path'>,
   deadlineMs: number,
 ): Promise<DeviceResponse> {
   const driver = DOOR_DRIVERS[device.model];
-  const request = driver.createRequest(device.relayNumber);
-  const url = new URL(device.url + request.path);
   const response = await sendDeviceRequest(url, request, deadlineMs);
   if (response.status !== 401) {
     return response;
@@ -55,7 +61,15 @@ export function createHttpDoorController(
   return {
     async openDoor(device, requestTimeMs = Date.now()) {
       try {
-        const response = await sendCommand(device, requestTimeMs + timeoutMs);
+        const request = DOOR_DRIVERS[device.model].createRequest(
+          device.relayNumber,
+        );
+        const response = await sendAuthenticatedRequest(
+          device,
+          new URL(device.url + request.path),
+          request,
+          requestTimeMs + timeoutMs,
+        );
         return interpretResponse(device, response);
       } catch (error) {
         const wasSent =
@@ -65,6 +79,24 @@ export function createHttpDoorController(
           reason: (error as Error).message,
         };
       }
+    },
+    async fetchSnapshot(device) {
+      const url = DOOR_DRIVERS[device.model].getSnapshotUrl?.(device.url);
+      if (!url) {
+        return null;
+      }
+      const { status, body } = await sendAuthenticatedRequest(
+        device,
+        new URL(url),
+        { method: 'GET', maxBodyLength: MAX_SNAPSHOT_BYTES },
+        Date.now() + timeoutMs,
+      );
+      if (!isSuccessStatus(status)) {
+        throw new IntegrationError(
+          `device snapshot failed with status=${status}`,
+        );
+      }
+      return Buffer.from(body, 'latin1');
     },
   };
 }

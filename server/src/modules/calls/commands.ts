@@ -25,7 +25,7 @@ export function assertRinging({
 export async function answerCall(
   transaction: Transaction,
   call: LockedCall,
-  { sessionId }: Principal,
+  { sessionId, userId }: Principal,
   answerSdp: string,
 ): Promise<void> {
   if (call.answerSdp !== answerSdp) {
@@ -33,6 +33,7 @@ export async function answerCall(
     await applyTrigger(transaction, call, 'answer', {
       answerSdp,
       answerSessionId: sessionId,
+      answerUserId: userId,
       answeredAt: NOW,
     });
   }

@@ -1,7 +1,9 @@
 import { parseFlatNumber, PERMITTED_ROLES } from '@domivo/domain';
+import { runTransaction } from '../../database/connection';
 import type { PanelCall } from '../../integrations/calls/CallGateway';
 import type { ServerContext } from '../../ServerContext';
 import { EVENT_CHANNEL } from '../events/channel';
+import { callStartedHook } from './hooks';
 
 /**
  * One round trip, since the phones ring only at its commit. A conflict is the
@@ -40,7 +42,7 @@ const CREATION_STATEMENT = {
  * nothing, unless the panel serves a flat with that number and a contract.
  */
 export async function createCall(
-  { database }: ServerContext,
+  { database, logger, runHook }: ServerContext,
   { id, intercomId, dialledNumber, offerSdp }: PanelCall,
 ): Promise<boolean> {
   const flatNumber = parseFlatNumber(dialledNumber);
@@ -51,5 +53,11 @@ export async function createCall(
     ...CREATION_STATEMENT,
     values: [id, intercomId, flatNumber.value, offerSdp, PERMITTED_ROLES.doors],
   });
-  return rows.length > 0;
+  if (rows.length === 0) {
+    return false;
+  }
+  await runTransaction(database, transaction =>
+    runHook(transaction, callStartedHook, { callId: id }),
+  ).catch(error => logger.error({ err: error }, 'callStartedHook failed'));
+  return true;
 }

@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { backdateCall, ringFlat } from '../../../../dev/testing/calls';
+import {
+  backdateCall,
+  listLoggedCalls,
+  ringFlat,
+} from '../../../../dev/testing/calls';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { advanceCall } from './transitions';
 
@@ -32,9 +36,7 @@ test('forwards a call that no device shows to the phones of those who asked for 
   await expect
     .poll(() => backend.callGateway.listCommands(call.id))
     .toEqual([`forward:${member.phone}`]);
-  expect((await owner.api.get('/calls')).body.items).toMatchObject([
-    { isForwarded: true },
-  ]);
+  expect(await listLoggedCalls(owner)).toMatchObject([{ isForwarded: true }]);
   expect((await owner.api.get('/notifications')).body.items).toMatchObject([
     { title: 'Intercom call forwarded to a phone: Entrance 1' },
   ]);

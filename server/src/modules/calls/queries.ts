@@ -2,20 +2,12 @@ import {
   type CallDetail,
   getCallTimeoutMs,
   getCurrentCallState,
-  type IntercomCall,
-  type Page,
-  type PageQuery,
   RING_TIMEOUT_MS,
   type ServerEvent,
 } from '@domivo/domain';
-import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { addSecondsToNow, selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
-import {
-  createPage,
-  getPageParameters,
-  matchRowsAfterCursor,
-} from '../../http/paging';
 import { requireFound } from '../../http/problems';
 import { buildings } from '../addresses/tables';
 import { matchPermittedLink, matchPermittedUser } from '../contracts/links';
@@ -42,7 +34,6 @@ const CALL_FIELDS = {
 };
 
 export interface CallQueries {
-  listCalls(contractId: string, page: PageQuery): Promise<Page<IntercomCall>>;
   /** Throws `not_found` unless the call rang a contract of the user. */
   getUserCall(
     userId: string,
@@ -55,20 +46,6 @@ export interface CallQueries {
 export function prepareCallQueries(database: Database): CallQueries {
   const isContractCall = eq(calls.id, contractCalls.callId);
   const isCallIntercom = eq(intercoms.id, calls.intercomId);
-  const pageQuery = database
-    .select({ ...CALL_FIELDS, rowId: contractCalls.id })
-    .from(contractCalls)
-    .innerJoin(calls, isContractCall)
-    .innerJoin(intercoms, isCallIntercom)
-    .where(
-      and(
-        eq(contractCalls.contractId, sql.placeholder('contractId')),
-        matchRowsAfterCursor(contractCalls.startedAt, contractCalls.id),
-      ),
-    )
-    .orderBy(desc(contractCalls.startedAt), desc(contractCalls.id))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('select_call_page');
   const detailQuery = database
     .select({
       ...CALL_FIELDS,
@@ -110,24 +87,6 @@ export function prepareCallQueries(database: Database): CallQueries {
     .prepare('select_ringing_calls');
 
   return {
-    async listCalls(contractId, page) {
-      const rows = await pageQuery.execute({
-        contractId,
-        ...getPageParameters(page),
-      });
-      const { items, nextCursor } = createPage(
-        rows.map(call => ({ id: String(call.rowId), call })),
-        page.limit,
-        ({ call }) => call.startedAt,
-      );
-      return {
-        items: items.map(({ call }) => ({
-          ...call,
-          state: getCurrentCallState(call.state, call.elapsedMs),
-        })),
-        nextCursor,
-      };
-    },
     async getUserCall(userId, callId) {
       const [row] = await detailQuery.execute({ userId, callId });
       const call = requireFound(row, 'call', callId);

@@ -1,8 +1,6 @@
 import {
   callDetailSchema,
-  callHistoryQuerySchema,
   idParamsSchema,
-  intercomCallPageSchema,
   sessionDescriptionSchema,
 } from '@domivo/domain';
 import { z } from 'zod';
@@ -72,20 +70,6 @@ export function registerCallRoutes(app: HttpApp, context: ServerContext): void {
       await command(transaction, call, principal);
     });
   }
-
-  app.get(
-    '/calls',
-    {
-      config: { access: { permission: 'doors' } },
-      schema: {
-        summary: "List a contract's intercom calls, newest first",
-        querystring: callHistoryQuerySchema,
-        response: { 200: intercomCallPageSchema },
-      },
-    },
-    ({ contractAccess, query }) =>
-      queries.listCalls(contractAccess.contractId, query),
-  );
 
   app.get(
     '/calls/:id',

@@ -15,6 +15,7 @@ import {
 import { defineInstantColumn } from '../../database/columns';
 import { contractLinks, defineContractColumn } from '../contracts/tables';
 import { intercoms } from '../doors/tables';
+import { users } from '../users/tables';
 
 export const callStateEnum = pgEnum('call_state', CALL_STATES);
 
@@ -32,6 +33,7 @@ export const calls = pgTable(
     isForwarded: boolean().notNull().default(false),
     startedAt: defineInstantColumn().notNull().defaultNow(),
     answeredAt: defineInstantColumn(),
+    answerUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Null while the call is active. */
     endedAt: defineInstantColumn(),
     // The columns below are cleared when the call ends.
@@ -42,6 +44,7 @@ export const calls = pgTable(
   },
   table => [
     index('calls_intercom_index').on(table.intercomId),
+    index('calls_answer_user_index').on(table.answerUserId),
     index('calls_active_index')
       .on(table.startedAt)
       .where(sql`${table.endedAt} is null`),

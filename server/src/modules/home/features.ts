@@ -5,7 +5,6 @@ import type { Adapters } from '../../integrations/adapters';
 const REQUIRED_ADAPTERS: [FeatureId, keyof Adapters][] = [
   ['tv', 'mediaServer'],
   ['cameras', 'mediaServer'],
-  ['calls', 'callGateway'],
 ];
 
 export function listUnavailableFeatures(adapters: Adapters): FeatureId[] {

@@ -19,7 +19,7 @@ import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { recordEntry } from './changes';
 import { selectComparablePlate } from './plateEvents';
 import { IS_VISIBLE_TO_GUARD, PASS_VALIDITY } from './queries';
-import { passes } from './tables';
+import { guardEntries, passes } from './tables';
 
 const guestNameFilter = filterByText(
   sql`translate(${passes.guestName}, 'Ёё’', 'Ее''')`,
@@ -91,11 +91,15 @@ export function registerGuardRoutes(
           `pass id=${id} has validity=${validity}`,
         );
       }
+      const entry = await recordEntry(transaction, id);
+      if (!barrierId) {
+        await transaction.insert(guardEntries).values(entry);
+      }
       return {
         door: barrierId
           ? await getBarrierDoor(transaction, { id: barrierId, complexId })
           : undefined,
-        entry: await recordEntry(transaction, id),
+        entry,
       };
     },
     complete: async ({ door, entry }, { staff, reply }) => ({

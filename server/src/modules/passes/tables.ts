@@ -69,6 +69,27 @@ export const passes = pgTable(
   ],
 );
 
+/** The entries for which a guard opened no barrier; the others are door commands. */
+export const guardEntries = pgTable(
+  'guard_entries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    contractId: defineContractColumn(),
+    passId: uuid()
+      .notNull()
+      .references(() => passes.id, { onDelete: 'cascade' }),
+    createdAt: defineInstantColumn().notNull().defaultNow(),
+  },
+  table => [
+    index('guard_entries_contract_index').on(
+      table.contractId,
+      table.createdAt,
+      table.id,
+    ),
+    index('guard_entries_pass_index').on(table.passId),
+  ],
+);
+
 export const plateCameras = pgTable('plate_cameras', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),

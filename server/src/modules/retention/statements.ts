@@ -8,7 +8,7 @@ import { contractLinks } from '../contracts/tables';
 import { doorCommands } from '../doors/tables';
 import { importantMessages } from '../importantMessages/tables';
 import { broadcasts, notifications } from '../notifications/tables';
-import { passes } from '../passes/tables';
+import { guardEntries, passes } from '../passes/tables';
 import { auditEntries } from '../staff/tables';
 import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 
@@ -97,6 +97,7 @@ export function listRetentionStatements(config: Config): SQL[] {
     DELETE_PASSES,
     DELETE_NOTIFICATIONS,
     deleteLogBatch(doorCommands, HISTORY_RETENTION_DAYS),
+    deleteLogBatch(guardEntries, HISTORY_RETENTION_DAYS),
     deleteLogBatch(auditEntries, config.AUDIT_RETENTION_DAYS),
   ];
 }

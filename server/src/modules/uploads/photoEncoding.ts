@@ -16,7 +16,10 @@ function refuseContent(): never {
 }
 
 /** Returns an upright JPEG without the metadata of `content`, such as its location. */
-export async function encodePhoto(content: Buffer): Promise<Buffer> {
+export async function encodePhoto(
+  content: Buffer,
+  maxSidePixels: number = MAX_PHOTO_SIDE_PIXELS,
+): Promise<Buffer> {
   if (
     !SUPPORTED_SIGNATURE.test(content.toString('hex', 0, SIGNATURE_BYTE_COUNT))
   ) {
@@ -33,7 +36,7 @@ export async function encodePhoto(content: Buffer): Promise<Buffer> {
   }
   return image
     .autoOrient()
-    .resize(MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS, {
+    .resize(maxSidePixels, maxSidePixels, {
       fit: 'inside',
       withoutEnlargement: true,
     })

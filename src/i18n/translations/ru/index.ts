@@ -10,6 +10,7 @@ export { default as common } from './common.json';
 export { default as complex } from './complex.json';
 export { default as devices } from './devices.json';
 export { default as documents } from './documents.json';
+export { default as doorLog } from './doorLog.json';
 export { default as errors } from './errors.json';
 export { default as help } from './help.json';
 export { default as home } from './home.json';

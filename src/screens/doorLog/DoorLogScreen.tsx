@@ -1,51 +1,56 @@
+import { SNAPSHOT_RETENTION_DAYS } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { RefreshButton } from '../../components/screen/RefreshButton';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useGetCallsInfiniteQuery } from '../../services/endpoints/callsApi';
+import { useGetDoorLogInfiniteQuery } from '../../services/endpoints/doorLogApi';
 import { listPageItems } from '../../services/paging';
-import { CallRow } from './CallRow';
-import { ForwardingCard } from './ForwardingCard';
+import { ForwardingCard } from '../calls/ForwardingCard';
+import { DoorLogRow } from './DoorLogRow';
 
-export function CallHistoryScreen({
+export function DoorLogScreen({
   navigation,
-}: RootScreenProps<'CallHistory'>): ReactNode {
+}: RootScreenProps<'DoorLog'>): ReactNode {
   const { t } = useTranslation();
   const { id: contractId, address } = useContract();
-  const query = useGetCallsInfiniteQuery(contractId);
+  const query = useGetDoorLogInfiniteQuery(contractId);
   const refresh = useRefresh([query]);
-  const calls = listPageItems(query);
+  const entries = listPageItems(query);
 
   return (
     <ListScreen
-      title={t('calls.title')}
+      title={t('doorLog.title')}
       subtitle={address}
       headerAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
-      items={calls}
+      items={entries}
       paging={query}
-      renderItem={call => <CallRow call={call} />}
+      renderItem={entry => <DoorLogRow entry={entry} />}
     >
       <ForwardingCard contractId={contractId} />
       <QueryState
         query={query}
         emptyState={{
-          isEmpty: calls.length === 0,
-          icon: 'phone-log-outline',
-          title: t('calls.emptyTitle'),
-          message: t('calls.emptyMessage'),
+          isEmpty: entries.length === 0,
+          icon: 'history',
+          title: t('doorLog.emptyTitle'),
+          message: t('doorLog.emptyMessage'),
           action: {
-            label: t('calls.emptyAction'),
+            label: t('doorLog.emptyAction'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Access' }),
           },
         }}
       >
-        {() => <SectionTitle title={t('calls.historyTitle')} />}
+        {() => (
+          <AppText variant="caption" color="muted">
+            {t('doorLog.retention', { dayCount: SNAPSHOT_RETENTION_DAYS })}
+          </AppText>
+        )}
       </QueryState>
     </ListScreen>
   );
