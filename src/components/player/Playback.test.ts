@@ -88,6 +88,21 @@ test('a window that has grown continues from the last position played', async ()
   expect(getUrl()).toBe('12:02:00');
 });
 
+test.each([
+  ['03:00:00', 1],
+  ['04:00:00', 2],
+])(
+  'a prefetch of 03:00:00 and a seek to %s make %i requests',
+  async (time, expectedCount) => {
+    loadWindow.mockClear();
+    playback.prefetchWindow(parseTime('03:00:00'));
+    playback.seekTo(parseTime(time));
+    await advanceTime(0);
+    expect(getUrl()).toBe(time);
+    expect(loadWindow).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
 test('a late answer to an earlier seek is ignored', async () => {
   loadWindow.mockImplementationOnce(
     () => new Promise(resolve => setTimeout(resolve, 500, { url: 'late' })),

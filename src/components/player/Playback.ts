@@ -59,6 +59,10 @@ export class Playback {
   private lastProgress = { positionSeconds: 0, deviceTimeMs: 0 };
   /** The release delay, the stall timeout or the retry delay. */
   private timer?: ReturnType<typeof setTimeout>;
+  private prefetch?: {
+    positionMs: number;
+    result: Promise<PlaybackWindow | ApiError>;
+  };
   private readonly changes = new Emitter<void>();
 
   constructor(
@@ -93,6 +97,11 @@ export class Playback {
       isLive: this.isAtLiveEdge(positionMs),
       isPaused: false,
     });
+  };
+
+  /** Requests the window that a `seekTo(positionMs)` is about to need. */
+  prefetchWindow = (positionMs: number): void => {
+    this.prefetch = { positionMs, result: this.requestWindow(positionMs) };
   };
 
   skipBy = (offsetMs: number): void => this.seekTo(this.positionMs + offsetMs);
@@ -200,6 +209,19 @@ export class Playback {
     );
   }
 
+  /** Without `positionMs`, the window is the live stream. */
+  private requestWindow(
+    positionMs?: number,
+  ): Promise<PlaybackWindow | ApiError> {
+    return this.dependencies
+      .loadWindow(
+        positionMs === undefined
+          ? undefined
+          : new Date(positionMs).toISOString(),
+      )
+      .catch(toApiError);
+  }
+
   private async openWindow(changes?: Partial<PlaybackState>): Promise<void> {
     const id = ++this.requestId;
     this.state = { ...this.state, ...changes, source: null };
@@ -209,11 +231,12 @@ export class Playback {
       return;
     }
     this.setTimer(RELEASE_DELAY_MS, () => this.changes.emit());
-    const result = await this.dependencies
-      .loadWindow(
-        this.state.isLive ? undefined : new Date(this.positionMs).toISOString(),
-      )
-      .catch(toApiError);
+    const positionMs = this.state.isLive ? undefined : this.positionMs;
+    const { prefetch } = this;
+    this.prefetch = undefined;
+    const result = await (prefetch && prefetch.positionMs === positionMs
+      ? prefetch.result
+      : this.requestWindow(positionMs));
     if (id !== this.requestId) {
       return;
     }

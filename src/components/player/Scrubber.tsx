@@ -26,6 +26,8 @@ export interface ScrubberProps extends PropsWithChildren {
     startFraction: number;
     movedFraction: number;
   }): number;
+  /** Receives the time under a finger that has just landed. */
+  onPressIn?(positionMs: number): void;
   /** Receives null when the touch ends. */
   onPreview(positionMs: number | null): void;
   onSeek(positionMs: number): void;
@@ -39,6 +41,7 @@ export function Scrubber({
   positionMs,
   isRotated,
   getTouchTime,
+  onPressIn,
   onPreview,
   onSeek,
   children,
@@ -92,7 +95,9 @@ export function Scrubber({
           startFraction: event.nativeEvent.locationX / width.current,
           coordinate: getCoordinate(event),
         };
-        onPreview(getEventTime(event));
+        const timeMs = getEventTime(event);
+        onPressIn?.(timeMs);
+        onPreview(timeMs);
       }}
       onResponderMove={event => onPreview(getEventTime(event))}
       onResponderRelease={event => {

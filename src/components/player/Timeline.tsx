@@ -115,6 +115,7 @@ export function Timeline({
               {...scrubberProps}
               label={t('player.timeline')}
               stepMs={HOUR_MS}
+              onPressIn={playback.prefetchWindow}
               getTouchTime={touch =>
                 bounds.startMs +
                 (touch.startFraction + touch.movedFraction) * archiveMs
