@@ -1,4 +1,4 @@
-import { type ChargeType, toDecimalAmount } from '@domivo/domain';
+import { type ChargeType, DAY_MS, toDecimalAmount } from '@domivo/domain';
 import type {
   BillingProduct,
   LedgerEntry,
@@ -18,7 +18,7 @@ export interface BillingResource<Item extends { accountId: string }> {
 
 const BILL_API_PATH = '/tmf-api/customerBillManagement/v4';
 const OPEN_PERIOD = { startDateTime: '2020-01-01T00:00:00Z' };
-const BILLING_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const BILLING_PERIOD_MS = 30 * DAY_MS;
 
 function serializeMoney(
   amountMinorUnits: number,

@@ -45,7 +45,7 @@ export const TEST_CARDS: readonly TestCard[] = [
   },
 ];
 
-export function getCardDigits(cardNumber: string): string {
+function getCardDigits(cardNumber: string): string {
   return cardNumber.replace(/[\s-]/g, '');
 }
 

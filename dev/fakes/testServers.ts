@@ -67,13 +67,13 @@ export async function startStubServer(
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  function close(): Promise<void> {
+  function closeServer(): Promise<void> {
     return new Promise(resolve => {
       server.close(() => resolve());
       server.closeAllConnections();
     });
   }
 
-  onTestFinished(close);
-  return { url, requests, close };
+  onTestFinished(closeServer);
+  return { url, requests, close: closeServer };
 }

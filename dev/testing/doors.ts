@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Barrier, Intercom, Page, Pass } from '@domivo/domain';
+import {
+  type Barrier,
+  HOUR_MS,
+  type Intercom,
+  type Page,
+  type Pass,
+} from '@domivo/domain';
 import { expect } from 'vitest';
 import { getOnlyRow } from '../../server/src/database/connection';
 import { RELAY_CREDENTIALS } from '../fakes/FakeRelayServer';
@@ -50,5 +56,5 @@ export async function listOpenedDoorIds(
 }
 
 export function getInstantAfterHours(hourCount: number): string {
-  return new Date(Date.now() + hourCount * 3_600_000).toISOString();
+  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
 }

@@ -1,4 +1,4 @@
-import type { Page, Service } from '@domivo/domain';
+import type { DeletionRequest, Page, Service } from '@domivo/domain';
 import type { ApiClient, ApiResponse } from './apiClient';
 
 export const TICKET_BODY = {
@@ -34,4 +34,14 @@ export async function fileSuspension({
 
 export async function fileTicket({ api }: { api: ApiClient }): Promise<string> {
   return getCreatedId(await api.post('/tickets', TICKET_BODY));
+}
+
+/** Returns the id of the ticket. */
+export async function requestDeletion({
+  api,
+}: {
+  api: ApiClient;
+}): Promise<string> {
+  const { body } = await api.post('/profile/deletion-request', {});
+  return (body as DeletionRequest).ticketId;
 }

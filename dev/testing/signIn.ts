@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { OAUTH_REDIRECT_URI } from '@domivo/domain';
 import { expect } from 'vitest';
 import { type ApiClient, type ApiResponse, createApiClient } from './apiClient';
@@ -12,9 +12,7 @@ export function verifyCredentials(
   credentials: object,
 ): Promise<ApiResponse> {
   return api.post('/auth/verify', {
-    codeChallenge: createHash('sha256')
-      .update(CODE_VERIFIER)
-      .digest('base64url'),
+    codeChallenge: hash('sha256', CODE_VERIFIER, 'base64url'),
     redirectUri: OAUTH_REDIRECT_URI,
     ...credentials,
   });
@@ -44,4 +42,8 @@ export async function signIn(
     backend.apiUrl,
     (body as { access_token: string }).access_token,
   );
+}
+
+export function getWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
 }

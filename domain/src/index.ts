@@ -1,5 +1,6 @@
 export * from './appLinks';
 export * from './callRules';
+export * from './durations';
 export * from './features';
 export * from './input/amount';
 export * from './input/cameraLabel';

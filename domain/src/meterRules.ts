@@ -1,9 +1,10 @@
+import { DAY_MS } from './durations';
 import { METER_VALUE_SCALE } from './input/meterValue';
 import type { MeterKind } from './schemas/meters';
 
 export const CONSUMPTION_MONTH_COUNT = 12;
 
-const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
+const MONTH_MS = 30 * DAY_MS;
 
 /** In whole units; several times what a large household uses. */
 const MAX_EXPECTED_MONTHLY_CONSUMPTION: Record<MeterKind, number> = {

@@ -1,9 +1,10 @@
+import { DAY_MS } from './durations';
 import type { InputErrorCode } from './input/text';
 import type { Pass, PassValidity } from './schemas/passes';
 import type { FieldError } from './schemas/problems';
 
 export const MAX_ACTIVE_PASS_COUNT = 20;
-export const MAX_PASS_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+export const MAX_PASS_DURATION_MS = 30 * DAY_MS;
 export const PASS_CODE_LENGTH = 6;
 
 export type PassTerms = Pick<

@@ -7,6 +7,7 @@ import type { Downloads, Gallery } from './Downloads';
 import type { ImagePicker } from './ImagePicker';
 import type { Permissions } from './Permissions';
 import type { PushConnection, PushGateway } from './PushGateway';
+import type { SecureStorage } from './SecureStorage';
 import type { Share } from './Share';
 import type { VideoPlayer } from './VideoPlayer';
 import type { WebRtc } from './WebRtc';
@@ -32,13 +33,6 @@ export interface Browser {
   signIn(request: SignInRequest): Promise<TokenPair | null>;
   /** Resolves once the page at `url` has been opened. */
   openPaymentPage(url: string): Promise<void>;
-}
-
-/** Encrypted storage for secrets: the Keychain or the Keystore. */
-export interface SecureStorage {
-  getSecret(key: string): Promise<string | null>;
-  setSecret(key: string, value: string): Promise<void>;
-  removeSecret(key: string): Promise<void>;
 }
 
 /** Storage for the cache, drafts and settings. */

@@ -1,4 +1,4 @@
-import { homeSchema } from '@domivo/domain';
+import { homeSchema, HOUR_MS } from '@domivo/domain';
 import { AxiosError } from 'axios';
 import {
   failWithNetworkError,
@@ -11,8 +11,6 @@ import { OTHER_USER_ID, USER_ID } from '../../dev/testing/app/fixtures';
 import { createApiClient } from './apiClient';
 import { createHttpClient } from './httpClient';
 import { Session } from './Session';
-
-const HOUR_MS = 3_600_000;
 
 async function createContext(clockOffsetMs = 0) {
   jest.useFakeTimers();

@@ -6,7 +6,7 @@ import {
 import type { AxiosInstance } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 import { z } from 'zod';
-import type { SecureStorage } from '../platform/PlatformServices';
+import type { SecureStorage } from '../platform/SecureStorage';
 import { createApiError, toApiError } from './apiError';
 
 const STORAGE_KEY = 'session';

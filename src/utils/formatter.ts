@@ -4,9 +4,10 @@ import {
   getCurrencySign,
   type Language,
   METER_VALUE_SCALE,
+  MINUTE_MS,
   toDecimalAmount,
 } from '@domivo/domain';
-import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
+import { type ContractZone, createOffsetResolver } from './timeZone';
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 const MINUS_SIGN = '\u2212';

@@ -1,6 +1,6 @@
-import type { Contract } from '@domivo/domain';
+import { type Contract, MINUTE_MS } from '@domivo/domain';
 
-export const MINUTE_MS = 60_000;
+export { MINUTE_MS };
 
 export type ContractZone = Pick<Contract, 'timeZone' | 'utcOffsetMinutes'>;
 

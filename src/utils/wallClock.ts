@@ -1,7 +1,6 @@
 // A wall-clock time is YYYY-MM-DDTHH:mm, without a zone.
-import { type ContractZone, createOffsetResolver, MINUTE_MS } from './timeZone';
-
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '@domivo/domain';
+import { type ContractZone, createOffsetResolver } from './timeZone';
 
 export interface WallClockConverter {
   /** Takes an ISO 8601 instant or Unix milliseconds, and drops the seconds. */

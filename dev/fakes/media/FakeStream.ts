@@ -1,8 +1,7 @@
-import { intersectRanges, type TimeRange } from '@domivo/domain';
+import { intersectRanges, MINUTE_MS, type TimeRange } from '@domivo/domain';
 import { CAMERA_SCENES, type Scene, SCENES } from './loopFormat';
 import { getLiveRange } from './playlists';
 
-const MINUTE_MS = 60_000;
 /** A camera's backdated archive has a gap from 04:05 to 04:15 UTC, and so every six hours. */
 const GAP_INTERVAL_MS = 360 * MINUTE_MS;
 const GAP_END_OFFSET_MS = 255 * MINUTE_MS;

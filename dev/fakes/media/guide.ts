@@ -1,7 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@domivo/domain';
 import { LINEUP, type Show } from './lineup';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const GUIDE_RADIUS_MS = 5 * DAY_MS;
 
 export function formatXmltvTime(timeMs: number): string {

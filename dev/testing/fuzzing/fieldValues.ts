@@ -43,7 +43,7 @@ const NAMED_VALUES: Record<string, string[] | undefined> = {
   cursor: ['0_0', `${'9'.repeat(14)}_${'9'.repeat(18)}`],
 };
 
-export function listAlternatives(schema: FieldSchema): FieldSchema[] {
+function listAlternatives(schema: FieldSchema): FieldSchema[] {
   return (schema.anyOf ?? schema.oneOf)?.flatMap(listAlternatives) ?? [schema];
 }
 

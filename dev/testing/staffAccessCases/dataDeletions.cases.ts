@@ -1,15 +1,9 @@
-import type { DeletionRequest } from '@domivo/domain';
-import type { TestSubscriber } from '../testBackend';
+import { requestDeletion } from '../requests';
 import {
   createActionCases,
   createReadCases,
   type StaffAccessCases,
 } from './StaffAccessCase';
-
-async function requestDeletion({ api }: TestSubscriber): Promise<string> {
-  const { body } = await api.post('/profile/deletion-request', {});
-  return (body as DeletionRequest).ticketId;
-}
 
 export const staffAccessCases: StaffAccessCases = {
   ...createReadCases('data-deletions', ['agent'], requestDeletion),

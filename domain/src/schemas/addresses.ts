@@ -84,8 +84,6 @@ export const flatRecordSchema = buildingPartSchema.extend({
 
 export const flatAssignmentSchema = z.object({ flatId: idSchema.nullable() });
 
-export type PassLimitScope = (typeof PASS_LIMIT_SCOPES)[number];
-export type ComplexRecord = z.output<typeof complexRecordSchema>;
 export type BuildingRecord = z.output<typeof buildingRecordSchema>;
 export type EntranceRecord = z.output<typeof entranceRecordSchema>;
 export type FlatRecord = z.output<typeof flatRecordSchema>;

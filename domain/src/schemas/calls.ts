@@ -73,6 +73,5 @@ export const sipCredentialsSchema = z.object({
 export type IntercomCall = z.output<typeof intercomCallSchema>;
 export type IceServer = z.output<typeof iceServerSchema>;
 export type CallDetail = z.output<typeof callDetailSchema>;
-export type SessionDescription = z.output<typeof sessionDescriptionSchema>;
 export type CallForwarding = z.output<typeof callForwardingSchema>;
 export type SipCredentials = z.output<typeof sipCredentialsSchema>;

@@ -85,7 +85,6 @@ export const noticeQuerySchema = contractScopeSchema.extend(
 
 export type Registration = z.output<typeof registrationSchema>;
 export type ManagementRequest = z.output<typeof managementRequestSchema>;
-export type ManagementContact = z.output<typeof managementContactSchema>;
 export type ResidentComplex = z.output<typeof residentComplexSchema>;
 export type ComplexState = z.output<typeof complexStateSchema>;
 export type Notice = z.output<typeof noticeSchema>;

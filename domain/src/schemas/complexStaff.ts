@@ -108,6 +108,5 @@ export const readingExportQuerySchema = z.object({
 });
 
 export type MembershipRecord = z.output<typeof membershipRecordSchema>;
-export type FlatCodeRecord = z.output<typeof flatCodeRecordSchema>;
 export type IssuedFlatCode = z.output<typeof issuedFlatCodeSchema>;
 export type MeterRecord = z.output<typeof meterRecordSchema>;

@@ -111,8 +111,6 @@ export const plateEventResultSchema = z.object({
 });
 
 export type DeviceInput = z.output<typeof deviceInputSchema>;
-export type IntercomRecord = z.output<typeof intercomRecordSchema>;
-export type BarrierRecord = z.output<typeof barrierRecordSchema>;
 export type PlateCameraRecord = z.output<typeof plateCameraRecordSchema>;
 export type PlateCameraUrl = z.output<typeof plateCameraUrlSchema>;
 export type PlateEventOutcome = (typeof PLATE_EVENT_OUTCOMES)[number];

@@ -49,5 +49,4 @@ export type Barrier = z.output<typeof barrierSchema>;
 export type DoorCommandResult = z.output<typeof doorCommandResultSchema>;
 export type DoorResult = DoorCommandResult['result'];
 export type DoorKind = (typeof DOOR_KINDS)[number];
-export type DoorCommandSource = (typeof DOOR_COMMAND_SOURCES)[number];
 export type DeviceModel = (typeof DEVICE_MODELS)[number];

@@ -61,6 +61,5 @@ export const helpSchema = z.object({
 });
 
 export type FaqEntry = z.output<typeof faqEntrySchema>;
-export type SupportContact = z.output<typeof supportContactSchema>;
 export type PrivacyPolicy = z.output<typeof privacyPolicySchema>;
 export type Help = z.output<typeof helpSchema>;

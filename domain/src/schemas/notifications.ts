@@ -78,6 +78,5 @@ export const deviceRegistrationSchema = z.object({
 export type Notification = z.output<typeof notificationSchema>;
 export type NotificationKind = Notification['kind'];
 export type InboxQuery = z.output<typeof inboxQuerySchema>;
-export type InboxSummary = z.output<typeof inboxSummarySchema>;
 export type NotificationSettings = z.output<typeof notificationSettingsSchema>;
 export type NotificationTopic = keyof NotificationSettings;

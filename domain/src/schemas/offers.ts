@@ -77,5 +77,4 @@ export const offerParticipantSchema = z.object({
 
 export type Offer = z.output<typeof offerSchema>;
 export type FeaturedOffer = z.output<typeof featuredOfferSchema>;
-export type OfferInput = z.output<typeof offerInputSchema>;
 export type StaffOffer = z.output<typeof staffOfferSchema>;

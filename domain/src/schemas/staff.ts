@@ -91,6 +91,4 @@ export const auditEntrySchema = z.object({
 export type StaffSignIn = z.output<typeof staffSignInSchema>;
 export type StaffIdentity = z.output<typeof staffIdentitySchema>;
 export type StaffSession = z.output<typeof staffSessionSchema>;
-export type StaffAccount = z.output<typeof staffAccountSchema>;
-export type StaffAccountCreation = z.output<typeof staffAccountCreationSchema>;
 export type AuditEntry = z.output<typeof auditEntrySchema>;

@@ -19,7 +19,7 @@ export function createNetworkNamespace() {
   const name = `domivo${process.pid}`;
   const subnet = `198.19.${randomInt(256)}`;
   const [hostAddress, address] = [`${subnet}.1`, `${subnet}.2`];
-  const remove = () => runIpCommand(`netns delete ${name}`);
+  const deleteNamespace = () => runIpCommand(`netns delete ${name}`);
 
   runIpCommand(`netns add ${name}`);
   try {
@@ -34,10 +34,10 @@ export function createNetworkNamespace() {
       `-netns ${name} link set lo up`,
     ].forEach(runIpCommand);
   } catch (error) {
-    remove();
+    deleteNamespace();
     throw error;
   }
-  return { name, address, hostAddress, remove };
+  return { name, address, hostAddress, remove: deleteNamespace };
 }
 
 /** Makes the database at `databaseUrl` reachable on `hostAddress`. */

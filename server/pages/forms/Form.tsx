@@ -18,7 +18,7 @@ export function Form<FieldName extends string>({
   children,
   ...submissionOptions
 }: FormProps<FieldName>): VNode {
-  const { isPending, failure, submit } = useSubmission(submissionOptions);
+  const { isPending, failure, submitForm } = useSubmission(submissionOptions);
 
   return (
     <form
@@ -27,7 +27,7 @@ export function Form<FieldName extends string>({
       noValidate
       onSubmit={event => {
         event.preventDefault();
-        void submit();
+        void submitForm();
       }}
     >
       {children}

@@ -13,7 +13,7 @@ interface Submission {
   isPending: boolean;
   /** The last failure, unless it is shown beside a field. */
   failure: RequestFailure | undefined;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 type FieldErrors = Partial<Record<string, FieldErrorCode>>;
@@ -50,7 +50,7 @@ export function useSubmission<FieldName extends string>({
   // A second submit event can arrive before `isPending` is rendered.
   const isPendingRef = useRef(false);
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
@@ -82,5 +82,5 @@ export function useSubmission<FieldName extends string>({
     }
   }
 
-  return { isPending, failure, submit };
+  return { isPending, failure, submitForm };
 }

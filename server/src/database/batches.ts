@@ -3,18 +3,18 @@ export const BATCH_SIZE = 1_000;
 const SMALLEST_UUID = '00000000-0000-0000-0000-000000000000';
 
 /**
- * Yields ids in batches, in constant memory. `selectBatch` returns the first
- * BATCH_SIZE rows whose id is greater than `lastId`, ordered by id.
+ * Yields rows in batches, in constant memory. `selectBatch` returns the first
+ * BATCH_SIZE rows whose contractId is greater than `lastId`, in that order.
  */
-export async function* listIdBatches(
-  selectBatch: (lastId: string) => Promise<{ id: string }[]>,
-): AsyncGenerator<string[]> {
+export async function* listContractBatches<Row extends { contractId: string }>(
+  selectBatch: (lastId: string) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
   let lastId: string | undefined = SMALLEST_UUID;
   while (lastId) {
-    const ids: string[] = (await selectBatch(lastId)).map(row => row.id);
-    if (ids.length > 0) {
-      yield ids;
+    const rows: Row[] = await selectBatch(lastId);
+    if (rows.length > 0) {
+      yield rows;
     }
-    lastId = ids[BATCH_SIZE - 1];
+    lastId = rows[BATCH_SIZE - 1]?.contractId;
   }
 }

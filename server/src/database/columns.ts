@@ -27,3 +27,8 @@ export function addSecondsToNow(seconds: number): SQL {
 export function selectIsoInstant(instant: SQLWrapper): SQL<string> {
   return sql`${instant}`.mapWith(value => new Date(value).toISOString());
 }
+
+/** The current offset of the zone `zoneName`. */
+export function selectUtcOffsetMinutes(zoneName: SQLWrapper): SQL<number> {
+  return sql`date_part('epoch', now() at time zone ${zoneName} - now() at time zone 'UTC')::int / 60`;
+}

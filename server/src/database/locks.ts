@@ -1,5 +1,7 @@
 // Advisory locks that every server process shares. A crash releases them.
+import { sql } from 'drizzle-orm';
 import type pg from 'pg';
+import type { Transaction } from './connection';
 
 type Operation = () => Promise<void>;
 
@@ -39,4 +41,14 @@ export function runUnlessLocked(
 ): Promise<void> {
   const lockQuery = 'select where pg_try_advisory_lock(hashtext($1))';
   return runWithLockQuery(pool, lockQuery, lockName, operation);
+}
+
+/** Waits for the lock `lockName`, and holds it until `transaction` ends. */
+export async function acquireTransactionLock(
+  transaction: Transaction,
+  lockName: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext(${lockName}))`,
+  );
 }

@@ -1,6 +1,6 @@
 import type { HttpApp } from './app';
 
-const SWEEP_INTERVAL_MS = 500;
+const CLOSE_INTERVAL_MS = 500;
 
 /**
  * Lets `app.close` resolve soon after the last response. It would wait 72 s for a
@@ -11,7 +11,7 @@ export function enableConnectionDraining(app: HttpApp): void {
     const timer = setInterval(() => {
       app.server.closeIdleConnections();
       app.websocketServer.clients.forEach(socket => socket.terminate());
-    }, SWEEP_INTERVAL_MS).unref();
+    }, CLOSE_INTERVAL_MS).unref();
     app.server.once('close', () => clearInterval(timer));
   });
 }

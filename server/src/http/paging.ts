@@ -34,17 +34,28 @@ export function getPageParameters({
   return { cursorTime, cursorId, rowLimit };
 }
 
-/** Builds a page of `limit` items from the at most `rowLimit` queried ones. */
+/** Builds a page from at most `limit + 1` rows; the extra one means a next page. */
+export function slicePage<Row>(
+  rows: Row[],
+  limit: number,
+  getCursor: (lastRow: Row) => string,
+): Page<Row> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow ? getCursor(lastRow) : null,
+  };
+}
+
+/** As slicePage, with the cursor that getPageParameters reads. */
 export function createPage<Item extends { id: string }>(
   items: Item[],
   limit: number,
   getTime: (item: Item) => string,
 ): Page<Item> {
-  const lastItem = items.length > limit ? items[limit - 1] : undefined;
-  return {
-    items: items.slice(0, limit),
-    nextCursor: lastItem
-      ? `${Date.parse(getTime(lastItem))}_${lastItem.id}`
-      : null,
-  };
+  return slicePage(
+    items,
+    limit,
+    item => `${Date.parse(getTime(item))}_${item.id}`,
+  );
 }

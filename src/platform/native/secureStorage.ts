@@ -5,7 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { SecureStorage } from '../PlatformServices';
+import type { SecureStorage } from '../SecureStorage';
 
 /** The library holds one password per service, so each key is a service. */
 export function createSecureStorage(): SecureStorage {

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 /** A key is "<directory>/<name>.<extension>", as in "clips/<uuid>.mp4". */
-export const FILE_KEY_PATTERN = /^[a-z]+\/[\w-]+\.[a-z\d]+$/;
+const FILE_KEY_PATTERN = /^[a-z]+\/[\w-]+\.[a-z\d]+$/;
 
 export function assertFileKey(key: string): void {
   if (!FILE_KEY_PATTERN.test(key)) {

@@ -1,10 +1,10 @@
 import type { ContractRole } from '@domivo/domain';
-import { and, eq, sql } from 'drizzle-orm';
-import { batchCalls } from '../../database/batchedCalls';
+import { and, eq } from 'drizzle-orm';
+import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
 import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
-import { matchLiveSession } from '../sessions/service';
+import { IS_SESSION_LIVE } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
 
 export interface ContractAccess {
@@ -32,9 +32,9 @@ function batchBySession<Row extends { sessionId: string }>(query: {
 }
 
 export function prepareAccessQueries(database: Database): AccessQueries {
-  // The subquery hides the array's length, so PostgreSQL reuses one plan.
-  const isLive = matchLiveSession(
-    sql`any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`,
+  const isLive = and(
+    matchAnyId(authSessions.id, 'sessionIds'),
+    IS_SESSION_LIVE,
   );
   const loadSessionRows = batchBySession(
     database

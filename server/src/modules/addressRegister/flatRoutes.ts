@@ -8,11 +8,14 @@ import {
   idSchema,
   parseFlatNumber,
 } from '@domivo/domain';
-import { eq, like, type SQL, sql } from 'drizzle-orm';
+import { eq, like, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { HttpApp } from '../../http/app';
-import { createFieldProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
+import {
+  getEntranceBuildingId,
+  selectLeadingNumber,
+} from '../addresses/queries';
 import { buildings, complexes, entrances, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
@@ -39,8 +42,7 @@ const ENTRANCE_PARENT_FIELDS = {
 
 /** Orders by building, then by `label` with 9 before 10. */
 function listSortKeys(label: PgColumn): (SQL | PgColumn)[] {
-  const leadingNumber = sql`coalesce(substring(${label} from '^[0-9]+')::numeric, 0)`;
-  return [complexes.name, buildings.address, leadingNumber, label];
+  return [complexes.name, buildings.address, selectLeadingNumber(label), label];
 }
 
 /** A flat number alone matches the start of numbers, and no building's address. */
@@ -114,17 +116,12 @@ export function registerFlatRoutes(app: HttpApp, context: ServerContext): void {
     updateSchema: flatInputSchema,
     isDeletable: true,
     async getValues(body, { transaction, previous }) {
-      const [entrance] = await transaction
-        .select()
-        .from(entrances)
-        .where(eq(entrances.id, body.entranceId));
-      if (!entrance) {
-        throw createFieldProblem([
-          { field: 'entranceId', code: 'invalid_value' },
-        ]);
-      }
+      const buildingId = await getEntranceBuildingId(
+        transaction,
+        body.entranceId,
+      );
       // A flat keeps its building, so flats_entrance_fk refuses a move out of it.
-      return { ...body, buildingId: (previous ?? entrance).buildingId };
+      return { ...body, buildingId: previous?.buildingId ?? buildingId };
     },
     async onChange({ transaction, previous, current }) {
       if (previous && current) {

@@ -1,8 +1,34 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
-import { buildings } from './tables';
+import type { Executor } from '../../database/connection';
+import { createFieldProblem } from '../../http/problems';
+import { buildings, entrances } from './tables';
 
 /** The zone of the query's `buildings` row; the operator's if the row is null. */
 export function selectBuildingTimeZone(config: Config): SQL<string> {
   return sql`coalesce(${buildings.timeZone}, ${config.OPERATOR_TIME_ZONE})`;
+}
+
+export function selectBuildingComplexId(buildingId: SQLWrapper): SQL<string> {
+  return sql`(select ${buildings.complexId} from ${buildings} where ${eq(buildings.id, buildingId)})`;
+}
+
+/** A sort key of a flat's or an entrance's `label` that puts 9 before 10. */
+export function selectLeadingNumber(label: SQLWrapper): SQL {
+  return sql`coalesce(substring(${label} from '^[0-9]+')::numeric, 0)`;
+}
+
+/** Throws a field problem of `entranceId` unless the entrance exists. */
+export async function getEntranceBuildingId(
+  executor: Executor,
+  entranceId: string,
+): Promise<string> {
+  const [entrance] = await executor
+    .select()
+    .from(entrances)
+    .where(eq(entrances.id, entranceId));
+  if (!entrance) {
+    throw createFieldProblem([{ field: 'entranceId', code: 'invalid_value' }]);
+  }
+  return entrance.buildingId;
 }

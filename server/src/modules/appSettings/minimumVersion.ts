@@ -11,7 +11,7 @@ import { createAppSettingsCache } from './queries';
 /**
  * Refuses every request of an app below the minimum version, so that the app
  * needs to understand only this refusal. /auth is exempt, which keeps the
- * session alive across the update.
+ * session valid across the update.
  */
 export function enforceMinimumVersion(
   app: HttpApp,

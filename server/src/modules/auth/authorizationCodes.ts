@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { TokenPair } from '@domivo/domain';
 import { and, eq, gt } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
@@ -22,7 +22,7 @@ interface CodeExchange {
 }
 
 function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+  return hash('sha256', text, 'base64url');
 }
 
 export async function issueAuthorizationCode(

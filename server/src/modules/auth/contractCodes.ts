@@ -1,5 +1,5 @@
 // Codes that prove control of the phone that billing holds for a contract.
-import type { Language } from '@domivo/domain';
+import { DAY_SECONDS, type Language } from '@domivo/domain';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
@@ -9,7 +9,6 @@ import { findOpenContract } from '../contracts/queries';
 import {
   type AttemptLimit,
   consumeAttempt,
-  SECONDS_PER_DAY,
 } from '../verification/attemptLimits';
 import {
   type CodeScope,
@@ -28,7 +27,7 @@ interface ContractCodeDelivery {
 const CONTRACT_DAILY_LIMIT: AttemptLimit = {
   name: 'codes_per_contract',
   maxAttempts: 10,
-  windowSeconds: SECONDS_PER_DAY,
+  windowSeconds: DAY_SECONDS,
 };
 
 export const contractCodeJob = defineJob<ContractCodeDelivery>(

@@ -1,4 +1,8 @@
-import type { Language, LinkConfirmation } from '@domivo/domain';
+import {
+  DAY_SECONDS,
+  type Language,
+  type LinkConfirmation,
+} from '@domivo/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -8,7 +12,6 @@ import { users } from '../users/tables';
 import {
   type AttemptLimit,
   runWithinLimit,
-  SECONDS_PER_DAY,
 } from '../verification/attemptLimits';
 import type { CodeScope } from '../verification/codes';
 import { redeemContractCode, requestContractCode } from './contractCodes';
@@ -16,7 +19,7 @@ import { redeemContractCode, requestContractCode } from './contractCodes';
 const USER_DAILY_LIMIT: AttemptLimit = {
   name: 'link_codes_per_user',
   maxAttempts: 20,
-  windowSeconds: SECONDS_PER_DAY,
+  windowSeconds: DAY_SECONDS,
 };
 
 /** A contract linked to a password user would open with another's password. */

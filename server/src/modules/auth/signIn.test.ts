@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   exchangeCode,
+  getWrongCode,
   signIn,
   verifyCredentials,
 } from '../../../../dev/testing/signIn';
@@ -17,7 +18,6 @@ beforeEach(() => backend.runSql('delete from attempt_counters').then(() => {}));
 
 const requestCode = (phone, headers) =>
   api.post('/auth/code', { phone }, headers);
-const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 const advanceCounters = interval =>
   backend.runSql(
     'update attempt_counters set expires_at = expires_at - $1::interval',

@@ -1,5 +1,4 @@
 import type { Language } from '@domivo/domain';
-import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { runTransaction } from '../../database/connection';
@@ -15,6 +14,7 @@ import {
   sendCode,
   throttleResend,
 } from '../verification/codes';
+import { verifyPassword } from '../verification/passwords';
 import { parseSmsPhone } from '../verification/phones';
 import {
   type AuthorizationRequest,
@@ -72,15 +72,11 @@ export async function signInWithPassword(
     .where(
       eq(contractPasswords.contractId, selectOpenContractId(contractNumber)),
     );
-  if (!credential) {
-    // Hashing takes as long as verifying, which hides that there is no contract.
-    await hash(password);
+  const isMatch = await verifyPassword(credential?.passwordHash, password);
+  if (!credential || !isMatch) {
     throw createCredentialsProblem();
   }
   const { contractId, passwordHash } = credential;
-  if (!(await verify(passwordHash, password))) {
-    throw createCredentialsProblem();
-  }
   await resetAttempts(context, PASSWORD_ATTEMPT_LIMIT, contractNumber);
   await refreshContract(context, contractId);
 

@@ -1,5 +1,6 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { and, eq, gt, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
-import { BATCH_SIZE, listIdBatches } from '../../database/batches';
+import { BATCH_SIZE, listContractBatches } from '../../database/batches';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
   type Executor,
@@ -21,9 +22,9 @@ import { publishAutopayUpdate } from './cards';
 import { type AttemptOutcome, getAttemptTitle } from './messages';
 import { autopays } from './tables';
 
-const ATTEMPT_INTERVAL_SECONDS = 24 * 60 * 60;
-/** A payment that is pending for longer no longer holds autopay back. */
-const MAX_PENDING_SECONDS = 3 * 24 * 60 * 60;
+const ATTEMPT_INTERVAL_SECONDS = DAY_SECONDS;
+/** A payment that is pending for longer no longer delays autopay. */
+const MAX_PENDING_SECONDS = 3 * DAY_SECONDS;
 
 interface ContractReference {
   contractId: string;
@@ -77,20 +78,16 @@ export async function enqueueAttemptIfDue(
 export async function enqueueDueAttempts({
   database,
 }: ServerContext): Promise<void> {
-  const batches = listIdBatches(lastId =>
+  const batches = listContractBatches(lastId =>
     database
-      .select({ id: autopays.contractId })
+      .select({ contractId: autopays.contractId })
       .from(autopays)
       .where(and(IS_DUE, gt(autopays.contractId, lastId)))
       .orderBy(autopays.contractId)
       .limit(BATCH_SIZE),
   );
-  for await (const contractIds of batches) {
-    await enqueueJobs(
-      database,
-      attemptAutopayJob,
-      contractIds.map(contractId => ({ contractId })),
-    );
+  for await (const dueAutopays of batches) {
+    await enqueueJobs(database, attemptAutopayJob, dueAutopays);
   }
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { attemptIntegration } from '../../integrations/attempt';
@@ -28,7 +29,7 @@ import { contractSynchronizedHook } from './hooks';
 import { charges } from './tables';
 
 /** Billing backdates and corrects entries until it closes their month. */
-const LEDGER_LOOKBACK_MS = 45 * 24 * 60 * 60 * 1000;
+const LEDGER_LOOKBACK_MS = 45 * DAY_MS;
 
 /** The balance before the cached charges. It is constant while they are complete. */
 export const OPENING_BALANCE = sql`${contracts.balance} + (

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@domivo/domain';
 import { and, gt, gte, inArray, max, ne } from 'drizzle-orm';
-import { BATCH_SIZE, listIdBatches } from '../../database/batches';
+import { BATCH_SIZE, listContractBatches } from '../../database/batches';
 import {
   type Database,
   getOnlyRow,
@@ -22,7 +23,6 @@ import {
 } from './contractSynchronization';
 import { billingSynchronizations } from './tables';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INITIAL_HISTORY_MS = 400 * DAY_MS;
 const OVERLAP_MS = DAY_MS;
 
@@ -35,9 +35,9 @@ async function verifyChangedLedgers(
   database: Database,
   changedSince: Date,
 ): Promise<void> {
-  const batches = listIdBatches(lastId =>
+  const batches = listContractBatches(lastId =>
     database
-      .select({ id: contracts.id })
+      .select({ contractId: contracts.id })
       .from(contracts)
       .where(
         and(
@@ -48,7 +48,8 @@ async function verifyChangedLedgers(
       .orderBy(contracts.id)
       .limit(BATCH_SIZE),
   );
-  for await (const contractIds of batches) {
+  for await (const rows of batches) {
+    const contractIds = rows.map(row => row.contractId);
     const inconsistentContracts = await database
       .select({ contractId: contracts.id })
       .from(contracts)

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { describe, expect, test, vi } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { synchronizeContract } from './contractSynchronization';
@@ -166,7 +167,7 @@ describe('every contract', () => {
 
     store.removeEntry(accountId, cancelledEntry.entryId);
     postCharge(accountId, 500_00, {
-      postedAt: new Date(Date.now() - 5 * 86_400_000),
+      postedAt: new Date(Date.now() - 5 * DAY_MS),
     });
     await synchronizeAllContracts(context);
 

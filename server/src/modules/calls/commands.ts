@@ -1,8 +1,9 @@
 // The caller has checked that the principal is a recipient of the call.
-import { and, gt, inArray, notInArray } from 'drizzle-orm';
+import { and, inArray, notInArray } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
+import { IS_SESSION_LIVE } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
 import type { Principal } from '../sessions/tokens';
 import { listCallRecipients, publishCallUpdate } from './recipients';
@@ -58,7 +59,7 @@ export async function declineCall(
         recipients.map(recipient => recipient.userId),
       ),
       notInArray(authSessions.userId, declinedUserIds),
-      gt(authSessions.expiresAt, NOW),
+      IS_SESSION_LIVE,
     ),
   );
   if (ringingSessionCount === 0) {

@@ -1,18 +1,16 @@
 import { type CallForwarding, FORWARDING_DELAY_MS } from '@domivo/domain';
-import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { type Executor, getOnlyRow } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
 import type { ContractUser } from '../contracts/links';
+import { VERIFIED_PHONE } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
 import { users } from '../users/tables';
 import { callForwardings, type CallRecord, contractCalls } from './tables';
 
 /** Each phone takes one channel of the trunk. */
 const MAX_FORWARDING_PHONES = 5;
-
-/** Only a verified number: the sign-in phone, or billing's for a password user. */
-const VERIFIED_PHONE = sql<string>`coalesce(${users.phone}, ${contracts.phone})`;
 
 function matchForwarding({
   userId,
@@ -83,5 +81,5 @@ export async function listForwardingPhones(
     .innerJoin(users, eq(users.id, callForwardings.userId))
     .where(and(eq(contractCalls.callId, callId), isNotNull(VERIFIED_PHONE)))
     .limit(MAX_FORWARDING_PHONES);
-  return rows.map(row => row.phone);
+  return rows.flatMap(row => row.phone ?? []);
 }

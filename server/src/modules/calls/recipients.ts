@@ -1,7 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
-import { type ContractUser, listPermittedUsers } from '../contracts/links';
-import { publishMessages } from '../events/channel';
+import {
+  type ContractUser,
+  listPermittedUsers,
+  publishToRecipients,
+} from '../contracts/links';
 import { contractCalls } from './tables';
 
 export async function listCallRecipients(
@@ -24,11 +27,8 @@ export async function publishCallUpdate(
   callId: string,
 ): Promise<void> {
   const recipients = await listCallRecipients(transaction, callId);
-  await publishMessages(
-    transaction,
-    recipients.map(({ userId, contractId }) => ({
-      userId,
-      event: { type: 'call.updated', contractId, callId },
-    })),
-  );
+  await publishToRecipients(transaction, recipients, {
+    type: 'call.updated',
+    callId,
+  });
 }

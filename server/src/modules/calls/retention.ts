@@ -1,9 +1,9 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { inArray, lt } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
 import type { AccountChanges } from '../billing/hooks';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { calls, contractCalls } from './tables';
 
 const RETENTION_DAYS = 180;
@@ -13,9 +13,7 @@ export async function deleteOldCalls({
 }: ServerContext): Promise<void> {
   await database
     .delete(calls)
-    .where(
-      lt(calls.startedAt, addSecondsToNow(-RETENTION_DAYS * SECONDS_PER_DAY)),
-    );
+    .where(lt(calls.startedAt, addSecondsToNow(-RETENTION_DAYS * DAY_SECONDS)));
 }
 
 /** Billing can reopen a closed account for the next resident. */

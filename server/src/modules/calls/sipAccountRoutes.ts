@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { sipAccountRecordSchema, sipCredentialsSchema } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
@@ -45,9 +45,7 @@ export function registerSipAccountRoutes(
     async apply(transaction, { record }) {
       const username = randomBytes(USERNAME_BYTES).toString('hex');
       const password = randomBytes(PASSWORD_BYTES).toString('base64url');
-      const ha1 = createHash('md5')
-        .update(`${username}:${SIP_REALM}:${password}`)
-        .digest('hex');
+      const ha1 = hash('md5', `${username}:${SIP_REALM}:${password}`);
       const values = { username, ha1, issuedAt: NOW };
       await transaction
         .insert(sipAccounts)

@@ -5,8 +5,7 @@ import {
   type Transaction,
 } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
-import { listPermittedUsers } from '../contracts/links';
-import { publishMessages } from '../events/channel';
+import { listPermittedUsers, publishToRecipients } from '../contracts/links';
 import { deleteClips } from './clipDeletion';
 import { enqueueStreamSynchronization } from './streams';
 import { clips, cameraDevices, cameras } from './tables';
@@ -23,13 +22,7 @@ export async function publishCameraChanges(
 ): Promise<void> {
   const contractIds = changedCameras.flatMap(row => row.contractId ?? []);
   const recipients = await listPermittedUsers(executor, contractIds, 'cameras');
-  await publishMessages(
-    executor,
-    recipients.map(({ userId, contractId }) => ({
-      userId,
-      event: { type: 'cameras.updated', contractId },
-    })),
-  );
+  await publishToRecipients(executor, recipients, { type: 'cameras.updated' });
 }
 
 /** Starts a new stream for the locked `device`, and returns the camera's id. */

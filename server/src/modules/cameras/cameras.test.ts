@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { waitForJobs } from '../../../../dev/jobQueue';
 import {
@@ -20,7 +21,6 @@ const backend = await startTestBackend();
 const { database } = backend.context;
 const admin = (await backend.createStaff('admin')).api;
 
-const DAY_MS = 86_400_000;
 const name = 'Porch';
 
 async function listNames({ api }) {

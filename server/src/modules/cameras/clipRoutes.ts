@@ -4,6 +4,7 @@ import {
   type ClipRequest,
   clipRequestSchema,
   clipSchema,
+  DAY_SECONDS,
   getClipRange,
   idParamsSchema,
 } from '@domivo/domain';
@@ -15,20 +16,20 @@ import {
   runTransaction,
   type Transaction,
 } from '../../database/connection';
+import { acquireTransactionLock } from '../../database/locks';
 import type { HttpApp } from '../../http/app';
 import { ProblemError, requireFound } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { createSignedFileUrl } from '../files/signedUrls';
 import { assertServiceActive } from '../media/entitlement';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { getClipFileKey } from './clipDeletion';
 import { exportClipJob, getFootage, IS_CLIP_QUEUED } from './clipExport';
 import type { CameraQueries } from './queries';
 import { getCameraArchive } from './streams';
 import { clips } from './tables';
 
-const CLIP_TTL_SECONDS = SECONDS_PER_DAY;
+const CLIP_TTL_SECONDS = DAY_SECONDS;
 const MAX_QUEUED_CLIPS = 100;
 const MAX_QUEUED_CLIPS_PER_USER = 5;
 const MAX_CLIPS_PER_USER = 30;
@@ -94,9 +95,7 @@ async function requestClip(
   const to = new Date(request.to);
   return runTransaction(context.database, async transaction => {
     // Without the lock, concurrent requests would all pass the limits.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtext('clip_queue'))`,
-    );
+    await acquireTransactionLock(transaction, 'clip_queue');
     const [existingClip] = await transaction
       .select(CLIP_COLUMNS)
       .from(clips)

@@ -1,5 +1,5 @@
-// What a subscriber does with the household's list of cameras.
-import type { CameraRequest } from '@domivo/domain';
+// A subscriber's changes to the household's list of cameras.
+import { type CameraRequest, HOUR_SECONDS } from '@domivo/domain';
 import { and, eq } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/connection';
 import { ProblemError, requireFound } from '../../http/problems';
@@ -17,7 +17,7 @@ import { cameraDevices, cameraFavourites, cameras } from './tables';
 const CLAIM_ATTEMPT_LIMIT: AttemptLimit = {
   name: 'camera_claims',
   maxAttempts: 10,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 /** Returns undefined unless the operator has assigned the camera to the contract. */

@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { defineJob, enqueueJobs, type Job } from '../../jobs/definitions';
@@ -8,7 +9,6 @@ import {
   listLostStreams,
   requireMediaServer,
 } from '../media/streams';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { createSourceUrlCipher } from './secrets';
 import { cameraDevices, cameras } from './tables';
 
@@ -34,7 +34,7 @@ export function getCameraArchive(camera: {
 }): StreamArchive {
   return {
     streamName: getStreamName(camera.id),
-    retentionSeconds: camera.retentionDays * SECONDS_PER_DAY,
+    retentionSeconds: camera.retentionDays * DAY_SECONDS,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Language, LocalizedText } from '@domivo/domain';
 import { and, eq, gt, not, sql } from 'drizzle-orm';
-import { BATCH_SIZE } from '../../database/batches';
+import { BATCH_SIZE, listContractBatches } from '../../database/batches';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { LOCALES } from '../../formatting';
 import type { ServerContext } from '../../ServerContext';
@@ -37,7 +37,7 @@ function getReminderTitle(chargeDate: string): LocalizedText {
 function listDueReminders(
   { database, config }: ServerContext,
   now: Date,
-  lastContractId: string | undefined,
+  lastContractId: string,
 ): Promise<Reminder[]> {
   const zoneName = selectBuildingTimeZone(config);
   const localTime = sql`(${now}::timestamptz at time zone ${zoneName})`;
@@ -50,7 +50,7 @@ function listDueReminders(
     .leftJoin(chargeReminders, eq(chargeReminders.contractId, contracts.id))
     .where(
       and(
-        lastContractId ? gt(contracts.id, lastContractId) : undefined,
+        gt(contracts.id, lastContractId),
         not(contracts.isClosed),
         gt(contracts.nextChargeAt, now),
         gt(contracts.monthlyFee, 0),
@@ -108,9 +108,10 @@ export async function sendChargeReminders(
   context: ServerContext,
   now: Date,
 ): Promise<void> {
-  let lastContractId: string | undefined;
-  do {
-    const reminders = await listDueReminders(context, now, lastContractId);
+  const batches = listContractBatches(lastId =>
+    listDueReminders(context, now, lastId),
+  );
+  for await (const reminders of batches) {
     for (const chargeDate of new Set(reminders.map(row => row.chargeDate))) {
       await runTransaction(context.database, transaction =>
         sendReminderBatch(
@@ -120,6 +121,5 @@ export async function sendChargeReminders(
         ),
       );
     }
-    lastContractId = reminders[BATCH_SIZE - 1]?.contractId;
-  } while (lastContractId);
+  }
 }

@@ -106,20 +106,37 @@ export function listPermittedUsers(
     );
 }
 
+type ContractEvent = Extract<ServerEvent, { contractId: string }>;
+
+type WithoutContractId<Event> = Event extends unknown
+  ? Omit<Event, 'contractId'>
+  : never;
+
+/** Sends `event` to each recipient, with that recipient's `contractId`. */
+export function publishToRecipients(
+  executor: Executor,
+  recipients: ContractUser[],
+  event: WithoutContractId<ContractEvent>,
+): Promise<void> {
+  return publishMessages(
+    executor,
+    recipients.map(({ userId, contractId }) => ({
+      userId,
+      event: { ...event, contractId },
+    })),
+  );
+}
+
 /** Sends `event` to the users who have `permission` in its contract. */
 export async function publishContractEvent(
   executor: Executor,
   permission: ContractPermission,
-  event: Extract<ServerEvent, { contractId: string }>,
+  event: ContractEvent,
 ): Promise<void> {
-  const recipients = await listPermittedUsers(
+  await publishToRecipients(
     executor,
-    [event.contractId],
-    permission,
-  );
-  await publishMessages(
-    executor,
-    recipients.map(({ userId }) => ({ userId, event })),
+    await listPermittedUsers(executor, [event.contractId], permission),
+    event,
   );
 }
 
@@ -127,13 +144,9 @@ export function publishContractUpdates(
   executor: Executor,
   recipients: ContractUser[],
 ): Promise<void> {
-  return publishMessages(
-    executor,
-    recipients.map(({ userId, contractId }) => ({
-      userId,
-      event: { type: 'contract.updated', contractId },
-    })),
-  );
+  return publishToRecipients(executor, recipients, {
+    type: 'contract.updated',
+  });
 }
 
 export async function linkOwner(

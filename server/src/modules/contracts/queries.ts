@@ -4,9 +4,18 @@ import { NOW } from '../../database/columns';
 import { type Executor, getOnlyRow } from '../../database/connection';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
+import { users } from '../users/tables';
 import { contracts } from './tables';
 
 export type ContractRecord = typeof contracts.$inferSelect;
+
+/**
+ * The sign-in phone of the query's `users` row or, for a password user, the
+ * phone that billing holds for its `contracts` row.
+ */
+export const VERIFIED_PHONE = sql<
+  string | null
+>`coalesce(${users.phone}, ${contracts.phone})`;
 
 export function selectContractTimeZone(
   config: Config,

@@ -2,6 +2,7 @@ import {
   chargeFilterSchema,
   chargeParamsSchema,
   contractScopeSchema,
+  HOUR_SECONDS,
   idParamsSchema,
 } from '@domivo/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -22,7 +23,7 @@ import { renderStatement } from './statement';
 export const DOCUMENT_LIMIT: AttemptLimit = {
   name: 'documents_per_user',
   maxAttempts: 60,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 function sendDocument(

@@ -4,9 +4,9 @@ import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import type { Database, Executor } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { DoorDevice } from '../../integrations/doors/DoorController';
+import { selectBuildingComplexId } from '../addresses/queries';
 import { matchPermittedLink } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
-import { selectBuildingComplexId } from '../staff/scope';
 import { barriers, intercoms } from './tables';
 
 export interface Door extends Omit<DoorDevice, 'password'> {

@@ -9,11 +9,11 @@ import {
   intercomRecordSchema,
 } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { createFieldProblem } from '../../http/problems';
 import { getRequestTimeMs } from '../../http/requestTime';
 import type { ServerContext } from '../../ServerContext';
+import { getEntranceBuildingId } from '../addresses/queries';
 import { buildings, complexes, entrances } from '../addresses/tables';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByText, filterByValue } from '../staff/filters';
@@ -36,20 +36,6 @@ function encryptPassword(
     throw createFieldProblem([{ field: 'password', code: 'required' }]);
   }
   return undefined;
-}
-
-async function getBuildingId(
-  executor: Executor,
-  entranceId: string,
-): Promise<string> {
-  const [entrance] = await executor
-    .select()
-    .from(entrances)
-    .where(eq(entrances.id, entranceId));
-  if (!entrance) {
-    throw createFieldProblem([{ field: 'entranceId', code: 'invalid_value' }]);
-  }
-  return entrance.buildingId;
 }
 
 export function registerDeviceRoutes(
@@ -82,7 +68,7 @@ export function registerDeviceRoutes(
     isDeletable: true,
     getValues: async (body, { transaction, previous }) => ({
       ...body,
-      buildingId: await getBuildingId(transaction, body.entranceId),
+      buildingId: await getEntranceBuildingId(transaction, body.entranceId),
       encryptedPassword: encryptPassword(context, body, previous?.url),
     }),
   });

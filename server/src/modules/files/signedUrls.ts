@@ -1,8 +1,9 @@
+import { HOUR_SECONDS } from '@domivo/domain';
 import type { Config } from '../../config';
 import { computeKeyedHash, isEqualInConstantTime } from '../../keyedHash';
 
 /** A file's URL is constant within a bucket, so that clients can cache it. */
-const BUCKET_SECONDS = 60 * 60;
+const BUCKET_SECONDS = HOUR_SECONDS;
 
 export interface FileSignature {
   /** Unix time in seconds. */

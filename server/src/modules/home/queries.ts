@@ -1,6 +1,9 @@
 import { type Contract, hasPermission, type Home } from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import { selectIsoInstant } from '../../database/columns';
+import {
+  selectIsoInstant,
+  selectUtcOffsetMinutes,
+} from '../../database/columns';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { selectBuildingTimeZone } from '../addresses/queries';
@@ -47,7 +50,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       },
       synchronizedAt: selectIsoInstant(contracts.synchronizedAt),
       timeZone: zoneName,
-      utcOffsetMinutes: sql<number>`date_part('epoch', ${localTime} - now() at time zone 'UTC')::int / 60`,
+      utcOffsetMinutes: selectUtcOffsetMinutes(zoneName),
       nextChargeDate: sql<
         string | null
       >`case when ${chargeDate} >= ${localTime}::date then ${chargeDate} end`,

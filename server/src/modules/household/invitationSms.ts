@@ -16,7 +16,7 @@ export const sendInvitationSmsJob = defineJob<InvitationSms>(
   { maxAttempts: 5 },
 );
 
-/** The recipient can be a stranger, so the text has no typed text or address. */
+/** The phone is unverified, so the text has no typed text or address. */
 function createSmsText(
   operatorName: string,
   inviterPhone: string | null,

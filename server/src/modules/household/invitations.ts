@@ -1,4 +1,5 @@
 import {
+  DAY_SECONDS,
   INVITATION_TTL_DAYS,
   type InvitationRequest,
   type Language,
@@ -31,7 +32,7 @@ import {
 import { selectContractTimeZone } from '../contracts/queries';
 import { contractLinks, contracts } from '../contracts/tables';
 import { users } from '../users/tables';
-import { runWithinLimit, SECONDS_PER_DAY } from '../verification/attemptLimits';
+import { runWithinLimit } from '../verification/attemptLimits';
 import { parseSmsPhone } from '../verification/phones';
 import { sendInvitationSmsJob } from './invitationSms';
 import { deleteInvitations, propagateInvitationChanges } from './invitees';
@@ -121,7 +122,7 @@ async function storeInvitation(
       memberName: name || null,
       confirmedPhone,
       endsAt,
-      expiresAt: sql`least(${endsAt}, ${addSecondsToNow(INVITATION_TTL_DAYS * SECONDS_PER_DAY)})`,
+      expiresAt: sql`least(${endsAt}, ${addSecondsToNow(INVITATION_TTL_DAYS * DAY_SECONDS)})`,
     })
     .returning();
 
@@ -160,7 +161,7 @@ export async function createInvitation(
   ): Promise<SentInvitation> =>
     runWithinLimit(
       context,
-      { name: 'invitations', maxAttempts, windowSeconds: SECONDS_PER_DAY },
+      { name: 'invitations', maxAttempts, windowSeconds: DAY_SECONDS },
       subject,
       operation,
     );

@@ -9,7 +9,7 @@ import { NOW, selectIsoInstant } from '../../database/columns';
 import type { Executor } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
 import { IS_LINK_ACTIVE, selectEndDate } from '../contracts/links';
-import { selectContractTimeZone } from '../contracts/queries';
+import { selectContractTimeZone, VERIFIED_PHONE } from '../contracts/queries';
 import { contractLinks, contracts } from '../contracts/tables';
 import { users } from '../users/tables';
 import { householdInvitations as invitations } from './tables';
@@ -75,9 +75,7 @@ export function listPendingInvitations(
       id: invitations.id,
       phone: invitations.phone,
       address: contracts.address,
-      inviterPhone: sql<
-        string | null
-      >`coalesce(${users.phone}, ${contracts.phone})`,
+      inviterPhone: VERIFIED_PHONE,
       role: invitations.role,
       endDate: selectEndDate(
         invitations.endsAt,

@@ -1,10 +1,11 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { idempotencyKeys } from './tables';
 
-const KEY_TTL_SECONDS = 24 * 60 * 60;
+const KEY_TTL_SECONDS = DAY_SECONDS;
 
 export type KeyClaim = Record<'userId' | 'key' | 'requestHash', string>;
 

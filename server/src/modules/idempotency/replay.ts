@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { HttpApp } from '../../http/app';
@@ -27,9 +27,11 @@ function readKeyClaim(request: FastifyRequest): KeyClaim | null {
       { field: 'Idempotency-Key', code: 'invalid_value' },
     ]);
   }
-  const requestHash = createHash('sha256')
-    .update(JSON.stringify([request.method, request.url, request.body]))
-    .digest('base64url');
+  const requestHash = hash(
+    'sha256',
+    JSON.stringify([request.method, request.url, request.body]),
+    'base64url',
+  );
   return { userId: request.principal.userId, key, requestHash };
 }
 

@@ -33,7 +33,7 @@ test('a message reaches its audience and nobody else, once per user', async () =
     phone: resident.phone,
   });
   const neighbour = await backend.createSubscriber();
-  const outsider = await backend.createSubscriber();
+  const otherSubscriber = await backend.createSubscriber();
   const address = await getContractAddress(database, resident.contractId);
   await backend.runSql(
     `update buildings set complex_id = $1, address = id
@@ -58,17 +58,17 @@ test('a message reaches its audience and nobody else, once per user', async () =
     'building',
   ]);
   expect(await listTitles(neighbour)).toEqual(['everyone', 'complex']);
-  expect(await listTitles(outsider)).toEqual(['everyone']);
-  const [{ refId }] = await listInbox(outsider);
-  expect((await outsider.api.get(`/important-messages/${refId}`)).body).toEqual(
-    {
-      id: refId,
-      title: 'everyone',
-      body: '<b>Line 1</b>\nLine 2',
-      audienceName: null,
-      createdAt: expect.any(String),
-    },
-  );
+  expect(await listTitles(otherSubscriber)).toEqual(['everyone']);
+  const [{ refId }] = await listInbox(otherSubscriber);
+  expect(
+    (await otherSubscriber.api.get(`/important-messages/${refId}`)).body,
+  ).toEqual({
+    id: refId,
+    title: 'everyone',
+    body: '<b>Line 1</b>\nLine 2',
+    audienceName: null,
+    createdAt: expect.any(String),
+  });
 });
 
 test.each([

@@ -3,6 +3,7 @@ import type { ImportantMessage, ImportantMessageInput } from '@domivo/domain';
 import { and, eq, exists, gt, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database, Transaction } from '../../database/connection';
+import { acquireTransactionLock } from '../../database/locks';
 import {
   createFieldProblem,
   ProblemError,
@@ -47,14 +48,12 @@ async function resolveAudience(
 }
 
 /** A form that is submitted again after a lost response must not send twice. */
-async function assertNotJustSent(
+async function assertNoRecentDuplicate(
   transaction: Transaction,
   { title, body }: ImportantMessageInput,
   audienceName: string | null,
 ): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext('important_messages'))`,
-  );
+  await acquireTransactionLock(transaction, 'important_messages');
   const duplicateCount = await transaction.$count(
     importantMessages,
     and(
@@ -85,7 +84,7 @@ export async function sendImportantMessage(
     transaction,
     input,
   );
-  await assertNotJustSent(transaction, input, audienceName);
+  await assertNoRecentDuplicate(transaction, input, audienceName);
   const id = randomUUID();
   const broadcastId = await notifyAudience(transaction, audience, {
     kind: 'important',

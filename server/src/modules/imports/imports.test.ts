@@ -340,7 +340,10 @@ test.each([
 );
 
 test('a camera gets its stream, and a repeat neither moves it nor restores its code', async () => {
-  const [owner, stranger] = [await createResident(), await createResident()];
+  const [owner, otherResident] = [
+    await createResident(),
+    await createResident(),
+  ];
   const ensureStream = vi
     .spyOn(backend.context.mediaServer, 'ensureStream')
     .mockResolvedValue();
@@ -371,9 +374,9 @@ test('a camera gets its stream, and a repeat neither moves it nor restores its c
       sourceUrl,
     }),
   );
-  expect((await importCamera(stranger.contractNumber)).errors).toMatchObject([
-    { code: 'camera_assigned' },
-  ]);
+  expect(
+    (await importCamera(otherResident.contractNumber)).errors,
+  ).toMatchObject([{ code: 'camera_assigned' }]);
   expect((await importCamera('', '44556677')).errors).toMatchObject([
     { code: 'leading_zeros_lost' },
   ]);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@domivo/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import {
@@ -36,7 +37,7 @@ test('a token is refused when it is edited or has expired', () => {
   ]) {
     expect(verifyStreamAccess('key', { ...access, token })).toBeNull();
   }
-  const expiryMs = Date.now() + (STREAM_TOKEN_TTL_HOURS + 1) * 3_600_000;
+  const expiryMs = Date.now() + (STREAM_TOKEN_TTL_HOURS + 1) * HOUR_MS;
   const clock = vi.spyOn(Date, 'now').mockReturnValue(expiryMs);
   onTestFinished(() => clock.mockRestore());
   expect(verifyStreamAccess('key', access)).toBeNull();

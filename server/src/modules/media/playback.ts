@@ -1,4 +1,5 @@
 import {
+  HOUR_MS,
   LIVE_EDGE_MS,
   type PlaybackWindow,
   type TimeRange,
@@ -9,7 +10,7 @@ import { assertServiceActive } from './entitlement';
 import { callMediaServer, requireMediaServer } from './streams';
 import { createStreamAccess, type StreamViewer } from './tokens';
 
-const MAX_WINDOW_MS = 3_600_000;
+const MAX_WINDOW_MS = HOUR_MS;
 /** A shorter remainder of a range may hold no keyframe. */
 const MIN_WINDOW_MS = 4_000;
 

@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
-import type { ServiceKind } from '@domivo/domain';
+import { HOUR_MS, type ServiceKind } from '@domivo/domain';
 import type { StreamAccess } from '../../integrations/media/MediaServer';
 import { computeKeyedHash, isEqualInConstantTime } from '../../keyedHash';
 
-const HOUR_MS = 3_600_000;
 export const STREAM_TOKEN_TTL_HOURS = 6;
 
 /** A token stops working when any of these conditions ends. */

@@ -2,6 +2,7 @@
 import { idSchema, parseFlatNumber } from '@domivo/domain';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { selectLeadingNumber } from '../addresses/queries';
 import { buildings, complexes, flats } from '../addresses/tables';
 import {
   defineFilter,
@@ -23,10 +24,7 @@ export const FLAT_ADDRESS_FIELDS = {
 };
 
 /** 2, 12, 12A, 100. */
-export const FLAT_ORDER = [
-  sql`coalesce(substring(${flats.number} from '^[0-9]+')::bigint, 0)`,
-  flats.number,
-];
+export const FLAT_ORDER = [selectLeadingNumber(flats.number), flats.number];
 
 export function createFlatFilters(
   ...searchedColumns: SQLWrapper[]

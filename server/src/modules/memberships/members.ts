@@ -4,8 +4,11 @@ import type { FastifyContextConfig } from 'fastify';
 import type { Executor, Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
-import { type ContractUser, listPermittedUsers } from '../contracts/links';
-import { publishMessages } from '../events/channel';
+import {
+  type ContractUser,
+  listPermittedUsers,
+  publishToRecipients,
+} from '../contracts/links';
 import { memberships } from './tables';
 
 export interface Member {
@@ -76,13 +79,7 @@ export async function publishComplexUpdates(
 ): Promise<ContractUser[]> {
   const contractIds = changedRows.map(row => row.contractId);
   const recipients = await listPermittedUsers(executor, contractIds, 'complex');
-  await publishMessages(
-    executor,
-    recipients.map(({ userId, contractId }) => ({
-      userId,
-      event: { type: 'complex.updated', contractId },
-    })),
-  );
+  await publishToRecipients(executor, recipients, { type: 'complex.updated' });
   return recipients;
 }
 

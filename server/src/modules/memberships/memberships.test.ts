@@ -9,16 +9,15 @@ import {
 } from '../../../../dev/testing/complex';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { uploadPhoto } from '../../../../dev/testing/photos';
-import { signIn } from '../../../../dev/testing/signIn';
+import { getWrongCode, signIn } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 
 const backend = await startTestBackend();
 const admin = await backend.createStaff('admin');
 
-const register = ({ api }, code, flat = '12') =>
+const postRegistration = ({ api }, code, flat = '12') =>
   api.post('/complex/membership', { flat, code });
 const getState = async ({ api }) => (await api.get('/complex')).body;
-const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 const moveContract = ({ contractId }, flatId) =>
   admin.api.post(`/staff/flat-assignments/${contractId}`, { flatId });
 
@@ -35,7 +34,9 @@ test.each(['an unconnected building', 'no flat'])(
       complex: null,
       connectionRequestedAt: null,
     });
-    expect((await register(resident)).body.code).toBe('building_not_connected');
+    expect((await postRegistration(resident)).body.code).toBe(
+      'building_not_connected',
+    );
 
     await Promise.all(
       [1, 2, 3].map(() => resident.api.post('/complex/connection-request')),
@@ -60,12 +61,12 @@ test.each([
       number,
       (await backend.getAddress(resident)).flatId,
     ]);
-    expect((await register(resident, '', otherNumber)).body.errors).toEqual([
-      { field: 'flat', code: 'flat_mismatch' },
-    ]);
+    expect(
+      (await postRegistration(resident, '', otherNumber)).body.errors,
+    ).toEqual([{ field: 'flat', code: 'flat_mismatch' }]);
     for (const flat of spellings) {
       expect(
-        (await register(resident, '', flat)).body.membership,
+        (await postRegistration(resident, '', flat)).body.membership,
       ).toMatchObject({
         flat: number,
         status: 'pending',
@@ -82,14 +83,18 @@ test('a code works once, for its own flat, and is stored and logged nowhere', as
   );
   expect(JSON.stringify(storedRows)).not.toContain(code);
   const neighbour = await backend.createSubscriber();
-  expect((await register(neighbour, code)).body.code).toBe('invalid_code');
+  expect((await postRegistration(neighbour, code)).body.code).toBe(
+    'invalid_code',
+  );
 
   const typedCode = `${code.slice(0, 3)}-${code.slice(3)}`;
   const responses = await Promise.all(
-    [1, 2, 3].map(() => register(resident, typedCode)),
+    [1, 2, 3].map(() => postRegistration(resident, typedCode)),
   );
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
-  expect((await register(resident)).body.membership.status).toBe('confirmed');
+  expect((await postRegistration(resident)).body.membership.status).toBe(
+    'confirmed',
+  );
 });
 
 test.each([
@@ -103,7 +108,7 @@ test.each([
     const code = await issueCode(resident, backend);
     await Promise.all(
       Array.from({ length: attemptCount }, () =>
-        register(resident, getWrongCode(code)),
+        postRegistration(resident, getWrongCode(code)),
       ),
     );
     await backend.runSql(
@@ -111,7 +116,9 @@ test.each([
       [age],
     );
     expect((await getState(resident)).membership).toBeNull();
-    expect((await register(resident, code)).status).toBe(expectedStatus);
+    expect((await postRegistration(resident, code)).status).toBe(
+      expectedStatus,
+    );
   },
 );
 

@@ -1,11 +1,14 @@
-import { FLAT_CODE_TTL_DAYS, type Registration } from '@domivo/domain';
+import {
+  DAY_SECONDS,
+  FLAT_CODE_TTL_DAYS,
+  type Registration,
+} from '@domivo/domain';
 import { and, eq, not } from 'drizzle-orm';
 import { type Executor, runTransaction } from '../../database/connection';
 import { createFieldProblem, ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import {
   type CodeScope,
   createInvalidCodeProblem,
@@ -29,7 +32,7 @@ export async function issueFlatCode(
   const code = generateCode();
   await storeCode(context, executor, getCodeScope(flatId), {
     code,
-    ttlSeconds: FLAT_CODE_TTL_DAYS * SECONDS_PER_DAY,
+    ttlSeconds: FLAT_CODE_TTL_DAYS * DAY_SECONDS,
   });
   return code;
 }

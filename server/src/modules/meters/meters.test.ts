@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { expect, test } from 'vitest';
 import {
   confirmMembership,
@@ -71,7 +72,7 @@ test('a jump needs confirmation, and can then be corrected', async () => {
 
 test('the expected consumption grows with the time since the last reading', async () => {
   const { submitReading, getMeter } = await createMeterFixture();
-  const halfYearAgo = new Date(Date.now() - 180 * 86_400_000);
+  const halfYearAgo = new Date(Date.now() - 180 * DAY_MS);
   await setReadingTime((await getMeter()).lastReading.id, halfYearAgo);
   expect((await submitReading({ value: 200 })).value).toBe(200);
 });
@@ -79,14 +80,14 @@ test('the expected consumption grows with the time since the last reading', asyn
 test("a resident corrects only the contract's own latest reading", async () => {
   const { submitReading, getMeter, resident, meterId } =
     await createMeterFixture();
-  const correct = async ({ id }) =>
+  const correctReading = async ({ id }) =>
     (await submitReading({ value: 121.5, correctedReadingId: id })).code;
-  expect(await correct((await getMeter()).lastReading)).toBe(
+  expect(await correctReading((await getMeter()).lastReading)).toBe(
     'reading_not_correctable',
   );
   const earlierReading = await submitReading({ value: 121 });
   const latestReading = await submitReading({ value: 122 });
-  expect(await correct(earlierReading)).toBe('reading_not_correctable');
+  expect(await correctReading(earlierReading)).toBe('reading_not_correctable');
 
   const dispatcher = await backend.createStaff('dispatcher', resident);
   const { body } = await dispatcher.api.post(
@@ -100,7 +101,7 @@ test("a resident corrects only the contract's own latest reading", async () => {
     lastReadingId: latestReading.id,
     lastValue: 121.7,
   });
-  expect(await correct(latestReading)).toBe('reading_not_correctable');
+  expect(await correctReading(latestReading)).toBe('reading_not_correctable');
 });
 
 test('concurrent readings count each unit once', async () => {

@@ -1,5 +1,6 @@
 import {
   contractScopeSchema,
+  DAY_SECONDS,
   idParamsSchema,
   meterHistorySchema,
   meterPageSchema,
@@ -13,7 +14,6 @@ import { lockMember, RESIDENT_ROUTE } from '../memberships/members';
 import {
   type AttemptLimit,
   runWithinLimit,
-  SECONDS_PER_DAY,
 } from '../verification/attemptLimits';
 import { prepareMeterQueries } from './queries';
 import { saveReading } from './readings';
@@ -21,7 +21,7 @@ import { saveReading } from './readings';
 const READING_LIMIT: AttemptLimit = {
   name: 'readings_per_contract',
   maxAttempts: 50,
-  windowSeconds: SECONDS_PER_DAY,
+  windowSeconds: DAY_SECONDS,
 };
 
 export function registerMeterRoutes(

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { and, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
@@ -9,6 +10,7 @@ import { isCertainlyUnsent } from '../../integrations/sms/failures';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import type { ContractUser } from '../contracts/links';
+import { VERIFIED_PHONE } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
 import { users } from '../users/tables';
 import { broadcasts, broadcastSms } from './tables';
@@ -17,7 +19,7 @@ import { broadcasts, broadcastSms } from './tables';
 const SMS_BATCH_SIZE = 20;
 const RETRY_DELAY_SECONDS = 60;
 /** A later SMS would report an event that has passed. */
-const SMS_TTL_MS = 24 * 60 * 60 * 1000;
+const SMS_TTL_MS = DAY_MS;
 
 export interface BroadcastReference {
   broadcastId: string;
@@ -34,15 +36,14 @@ export async function queueBroadcastSms(
   broadcastId: string,
   recipients: ContractUser[],
 ): Promise<number> {
-  const phone = sql`coalesce(${users.phone}, ${contracts.phone})`;
   const { rowCount } = await transaction.execute(sql`
     insert into ${broadcastSms} (broadcast_id, phone, user_id)
-    select ${broadcastId}, ${phone}, ${users.id}
+    select ${broadcastId}, ${VERIFIED_PHONE}, ${users.id}
     from json_to_recordset(${JSON.stringify(recipients)})
       as recipient("userId" uuid, "contractId" uuid)
     join ${users} on ${users.id} = recipient."userId"
     join ${contracts} on ${contracts.id} = recipient."contractId"
-    where ${phone} is not null
+    where ${VERIFIED_PHONE} is not null
       and 'important_sms' <> all(${users.mutedNotificationTopics})
     on conflict do nothing
   `);

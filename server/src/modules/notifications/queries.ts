@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
+import { slicePage } from '../../http/paging';
 import { notifications } from './tables';
 
 const MAX_SEQUENCE = 2 ** 31 - 1;
@@ -70,11 +71,8 @@ export function prepareNotificationQueries(
         beforeSequence: cursor ?? MAX_SEQUENCE,
         rowLimit: limit + 1,
       });
-      const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit).map(row => Object.assign(row, { userId })),
-        nextCursor: lastRow ? String(lastRow.sequence) : null,
-      };
+      const items = rows.map(row => Object.assign(row, { userId }));
+      return slicePage(items, limit, item => String(item.sequence));
     },
   };
 }

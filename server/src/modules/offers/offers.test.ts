@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domivo/domain';
 import { expect, test } from 'vitest';
 import { waitForJobs } from '../../../../dev/jobQueue';
 import { listInbox } from '../../../../dev/testing/notifications';
@@ -10,7 +11,7 @@ const backend = await startTestBackend();
 const agent = await backend.createStaff('agent');
 
 const addDays = dayCount =>
-  new Date(Date.now() + dayCount * 86_400_000).toISOString();
+  new Date(Date.now() + dayCount * DAY_MS).toISOString();
 
 test('running offers precede ended ones, and only they are on Home', async () => {
   const owner = await backend.createSubscriber();

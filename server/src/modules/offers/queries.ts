@@ -1,4 +1,4 @@
-import type { FeaturedOffer, Offer } from '@domivo/domain';
+import { DAY_SECONDS, type FeaturedOffer, type Offer } from '@domivo/domain';
 import { and, desc, eq, exists, gt, lte, type SQL, sql } from 'drizzle-orm';
 import { addSecondsToNow, NOW, selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
@@ -8,7 +8,7 @@ import { offerParticipations, offers } from './tables';
 
 const FEATURED_OFFER_TTL_MS = 5_000;
 const MAX_FEATURED_OFFER_COUNT = 5;
-const ENDED_OFFER_LISTING_SECONDS = 30 * 24 * 60 * 60;
+const ENDED_OFFER_LISTING_SECONDS = 30 * DAY_SECONDS;
 
 export const HAS_STARTED = lte(offers.startsAt, NOW);
 export const IS_RUNNING = sql`(${HAS_STARTED} and ${gt(offers.endsAt, NOW)})`;

@@ -16,7 +16,7 @@ test('an outage reaches the users of its services in its buildings, until it end
   const owner = await backend.createSubscriber();
   const guest = await backend.createHouseholdUser(owner, 'access_only');
   const ownerWithoutTv = await backend.createSubscriber();
-  const outsider = await backend.createSubscriber();
+  const otherSubscriber = await backend.createSubscriber();
   await backend.runSql(
     "update services set status = 'terminated' where contract_id = $1 and kind = 'tv'",
     [ownerWithoutTv.contractId],
@@ -38,7 +38,7 @@ test('an outage reaches the users of its services in its buildings, until it end
   expect(await listOutages(owner)).toEqual([
     { ...ESTIMATE, id: body.id, serviceKinds: ['tv'] },
   ]);
-  const unaffectedUsers = [guest, ownerWithoutTv, outsider];
+  const unaffectedUsers = [guest, ownerWithoutTv, otherSubscriber];
   expect((await Promise.all(unaffectedUsers.map(listOutages))).flat()).toEqual(
     [],
   );

@@ -9,6 +9,7 @@ import {
   type Transaction,
 } from '../../database/connection';
 import { requireFound } from '../../http/problems';
+import { selectBuildingComplexId } from '../addresses/queries';
 import type { AccountChanges } from '../billing/hooks';
 import type { FlatAssignments } from '../contracts/flatHooks';
 import {
@@ -17,7 +18,6 @@ import {
   publishContractEvent,
 } from '../contracts/links';
 import { contracts } from '../contracts/tables';
-import { selectBuildingComplexId } from '../staff/scope';
 import { IS_ACTIVE, PASS_FIELDS } from './queries';
 import { passes } from './tables';
 

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   listPassErrors,
   MAX_ACTIVE_PASS_COUNT,
@@ -19,10 +18,11 @@ import {
   ProblemError,
   requireFound,
 } from '../../http/problems';
+import { selectBuildingComplexId } from '../addresses/queries';
 import { complexes } from '../addresses/tables';
 import type { ContractUser } from '../contracts/links';
 import { contracts } from '../contracts/tables';
-import { selectBuildingComplexId } from '../staff/scope';
+import { generateCode } from '../verification/codes';
 import { publishPassUpdate } from './changes';
 import { IS_ACTIVE, IS_VISIBLE_TO_GUARD, PASS_FIELDS } from './queries';
 import { passes } from './tables';
@@ -80,14 +80,11 @@ async function assertBelowLimit(
 }
 
 /** Returns a code that no pass visible to the complex's guard has. */
-async function generateCode(
+async function generateUniqueCode(
   transaction: Transaction,
   complexId: string,
 ): Promise<string> {
-  const code = String(randomInt(10 ** PASS_CODE_LENGTH)).padStart(
-    PASS_CODE_LENGTH,
-    '0',
-  );
+  const code = generateCode(PASS_CODE_LENGTH);
   const collisionCount = await transaction.$count(
     passes,
     and(
@@ -96,7 +93,9 @@ async function generateCode(
       IS_VISIBLE_TO_GUARD,
     ),
   );
-  return collisionCount === 0 ? code : generateCode(transaction, complexId);
+  return collisionCount === 0
+    ? code
+    : generateUniqueCode(transaction, complexId);
 }
 
 export async function createPass(
@@ -116,7 +115,7 @@ export async function createPass(
       throw createNotFoundProblem('complex', request.complexId);
     }
     await assertBelowLimit(transaction, complex, contractId);
-    const code = await generateCode(transaction, complex.id);
+    const code = await generateUniqueCode(transaction, complex.id);
     await publishPassUpdate(transaction, contractId);
     return getOnlyRow(
       await transaction

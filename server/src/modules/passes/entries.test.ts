@@ -83,7 +83,7 @@ describe('a plate camera', () => {
     );
   });
 
-  test('opens nothing without a fresh event and a pass that is valid there now', async () => {
+  test('opens nothing without a recent event and a pass that is valid there now', async () => {
     const { subscriber, eventUrl, pass } = await createGateFixture();
     const kind = 'permanent';
     await createTestPass(subscriber, {

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { type PlateEventOutcome, plateEventResultSchema } from '@domivo/domain';
 import multipart from '@fastify/multipart';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { NOW } from '../../database/columns';
+import { NOW, selectUtcOffsetMinutes } from '../../database/columns';
 import { type HttpApp, MAX_BODY_BYTES } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import { parsePlateEvent } from '../../integrations/plateCameras/messages';
@@ -47,7 +47,7 @@ async function authenticateCamera(
     .select({
       id: plateCameras.id,
       barrier: barriers,
-      utcOffsetMinutes: sql<number>`date_part('epoch', now() at time zone ${selectBuildingTimeZone(config)} - now() at time zone 'UTC')::int / 60`,
+      utcOffsetMinutes: selectUtcOffsetMinutes(selectBuildingTimeZone(config)),
     })
     .from(plateCameras)
     .innerJoin(barriers, eq(barriers.id, plateCameras.barrierId))

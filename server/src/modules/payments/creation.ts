@@ -1,4 +1,4 @@
-import type { Language } from '@domivo/domain';
+import { HOUR_SECONDS, type Language } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import type { Config } from '../../config';
 import {
@@ -25,7 +25,7 @@ const FIRST_CHECK_DELAY_SECONDS = 5;
 const PAYMENT_CREATION_LIMIT: AttemptLimit = {
   name: 'payments_per_user',
   maxAttempts: 100,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 interface NewPayment {

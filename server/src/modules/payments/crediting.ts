@@ -25,7 +25,7 @@ export function matchCreditStatus(
   );
 }
 
-/** Whether billing has had its time to process the latest credit request. */
+/** Whether the latest credit request is older than CREDIT_PROCESSING_MS. */
 export function isCreditOverdue({ creditRequestedAt }: PaymentRecord): boolean {
   return (
     Date.now() - (creditRequestedAt?.getTime() ?? Infinity) >

@@ -10,7 +10,7 @@ import { getPaymentRecord } from './queries';
 import { scheduleCheck } from './schedule';
 import { payments } from './tables';
 
-/** What billing made of the credit request that began at `creditRequestedAt`. */
+/** Billing's state of the credit request that began at `creditRequestedAt`. */
 interface CreditLookup {
   paymentId: string;
   creditRequestedAt: Date;

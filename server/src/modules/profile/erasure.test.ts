@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { UNAUTHORIZED_CLOSE_CODE } from '@domivo/domain';
 import { expect, test, vi } from 'vitest';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
+import { requestDeletion } from '../../../../dev/testing/requests';
 import { signIn } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 
@@ -15,8 +16,6 @@ const fixtures = Object.values(
   }),
 );
 
-const requestDeletion = async ({ api }) =>
-  (await api.post('/profile/deletion-request', {})).body.ticketId;
 const eraseData = ticketId =>
   agent.api.post(`/staff/data-deletions/${ticketId}/erase`);
 

@@ -1,4 +1,4 @@
-// What happens to requests when their contract or their author goes away.
+// Changes to requests at their contract's closure and their author's erasure.
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';

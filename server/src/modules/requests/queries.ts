@@ -7,7 +7,7 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
-import { contracts } from '../contracts/tables';
+import { VERIFIED_PHONE } from '../contracts/queries';
 import { createPhotoUrls } from '../uploads/service';
 import { users } from '../users/tables';
 import {
@@ -32,7 +32,7 @@ export const IS_UNFINISHED = inArray(requests.status, [
 
 /** For a query that joins the author and the contract. */
 export const AUTHOR_PHONE = sql<string | null>`case when ${users.id} is not null
-  then coalesce(${users.phone}, ${contracts.phone}) end`;
+  then ${VERIFIED_PHONE} end`;
 
 /** Throws `not_found` unless the request exists and matches `condition`. */
 export async function getRequest(

@@ -14,6 +14,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
+import { selectBuildingComplexId } from '../addresses/queries';
 import { contracts } from '../contracts/tables';
 import {
   defineFilter,
@@ -26,7 +27,6 @@ import {
   registerStaffResource,
   type StaffResource,
 } from '../staff/resources';
-import { selectBuildingComplexId } from '../staff/scope';
 import { users } from '../users/tables';
 import { notifyRequestAudience } from './audience';
 import {

@@ -1,4 +1,8 @@
-import { REQUEST_TRANSITIONS, type RequestStatus } from '@domivo/domain';
+import {
+  HOUR_SECONDS,
+  REQUEST_TRANSITIONS,
+  type RequestStatus,
+} from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import {
@@ -16,10 +20,10 @@ import {
 import { publishRequestUpdate } from './audience';
 import { type RequestRecord, requests, requestStatusChanges } from './tables';
 
-export const SUBMISSION_LIMIT: AttemptLimit = {
+const SUBMISSION_LIMIT: AttemptLimit = {
   name: 'submissions_per_user',
   maxAttempts: 120,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 export interface RequestValues extends Omit<

@@ -5,7 +5,7 @@ const backend = await startTestBackend();
 
 test('a service has one open change, to another tariff of its kind', async () => {
   const { api } = await backend.createSubscriber();
-  const outsider = await backend.createSubscriber();
+  const otherSubscriber = await backend.createSubscriber();
   const tariffs = (await api.get('/tariffs')).body.items;
   const [service] = (await api.get('/services')).body.items;
   const requestChange = (tariffName, client = api) =>
@@ -16,7 +16,9 @@ test('a service has one open change, to another tariff of its kind', async () =>
       desiredDate: '2099-01-01',
     });
 
-  expect((await requestChange('Home 1000', outsider.api)).status).toBe(404);
+  expect((await requestChange('Home 1000', otherSubscriber.api)).status).toBe(
+    404,
+  );
   for (const tariffName of ['Home 300', 'TV Max']) {
     expect((await requestChange(tariffName)).body.errors).toEqual([
       { field: 'tariffId', code: 'invalid_value' },

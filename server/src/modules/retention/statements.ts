@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Config } from '../../config';
@@ -10,7 +11,6 @@ import { importantMessages } from '../importantMessages/tables';
 import { broadcasts, notifications } from '../notifications/tables';
 import { guardEntries, passes } from '../passes/tables';
 import { auditEntries } from '../staff/tables';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 
 const HISTORY_RETENTION_DAYS = 180;
 /** A payload can hold personal data, which a data deletion does not reach. */
@@ -20,7 +20,7 @@ const FAILED_JOB_RETENTION_DAYS = 7;
 type LogTable = PgTable & { id: PgColumn; createdAt: PgColumn };
 
 function matchOlderThan(instant: SQLWrapper, dayCount: number): SQL {
-  return lt(instant, addSecondsToNow(-dayCount * SECONDS_PER_DAY));
+  return lt(instant, addSecondsToNow(-dayCount * DAY_SECONDS));
 }
 
 /** Reads the start of the primary key, so `createdAt` needs no index. */

@@ -3,14 +3,14 @@ import {
   idParamsSchema,
   MAX_PAGE_SIZE,
 } from '@domivo/domain';
-import { and, desc, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { NOW, selectIsoInstant } from '../../database/columns';
+import { selectIsoInstant } from '../../database/columns';
 import { runTransaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
-import { revokeMatchingSessions } from './service';
+import { IS_SESSION_LIVE, revokeMatchingSessions } from './service';
 import { authSessions } from './tables';
 
 const LAST_ACTIVE_AT = sql`coalesce(${authSessions.rotationTimes}[1], ${authSessions.createdAt})`;
@@ -48,9 +48,7 @@ export function registerDeviceRoutes(
           lastActiveAt: selectIsoInstant(LAST_ACTIVE_AT),
         })
         .from(authSessions)
-        .where(
-          and(eq(authSessions.userId, userId), gt(authSessions.expiresAt, NOW)),
-        )
+        .where(and(eq(authSessions.userId, userId), IS_SESSION_LIVE))
         .orderBy(desc(isCurrent), desc(LAST_ACTIVE_AT))
         .limit(MAX_PAGE_SIZE);
       return { items, nextCursor: null };

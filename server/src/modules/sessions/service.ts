@@ -1,4 +1,4 @@
-import type { TokenPair } from '@domivo/domain';
+import { DAY_SECONDS, type TokenPair } from '@domivo/domain';
 import { and, eq, gt, inArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
@@ -12,15 +12,17 @@ import { publishMessages } from '../events/channel';
 import { authSessions } from './tables';
 import { createTokenPair, verifyRefreshToken } from './tokens';
 
-const SESSION_IDLE_TTL_SECONDS = 180 * 24 * 60 * 60;
+const SESSION_IDLE_TTL_SECONDS = 180 * DAY_SECONDS;
 /** A response can be lost, so a rotated token stays usable for this long. */
 const ROTATION_GRACE_MS = 60_000;
 const MAX_STORED_ROTATIONS = 5;
 
+export const IS_SESSION_LIVE = gt(authSessions.expiresAt, NOW);
+
 export function matchLiveSession(
   sessionId: string | SQLWrapper,
 ): SQL | undefined {
-  return and(eq(authSessions.id, sessionId), gt(authSessions.expiresAt, NOW));
+  return and(eq(authSessions.id, sessionId), IS_SESSION_LIVE);
 }
 
 export async function createSession(

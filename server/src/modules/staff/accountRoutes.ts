@@ -6,8 +6,9 @@ import {
   staffPasswordSchema,
 } from '@domivo/domain';
 import { hash } from '@node-rs/argon2';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
+import { acquireTransactionLock } from '../../database/locks';
 import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -22,9 +23,7 @@ import { staffAccounts } from './tables';
 
 async function assertAdminRemains(transaction: Transaction): Promise<void> {
   // Without the lock, two admins could remove each other at the same time.
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext('staff_admins'))`,
-  );
+  await acquireTransactionLock(transaction, 'staff_admins');
   const adminCount = await transaction.$count(
     staffAccounts,
     and(eq(staffAccounts.role, 'admin'), staffAccounts.isActive),

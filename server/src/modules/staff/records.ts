@@ -13,6 +13,7 @@ import {
 import type { PgColumn, PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { Executor, Transaction } from '../../database/connection';
+import { slicePage } from '../../http/paging';
 import { createFieldProblem, requireFound } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
@@ -137,11 +138,8 @@ export function createRecordQueries<Table extends RecordTable, Item>(
         cursor ? matchAll([condition, matchRowsAfter(cursor)]) : condition,
         limit + 1,
       );
-      const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit).map(serializeRow<Item>),
-        nextCursor: lastRow ? encodeCursor(lastRow) : null,
-      };
+      const { items, nextCursor } = slicePage(rows, limit, encodeCursor);
+      return { items: items.map(serializeRow<Item>), nextCursor };
     },
     async getRecord(executor, staff, id) {
       const [row] = await selectRows(executor, staff, eq(table.id, id), 1);

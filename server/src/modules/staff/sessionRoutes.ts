@@ -4,7 +4,7 @@ import {
   type StaffSignIn,
   staffSignInSchema,
 } from '@domivo/domain';
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { runTransaction } from '../../database/connection';
@@ -16,6 +16,7 @@ import {
   consumeAttempt,
   resetAttempts,
 } from '../verification/attemptLimits';
+import { verifyPassword } from '../verification/passwords';
 import { registerStaffChange } from './changes';
 import {
   createStaffSession,
@@ -45,12 +46,8 @@ async function verifyCredentials(
     .select()
     .from(staffAccounts)
     .where(and(eq(staffAccounts.username, username), staffAccounts.isActive));
-  if (!account) {
-    // Hashing takes as long as verifying, which hides that there is no account.
-    await hash(password);
-    return undefined;
-  }
-  if (!(await verify(account.passwordHash, password))) {
+  const isMatch = await verifyPassword(account?.passwordHash, password);
+  if (!isMatch) {
     return undefined;
   }
   await resetAttempts(context, STAFF_ATTEMPT_LIMIT, username);

@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { STAFF_COOKIE_NAME, type StaffIdentity } from '@domivo/domain';
+import {
+  HOUR_SECONDS,
+  STAFF_COOKIE_NAME,
+  type StaffIdentity,
+} from '@domivo/domain';
 import { fastifyCookie } from '@fastify/cookie';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -12,7 +16,7 @@ import { complexes } from '../addresses/tables';
 import { staffAccounts, staffSessions } from './tables';
 
 /** Outlasts a guard's 24-hour shift. */
-const SESSION_TTL_SECONDS = 25 * 60 * 60;
+const SESSION_TTL_SECONDS = 25 * HOUR_SECONDS;
 
 function hashToken(config: Config, token: string): string {
   return computeKeyedHash(config.SECRET_KEY, ['staff_session', token]);

@@ -132,21 +132,23 @@ describe('accounts', () => {
   });
 
   test('the server command creates an admin, and resets only an admin', async () => {
-    const provision = (username, isReset) =>
+    const provisionAccount = (username, isReset) =>
       provisionAdmin(context.database, { username, fullName: 'Ada', isReset });
     const username = 'first-admin';
     const firstResponse = await signIn({
       username,
-      password: await provision(username, false),
+      password: await provisionAccount(username, false),
     });
     expect((await readSession(firstResponse)).body.role).toBe('admin');
-    await expect(provision(username, false)).rejects.toThrow('is taken');
+    await expect(provisionAccount(username, false)).rejects.toThrow('is taken');
 
-    const password = await provision(username, true);
+    const password = await provisionAccount(username, true);
     expect((await readSession(firstResponse)).status).toBe(401);
     expect((await signIn({ username, password })).status).toBe(204);
     const guard = await backend.createStaff('guard');
-    await expect(provision(guard.username, true)).rejects.toThrow('no admin');
+    await expect(provisionAccount(guard.username, true)).rejects.toThrow(
+      'no admin',
+    );
   });
 });
 

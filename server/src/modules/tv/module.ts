@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '@domivo/domain';
 import { lt } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { runTransaction } from '../../database/connection';
@@ -18,7 +19,7 @@ import {
 } from './streams';
 import { epgImports, programmes } from './tables';
 
-const REPORT_RETENTION_SECONDS = 90 * 86_400;
+const REPORT_RETENTION_SECONDS = 90 * DAY_SECONDS;
 
 async function importScheduledGuide(
   { config, database, logger }: ServerContext,

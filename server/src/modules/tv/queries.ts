@@ -1,7 +1,9 @@
 import {
   channelSchema,
+  DAY_SECONDS,
   getChannelLogoPath,
   GUIDE_FUTURE_DAY_COUNT,
+  HOUR_SECONDS,
   listSearchWords,
   type Programme,
   TV_ARCHIVE_HOURS,
@@ -26,8 +28,7 @@ import {
 
 export const LINEUP_TTL_MS = 10_000;
 const SEARCH_RESULT_COUNT = 50;
-const DAY_SECONDS = 86_400;
-const ARCHIVE_SECONDS = TV_ARCHIVE_HOURS * 3600;
+const ARCHIVE_SECONDS = TV_ARCHIVE_HOURS * HOUR_SECONDS;
 
 const PROGRAMME_FIELDS = {
   channelId: programmes.channelId,

@@ -1,4 +1,4 @@
-import { TV_ARCHIVE_HOURS } from '@domivo/domain';
+import { HOUR_SECONDS, TV_ARCHIVE_HOURS } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
@@ -32,7 +32,7 @@ export function createChannelSourceCipher(config: Config): SecretCipher {
 export function getChannelArchive(channelId: string): StreamArchive {
   return {
     streamName: `channel-${channelId}`,
-    retentionSeconds: TV_ARCHIVE_HOURS * 3600,
+    retentionSeconds: TV_ARCHIVE_HOURS * HOUR_SECONDS,
   };
 }
 

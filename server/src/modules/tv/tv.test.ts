@@ -1,12 +1,10 @@
-import { channelSchema } from '@domivo/domain';
+import { channelSchema, HOUR_MS } from '@domivo/domain';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { waitForJobs } from '../../../../dev/jobQueue';
 import { createChannel } from '../../../../dev/testing/channels';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { channelStreamJob } from './streams';
-
-const HOUR_MS = 3_600_000;
 
 const backend = await startTestBackend();
 await backend.control.post('/channels');

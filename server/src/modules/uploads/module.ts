@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, uploadSchema } from '@domivo/domain';
+import { HOUR_SECONDS, MAX_PHOTO_BYTES, uploadSchema } from '@domivo/domain';
 import multipart from '@fastify/multipart';
 import { eq, lt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -19,7 +19,7 @@ import { uploads } from './tables';
 export const UPLOAD_LIMIT: AttemptLimit = {
   name: 'uploads_per_user',
   maxAttempts: 30,
-  windowSeconds: 60 * 60,
+  windowSeconds: HOUR_SECONDS,
 };
 
 async function readFilePart(

@@ -2,7 +2,7 @@ import { MAX_PHOTO_SIDE_PIXELS } from '@domivo/domain';
 import sharp from 'sharp';
 import { ProblemError } from '../../http/problems';
 
-export const MAX_PHOTO_PIXEL_COUNT = 64_000_000;
+const MAX_PHOTO_PIXEL_COUNT = 64_000_000;
 
 /** JPEG, PNG and WebP, in hexadecimal. No other decoder sees users' bytes. */
 const SUPPORTED_SIGNATURE = /^(?:ffd8ff|89504e47|52494646.{8}57454250)/;

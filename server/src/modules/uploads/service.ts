@@ -1,4 +1,4 @@
-import { idSchema, type Upload } from '@domivo/domain';
+import { DAY_SECONDS, idSchema, type Upload } from '@domivo/domain';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
@@ -7,11 +7,10 @@ import { createFieldProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { enqueueFileDeletion } from '../files/deletion';
 import { createSignedFileUrl } from '../files/signedUrls';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { encodePhoto } from './photoEncoding';
 import { uploads } from './tables';
 
-const UNATTACHED_TTL_SECONDS = SECONDS_PER_DAY;
+const UNATTACHED_TTL_SECONDS = DAY_SECONDS;
 
 function getPhotoKey(uploadId: string): string {
   return `photos/${uploadId}.jpg`;

@@ -7,8 +7,6 @@ import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { attemptCounters } from './tables';
 
-export const SECONDS_PER_DAY = 24 * 60 * 60;
-
 export interface AttemptLimit {
   name: string;
   maxAttempts: number;

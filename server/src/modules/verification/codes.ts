@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import {
   type CodeDelivery,
+  DAY_SECONDS,
   type Language,
   SMS_CODE_LENGTH,
   SMS_CODE_MAX_ATTEMPTS,
@@ -14,11 +15,7 @@ import { ProblemError } from '../../http/problems';
 import { IntegrationError } from '../../integrations/IntegrationError';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
-import {
-  type AttemptLimit,
-  runWithinLimit,
-  SECONDS_PER_DAY,
-} from './attemptLimits';
+import { type AttemptLimit, runWithinLimit } from './attemptLimits';
 import { CODE_MESSAGES, type CodePurpose } from './messages';
 import { verificationCodes } from './tables';
 
@@ -44,7 +41,7 @@ const RESEND_LIMIT: AttemptLimit = {
 const PHONE_DAILY_LIMIT: AttemptLimit = {
   name: 'codes_per_phone',
   maxAttempts: 10,
-  windowSeconds: SECONDS_PER_DAY,
+  windowSeconds: DAY_SECONDS,
 };
 
 function computeScopeKey(
@@ -72,11 +69,8 @@ export function throttleResend(
   return runWithinLimit(context, RESEND_LIMIT, scopeKey, requestCode);
 }
 
-export function generateCode(): string {
-  return String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(
-    SMS_CODE_LENGTH,
-    '0',
-  );
+export function generateCode(digitCount: number = SMS_CODE_LENGTH): string {
+  return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 }
 
 /** Replaces the code of `scope`. A code that staff hand over has no `phone`. */
@@ -145,7 +139,7 @@ export function sendCode(
   const overallLimit: AttemptLimit = {
     name: 'codes_overall',
     maxAttempts: context.config.SMS_DAILY_CODE_LIMIT,
-    windowSeconds: SECONDS_PER_DAY,
+    windowSeconds: DAY_SECONDS,
   };
   return runWithinLimit(
     context,

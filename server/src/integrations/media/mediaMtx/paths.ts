@@ -1,3 +1,4 @@
+import { DAY_SECONDS, HOUR_SECONDS } from '@domivo/domain';
 import { z } from 'zod';
 import { assertSuccess, parseResponseBody } from '../../httpClient';
 import type { StreamDefinition } from '../MediaServer';
@@ -7,8 +8,8 @@ import type { MediaMtxClient } from './client';
 const FILE_SECONDS = 600;
 const MAX_PATH_COUNT = 100_000;
 const UNIT_SECONDS: Record<string, number> = {
-  d: 86_400,
-  h: 3600,
+  d: DAY_SECONDS,
+  h: HOUR_SECONDS,
   m: 60,
   s: 1,
 };

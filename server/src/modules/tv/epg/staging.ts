@@ -1,4 +1,6 @@
 import {
+  DAY_MS,
+  DAY_SECONDS,
   type EpgImport,
   type EpgSkipReason,
   listSearchWords,
@@ -9,9 +11,9 @@ import type { Transaction } from '../../../database/connection';
 import { channels } from '../tables';
 import { parseXmltvTime, type XmltvProgramme } from './xmltv';
 
-export const PROGRAMME_RETENTION_SECONDS = 7 * 86_400;
+export const PROGRAMME_RETENTION_SECONDS = 7 * DAY_SECONDS;
 /** A time further ahead than this is a typing error. */
-const MAX_FUTURE_MS = 366 * 86_400_000;
+const MAX_FUTURE_MS = 366 * DAY_MS;
 /** Larger batches outlive V8's young generation, which raises the peak memory. */
 const BATCH_SIZE = 100;
 const MAX_TITLE_LENGTH = 200;
