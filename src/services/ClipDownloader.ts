@@ -74,7 +74,7 @@ export class ClipDownloader {
     }
     if (state.downloads.items !== this.listedDownloads) {
       this.listedDownloads = state.downloads.items;
-      // A file that resists deletion is deleted at the next change or start.
+      // A failed deletion is retried at the next change or start.
       this.deleteUnlistedFiles().catch(() => {});
     }
   }

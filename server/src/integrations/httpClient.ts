@@ -138,3 +138,15 @@ export function parseResponseBody<Body>(
   }
   return result.data;
 }
+
+export interface Credentials {
+  username: string;
+  password: string;
+}
+
+export function createBasicAuthorization({
+  username,
+  password,
+}: Credentials): string {
+  return `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;
+}

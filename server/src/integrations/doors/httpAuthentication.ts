@@ -1,12 +1,8 @@
-// HTTP Basic (RFC 7617) and Digest (RFC 7616) authentication.
+// HTTP Digest authentication (RFC 7616).
 import { hash, randomUUID } from 'node:crypto';
+import type { Credentials } from '../httpClient';
 
 export type DigestParameters = Partial<Record<string, string>>;
-
-interface Credentials {
-  username: string;
-  password: string;
-}
 
 const HASH_ALGORITHMS = new Map([
   ['MD5', 'md5'],
@@ -85,11 +81,4 @@ export function createDigestAuthorization(
   ]
     .filter(Boolean)
     .join(', ');
-}
-
-export function createBasicAuthorization({
-  username,
-  password,
-}: Credentials): string {
-  return `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;
 }

@@ -1,5 +1,5 @@
 import { DOOR_COMMAND_TIMEOUT_MS } from '@domivo/domain';
-import { isSuccessStatus } from '../httpClient';
+import { createBasicAuthorization, isSuccessStatus } from '../httpClient';
 import { IntegrationError } from '../IntegrationError';
 import {
   type DeviceRequest,
@@ -8,10 +8,7 @@ import {
 } from './deviceConnection';
 import type { DoorController, DoorDevice, DoorOutcome } from './DoorController';
 import { DOOR_DRIVERS } from './drivers';
-import {
-  createBasicAuthorization,
-  createDigestAuthorization,
-} from './httpAuthentication';
+import { createDigestAuthorization } from './httpAuthentication';
 
 const MAX_SNAPSHOT_BYTES = 4 * 2 ** 20;
 

@@ -4,6 +4,7 @@ import {
   nonEmptyStringSchema,
   positiveIntegerSchema,
 } from '../configFields';
+import { createBasicAuthorization } from '../httpClient';
 
 export const mediaConfigSchema = z.object({
   MEDIA_SERVER: z.enum(['flussonic', 'mediamtx']).default('flussonic'),
@@ -35,6 +36,8 @@ export const MEDIA_AUTHORIZATION_PATH = '/media/authorize';
 export const MEDIA_FILES_PATH = '/media/streams';
 
 export function formatMediaAuthorization(config: MediaConfig): string {
-  const credentials = [config.MEDIA_USERNAME, config.MEDIA_PASSWORD].join(':');
-  return `Basic ${Buffer.from(credentials).toString('base64')}`;
+  return createBasicAuthorization({
+    username: config.MEDIA_USERNAME ?? '',
+    password: config.MEDIA_PASSWORD ?? '',
+  });
 }

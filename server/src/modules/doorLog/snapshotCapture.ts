@@ -1,5 +1,9 @@
 import { buffer } from 'node:stream/consumers';
-import { RING_TIMEOUT_MS, SNAPSHOT_RETENTION_DAYS } from '@domivo/domain';
+import {
+  DAY_SECONDS,
+  RING_TIMEOUT_MS,
+  SNAPSHOT_RETENTION_DAYS,
+} from '@domivo/domain';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { runTransaction } from '../../database/connection';
@@ -15,7 +19,6 @@ import { intercoms } from '../doors/tables';
 import { enqueueFileDeletion } from '../files/deletion';
 import { createStreamAccess } from '../media/tokens';
 import { encodePhoto } from '../uploads/photoEncoding';
-import { SECONDS_PER_DAY } from '../verification/attemptLimits';
 import { getSnapshotFileKey } from './deletion';
 import { callSnapshots } from './tables';
 
@@ -78,7 +81,7 @@ export async function storeSnapshot(
   image: Buffer,
 ): Promise<void> {
   const content = await encodePhoto(image, MAX_SNAPSHOT_SIDE_PIXELS);
-  const expiresAt = addSecondsToNow(SNAPSHOT_RETENTION_DAYS * SECONDS_PER_DAY);
+  const expiresAt = addSecondsToNow(SNAPSHOT_RETENTION_DAYS * DAY_SECONDS);
   const snapshots = await runTransaction(database, async transaction => {
     // A closure waits for this lock, and then deletes the new rows too.
     const recipients = await transaction
