@@ -1,7 +1,7 @@
 import './systemDialog.css';
 
 /**
- * Shows a prompt in place of one that the phone's system would show. Resolves
+ * Shows a prompt instead of one that the phone's system would show. Resolves
  * to the pressed label, or to "" after Escape.
  */
 export function showSystemDialog<Label extends string>(

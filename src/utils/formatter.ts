@@ -22,7 +22,7 @@ export type Instant = string | number;
 export interface FormatterOptions extends ContractZone {
   language: Language;
   currency: string;
-  /** Uses the device's zone in place of the contract's. */
+  /** Uses the device's zone instead of the contract's. */
   isDeviceZone?: boolean;
   /** Returns Unix milliseconds on the server's clock. */
   getServerTime(): number;

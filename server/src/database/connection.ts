@@ -44,7 +44,7 @@ export function createDatabase(pool: pg.Pool): Database {
 }
 
 /**
- * Use this in place of `database.transaction`, which does not release its pool
+ * Use this instead of `database.transaction`, which does not release its pool
  * connection when BEGIN fails. `operation` must not query `database` itself,
  * or concurrent transactions can exhaust the pool.
  */

@@ -46,7 +46,7 @@ export function normalizeCell(column: ImportColumn, text: string): string {
     : text;
 }
 
-/** Recognizes text that a spreadsheet has put in place of what was typed. */
+/** Recognizes text that a spreadsheet has put instead of what was typed. */
 export function findConversionError(
   column: ImportColumn,
   text: string,

@@ -74,7 +74,7 @@ export function matchSubscriberSearch(
     (condition = sql`false`) =>
       sql`select id, number from ${contracts} where ${condition}`,
   );
-  // With OR in place of UNION, PostgreSQL computes each row's search vector
+  // With OR instead of UNION, PostgreSQL computes each row's search vector
   // again instead of trusting the index.
   return sql`${contracts.id} = any(array(
     select id from (${sql.join(alternatives, sql` union `)}) as matches
