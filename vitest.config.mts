@@ -4,8 +4,10 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server,console,dev,scripts}/**/*.test.ts'],
-    // Each worker holds up to 10 database connections.
-    maxWorkers: Math.min(availableParallelism(), 6),
+    // Each worker holds up to 15 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    // Files are isolated by database, so a worker loads the server only once.
+    isolate: false,
     setupFiles: ['dev/testing/propertyTests.ts'],
     reporters: 'dot',
     testTimeout: 30_000,
