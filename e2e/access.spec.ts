@@ -23,6 +23,7 @@ test('a pinned door opens from Home, and a failure or a lost link is reported', 
   await app.getButton('Barriers').click();
   await app.getButton('Open: Main gate').click();
   await expect(app.getText('Didn’t open. Try again')).toBeVisible();
+  await app.expectAccessible();
 
   await context.setOffline(true);
   await expect(app.getButton('No connection: Main gate')).toBeDisabled();
@@ -38,7 +39,7 @@ test('a bad pass is refused; a good one is shared, admitted and revoked', async 
   await app.openSignedIn(subscriber);
   await app.openTab('Access');
   await app.openTab('Passes');
-  await app.getButton('New pass').click();
+  await app.getButton('New pass').first().click();
   await app.getField('Guest name').fill('O’Brien <b>x</b>');
   await pickDateTime(page, 'Valid to', '2025-03-04T14:00');
   await app.getButton('Create pass').click();

@@ -13,7 +13,7 @@ test('autopay is set up through a payment, tops up, and ends with its card', asy
   await app.openSignedIn(subscriber);
 
   await test.step('save a card without losing the typed settings', async () => {
-    await app.getButton('Autopay').click();
+    await app.getButton(/^Autopay:/).click();
     await app.getField('When the balance is below').fill('200');
     await app.getField('Top up by').fill('700');
     await autopaySwitch.click();
@@ -43,7 +43,7 @@ test('autopay is set up through a payment, tops up, and ends with its card', asy
   });
 
   await test.step('remove the card', async () => {
-    await app.getButton('Autopay').click();
+    await app.getButton(/^Autopay:/).click();
     await app.getButton('Remove card').click();
     await app.confirmDialog('Remove');
 

@@ -94,6 +94,7 @@ test('cameras are added by typing and by scanning, starred, renamed and removed'
     await expect(cards).toHaveText([/Hallway/, /Parking/]);
     await app.getButton(/Parking.*favourites/).click();
     await expect(cards).toHaveText([/Parking/, /Hallway/]);
+    await app.expectAccessible();
   });
 
   await test.step('rename and remove', async () => {

@@ -72,12 +72,12 @@ test('an agent signs in, finds a subscriber, resends a payment and resets a pass
     ).toContainText('Credited', { timeout: 2000 });
   }).toPass();
 
-  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Oleg Markov' }).click();
   await page.getByRole('menuitem', { name: 'Change password' }).click();
   await page.getByLabel('Current password').fill(agent.password);
   await page.getByLabel('New password').fill('my own password');
   await submitDialog(page, 'Change password');
-  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Oleg Markov' }).click();
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect((await page.request.get('/staff/session')).status()).toBe(401);

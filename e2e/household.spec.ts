@@ -20,7 +20,7 @@ test('a guest without a contract accepts, opens a door and is removed during a c
   const guest = await control.createSubscriber({ isLinked: false });
   await app.openSignedIn(owner);
   await openHousehold(app);
-  await app.getButton('Invite someone').click();
+  await app.getButton('Invite someone').first().click();
   await app.getField('Phone number').fill(owner.phone);
   await app.getButton('Send invitation').click();
   await expect(app.getText('This number already has access')).toBeVisible();
@@ -84,7 +84,7 @@ test('a subscriber declines on Home, accepts the next invitation and leaves', as
   await openHousehold(ownerApp);
   async function inviteMember() {
     await expect(ownerApp.getHeading('Share your home')).toBeVisible();
-    await ownerApp.getButton('Invite someone').click();
+    await ownerApp.getButton('Invite someone').first().click();
     await ownerApp.getField('Phone number').fill(member.phone);
     await ownerApp.getButton('Send invitation').click();
     await expect(ownerApp.getHeading('Waiting for an answer')).toBeVisible();

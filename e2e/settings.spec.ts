@@ -11,6 +11,7 @@ test('the theme and the language apply at once and outlast a restart', async ({
   app,
   page,
 }) => {
+  await app.openTab('Menu');
   await app.getButton('Settings').click();
   await app.getButton(/^Theme/).click();
   await page.getByRole('radio', { name: 'Dark' }).click();

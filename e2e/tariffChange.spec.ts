@@ -8,7 +8,8 @@ test('a tariff change shows the difference and reaches the staff queue', async (
 }) => {
   const subscriber = await control.createSubscriber();
   await app.openSignedIn(subscriber);
-  await app.getButton('Services').click();
+  await app.openTab('Menu');
+  await app.getButton('Services and tariffs').click();
   await app.getButton(/^Tariff catalogue/).click();
   await page
     .getByRole('group', { name: 'Home 1000' })

@@ -29,6 +29,8 @@ test('acceptance check 4: scrubbing to 80 hours ago plays from 72', async ({
   const subscriber = await control.createSubscriber();
   await app.openSignedIn(subscriber);
   await app.openTab('TV');
+  await expect(app.getButton(/^3\s*Kickoff/)).toBeVisible();
+  await app.expectAccessible();
   await app.getButton(/^1\s*Meridian One/).click();
   await expectDecodedFrames(page);
   await expect(app.getText('Live')).toBeVisible();

@@ -56,6 +56,8 @@ const SEEDED_CAMERAS: (CameraDefinition & {
     retentionDays: 3,
   },
   { serial: 'DV24F90218', contractNumber: '0031986', name: 'Front door' },
+  { serial: 'DV25B20561', contractNumber: '0067104', scene: 'courtyard' },
+  { serial: 'DV25B20578', contractNumber: '0067104' },
   { serial: 'DV25A11407', scene: 'courtyard', retentionDays: 14 },
   { serial: 'DV25A11432' },
 ];

@@ -116,7 +116,7 @@ async function seedMember(
   await transaction.insert(managementContacts).values({
     complexId,
     name: 'Linden Service',
-    phone: '+7 495 555-01-20',
+    phone: '+7 495 555-01-45',
   });
   await transaction.insert(notices).values(
     NOTICES.map(({ ageHours, ...notice }) => ({

@@ -87,8 +87,8 @@ const SAMPLE_REQUESTS: SampleRequest[] = [
     contractNumber: '0020417',
     ageHours: 5,
     action: 'suspend',
-    serviceKind: 'barrier',
-    text: 'I have sold the car.',
+    serviceKind: 'tv',
+    text: 'We are renovating the living room.',
     steps: [],
   },
   {

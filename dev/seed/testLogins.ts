@@ -20,7 +20,7 @@ const LINDEN_PARK = {
 export const TEST_LOGINS: [TestLogin, ...TestLogin[]] = [
   {
     ...DEFAULTS,
-    description: 'A debt of 350 and 12 months of charges',
+    description: 'A debt of 350, 12 months of charges, and every service',
     contractNumber: '0012345',
     phone: '+79005550101',
     holderName: 'Anna Sokolova',
@@ -30,7 +30,8 @@ export const TEST_LOGINS: [TestLogin, ...TestLogin[]] = [
   },
   {
     ...DEFAULTS,
-    description: 'First of two contracts; sign in by phone to see both',
+    description:
+      'A new request to suspend TV, and an open ticket; sign in by phone to see two contracts',
     contractNumber: '0020417',
     phone: '+79005550102',
     holderName: 'Pavel Orlov',
@@ -40,7 +41,8 @@ export const TEST_LOGINS: [TestLogin, ...TestLogin[]] = [
   },
   {
     ...DEFAULTS,
-    description: 'Second of two contracts, in another time zone',
+    description:
+      'The second contract: another time zone, and a building without My Complex',
     contractNumber: '0031986',
     phone: '+79005550102',
     holderName: 'Pavel Orlov',
@@ -58,7 +60,7 @@ export const TEST_LOGINS: [TestLogin, ...TestLogin[]] = [
   },
   {
     ...DEFAULTS,
-    description: 'A new account without charges',
+    description: 'Internet only, and a flat to register in My Complex',
     contractNumber: '0045210',
     phone: '+79005550103',
     holderName: 'Elena Kim',
@@ -79,5 +81,22 @@ export const TEST_LOGINS: [TestLogin, ...TestLogin[]] = [
     serviceKinds: ['internet', 'tv', 'intercom'],
     historyMonthCount: 3,
     isLinked: false,
+  },
+  {
+    ...DEFAULTS,
+    description: 'A new account with empty lists, and two cameras to add',
+    contractNumber: '0067104',
+    phone: '+79005550110',
+    holderName: 'Maria Volkova',
+    flat: {
+      complexName: 'Maple Court',
+      buildingAddress: '3 Klenovaya Street',
+      entranceName: '1',
+      flatNumber: '14',
+      isBuildingConnected: false,
+    },
+    balanceMinorUnits: 0,
+    serviceKinds: ['internet', 'cctv'],
+    historyMonthCount: 0,
   },
 ];

@@ -19,9 +19,20 @@ import type { RouteTarget } from './routes';
 /** Home's quick tiles, or the tiles of Menu. */
 type Placement = 'home' | 'menu';
 
+/** The sections of Menu, in the order of display. */
+export const SHORTCUT_GROUPS = [
+  'billing',
+  'home',
+  'support',
+  'account',
+] as const;
+
+type ShortcutGroup = (typeof SHORTCUT_GROUPS)[number];
+
 interface ShortcutDefinition {
   /** Staff can hide the shortcut if HIDEABLE_MENU_IDS lists it. */
   id: string;
+  group: ShortcutGroup;
   icon: IconName;
   /** The shortcut appears wherever it has a label. */
   labelKeys: Partial<Record<Placement, ParseKeys>>;
@@ -34,6 +45,7 @@ interface ShortcutDefinition {
 const SHORTCUTS: ShortcutDefinition[] = [
   {
     id: 'pay',
+    group: 'billing',
     icon: 'credit-card-outline',
     labelKeys: { home: 'pay.title', menu: 'pay.title' },
     route: { name: 'Pay' },
@@ -41,6 +53,7 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'charges',
+    group: 'billing',
     icon: 'chart-box-outline',
     labelKeys: { home: 'charges.shortTitle', menu: 'charges.title' },
     route: { name: 'Charges' },
@@ -48,13 +61,31 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'autopay',
+    group: 'billing',
     icon: 'autorenew',
-    labelKeys: { home: 'autopay.title', menu: 'autopay.title' },
+    labelKeys: { menu: 'autopay.title' },
     route: { name: 'Autopay' },
     permission: 'autopay',
   },
   {
+    id: 'services',
+    group: 'billing',
+    icon: 'router-wireless',
+    labelKeys: { menu: 'services.title' },
+    route: { name: 'Services' },
+    permission: 'billing',
+  },
+  {
+    id: 'offers',
+    group: 'billing',
+    icon: 'gift-outline',
+    labelKeys: { menu: 'offers.shortTitle' },
+    route: { name: 'Offers' },
+    permission: 'offers',
+  },
+  {
     id: 'tv',
+    group: 'home',
     icon: 'television',
     labelKeys: { home: 'tv.title' },
     route: { name: 'Tabs', params: { screen: 'Tv' } },
@@ -63,6 +94,7 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'cameras',
+    group: 'home',
     icon: 'video-outline',
     labelKeys: { home: 'cameras.title' },
     route: { name: 'Tabs', params: { screen: 'Cameras' } },
@@ -71,6 +103,7 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'intercoms',
+    group: 'home',
     icon: 'doorbell-video',
     labelKeys: { home: 'access.intercom.title' },
     route: {
@@ -81,6 +114,7 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'barriers',
+    group: 'home',
     icon: 'boom-gate-outline',
     labelKeys: { home: 'access.barrier.title' },
     route: {
@@ -90,7 +124,16 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'doors',
   },
   {
+    id: 'complex',
+    group: 'home',
+    icon: 'home-city-outline',
+    labelKeys: { home: 'complex.title', menu: 'complex.title' },
+    route: { name: 'Complex' },
+    permission: 'complex',
+  },
+  {
     id: 'passes',
+    group: 'home',
     icon: 'badge-account-horizontal-outline',
     labelKeys: { menu: 'passes.title' },
     route: {
@@ -100,14 +143,16 @@ const SHORTCUTS: ShortcutDefinition[] = [
     permission: 'passes',
   },
   {
-    id: 'complex',
-    icon: 'home-city-outline',
-    labelKeys: { home: 'complex.title', menu: 'complex.title' },
-    route: { name: 'Complex' },
-    permission: 'complex',
+    id: 'doorLog',
+    group: 'home',
+    icon: 'history',
+    labelKeys: { menu: 'doorLog.title' },
+    route: { name: 'DoorLog' },
+    permission: 'doors',
   },
   {
     id: 'downloads',
+    group: 'home',
     icon: 'tray-arrow-down',
     labelKeys: { menu: 'clips.title' },
     route: { name: 'Downloads' },
@@ -115,21 +160,15 @@ const SHORTCUTS: ShortcutDefinition[] = [
     isAvailable: account => hasFeature(account, 'cameras'),
   },
   {
-    id: 'doorLog',
-    icon: 'history',
-    labelKeys: { menu: 'doorLog.title' },
-    route: { name: 'DoorLog' },
-    permission: 'doors',
-  },
-  {
-    id: 'services',
-    icon: 'router-wireless',
-    labelKeys: { home: 'services.shortTitle', menu: 'services.title' },
-    route: { name: 'Services' },
-    permission: 'billing',
+    id: 'household',
+    group: 'home',
+    icon: 'account-multiple-outline',
+    labelKeys: { menu: 'household.title' },
+    route: { name: 'Household' },
   },
   {
     id: 'support',
+    group: 'support',
     icon: 'headset',
     labelKeys: { home: 'support.title', menu: 'support.title' },
     route: { name: 'NewTicket' },
@@ -137,59 +176,53 @@ const SHORTCUTS: ShortcutDefinition[] = [
   },
   {
     id: 'requests',
+    group: 'support',
     icon: 'clipboard-text-outline',
     labelKeys: { menu: 'requests.title' },
     route: { name: 'Requests' },
     permission: 'support',
   },
   {
-    id: 'offers',
-    icon: 'gift-outline',
-    labelKeys: { menu: 'offers.shortTitle' },
-    route: { name: 'Offers' },
-    permission: 'offers',
-  },
-  {
-    id: 'household',
-    icon: 'account-multiple-outline',
-    labelKeys: { menu: 'household.title' },
-    route: { name: 'Household' },
-  },
-  {
-    id: 'profile',
-    icon: 'account-outline',
-    labelKeys: { menu: 'profile.title' },
-    route: { name: 'Profile' },
-  },
-  {
-    id: 'linkContract',
-    icon: 'link-variant-plus',
-    labelKeys: { menu: 'linkContract.title' },
-    route: { name: 'LinkContract' },
-    isAvailable: canLinkContracts,
-  },
-  {
-    id: 'settings',
-    icon: 'cog-outline',
-    labelKeys: { home: 'settings.title', menu: 'settings.title' },
-    route: { name: 'Settings' },
-  },
-  {
     id: 'help',
+    group: 'support',
     icon: 'help-circle-outline',
     labelKeys: { menu: 'help.title' },
     route: { name: 'Help' },
   },
   {
     id: 'contacts',
+    group: 'support',
     icon: 'phone-outline',
     labelKeys: { menu: 'help.contacts' },
     route: { name: 'Contacts' },
+  },
+  {
+    id: 'profile',
+    group: 'account',
+    icon: 'account-outline',
+    labelKeys: { menu: 'profile.title' },
+    route: { name: 'Profile' },
+  },
+  {
+    id: 'settings',
+    group: 'account',
+    icon: 'cog-outline',
+    labelKeys: { menu: 'settings.title' },
+    route: { name: 'Settings' },
+  },
+  {
+    id: 'linkContract',
+    group: 'account',
+    icon: 'link-variant-plus',
+    labelKeys: { menu: 'linkContract.title' },
+    route: { name: 'LinkContract' },
+    isAvailable: canLinkContracts,
   },
 ];
 
 export interface Shortcut {
   id: string;
+  group: ShortcutGroup;
   icon: IconName;
   label: string;
   open(): void;
@@ -203,7 +236,7 @@ export function useShortcuts(placement: Placement): Shortcut[] {
   const { role } = useContract();
 
   return SHORTCUTS.flatMap(
-    ({ id, icon, labelKeys, route, permission, isAvailable }) => {
+    ({ id, group, icon, labelKeys, route, permission, isAvailable }) => {
       const labelKey = labelKeys[placement];
       const isPermitted = !permission || hasPermission(role, permission);
       const isHidden = HIDEABLE_MENU_IDS.some(
@@ -219,6 +252,7 @@ export function useShortcuts(placement: Placement): Shortcut[] {
       }
       return {
         id,
+        group,
         icon,
         label: t(labelKey),
         // A nested navigator ignores a params object that it has already handled.

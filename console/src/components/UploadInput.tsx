@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FileField, FileInput, required } from 'react-admin';
+import { FileField, FileInput, required, useTranslate } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 
 export function getUploadedFile(values: FieldValues): File {
@@ -8,8 +8,14 @@ export function getUploadedFile(values: FieldValues): File {
 
 /** The one file of a form, which `getUploadedFile` makes the request's body. */
 export function UploadInput(): ReactNode {
+  const translate = useTranslate();
   return (
-    <FileInput source="file" label={false} validate={required()}>
+    <FileInput
+      source="file"
+      label={false}
+      validate={required()}
+      inputProps={{ 'aria-label': translate('ra.input.file.upload_single') }}
+    >
       <FileField source="src" title="title" />
     </FileInput>
   );

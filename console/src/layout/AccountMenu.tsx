@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import {
   Logout,
   PasswordInput,
+  useGetIdentity,
   useLogout,
   useNotify,
   useTranslate,
@@ -33,12 +34,13 @@ function ChangePasswordItem({ onClick }: { onClick(): void }): ReactNode {
 }
 
 export function AccountMenu(): ReactNode {
+  const { identity } = useGetIdentity();
   const signOut = useLogout();
   const notify = useNotify();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <UserMenu>
+      <UserMenu label={identity?.fullName}>
         <ChangePasswordItem onClick={() => setIsDialogOpen(true)} />
         <Logout
           onClick={() =>

@@ -31,7 +31,8 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
     },
     shape: { borderRadius: 12 },
     typography: {
-      fontFamily: 'system-ui, sans-serif',
+      fontFamily:
+        "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
       h5: { fontWeight: 700 },
       h6: { fontWeight: 700, fontSize: '1.125rem' },
       button: { fontWeight: 600, textTransform: 'none' },

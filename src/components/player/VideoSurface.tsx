@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { useIncomingCall } from '../../hooks/useIncomingCall';
-import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { Playback } from './Playback';
 import { usePlaybackState } from './usePlayback';
@@ -9,8 +7,6 @@ import { usePlaybackState } from './usePlayback';
 export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
   const { VideoPlayer } = useRuntime().platform;
   const { source, isPaused, isMuted } = usePlaybackState(playback);
-  const hasCall = useIncomingCall() !== null;
-  const isLocked = useIsContentLocked();
   return (
     source && (
       <VideoPlayer
@@ -18,7 +14,7 @@ export function VideoSurface({ playback }: { playback: Playback }): ReactNode {
         url={source.url}
         isLive={source.endsAt === null}
         isPaused={isPaused}
-        isMuted={isMuted || hasCall || isLocked}
+        isMuted={isMuted}
         onProgress={playback.handleProgress}
         onEnd={playback.handleEnd}
         onError={playback.handleError}

@@ -2,18 +2,23 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useContract } from '../../hooks/useAccount';
+import { useIncomingCall } from '../../hooks/useIncomingCall';
+import { useIsContentLocked } from '../../hooks/useIsContentLocked';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { loadPlaybackWindow } from '../../services/endpoints/playbackApi';
 import { Playback, type PlaybackState } from './Playback';
 
 /**
  * Returns the playback of the endpoint at `path`, as in "/cameras/ID/playback",
- * live or from `startMs`. It plays only while its screen has the focus and the
- * app is in the foreground. The caller does not re-render as it plays.
+ * live or from `startMs`. It plays only while its screen has the focus, the
+ * app is in the foreground, and neither the app lock nor a call covers it. The
+ * caller does not re-render as it plays.
  */
 export function usePlayback(path: string, startMs?: number): Playback {
   const { store } = useRuntime();
   const contractId = useContract().id;
+  const hasCall = useIncomingCall() !== null;
+  const isCovered = useIsContentLocked() || hasCall;
   const playback = useMemo(
     () =>
       new Playback(
@@ -29,6 +34,9 @@ export function usePlayback(path: string, startMs?: number): Playback {
 
   useFocusEffect(
     useCallback(() => {
+      if (isCovered) {
+        return;
+      }
       playback.setActive(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', status =>
         playback.setActive(status !== 'background'),
@@ -37,7 +45,7 @@ export function usePlayback(path: string, startMs?: number): Playback {
         subscription.remove();
         playback.setActive(false);
       };
-    }, [playback]),
+    }, [playback, isCovered]),
   );
   return playback;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -40,6 +40,8 @@ export function ListScreen<Item extends { id: string }>({
     hasFooter: Boolean(frameProps.footer),
     refresh,
   });
+  // Centres an empty or error state, as Screen does.
+  const headerStyle = items.length === 0 ? styles.fullHeight : undefined;
 
   function handleEndReached(): void {
     // After an error only the button retries, so that failures cannot loop.
@@ -55,8 +57,9 @@ export function ListScreen<Item extends { id: string }>({
         data={items}
         renderItem={({ item }) => renderItem(item)}
         onEndReached={handleEndReached}
+        ListHeaderComponentStyle={headerStyle}
         ListHeaderComponent={
-          <Column gap="xl">
+          <Column gap="xl" style={headerStyle}>
             <PageTitle title={title} subtitle={subtitle} />
             {children}
           </Column>
@@ -75,3 +78,7 @@ export function ListScreen<Item extends { id: string }>({
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  fullHeight: { flexGrow: 1 },
+});

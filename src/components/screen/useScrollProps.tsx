@@ -26,6 +26,8 @@ export function useScrollProps({
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    // Lets a keyboard scroll a screen that has no control.
+    tabIndex: 0,
     contentContainerStyle: [
       styles.content,
       { gap, paddingBottom: GUTTER + (hasFooter ? 0 : bottomInset) },

@@ -46,7 +46,8 @@ export function AccessScreen(): ReactNode {
       title={t('access.title')}
       subtitle={address}
       hasBackButton={false}
-      headerAction={<RefreshButton refresh={refresh} />}
+      headerAction={section.headerAction && <section.headerAction />}
+      leadingHeaderAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
     >
       <UnderlineTabs

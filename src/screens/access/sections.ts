@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { AccessSectionId } from '../../navigation/routes';
 import type { ApiTag } from '../../services/api';
-import { PassList } from '../passes/PassList';
+import { NewPassButton, PassList } from '../passes/PassList';
 import { BarrierList, IntercomList } from './DoorList';
 
 interface AccessSection {
@@ -14,6 +14,7 @@ interface AccessSection {
   tag: ApiTag;
   /** Rendered below the tabs, inside the screen's scroll view. */
   component: ComponentType;
+  headerAction?: ComponentType;
 }
 
 /** The underline tabs of Access. Every role has the first. */
@@ -38,5 +39,6 @@ export const ACCESS_SECTIONS: [AccessSection, ...AccessSection[]] = [
     permission: 'passes',
     tag: 'Pass',
     component: PassList,
+    headerAction: NewPassButton,
   },
 ];

@@ -25,7 +25,7 @@ beforeEach(async () => {
       lastAttempt: createPayment({ status: 'failed' }),
     });
   await app.launchAndSignIn();
-  await pressControl('Autopay');
+  await pressControl(/^Autopay:/);
 });
 
 it('resumes a paused autopay, and shows the result without another response', async () => {

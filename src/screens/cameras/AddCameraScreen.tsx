@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/screen/Screen';
+import { SectionCard } from '../../components/SectionCard';
 import { showToast } from '../../components/ToastHost';
 import { useContract } from '../../hooks/useAccount';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -67,27 +68,29 @@ export function AddCameraScreen({
       footer={footer}
     >
       <LabelScanner onScan={applyLabel} />
-      <TextField
-        {...IDENTIFIER_INPUT_PROPS}
-        control={form.control}
-        name="serial"
-        label={t('cameras.serial')}
-        hint={t('cameras.serialHint')}
-      />
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('cameras.name')}
-        placeholder={t('cameras.namePlaceholder')}
-      />
-      <TextField
-        {...IDENTIFIER_INPUT_PROPS}
-        control={form.control}
-        name="verificationCode"
-        label={t('cameras.verificationCode')}
-        hint={t('cameras.verificationCodeHint')}
-        onSubmitEditing={submitForm}
-      />
+      <SectionCard>
+        <TextField
+          {...IDENTIFIER_INPUT_PROPS}
+          control={form.control}
+          name="serial"
+          label={t('cameras.serial')}
+          hint={t('cameras.serialHint')}
+        />
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('cameras.name')}
+          placeholder={t('cameras.namePlaceholder')}
+        />
+        <TextField
+          {...IDENTIFIER_INPUT_PROPS}
+          control={form.control}
+          name="verificationCode"
+          label={t('cameras.verificationCode')}
+          hint={t('cameras.verificationCodeHint')}
+          onSubmitEditing={submitForm}
+        />
+      </SectionCard>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
+import { RefreshButton } from '../../components/screen/RefreshButton';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useGetCamerasQuery } from '../../services/endpoints/camerasApi';
@@ -58,6 +59,7 @@ export function CamerasScreen(): ReactNode {
       headerAction={<IconButton icon="plus" {...addAction} />}
       title={t('cameras.title')}
       subtitle={t('cameras.subtitle')}
+      leadingHeaderAction={<RefreshButton refresh={refresh} />}
       refresh={refresh}
       items={cameras}
       renderItem={camera => (

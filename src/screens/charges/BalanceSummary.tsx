@@ -25,7 +25,7 @@ export function BalanceSummary(): ReactNode {
         </AppText>
       </Column>
       <Button
-        label={t('pay.submit')}
+        label={t(suggestion ? 'pay.submit' : 'home.topUp')}
         isSmall
         onPress={() => navigation.navigate('Pay')}
       />

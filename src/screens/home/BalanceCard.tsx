@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { AutopayChip } from '../../components/AutopayChip';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
@@ -14,6 +13,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { useAccount } from '../../hooks/useAccount';
 import { useBalance } from '../../hooks/useBalance';
 import { useFormatter } from '../../hooks/useFormatter';
+import { AutopayRow } from './AutopayRow';
 
 export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
@@ -65,10 +65,7 @@ export function BalanceCard(): ReactNode {
             label={t('common.monthlyFee')}
             value={formatAmount(billing.monthlyFee)}
           />
-          <DetailRow
-            label={t('autopay.title')}
-            value={<AutopayChip status={billing.autopayStatus} />}
-          />
+          <AutopayRow status={billing.autopayStatus} />
         </Column>
       )}
       <Button

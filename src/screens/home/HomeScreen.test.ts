@@ -69,14 +69,14 @@ it('shows "Last updated" 15 s into an unanswered refresh', async () => {
 });
 
 it.each([
-  ['owner', ['Pay', 'Charges', 'Autopay']],
+  ['owner', ['Pay', 'Charges', 'Autopay: Off']],
   ['member', ['Pay', 'Charges']],
   ['access_only', []],
 ])('offers the role %s only what it permits', async (role, expectedTiles) => {
   app.api.contracts = [createContract({ role })];
   await app.launchAndSignIn();
 
-  const actualTiles = ['Pay', 'Charges', 'Autopay'].filter(name =>
+  const actualTiles = ['Pay', 'Charges', 'Autopay: Off'].filter(name =>
     screen.queryByRole('button', { name }),
   );
 

@@ -2,14 +2,15 @@ import type { InvitedRole } from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/dialog/ConfirmButton';
+import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAccount, useContract } from '../../hooks/useAccount';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useResultToast } from '../../hooks/useResultToast';
 import {
   useGetHouseholdQuery,
@@ -37,7 +38,8 @@ function OwnerView(): ReactNode {
     <Screen
       title={t('household.title')}
       subtitle={address}
-      footer={sectionIds.length > 0 ? <Button {...inviteAction} /> : undefined}
+      headerAction={<IconButton icon="plus" {...inviteAction} />}
+      refresh={useRefresh([query])}
     >
       <QueryState
         query={query}

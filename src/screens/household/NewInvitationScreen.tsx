@@ -12,6 +12,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/screen/Screen';
+import { SectionCard } from '../../components/SectionCard';
 import { showToast } from '../../components/ToastHost';
 import { useContract } from '../../hooks/useAccount';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -75,49 +76,51 @@ export function NewInvitationScreen({
         />
       }
     >
-      <TextField
-        control={control}
-        name="phone"
-        label={t('household.invite.phone')}
-        hint={t('household.invite.phoneHint', {
-          dayCount: INVITATION_TTL_DAYS,
-        })}
-        inputMode="tel"
-        autoComplete="off"
-      />
-      <TextField
-        control={control}
-        name="name"
-        label={t('household.invite.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <SelectField
-        control={control}
-        name="role"
-        label={t('household.invite.role')}
-        options={INVITED_ROLES.map(value => ({
-          value,
-          label: t(`profile.roles.${value}`),
-          description: t(`household.roleDescriptions.${value}`),
-        }))}
-      />
-      <SwitchField
-        control={control}
-        name="hasEndDate"
-        label={t('household.invite.hasEndDate')}
-        description={t('household.invite.hasEndDateDescription')}
-      />
-      {form.values.hasEndDate && (
-        <DateTimeField
+      <SectionCard>
+        <TextField
           control={control}
-          name="endDate"
-          mode="date"
-          minimum={currentDate}
-          label={t('household.invite.endDate')}
-          hint={t('household.invite.endDateHint')}
+          name="phone"
+          label={t('household.invite.phone')}
+          hint={t('household.invite.phoneHint', {
+            dayCount: INVITATION_TTL_DAYS,
+          })}
+          inputMode="tel"
+          autoComplete="off"
         />
-      )}
+        <TextField
+          control={control}
+          name="name"
+          label={t('household.invite.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <SelectField
+          control={control}
+          name="role"
+          label={t('household.invite.role')}
+          options={INVITED_ROLES.map(value => ({
+            value,
+            label: t(`profile.roles.${value}`),
+            description: t(`household.roleDescriptions.${value}`),
+          }))}
+        />
+        <SwitchField
+          control={control}
+          name="hasEndDate"
+          label={t('household.invite.hasEndDate')}
+          description={t('household.invite.hasEndDateDescription')}
+        />
+        {form.values.hasEndDate && (
+          <DateTimeField
+            control={control}
+            name="endDate"
+            mode="date"
+            minimum={currentDate}
+            label={t('household.invite.endDate')}
+            hint={t('household.invite.endDateHint')}
+          />
+        )}
+      </SectionCard>
     </Screen>
   );
 }

@@ -7,10 +7,11 @@ import { Grid } from '../../components/Grid';
 import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
 import { SignOutButton } from '../../components/SignOutButton';
 import { useContract } from '../../hooks/useAccount';
 import { useSignedInLabel } from '../../hooks/useSignedInLabel';
-import { useShortcuts } from '../../navigation/shortcuts';
+import { SHORTCUT_GROUPS, useShortcuts } from '../../navigation/shortcuts';
 import { SPACING } from '../../theme/metrics';
 
 /** Below this window width, a long word fits a tile only in smaller type. */
@@ -20,6 +21,10 @@ export function MenuScreen(): ReactNode {
   const { t } = useTranslation();
   const { number } = useContract();
   const shortcuts = useShortcuts('menu');
+  const sections = SHORTCUT_GROUPS.map(group => ({
+    group,
+    items: shortcuts.filter(shortcut => shortcut.group === group),
+  })).filter(({ items }) => items.length > 0);
   const signedInLabel = useSignedInLabel();
   const isNarrow = useWindowDimensions().width < REGULAR_LABEL_MIN_WIDTH;
 
@@ -29,19 +34,24 @@ export function MenuScreen(): ReactNode {
       subtitle={t('common.contractNumber', { number })}
       hasBackButton={false}
     >
-      <Grid columnCount={2} gap="md">
-        {shortcuts.map(({ id, icon, label, open }) => (
-          <CardButton
-            key={id}
-            aria-label={label}
-            style={styles.tile}
-            onPress={open}
-          >
-            <IconCircle icon={icon} />
-            <AppText variant={isNarrow ? 'chip' : 'label'}>{label}</AppText>
-          </CardButton>
-        ))}
-      </Grid>
+      {sections.map(({ group, items }) => (
+        <Column key={group} gap="md">
+          <SectionTitle title={t(`menu.groups.${group}`)} />
+          <Grid columnCount={2} gap="md">
+            {items.map(({ id, icon, label, open }) => (
+              <CardButton
+                key={id}
+                aria-label={label}
+                style={styles.tile}
+                onPress={open}
+              >
+                <IconCircle icon={icon} />
+                <AppText variant={isNarrow ? 'chip' : 'label'}>{label}</AppText>
+              </CardButton>
+            ))}
+          </Grid>
+        </Column>
+      ))}
       <Column gap="md" style={styles.signOut}>
         <AppText color="muted" isCentered>
           {signedInLabel}

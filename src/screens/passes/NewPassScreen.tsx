@@ -5,7 +5,8 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/screen/Screen';
-import { showToast } from '../../components/ToastHost';
+import { SectionCard } from '../../components/SectionCard';
+import { hideToast, showToast } from '../../components/ToastHost';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useContract } from '../../hooks/useAccount';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
@@ -30,8 +31,10 @@ export function NewPassScreen({
   });
 
   function handleSubmit(): void {
-    // A date field takes no focus, so its error can be outside the viewport.
-    if (!form.parsedValues) {
+    if (form.parsedValues) {
+      hideToast();
+    } else {
+      // A date field takes no focus, so its error can be outside the viewport.
       showToast('error', t('errors.validation_failed'));
     }
     void submitForm();
@@ -58,37 +61,39 @@ export function NewPassScreen({
         selectedValue={kind}
         onSelect={value => form.setValue('kind', value)}
       />
-      <TextField
-        control={control}
-        name="plate"
-        label={t('passes.plate')}
-        hint={t(`passes.plateHints.${kind}`)}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      <TextField
-        control={control}
-        name="guestName"
-        label={t(`passes.nameLabels.${kind}`)}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <DateTimeField
-        control={control}
-        name="validFrom"
-        mode="datetime"
-        label={t('passes.validFrom')}
-      />
-      {kind === 'temporary' && (
+      <SectionCard>
+        <TextField
+          control={control}
+          name="plate"
+          label={t('passes.plate')}
+          hint={t(`passes.plateHints.${kind}`)}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="guestName"
+          label={t(`passes.nameLabels.${kind}`)}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
         <DateTimeField
           control={control}
-          name="validTo"
+          name="validFrom"
           mode="datetime"
-          label={t('passes.validTo')}
-          hint={t('passes.validToHint')}
+          label={t('passes.validFrom')}
         />
-      )}
+        {kind === 'temporary' && (
+          <DateTimeField
+            control={control}
+            name="validTo"
+            mode="datetime"
+            label={t('passes.validTo')}
+            hint={t('passes.validToHint')}
+          />
+        )}
+      </SectionCard>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
 import { QueryState } from '../../components/QueryState';
@@ -37,15 +38,24 @@ function PassRow({ pass }: { pass: Pass }): ReactNode {
   );
 }
 
-export function PassList(): ReactNode {
+function useCreateAction(): { label: string; onPress(): void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useGetPassesInfiniteQuery(useContract().id);
-  const passes = listPageItems(query);
-  const createAction = {
+  return {
     label: t('passes.new'),
     onPress: () => navigation.navigate('NewPass'),
   };
+}
+
+export function NewPassButton(): ReactNode {
+  return <IconButton icon="plus" {...useCreateAction()} />;
+}
+
+export function PassList(): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetPassesInfiniteQuery(useContract().id);
+  const passes = listPageItems(query);
+  const createAction = useCreateAction();
 
   return (
     <QueryState
@@ -60,7 +70,6 @@ export function PassList(): ReactNode {
     >
       {() => (
         <Column gap="md">
-          <Button {...createAction} />
           {passes.map(pass => (
             <PassRow key={pass.id} pass={pass} />
           ))}

@@ -1,4 +1,3 @@
-import { hasPermission } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -6,27 +5,20 @@ import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
-import type { RootScreenProps } from '../../navigation/routes';
 import { useGetRequestsInfiniteQuery } from '../../services/endpoints/requestsApi';
 import { listPageItems } from '../../services/paging';
 import { NewRequestDialog } from './NewRequestDialog';
 import { RequestRow } from './RequestRow';
 
-export function RequestsScreen({
-  navigation,
-}: RootScreenProps<'Requests'>): ReactNode {
+export function RequestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, role } = useContract();
-  const query = useGetRequestsInfiniteQuery(id);
+  const query = useGetRequestsInfiniteQuery(useContract().id);
   const requests = listPageItems(query);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   const createAction = {
     label: t('requests.create'),
-    onPress: () =>
-      hasPermission(role, 'serviceRequests')
-        ? setIsDialogVisible(true)
-        : navigation.navigate('NewTicket'),
+    onPress: () => setIsDialogVisible(true),
   };
 
   return (

@@ -7,6 +7,7 @@ let app: TestApp;
 beforeEach(async () => {
   app = new TestApp();
   await app.launchAndSignIn();
+  await pressControl(/^Menu/);
   await pressControl('Settings');
   await pressControl(/^Theme/);
 });

@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../../../dev/testing/app/TestApp';
 import { STALL_TIMEOUT_MS } from '../../components/player/Playback';
+import { LOCK_TIMEOUT_MS } from '../appLock/BackgroundCover';
 
 const CHANNELS = ['Meridian One', 'Globe 24'].map((name, index) => ({
   id: `00000000-0000-4000-8000-00000000010${index}`,
@@ -109,4 +110,26 @@ test('a stall recovers with a message, and a suspension says why', async () => {
   await advanceTime(20_000);
   expect(screen.getByText(/^This service is suspended/)).toBeTruthy();
   expect(app.api.listRequests(PLAYBACK_ROUTE)).toHaveLength(3);
+});
+
+it('holds no stream behind the app lock', async () => {
+  const { authenticateUser } = app.platform.deviceAuthenticator;
+  await app.launchAndSignIn();
+  await pressControl(/^Menu/);
+  await pressControl('Profile');
+  await runAndSettle(() =>
+    fireEvent(screen.getByLabelText('App lock'), 'valueChange', true),
+  );
+  await pressControl('Back');
+  await pressControl(/^TV/);
+  await pressControl(/^Meridian One$/);
+
+  authenticateUser.mockResolvedValueOnce('cancelled');
+  await app.emitAppState('background');
+  jest.setSystemTime(Date.now() + LOCK_TIMEOUT_MS);
+  await app.emitAppState('active');
+  expect(app.api.listRequests(PLAYBACK_ROUTE)).toHaveLength(1);
+
+  await pressControl('Unlock');
+  expect(getVideoUrl()).toBe('live-2');
 });

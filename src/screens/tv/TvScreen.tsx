@@ -7,11 +7,13 @@ import { Grid } from '../../components/Grid';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
+import { RefreshButton } from '../../components/screen/RefreshButton';
 import { Spinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 import { useContract } from '../../hooks/useAccount';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetChannelsQuery } from '../../services/endpoints/tvApi';
 import { getVisibleData } from '../../services/queryResult';
@@ -40,6 +42,7 @@ export function TvScreen(): ReactNode {
     refetchOnMountOrArgChange: LINEUP_MAX_AGE_SECONDS,
     pollingInterval: LINEUP_MAX_AGE_SECONDS * 1000,
   });
+  const refresh = useRefresh([query]);
   const allChannels = getVisibleData(query)?.items;
   const [searchText, setSearchText] = useState('');
   const search = useTvSearch(allChannels, searchText);
@@ -116,6 +119,8 @@ export function TvScreen(): ReactNode {
         title={t('tv.title')}
         subtitle={t('tv.subtitle')}
         hasBackButton={false}
+        leadingHeaderAction={<RefreshButton refresh={refresh} />}
+        refresh={refresh}
         items={rows}
         renderItem={row => row.render()}
       >
