@@ -36,6 +36,7 @@ test('a bad pass is refused; a good one is shared, admitted and revoked', async 
   page,
 }) => {
   const subscriber = await control.createSubscriber();
+  await page.setViewportSize({ width: 320, height: 568 });
   await app.openSignedIn(subscriber);
   await app.openTab('Access');
   await app.openTab('Passes');
@@ -43,7 +44,7 @@ test('a bad pass is refused; a good one is shared, admitted and revoked', async 
   await app.getField('Guest name').fill('O’Brien <b>x</b>');
   await pickDateTime(page, 'Valid to', '2025-03-04T14:00');
   await app.getButton('Create pass').click();
-  await expect(app.getText('The end must be after the start')).toBeVisible();
+  await expect(app.getText('The end must be after the start')).toBeInViewport();
   await app.expectAccessible();
   const guardPage = await openConsole('guard', subscriber);
   await expect(guardPage.getByText('Nothing here yet')).toBeVisible();

@@ -17,10 +17,6 @@ export function showToast(tone: ToastTone, message: string): void {
   Toast.show({ type: tone, text1: message });
 }
 
-export function hideToast(): void {
-  Toast.hide();
-}
-
 function renderToast(tone: ToastTone, message: string | undefined): ReactNode {
   return message ? (
     <View style={styles.toast}>

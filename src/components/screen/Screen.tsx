@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { PageTitle, type PageTitleProps } from './PageTitle';
@@ -14,9 +14,10 @@ export function Screen({
   title,
   subtitle,
   refresh,
+  scrollViewRef,
   children,
   ...frameProps
-}: ScreenProps): ReactNode {
+}: ScreenProps & { scrollViewRef?: Ref<ScrollView> }): ReactNode {
   const scrollProps = useScrollProps({
     gap: SPACING.xl,
     hasFooter: Boolean(frameProps.footer),
@@ -24,7 +25,7 @@ export function Screen({
   });
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...scrollProps}>
+      <ScrollView ref={scrollViewRef} {...scrollProps}>
         <PageTitle title={title} subtitle={subtitle} />
         {children}
       </ScrollView>

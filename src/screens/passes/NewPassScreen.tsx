@@ -1,12 +1,12 @@
 import { PASS_KINDS } from '@domivo/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
-import { hideToast, showToast } from '../../components/ToastHost';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useContract } from '../../hooks/useAccount';
 import { useIdempotentMutation } from '../../hooks/useIdempotentMutation';
@@ -21,6 +21,7 @@ export function NewPassScreen({
   const { id: contractId, address } = useContract();
   const createPass = useIdempotentMutation(useCreatePassMutation()[0]);
   const form = usePassForm();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { control } = form;
   const { kind } = form.values;
 
@@ -31,11 +32,10 @@ export function NewPassScreen({
   });
 
   function handleSubmit(): void {
-    if (form.parsedValues) {
-      hideToast();
-    } else {
-      // A date field takes no focus, so its error can be outside the viewport.
-      showToast('error', t('errors.validation_failed'));
+    // An invalid text field scrolls into view by taking the focus, which the
+    // date fields at the end of the form cannot do.
+    if (!form.parsedValues) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
     }
     void submitForm();
   }
@@ -44,6 +44,7 @@ export function NewPassScreen({
     <Screen
       title={t('passes.new')}
       subtitle={address}
+      scrollViewRef={scrollViewRef}
       footer={
         <SubmitButton
           form={form}
