@@ -12,9 +12,11 @@ export function Greeting(): ReactNode {
 
   return (
     <Column accessible role="heading">
-      <AppText variant="subtitle" color="muted">
-        {t('home.greeting')}
-      </AppText>
+      {name ? (
+        <AppText variant="subtitle" color="muted">
+          {t('home.greeting')}
+        </AppText>
+      ) : null}
       <AppText variant="pageTitle" numberOfLines={2}>
         {name || t('home.welcome')}
       </AppText>
