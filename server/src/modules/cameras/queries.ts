@@ -6,7 +6,11 @@ import { matchPermittedLink } from '../contracts/links';
 import { contractLinks, contracts } from '../contracts/tables';
 import { selectServiceStatus } from '../media/entitlement';
 import { requireMediaServer } from '../media/streams';
-import { createStreamAccess, type StreamViewer } from '../media/tokens';
+import {
+  createStreamSigner,
+  type StreamSigner,
+  type StreamViewer,
+} from '../media/tokens';
 import type { Principal } from '../sessions/tokens';
 import { getStreamName } from './streams';
 import { cameraFavourites, cameras } from './tables';
@@ -87,24 +91,29 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
     )
     .prepare('select_camera');
 
-  function serializeCamera(
+  /** The private cameras share one signer, and the common ones another. */
+  function createSerializer(
     principal: Principal,
     contractId: string,
-    row: CameraRow,
-  ): Camera {
-    const { id, isCommon } = row;
-    const mediaServer = requireMediaServer(context);
-    const access = createStreamAccess(
-      config.SECRET_KEY,
-      getStreamName(id),
-      getCameraViewer(principal, { contractId, isCommon }),
-    );
-    return {
-      ...row,
-      contractId,
-      serviceStatus: isCommon ? 'active' : row.serviceStatus,
-      liveUrl: mediaServer.getLiveUrl(access),
-      thumbnailUrl: mediaServer.getThumbnailUrl(access),
+  ): (row: CameraRow) => Camera {
+    const signers = new Map<boolean, StreamSigner>();
+    return row => {
+      const { id, isCommon } = row;
+      const mediaServer = requireMediaServer(context);
+      const signStream =
+        signers.get(isCommon) ??
+        createStreamSigner(
+          config.SECRET_KEY,
+          getCameraViewer(principal, { contractId, isCommon }),
+        );
+      signers.set(isCommon, signStream);
+      const access = signStream(getStreamName(id));
+      return Object.assign(row, {
+        contractId,
+        serviceStatus: isCommon ? 'active' : row.serviceStatus,
+        liveUrl: mediaServer.getLiveUrl(access),
+        thumbnailUrl: mediaServer.getThumbnailUrl(access),
+      });
     };
   }
 
@@ -116,7 +125,7 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
       });
       return rows
         .sort(compareCameras)
-        .map(row => serializeCamera(principal, contractId, row));
+        .map(createSerializer(principal, contractId));
     },
     async getCamera(principal, cameraId) {
       const rows = await cameraQuery.execute({
@@ -124,7 +133,7 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
         cameraId,
       });
       const row = requireFound(rows[0], 'camera', cameraId);
-      return serializeCamera(principal, row.contractId, row);
+      return createSerializer(principal, row.contractId)(row);
     },
   };
 }
