@@ -1,4 +1,4 @@
-import { METER_VALUE_SCALE } from '@domivo/domain';
+import { HOUR_MS, METER_VALUE_SCALE } from '@domivo/domain';
 import {
   getOnlyRow,
   runTransaction,
@@ -24,7 +24,6 @@ import { getContractAddress } from './staff';
 import { TEST_LOGINS } from './testLogins';
 
 const UNREGISTERED_CONTRACT_NUMBER = '0045210';
-const HOUR_MS = 60 * 60 * 1000;
 const READING_MONTH_COUNT = 13;
 
 /** By contract number. The server stores only hashes, so the panel reads these. */

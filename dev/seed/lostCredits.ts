@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { HOUR_SECONDS } from '@domivo/domain';
 import { addSecondsToNow } from '../../server/src/database/columns';
 import { getOnlyRow } from '../../server/src/database/connection';
 import { payments } from '../../server/src/modules/payments/tables';
@@ -10,7 +11,7 @@ export async function createLostCredit(
   contractId: string,
   amountMinorUnits: number,
 ): Promise<string> {
-  const paidAt = addSecondsToNow(-3600);
+  const paidAt = addSecondsToNow(-HOUR_SECONDS);
   const rows = await context.database
     .insert(payments)
     .values({

@@ -1,9 +1,8 @@
+import { HOUR_MS } from '@domivo/domain';
 import { runTransaction } from '../../server/src/database/connection';
 import { createOutage } from '../../server/src/modules/outages/service';
 import type { DevContext } from '../DevContext';
 import { getContractAddress } from './staff';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Announces an internet and TV outage in the contract's building. */
 export async function createCableOutage(

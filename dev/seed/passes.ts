@@ -1,4 +1,4 @@
-import { passRequestSchema } from '@domivo/domain';
+import { HOUR_MS, passRequestSchema } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import { requireFound } from '../../server/src/http/problems';
 import { findOpenContract } from '../../server/src/modules/contracts/queries';
@@ -15,8 +15,6 @@ import type { DevContext } from '../DevContext';
 import { seedDoors, updateFakeDeviceUrls } from './doors';
 import { getContractAddress } from './staff';
 import { TEST_LOGINS } from './testLogins';
-
-const HOUR_MS = 3_600_000;
 
 function getWholeHourAfter(hourCount: number): string {
   return new Date(

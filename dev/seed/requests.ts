@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@domivo/domain';
+import { HOUR_MS, type RequestStatus } from '@domivo/domain';
 import { and, eq } from 'drizzle-orm';
 import {
   type Database,
@@ -16,7 +16,6 @@ import {
 import type { DevContext } from '../DevContext';
 import { seedTariffCatalogue } from './tariffCatalogue';
 
-const HOUR_MS = 3_600_000;
 const STEP_INTERVAL_MS = 0.7 * HOUR_MS;
 
 interface SampleRequest extends Partial<RequestRecord> {

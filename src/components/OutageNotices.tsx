@@ -1,10 +1,9 @@
-import type { Outage } from '@domivo/domain';
+import { MINUTE_MS, type Outage } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../hooks/useAccount';
 import { useFormatter } from '../hooks/useFormatter';
 import { useServerTime } from '../hooks/useServerTime';
-import { MINUTE_MS } from '../utils/timeZone';
 import { Notice } from './Notice';
 
 function OutageNotice({

@@ -31,6 +31,7 @@ export class ClipDownloader {
   private readonly transfers = new Map<string, Transfer>();
   private readonly changes = new Emitter<void>();
   private listedDownloads?: ClipDownload[];
+  private sessionStatus?: string;
 
   constructor(
     private readonly store: AppStore,
@@ -72,10 +73,12 @@ export class ClipDownloader {
         void this.runDownload(download);
       }
     }
-    if (state.downloads.items !== this.listedDownloads) {
+    const hasSessionChanged = state.session.status !== this.sessionStatus;
+    if (hasSessionChanged || state.downloads.items !== this.listedDownloads) {
+      this.sessionStatus = state.session.status;
       this.listedDownloads = state.downloads.items;
       // A failed deletion is retried at the next change or start.
-      this.deleteUnlistedFiles().catch(() => {});
+      this.deleteUnlistedFiles(hasSessionChanged).catch(() => {});
     }
   }
 
@@ -89,8 +92,12 @@ export class ClipDownloader {
     }
   }
 
-  private async deleteUnlistedFiles(): Promise<void> {
+  /** A PDF can be in an open share sheet, so it stays until the session changes. */
+  private async deleteUnlistedFiles(includesDocuments: boolean): Promise<void> {
     for (const fileName of await this.files.listFileNames()) {
+      if (!includesDocuments && fileName.endsWith('.pdf')) {
+        continue;
+      }
       const download = this.listedDownloads?.find(
         item => item.fileName === fileName,
       );

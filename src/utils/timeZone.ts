@@ -1,7 +1,5 @@
 import { type Contract, MINUTE_MS } from '@domivo/domain';
 
-export { MINUTE_MS };
-
 export type ContractZone = Pick<Contract, 'timeZone' | 'utcOffsetMinutes'>;
 
 /** Returns null when the device's time zone database lacks `timeZone`. */

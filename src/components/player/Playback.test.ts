@@ -1,6 +1,5 @@
+import { HOUR_MS } from '@domivo/domain';
 import { Playback } from './Playback';
-
-const HOUR_MS = 3_600_000;
 
 const parseTime = time => Date.parse(`2025-03-04T${time}Z`);
 const advanceTime = jest.advanceTimersByTimeAsync;

@@ -1,4 +1,4 @@
-import type { TimeRange } from '@domivo/domain';
+import { MINUTE_MS, type TimeRange } from '@domivo/domain';
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -8,7 +8,6 @@ import {
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { MINUTE_MS } from '../../utils/timeZone';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -1,11 +1,15 @@
-import { intersectRanges, type TimeRange } from '@domivo/domain';
+import {
+  HOUR_MS,
+  intersectRanges,
+  MINUTE_MS,
+  type TimeRange,
+} from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerTime } from '../../hooks/useServerTime';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Layout';
 import { StatusChip } from '../StatusChip';
@@ -15,7 +19,6 @@ import { Scrubber } from './Scrubber';
 import { OverviewTrack, RulerTrack } from './timelineTracks';
 import { usePlaybackPosition } from './usePlayback';
 
-const HOUR_MS = 60 * MINUTE_MS;
 const RULER_SPAN_MS = HOUR_MS;
 const CLOCK_INTERVAL_MS = 5_000;
 /** A longer archive is labelled in days. */

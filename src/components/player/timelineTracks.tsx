@@ -1,11 +1,10 @@
-import { intersectRanges, type TimeRange } from '@domivo/domain';
+import { intersectRanges, MINUTE_MS, type TimeRange } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { AppText } from '../AppText';
 
 const TICK_INTERVAL_MS = 5 * MINUTE_MS;

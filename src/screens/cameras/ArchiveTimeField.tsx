@@ -1,10 +1,10 @@
+import { DAY_MS, MINUTE_MS } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { DateTimeDialog } from '../../components/dialog/DateTimeDialog';
 import { PickerBox } from '../../components/form/PickerBox';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useWallClock } from '../../hooks/useWallClock';
 import { useAppSelector } from '../../store/hooks';
-import { MINUTE_MS } from '../../utils/timeZone';
 
 interface ArchiveTimeFieldProps {
   label: string;
@@ -40,9 +40,7 @@ export function ArchiveTimeField({
           mode="datetime"
           title={label}
           initialValue={toWallClock(timeMs)}
-          minimum={toWallClock(
-            openedAtMs - retentionDays * 24 * 60 * MINUTE_MS,
-          )}
+          minimum={toWallClock(openedAtMs - retentionDays * DAY_MS)}
           maximum={toWallClock(openedAtMs)}
           onSelect={value => onChange(toTimeMs(value))}
           onClose={() => setOpenedAtMs(null)}

@@ -1,9 +1,8 @@
-import type { Camera, TimeRange } from '@domivo/domain';
+import { type Camera, MINUTE_MS, type TimeRange } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { PlayerScreen } from '../../components/player/PlayerScreen';
 import { usePlayback } from '../../components/player/usePlayback';
 import type { RootScreenProps } from '../../navigation/routes';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { ClipEditor } from '../clips/ClipEditor';
 import { useClipRangeFactory } from '../clips/useClipRangeFactory';
 import { CameraGate } from './CameraGate';

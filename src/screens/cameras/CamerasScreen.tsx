@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@domivo/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useGetCamerasQuery } from '../../services/endpoints/camerasApi';
 import { getVisibleData } from '../../services/queryResult';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { useDownloads } from '../clips/useDownloads';
 import { CameraCard } from './CameraCard';
 

@@ -1,4 +1,4 @@
-import type { Camera } from '@domivo/domain';
+import { type Camera, MINUTE_MS } from '@domivo/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import {
   usePositionSelector,
 } from '../../components/player/usePlayback';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { ArchiveTimeField } from './ArchiveTimeField';
 import { CameraCaption } from './CameraCaption';
 import { CameraFavouriteButton } from './CameraFavouriteButton';

@@ -1,8 +1,7 @@
-import { type TimeRange, toTimeRange } from '@domivo/domain';
+import { MINUTE_MS, type TimeRange, toTimeRange } from '@domivo/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useGetRecordedRangesQuery } from '../../services/endpoints/camerasApi';
 import { useAppSelector } from '../../store/hooks';
-import { MINUTE_MS } from '../../utils/timeZone';
 
 /** A range that ended this shortly before the response is still growing. */
 const RECORDING_LAG_MS = 30_000;

@@ -1,11 +1,11 @@
-import type { Help } from '@domivo/domain';
+import { DAY_MS, type Help } from '@domivo/domain';
 import { useEffect } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { helpApi, useGetHelpQuery } from '../../services/endpoints/helpApi';
 import type { QueryResult } from '../../services/queryResult';
 import { useAppSelector } from '../../store/hooks';
 
-const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 7 * DAY_MS;
 
 export function useHelpQuery(): QueryResult<Help> {
   const { data, fulfilledTimeStamp } = useAppSelector(state => state.help);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@domivo/domain';
 import { screen } from '@testing-library/react-native';
 import { failWithNetworkError } from '../../../dev/testing/app/FakeApi';
 import { createOffer, OFFER_ID } from '../../../dev/testing/app/offerFixtures';
@@ -9,7 +10,7 @@ import {
 
 it('reports a failed join, and disables the button at the end by the server’s clock', async () => {
   const app = new TestApp();
-  app.api.clockOffsetMs = 3_600_000;
+  app.api.clockOffsetMs = HOUR_MS;
   const offer = createOffer({
     endsAt: new Date(Date.now() + app.api.clockOffsetMs + 30_000).toISOString(),
   });

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   listPassErrors,
   optionalGuestNameSchema,
   optionalPlateSchema,
@@ -11,13 +12,12 @@ import { useContract } from '../../hooks/useAccount';
 import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
 import { useWallClock } from '../../hooks/useWallClock';
 import { useAppSelector } from '../../store/hooks';
-import { MINUTE_MS } from '../../utils/timeZone';
 
 /** Both times are wall-clock text in the contract's zone. */
 type PassFormValues = Pick<PassTerms, 'kind'> &
   Record<Exclude<keyof PassTerms, 'kind'>, string>;
 
-const DEFAULT_DURATION_MS = 24 * 60 * MINUTE_MS;
+const DEFAULT_DURATION_MS = DAY_MS;
 
 export function usePassForm(): DraftForm<PassFormValues, PassTerms> {
   const { toTimeMs, toWallClock } = useWallClock();

@@ -57,7 +57,7 @@ export function ChannelDetails({
               {programme?.title ?? channel.name}
             </AppText>
             {programme && (
-              <AppText color="muted">{`${channel.name} · ${formatTime(programme.startsAt)}–${formatTime(programme.endsAt)}`}</AppText>
+              <AppText color="muted">{`${channel.name} · ${formatTime(programme.startsAt)}–\u2060${formatTime(programme.endsAt)}`}</AppText>
             )}
           </Column>
           <ChannelFavouriteButton channel={channel} />

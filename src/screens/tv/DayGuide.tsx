@@ -1,6 +1,7 @@
 import {
   GUIDE_FUTURE_DAY_COUNT,
   intersectRanges,
+  MINUTE_MS,
   toTimeRange,
   TV_ARCHIVE_HOURS,
 } from '@domivo/domain';
@@ -10,7 +11,6 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useFormatter } from '../../hooks/useFormatter';
-import { MINUTE_MS } from '../../utils/timeZone';
 import { type GuideProps, ProgrammeCard } from './ProgrammeCard';
 import { getDayRange } from './programmeTiming';
 

@@ -1,4 +1,5 @@
 import {
+  HOUR_MS,
   type Period,
   type TimeRange,
   toTimeRange,
@@ -6,7 +7,7 @@ import {
 } from '@domivo/domain';
 
 export const GUIDE_CLOCK_INTERVAL_MS = 30_000;
-const ARCHIVE_MS = TV_ARCHIVE_HOURS * 3_600_000;
+const ARCHIVE_MS = TV_ARCHIVE_HOURS * HOUR_MS;
 
 export type Availability = 'expired' | 'recorded' | 'onAir' | 'upcoming';
 

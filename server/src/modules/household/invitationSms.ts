@@ -1,5 +1,6 @@
 import type { Language, LocalizedText } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
+import { sendSmsAtMostOnce } from '../../integrations/sms/failures';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { listPendingInvitations } from './queries';
@@ -38,6 +39,6 @@ export async function sendInvitationSms(
   if (invitation) {
     const { phone, inviterPhone } = invitation;
     const text = createSmsText(context.config.OPERATOR_NAME, inviterPhone);
-    await context.smsGateway.sendSms(phone, text[language]);
+    await sendSmsAtMostOnce(context, phone, text[language]);
   }
 }

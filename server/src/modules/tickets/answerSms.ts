@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@domivo/domain';
 import { and, eq, or } from 'drizzle-orm';
-import { isCertainlyUnsent } from '../../integrations/sms/failures';
+import { sendSmsAtMostOnce } from '../../integrations/sms/failures';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { matchPermittedUser } from '../contracts/links';
@@ -27,10 +27,10 @@ export const sendAnswerSmsJob = defineJob<AnswerSms>('send_answer_sms');
 
 /** Sends nothing once the ticket's author has lost access to the ticket. */
 export async function sendAnswerSms(
-  { config, database, logger, smsGateway }: ServerContext,
+  context: ServerContext,
   { messageId }: AnswerSms,
 ): Promise<void> {
-  const [answer] = await database
+  const [answer] = await context.database
     .select({
       ticketId: requests.id,
       text: ticketMessages.text,
@@ -56,15 +56,9 @@ export async function sendAnswerSms(
   const { ticketId, text, language, phone } = answer;
   const excerpt = [...text].slice(0, MAX_SMS_ANSWER_LENGTH).join('');
   const note = excerpt === text ? '' : TRUNCATION_NOTE[language];
-  try {
-    await smsGateway.sendSms(
-      phone,
-      `${config.OPERATOR_NAME}, ${TICKET_LABEL[language]} ${ticketId}: ${excerpt}${note}`,
-    );
-  } catch (error) {
-    if (isCertainlyUnsent(error)) {
-      throw error;
-    }
-    logger.warn({ err: error, messageId }, 'answer SMS is unconfirmed');
-  }
+  await sendSmsAtMostOnce(
+    context,
+    phone,
+    `${context.config.OPERATOR_NAME}, ${TICKET_LABEL[language]} ${ticketId}: ${excerpt}${note}`,
+  );
 }
