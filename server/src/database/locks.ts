@@ -18,8 +18,12 @@ async function runWithLockQuery(
       await operation();
     }
   } finally {
-    // Destroying the connection releases the lock.
-    client.release(true);
+    // The lock is free before this returns. If the statement fails, destroying
+    // the connection frees it.
+    await client.query('select pg_advisory_unlock_all()').then(
+      () => client.release(),
+      () => client.release(true),
+    );
   }
 }
 

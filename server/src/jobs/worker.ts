@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   parseCronItems,
   run,
@@ -15,6 +16,7 @@ import { maintainLeases } from './leases';
 /** These fetch and complete jobs. Each runner listens on one more. */
 const QUEUE_CONNECTION_COUNT = 2;
 const SHUTDOWN_ABORT_DELAY_MS = 1_000;
+const DRAIN_POLL_INTERVAL_MS = 10;
 
 export interface JobWorker {
   stop(): Promise<void>;
@@ -117,6 +119,10 @@ export async function startJobWorker(
       await Promise.all(runners.map(runner => runner.stop()));
       leaseController.abort();
       await leaseMaintenance;
+      // `end` abandons waiting statements, which can be a job's completion.
+      while (pool.waitingCount > 0) {
+        await sleep(DRAIN_POLL_INTERVAL_MS);
+      }
       await pool.end();
       process.off('unhandledRejection', logRejection);
     },
