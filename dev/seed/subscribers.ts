@@ -18,13 +18,15 @@ export const subscriberOptionsSchema = z.object({
   phone: z.e164().optional(),
   /** With false, the phone's user has yet to link the contract. */
   isLinked: z.boolean().default(true),
+  /** With false, the contract has no camera and so can move to another flat. */
+  isCameraAssigned: z.boolean().default(true),
 });
 
 export interface Subscriber extends CreatedContract, TokenPair {
   contractNumber: string;
   password: string;
   phone: string;
-  /** A camera that is assigned to the contract and not yet added. */
+  /** A camera that the household has not yet added. */
   cameraSerial: string;
 }
 
@@ -55,9 +57,10 @@ export async function createSubscriber(
     },
   });
   await seedDoors(devContext, contract.contractId);
-  const cameraSerial = await createCamera(devContext, {
-    contractId: contract.contractId,
-  });
+  const cameraSerial = await createCamera(
+    devContext,
+    options.isCameraAssigned ? { contractId: contract.contractId } : null,
+  );
   await seedTariffCatalogue(database);
   const { tokens } = await createSession(
     database,

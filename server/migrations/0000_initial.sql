@@ -171,6 +171,7 @@ CREATE TABLE "camera_devices" (
 	"retention_days" integer NOT NULL,
 	"encrypted_source_url" text NOT NULL,
 	"verification_code_hash" text,
+	"former_contract_ids" uuid[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "camera_devices_serial_key" UNIQUE("serial"),
 	CONSTRAINT "camera_devices_copy_key" UNIQUE("id","serial","retention_days")
 );
@@ -560,6 +561,7 @@ CREATE TABLE "requests" (
 	"status" "request_status" NOT NULL,
 	"is_cancelled" boolean DEFAULT false NOT NULL,
 	"is_private" boolean DEFAULT false NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
 	"contract_id" uuid,
 	"user_id" uuid,
 	"complex_id" uuid,

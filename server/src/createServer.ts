@@ -19,6 +19,7 @@ import { autopayModule } from './modules/autopay/module';
 import { billingModule } from './modules/billing/module';
 import { callsModule } from './modules/calls/module';
 import { camerasModule } from './modules/cameras/module';
+import { isCommonStreamPermitted } from './modules/cameras/streams';
 import { chargeRemindersModule } from './modules/chargeReminders/module';
 import { chargesModule } from './modules/charges/module';
 import { consoleModule } from './modules/console/module';
@@ -34,7 +35,7 @@ import { idempotencyModule } from './modules/idempotency/module';
 import { enableIdempotency } from './modules/idempotency/replay';
 import { importantMessagesModule } from './modules/importantMessages/module';
 import { importsModule } from './modules/imports/module';
-import { mediaModule } from './modules/media/module';
+import { createMediaModule } from './modules/media/module';
 import { membershipsModule } from './modules/memberships/module';
 import { metersModule } from './modules/meters/module';
 import { enableMetrics } from './modules/metrics/listener';
@@ -88,7 +89,7 @@ const MODULES: ServerModule[] = [
   addressRegisterModule,
   doorsModule,
   passesModule,
-  mediaModule,
+  createMediaModule(isCommonStreamPermitted),
   tvModule,
   camerasModule,
   callsModule,

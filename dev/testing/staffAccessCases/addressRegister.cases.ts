@@ -38,9 +38,9 @@ export const staffAccessCases: StaffAccessCases = {
   })),
   'POST /staff/flat-assignments/{id}': {
     permittedRoles: [],
-    prepareRequest: ({ contractId }) => ({
-      path: `/staff/flat-assignments/${contractId}`,
-      body: { flatId: null },
+    prepareRequest: async (owner, backend) => ({
+      path: `/staff/flat-assignments/${owner.contractId}`,
+      body: { flatId: (await backend.getAddress(owner)).flatId },
     }),
   },
 };

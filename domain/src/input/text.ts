@@ -41,6 +41,7 @@ export const INPUT_ERROR_CODES = [
   'reading_below_previous',
   'serial_format',
   'verification_code_format',
+  'contract_has_cameras',
   'contract_not_found',
   'clip_too_short',
   'clip_too_long',

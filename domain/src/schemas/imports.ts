@@ -112,6 +112,7 @@ export const IMPORT_ERROR_CODES = [
   'formula_error',
   'number_ambiguous',
   'camera_assigned',
+  'camera_released',
   'meter_kind_differs',
 ] as const;
 

@@ -34,6 +34,7 @@ export const PROBLEM_STATUSES = {
   phone_sign_in_required: 409,
   already_exists: 409,
   record_in_use: 409,
+  contract_has_cameras: 409,
   last_admin: 409,
   credit_not_resendable: 409,
   contract_closed: 409,

@@ -55,5 +55,6 @@ export interface MediaServer {
   readStreamFile?(
     access: StreamAccess,
     fileName: string,
+    options: { isCacheBypassed: boolean },
   ): Promise<string | Buffer | null>;
 }

@@ -8,7 +8,9 @@ const backend = await startTestBackend();
 const { api } = await backend.createStaff('admin');
 
 async function createResident() {
-  const subscriber = await backend.createSubscriber();
+  const subscriber = await backend.createSubscriber({
+    isCameraAssigned: false,
+  });
   return { ...subscriber, ...(await backend.getAddress(subscriber)) };
 }
 
@@ -156,4 +158,26 @@ test('an assignment is timed, announced and hooked once, however often it is sen
 
   await assignFlat(null);
   expect(await readRecord()).toMatchObject({ flatId: null, buildingId: null });
+});
+
+test('a contract with a private camera gets its first flat, and cannot leave it', async () => {
+  const owner = await createResident();
+  const neighbour = await createResident();
+  const assignFlat = flatId =>
+    api.post(`/staff/flat-assignments/${owner.contractId}`, { flatId });
+  const [device] = (await api.get(`/staff/cameras?q=${owner.cameraSerial}`))
+    .body.items;
+  await assignFlat(null);
+  await api.post(`/staff/cameras/${device.id}/assign`, {
+    contractNumber: owner.contractNumber,
+  });
+
+  expect((await assignFlat(owner.flatId)).status).toBe(204);
+  expect((await assignFlat(neighbour.flatId)).body.errors).toEqual([
+    { field: 'flatId', code: 'contract_has_cameras' },
+  ]);
+  expect((await assignFlat(null)).body.code).toBe('contract_has_cameras');
+
+  await api.post(`/staff/cameras/${device.id}/unassign`);
+  expect((await assignFlat(neighbour.flatId)).status).toBe(204);
 });

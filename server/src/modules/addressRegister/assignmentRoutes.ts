@@ -1,9 +1,14 @@
 import { flatAssignmentSchema, idParamsSchema } from '@domivo/domain';
 import { eq } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
-import { createFieldProblem, requireFound } from '../../http/problems';
+import {
+  createFieldProblem,
+  ProblemError,
+  requireFound,
+} from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { flats } from '../addresses/tables';
+import { cameras } from '../cameras/tables';
 import { flatAssignedHook } from '../contracts/flatHooks';
 import { assignFlat } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
@@ -35,8 +40,24 @@ export function registerAssignmentRoutes(
       if (flatId && !(await transaction.$count(flats, eq(flats.id, flatId)))) {
         throw createFieldProblem([{ field: 'flatId', code: 'invalid_value' }]);
       }
-      // A repeat must not move flatAssignedAt, which would hide the history.
+      // A repeat must not run flatAssignedHook, which ends the membership.
       if (change.previousFlatId !== (flatId && flatId.toLowerCase())) {
+        // Otherwise the household would watch its former flat's next resident.
+        if (
+          change.previousFlatId &&
+          (await transaction.$count(
+            cameras,
+            eq(cameras.contractId, contractId),
+          ))
+        ) {
+          const code = 'contract_has_cameras';
+          throw flatId
+            ? createFieldProblem([{ field: 'flatId', code }])
+            : new ProblemError(
+                code,
+                `contractId=${contractId} has private cameras`,
+              );
+        }
         await assignFlat(transaction, contractId, flatId);
         await context.runHook(transaction, flatAssignedHook, {
           contractIds: [contractId],

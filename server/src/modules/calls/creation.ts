@@ -33,7 +33,8 @@ const CREATION_STATEMENT = {
         'userId', user_id,
         'event', json_build_object('type', 'call.ringing', 'contractId', contract_id, 'callId', $1)
       )::text))
-      from contract_links where contract_id = recipient.id and role = any($5)
+      from contract_links
+      where contract_id = recipient.id and role = any($5) and (ends_at <= now()) is not true
     ) from recipient`,
 };
 

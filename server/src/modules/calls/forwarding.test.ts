@@ -4,6 +4,8 @@ import {
   listLoggedCalls,
   ringFlat,
 } from '../../../../dev/testing/calls';
+import { holdLocks } from '../../../../dev/testing/databaseLocks';
+import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { advanceCall } from './transitions';
 
@@ -68,4 +70,35 @@ test('does not forward to a user who has lost the contract', async () => {
   const { body: call } = await backend.control.post('/calls', { contractId });
 
   expect(await getStateAfterDelay(call)).toBe('ringing');
+});
+
+test('neither rings nor forwards to a guest whose link has ended', async () => {
+  const owner = await backend.createSubscriber();
+  const guest = await backend.createHouseholdUser(owner, 'access_only');
+  await guest.api.put('/call-forwarding', { enabled: true });
+  const { contractId } = await backend.createSubscriber({ phone: guest.phone });
+  const { events } = await openEventSocket(backend.apiUrl, guest.accessToken);
+  const linkKey = [guest.userId, owner.contractId];
+  const linkCondition = 'user_id = $1 and contract_id = $2';
+  // The lock keeps the expiry job from deleting the link.
+  const locks = await holdLocks(
+    backend,
+    `select from contract_links where ${linkCondition} for key share`,
+    linkKey,
+  );
+  await backend.runSql(
+    `update contract_links set ends_at = now() - interval '1 second' where ${linkCondition}`,
+    linkKey,
+  );
+
+  expect(await getStateAfterDelay(await ringFlat(owner, backend))).toBe(
+    'ringing',
+  );
+
+  // Events arrive in order, so a ring of the first call would precede this one.
+  await backend.control.post('/calls', { contractId });
+  await expect
+    .poll(() => events.filter(({ type }) => type === 'call.ringing'))
+    .toMatchObject([{ contractId }]);
+  await locks.commit();
 });

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { type Executor, getOnlyRow } from '../../database/connection';
 import type { ServerContext } from '../../ServerContext';
-import type { ContractUser } from '../contracts/links';
+import { type ContractUser, matchPermittedUser } from '../contracts/links';
 import { VERIFIED_PHONE } from '../contracts/queries';
 import { contracts } from '../contracts/tables';
 import { users } from '../users/tables';
@@ -79,7 +79,13 @@ export async function listForwardingPhones(
     )
     .innerJoin(contracts, eq(contracts.id, callForwardings.contractId))
     .innerJoin(users, eq(users.id, callForwardings.userId))
-    .where(and(eq(contractCalls.callId, callId), isNotNull(VERIFIED_PHONE)))
+    .where(
+      and(
+        eq(contractCalls.callId, callId),
+        isNotNull(VERIFIED_PHONE),
+        matchPermittedUser(users.id, contracts.id, 'doors'),
+      ),
+    )
     .limit(MAX_FORWARDING_PHONES);
   return rows.flatMap(row => row.phone ?? []);
 }

@@ -1,4 +1,4 @@
-import { inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import {
   type Executor,
   getOnlyRow,
@@ -56,17 +56,17 @@ export async function releaseCameras(
   }
   const cameraIds = rows.map(({ id }) => id);
   await deleteClips(transaction, inArray(clips.cameraId, cameraIds));
-  await transaction.delete(cameras).where(inArray(cameras.id, cameraIds));
-  // The former owner knows the code, and the camera may stay in the flat.
+  const isReleased = inArray(cameras.id, cameraIds);
   await transaction
     .update(cameraDevices)
-    .set({ verificationCodeHash: null })
-    .where(
-      inArray(
-        cameraDevices.id,
-        rows.map(({ deviceId }) => deviceId),
-      ),
-    );
+    .set({
+      // The former owner knows the code, and the camera may stay in the flat.
+      verificationCodeHash: null,
+      formerContractIds: sql`array_remove(${cameraDevices.formerContractIds} || ${cameras.contractId}, null)`,
+    })
+    .from(cameras)
+    .where(and(eq(cameras.deviceId, cameraDevices.id), isReleased));
+  await transaction.delete(cameras).where(isReleased);
   await enqueueStreamSynchronization(transaction, rows);
   await publishCameraChanges(transaction, rows);
 }

@@ -12,10 +12,17 @@ import {
   getUrlStatus,
 } from '../../../../dev/testing/cameras';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
+import { runTransaction } from '../../database/connection';
+import { JOB_PRIORITIES } from '../../jobs/definitions';
 import { synchronizeContract } from '../billing/contractSynchronization';
 import { deleteFileJob } from '../files/deletion';
 import { exportClipJob } from './clipExport';
-import { cameraStreamJob, getStreamName, synchronizeStream } from './streams';
+import {
+  cameraStreamJob,
+  getStreamName,
+  restoreCameraStreams,
+  synchronizeStream,
+} from './streams';
 
 const backend = await startTestBackend();
 const { database } = backend.context;
@@ -337,4 +344,41 @@ test('an inventory change reaches the stream, and its secrets are write-only', a
     await backend.runSql('table audit_entries'),
   ];
   expect(JSON.stringify([body, storedRows])).not.toContain('camera-secret');
+});
+
+test("a common camera's URLs stop working when the contract leaves the building", async () => {
+  const resident = await backend.createSubscriber({ isCameraAssigned: false });
+  const { buildingId } = await backend.getAddress(resident);
+  await createCamera(backend, { buildingId }, { name });
+  const [camera] = (await resident.api.get('/cameras')).body.items;
+  const period = await getPeriodNearGap(resident, camera);
+  const { url } = await getPlayback(resident, camera, period.from);
+  const listStatuses = () =>
+    Promise.all([camera.liveUrl, camera.thumbnailUrl, url].map(getUrlStatus));
+  expect(await listStatuses()).toEqual([200, 200, 200]);
+
+  const { flatId } = await backend.getAddress(await backend.createSubscriber());
+  await admin.post(`/staff/flat-assignments/${resident.contractId}`, {
+    flatId,
+  });
+
+  expect(await listStatuses()).toEqual([403, 403, 403]);
+});
+
+test('a lost stream is restored at bulk priority', async () => {
+  const camera = await addAssignedCamera(await backend.createSubscriber());
+  const mediaServer = { listStreamNames: async () => [] };
+
+  // No worker can take a job before its transaction commits.
+  const { rows } = await runTransaction(database, async transaction => {
+    await restoreCameraStreams({ database: transaction, mediaServer });
+    return transaction.execute(
+      'select key, priority from graphile_worker.jobs',
+    );
+  });
+
+  expect(rows).toContainEqual({
+    key: `${cameraStreamJob.name}:${camera.id}`,
+    priority: JOB_PRIORITIES.bulk,
+  });
 });

@@ -1,8 +1,9 @@
 import { DAY_SECONDS } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { defineJob, enqueueJobs, type Job } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
+import { contracts } from '../contracts/tables';
 import type { StreamArchive } from '../media/playback';
 import {
   ensureRecordedStream,
@@ -11,6 +12,8 @@ import {
 } from '../media/streams';
 import { createSourceUrlCipher } from './secrets';
 import { cameraDevices, cameras } from './tables';
+
+const STREAM_NAME_PREFIX = 'camera-';
 
 interface StreamJob {
   cameraId: string;
@@ -25,7 +28,22 @@ export const cameraStreamJob = defineJob<StreamJob>(
 );
 
 export function getStreamName(cameraId: string): string {
-  return `camera-${cameraId}`;
+  return STREAM_NAME_PREFIX + cameraId;
+}
+
+/** Whether `streamName` is a common camera's in the contract's current building. */
+export async function isCommonStreamPermitted(
+  executor: Executor,
+  streamName: string,
+  contractId: string,
+): Promise<boolean> {
+  const cameraId = streamName.slice(STREAM_NAME_PREFIX.length);
+  const rows = await executor
+    .select({ id: cameras.id })
+    .from(cameras)
+    .innerJoin(contracts, eq(contracts.buildingId, cameras.buildingId))
+    .where(and(eq(cameras.id, cameraId), eq(contracts.id, contractId)));
+  return rows.length > 0;
 }
 
 export function getCameraArchive(camera: {
@@ -61,6 +79,7 @@ export async function restoreCameraStreams(
       database.select({ id: cameras.id }).from(cameras),
       getStreamName,
     ),
+    'bulk',
   );
 }
 

@@ -30,6 +30,8 @@ export const cameraDevices = pgTable(
     encryptedSourceUrl: text().notNull(),
     /** Without it, only staff can assign the camera. */
     verificationCodeHash: text(),
+    /** The contracts whose assignment has ended, which an import cannot restore. */
+    formerContractIds: uuid().array().notNull().default([]),
   },
   table => [
     unique('camera_devices_copy_key').on(

@@ -43,7 +43,7 @@ export const contracts = pgTable(
     flatId: uuid(),
     entranceId: uuid(),
     buildingId: uuid(),
-    /** The household sees nothing of the flat from before this time. */
+    /** Shown to staff in the console. It restricts nothing that a household sees. */
     flatAssignedAt: defineInstantColumn().notNull().defaultNow(),
     /** When the account, with its balance, was requested from billing. */
     synchronizedAt: defineInstantColumn().notNull(),

@@ -8,6 +8,7 @@ import { waitForJobs } from '../../../../dev/jobQueue';
 import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { cameraStreamJob, getStreamName } from '../cameras/streams';
+import { assignFlat } from '../contracts/queries';
 import { readHeader, readRowBatches } from './csvFile';
 
 const backend = await startTestBackend();
@@ -28,7 +29,7 @@ const countRows = async (source, values) =>
   (await backend.runSql(`select from ${source}`, values)).length;
 
 async function createResident() {
-  const resident = await backend.createSubscriber();
+  const resident = await backend.createSubscriber({ isCameraAssigned: false });
   const [address] = await backend.runSql(
     `select complexes.name || ';' || buildings.address as building, complexes.name as complex,
       entrances.name as entrance, flats.number as flat
@@ -383,6 +384,40 @@ test('a camera gets its stream, and a repeat neither moves it nor restores its c
 
   await api.post(`/staff/cameras/${camera.device_id}/unassign`);
   expect(getCounts(await importCamera())).toEqual([0, 0, 1]);
+  expect((await importCamera(otherResident.contractNumber)).isApplied).toBe(
+    true,
+  );
+  await api.post(`/staff/cameras/${camera.device_id}/unassign`);
+  for (const { contractNumber } of [owner, otherResident]) {
+    expect((await importCamera(contractNumber)).errors).toEqual([
+      { rowNumber: 2, column: 'contractNumber', code: 'camera_released' },
+    ]);
+  }
+
+  await api.post(`/staff/cameras/${camera.device_id}/assign`, {
+    contractNumber: owner.contractNumber,
+  });
+  expect(getCounts(await importCamera(owner.contractNumber))).toEqual([
+    0, 0, 1,
+  ]);
+});
+
+test('a contract with a private camera gets its first flat, and no other', async () => {
+  const { contractId, contractNumber } = await backend.createSubscriber();
+  await assignFlat(backend.context.database, contractId, null);
+  const neighbour = await createResident();
+  const importAssignment = ({ building, flat }) =>
+    importLines(
+      'assignments',
+      'Contract;Complex;Building;Flat',
+      `${contractNumber};${building};${flat}`,
+    );
+
+  expect(getCounts(await importAssignment(neighbour))).toEqual([1, 0, 0]);
+  expect(getCounts(await importAssignment(neighbour))).toEqual([0, 0, 1]);
+  expect((await importAssignment(await createResident())).errors).toEqual([
+    { rowNumber: 2, column: 'flatNumber', code: 'contract_has_cameras' },
+  ]);
 });
 
 test('a meter gets its first reading once', async () => {

@@ -11,7 +11,10 @@ export interface StreamViewer {
   sessionId: string;
   /** Its user is linked to the contract. */
   contractId: string;
-  /** The contract has an active service of this kind. */
+  /**
+   * The contract has an active service of this kind or, without a kind, is in
+   * the building of the stream's common camera.
+   */
   serviceKind?: ServiceKind;
 }
 

@@ -26,6 +26,7 @@ test.each(['an unconnected building', 'no flat'])(
   async situation => {
     const resident = await backend.createSubscriber({
       isBuildingConnected: situation === 'no flat',
+      isCameraAssigned: false,
     });
     if (situation === 'no flat') {
       await moveContract(resident, null);
@@ -173,7 +174,7 @@ test('the password user shares the membership of the phone user', async () => {
 });
 
 test('moving the contract ends the membership, also if it moves back', async () => {
-  const resident = await backend.createSubscriber();
+  const resident = await backend.createSubscriber({ isCameraAssigned: false });
   const { flatId } = await backend.getAddress(resident);
   await confirmMembership(resident, backend);
   await moveContract(resident, flatId);
@@ -207,7 +208,7 @@ test('disconnecting the building suspends its memberships', async () => {
 });
 
 test("a request reaches the dispatcher and Requests, and never the flat's next resident", async () => {
-  const resident = await backend.createSubscriber();
+  const resident = await backend.createSubscriber({ isCameraAssigned: false });
   const { flatId } = await backend.getAddress(resident);
   const dispatcher = await backend.createStaff('dispatcher', resident);
   await confirmMembership(resident, backend);
@@ -223,7 +224,7 @@ test("a request reaches the dispatcher and Requests, and never the flat's next r
     history: [{ status: 'new' }, { status: 'in_progress' }],
   });
 
-  const successor = await backend.createSubscriber();
+  const successor = await backend.createSubscriber({ isCameraAssigned: false });
   await moveContract(successor, flatId);
   await confirmMembership(successor, backend);
   for (const listPath of ['/requests', '/complex/requests']) {

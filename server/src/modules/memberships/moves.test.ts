@@ -10,7 +10,7 @@ import { startTestBackend } from '../../../../dev/testing/testBackend';
 const backend = await startTestBackend();
 
 async function createMember() {
-  const resident = await backend.createSubscriber();
+  const resident = await backend.createSubscriber({ isCameraAssigned: false });
   await confirmMembership(resident, backend);
   return resident;
 }

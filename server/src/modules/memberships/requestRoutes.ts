@@ -4,7 +4,7 @@ import {
   requestPageSchema,
   requestQuerySchema,
 } from '@domivo/domain';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
 import {
   createPage,
@@ -31,6 +31,7 @@ export function registerManagementRequestRoutes(
         eq(requests.type, 'management'),
         eq(requests.contractId, sql.placeholder('contractId')),
         eq(requests.complexId, sql.placeholder('complexId')),
+        not(requests.isArchived),
         matchRowsAfterCursor(requests.updatedAt, requests.id),
       ),
     )

@@ -69,11 +69,14 @@ export function revokePass(
   });
 }
 
-export function revokePassesOfClosedContracts(
+/** Billing can reopen a closed account for the next resident. */
+export async function deletePassesOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  return revokeActivePasses(transaction, inArray(contracts.id, contractIds));
+  await transaction
+    .delete(passes)
+    .where(inArray(passes.contractId, contractIds));
 }
 
 /** Otherwise a former member's own pass would still open the barrier. */

@@ -4,7 +4,7 @@ import { contractsClosedHook } from '../billing/hooks';
 import { flatAssignedHook } from '../contracts/flatHooks';
 import { linksDeletedHook } from '../contracts/links';
 import {
-  revokePassesOfClosedContracts,
+  deletePassesOfClosedContracts,
   revokePassesOfFormerComplex,
   revokePassesOfFormerMembers,
 } from './changes';
@@ -15,7 +15,7 @@ import { registerPassRoutes } from './routes';
 
 export const passesModule: ServerModule = {
   hooks: [
-    handleHook(contractsClosedHook, revokePassesOfClosedContracts),
+    handleHook(contractsClosedHook, deletePassesOfClosedContracts),
     handleHook(flatAssignedHook, revokePassesOfFormerComplex),
     handleHook(linksDeletedHook, revokePassesOfFormerMembers),
   ],

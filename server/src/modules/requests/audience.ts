@@ -1,4 +1,5 @@
-// Who sees a request: the author of a private one, or else the household.
+// Who sees a request: the author of a private one, or else the household
+// until the contract closes.
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import {
@@ -15,13 +16,16 @@ import { type RequestRecord, requests } from './tables';
 
 export function matchVisibleRequest(userId: string): SQL {
   return sql`case when ${requests.isPrivate} then ${eq(requests.userId, userId)}
-    else ${matchPermittedUser(userId, requests.contractId, 'support')} end`;
+    else not ${requests.isArchived} and ${matchPermittedUser(userId, requests.contractId, 'support')} end`;
 }
 
 async function listRecipients(
   transaction: Transaction,
-  { isPrivate, userId, contractId }: RequestRecord,
+  { isArchived, isPrivate, userId, contractId }: RequestRecord,
 ): Promise<ContractUser[]> {
+  if (isArchived) {
+    return [];
+  }
   if (!isPrivate && contractId) {
     return listPermittedUsers(transaction, [contractId], 'support');
   }

@@ -1,5 +1,5 @@
 // Changes to requests at their contract's closure and their author's erasure.
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
 import type { UserErasure } from '../users/hooks';
@@ -21,16 +21,24 @@ async function withdrawUnfinishedRequests(
   }
 }
 
-/** A data deletion concerns the user, so it outlasts the contract. */
-export function withdrawRequestsOfClosedContracts(
+/**
+ * Billing can reopen a closed account for the next resident. A data deletion
+ * concerns the user, so it outlasts the contract.
+ */
+export async function archiveRequestsOfClosedContracts(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  return withdrawUnfinishedRequests(
-    transaction,
+  const conditions = [
     inArray(requests.contractId, contractIds),
-    eq(requests.isPrivate, false),
-  );
+    not(requests.isPrivate),
+    not(requests.isArchived),
+  ];
+  await withdrawUnfinishedRequests(transaction, ...conditions);
+  await transaction
+    .update(requests)
+    .set({ isArchived: true })
+    .where(and(...conditions));
 }
 
 /**

@@ -36,7 +36,7 @@ export function prepareRequestListing(database: Database): RequestListing {
         from (
           (select ${ENTRY_COLUMNS} from requests
             where contract_id = ${sql.placeholder('contractId')} and not is_private
-              and ${isAfterCursor}
+              and not is_archived and ${isAfterCursor}
             ${pageOrder})
           union all
           (select ${ENTRY_COLUMNS} from requests

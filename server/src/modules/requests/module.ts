@@ -3,15 +3,15 @@ import type { ServerModule } from '../../ServerModule';
 import { contractsClosedHook } from '../billing/hooks';
 import { userErasureHook } from '../users/hooks';
 import {
+  archiveRequestsOfClosedContracts,
   eraseUserRequests,
-  withdrawRequestsOfClosedContracts,
 } from './lifecycle';
 import { registerRequestQueue } from './queues';
 import { registerRequestRoutes } from './routes';
 
 export const requestsModule: ServerModule = {
   hooks: [
-    handleHook(contractsClosedHook, withdrawRequestsOfClosedContracts),
+    handleHook(contractsClosedHook, archiveRequestsOfClosedContracts),
     handleHook(userErasureHook, eraseUserRequests),
   ],
 

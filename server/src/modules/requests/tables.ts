@@ -43,6 +43,8 @@ export const requests = pgTable(
     isCancelled: boolean().notNull().default(false),
     /** Visible to the author alone, and not to the contract's household. */
     isPrivate: boolean().notNull().default(false),
+    /** Filed before the contract's closure, and so visible only to staff. */
+    isArchived: boolean().notNull().default(false),
     contractId: uuid().references(() => contracts.id),
     /** The author. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),

@@ -1,5 +1,5 @@
 import type { LocalizedText } from '@domivo/domain';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
 import { sendSmsAtMostOnce } from '../../integrations/sms/failures';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
@@ -44,6 +44,7 @@ export async function sendAnswerSms(
     .where(
       and(
         eq(ticketMessages.id, messageId),
+        not(requests.isArchived),
         or(
           requests.isPrivate,
           matchPermittedUser(users.id, requests.contractId, 'support'),

@@ -50,6 +50,7 @@ export function registerTicketRoutes(
           and(
             eq(requests.contractId, sql.placeholder('contractId')),
             not(requests.isPrivate),
+            not(requests.isArchived),
           ),
           and(
             eq(requests.userId, sql.placeholder('userId')),

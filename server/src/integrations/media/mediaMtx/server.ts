@@ -71,10 +71,12 @@ export function createMediaMtxServer(
     deleteStream: streamName => deletePath(client, streamName),
     listStreamNames: () => listPathNames(client),
 
-    async readStreamFile(access, fileName) {
+    async readStreamFile(access, fileName, { isCacheBypassed }) {
       const { streamName } = access;
       if (fileName === THUMBNAIL_NAME) {
-        return thumbnails.get(streamName);
+        return isCacheBypassed
+          ? createThumbnail(client, streamName)
+          : thumbnails.get(streamName);
       }
       const [, start, duration, extension] =
         fileName.match(ARCHIVE_FILE_PATTERN) ?? [];

@@ -2,11 +2,17 @@ import { contractNumberSchema } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { NOW } from '../../../database/columns';
+import type { Transaction } from '../../../database/connection';
 import { publishResidentUpdates } from '../../addressRegister/residents';
+import { cameras } from '../../cameras/tables';
 import { flatAssignedHook } from '../../contracts/flatHooks';
 import { contracts } from '../../contracts/tables';
 import { FLAT_CELLS } from '../cells';
-import type { ImportDefinition, RowPlan } from '../ImportDefinition';
+import {
+  type ImportDefinition,
+  refuseCell,
+  type RowPlan,
+} from '../ImportDefinition';
 import {
   type Flat,
   indexFlats,
@@ -26,6 +32,20 @@ interface AssignmentPlan extends RowPlan {
   auditDetails: Record<string, unknown>;
 }
 
+/** Returns the ids of the rows' contracts that have private cameras. */
+async function loadCameraOwnerIds(
+  transaction: Transaction,
+  rows: { contractNumber: string }[],
+): Promise<Set<string>> {
+  const contractNumbers = rows.map(row => row.contractNumber);
+  const owners = await transaction
+    .select({ id: contracts.id })
+    .from(contracts)
+    .innerJoin(cameras, eq(cameras.contractId, contracts.id))
+    .where(matchAny(contracts.number, contractNumbers));
+  return new Set(owners.map(({ id }) => id));
+}
+
 /** A row is new while its contract has no flat, and changed when it moves it. */
 export const assignmentImport: ImportDefinition<
   z.output<typeof rowSchema>,
@@ -39,12 +59,20 @@ export const assignmentImport: ImportDefinition<
       async loadBatch(rows) {
         const storedFlats = indexFlats(await index.loadFlats(rows));
         const getContract = await loadOpenContracts(transaction, rows);
+        const cameraOwnerIds = await loadCameraOwnerIds(transaction, rows);
         return ({ contractNumber, ...row }) => {
           const { id, flatId: previousFlatId } = getContract(contractNumber);
           const flat = storedFlats.getItem(
             index.getBuilding(row).id,
             row.flatNumber,
           );
+          if (
+            previousFlatId &&
+            previousFlatId !== flat.id &&
+            cameraOwnerIds.has(id)
+          ) {
+            refuseCell('contract_has_cameras', 'flatNumber');
+          }
           return {
             key: id,
             previous: previousFlatId

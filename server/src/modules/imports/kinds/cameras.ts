@@ -30,7 +30,7 @@ const rowSchema = cameraDeviceUpdateSchema.extend({
 });
 
 interface CameraPlan extends RowPlan {
-  device: typeof cameraDevices.$inferSelect;
+  device: Omit<typeof cameraDevices.$inferSelect, 'formerContractIds'>;
   /** Set when the row assigns an unassigned camera. */
   contract?: { id: string; number: string };
 }
@@ -117,6 +117,13 @@ export const cameraImport: ImportDefinition<
             previous.contractId !== contract.id
           ) {
             refuseCell('camera_assigned', 'contractNumber');
+          }
+          if (
+            contract &&
+            !previous?.cameraId &&
+            previous?.formerContractIds.includes(contract.id)
+          ) {
+            refuseCell('camera_released', 'contractNumber');
           }
           // An old file must not restore the code that a former owner knows.
           const isCodeAccepted = previous?.verificationCodeHash !== null;
