@@ -65,12 +65,13 @@ test('acceptance check 4: scrubbing to 80 hours ago plays from 72', async ({
   await expect(page.locator('video')).toHaveCount(0);
 });
 
-test('a short rewind plays past the moment at which it was made', async ({
+test('a short rewind plays on; pause, full screen and watching from the start work', async ({
   app,
   control,
   page,
 }) => {
-  await app.openSignedIn(await control.createSubscriber());
+  const subscriber = await control.createSubscriber();
+  await app.openSignedIn(subscriber);
   await app.openTab('TV');
   await app.getButton(/^1\s*Meridian One/).click();
   await expectDecodedFrames(page);
@@ -89,6 +90,24 @@ test('a short rewind plays past the moment at which it was made', async ({
       video.evaluate((element: HTMLVideoElement) => element.currentTime),
     )
     .toBeGreaterThan(initialSeconds + 1);
+
+  await page.getByLabel('Pause').dispatchEvent('click');
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+  await app.getButton('Full screen').click();
+  await expect(app.getButton('Watch from the start')).toBeHidden();
+  await app.getButton('Exit full screen').click();
+
+  const channels = await page.request.get('/api/channels', {
+    headers: { authorization: `Bearer ${subscriber.accessToken}` },
+  });
+  const programmes = await page.request.get(`/api/channels/${(await channels.json()).items[0].id}/programmes`, {
+    headers: { authorization: `Bearer ${subscriber.accessToken}` },
+  });
+  const startUrls = (await programmes.json()).items.map(({ startsAt }) => `archive-${Date.parse(startsAt) / 1000}-`);
+  const startRequest = page.waitForRequest(request => startUrls.some(part => request.url().includes(part)));
+  await app.getButton('Watch from the start').click();
+  await startRequest;
+  await expectDecodedFrames(page);
 });
 
 test('a programme imported in the console is found and played from its start', async ({

@@ -3,6 +3,7 @@ export const HIDEABLE_MENU_IDS = [
   'autopay',
   'tv',
   'cameras',
+  'intercoms',
   'barriers',
   'passes',
   'complex',

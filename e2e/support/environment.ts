@@ -1,4 +1,5 @@
 import { mergeConfig, preview } from 'vite';
+import { UNMATCHED_SCHEDULE } from '../../dev/environment';
 import { findFreePort } from '../../dev/freePort';
 import { createServerConfig } from '../../dev/preview/viteConfig';
 import { startBackend } from '../../dev/startBackend';
@@ -11,7 +12,9 @@ export async function startEnvironment(variables?: Record<string, string>) {
   const previewUrl = `http://127.0.0.1:${port}`;
   const backend = await startBackend({
     databaseUrl: database.url,
-    environment: variables,
+    environment: {
+// A scheduled run would change a test's data.
+BILLING_SYNC_SCHEDULE: UNMATCHED_SCHEDULE, EPG_IMPORT_SCHEDULE: UNMATCHED_SCHEDULE, ...variables },
     previewUrl,
   });
   const previewServer = await preview(

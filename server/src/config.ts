@@ -83,6 +83,7 @@ export const configSchema = z.object({
   SMS_DAILY_CODE_LIMIT: positiveIntegerSchema.default(20_000),
   DOOR_COMMANDS_PER_MINUTE: positiveIntegerSchema.default(60),
   BILLING_SYNC_SCHEDULE: scheduleSchema.default('15 * * * *'),
+  EPG_IMPORT_SCHEDULE: scheduleSchema.default('20 */6 * * *'),
   CHARGE_REMINDER_SCHEDULE: scheduleSchema.default('45 * * * *'),
   EPG_URL: z.url({ protocol: /^https?$/ }).optional(),
   ...tmForumConfigSchema.shape,

@@ -15,6 +15,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { hasFeature, useAccount, useContract } from '../hooks/useAccount';
 import { AccessScreen } from '../screens/access/AccessScreen';
+import { useAccessSections } from '../screens/access/sections';
 import { CamerasScreen } from '../screens/cameras/CamerasScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
@@ -107,8 +108,10 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const account = useAccount();
   const { role } = useContract();
+  const hasAccessSections = useAccessSections().length > 0;
   const tabs = TABS.filter(
-    ({ permission, featureId }) =>
+    ({ id, permission, featureId }) =>
+      (id !== 'Access' || hasAccessSections) &&
       (!permission || hasPermission(role, permission)) &&
       (!featureId || hasFeature(account, featureId)),
   );

@@ -1,4 +1,3 @@
-import { hasPermission } from '@domivo/domain';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import {
   type RouteProp,
@@ -16,7 +15,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import type { TabParamList } from '../../navigation/routes';
 import { api, type ApiTag } from '../../services/api';
 import { useAppDispatch } from '../../store/hooks';
-import { ACCESS_SECTIONS } from './sections';
+import { ACCESS_SECTIONS, useAccessSections } from './sections';
 
 /** Refetches the open queries that provide `tag`. */
 function useTagRefresh(tag: ApiTag): Refresh {
@@ -30,15 +29,13 @@ function useTagRefresh(tag: ApiTag): Refresh {
 
 export function AccessScreen(): ReactNode {
   const { t } = useTranslation();
-  const { address, role } = useContract();
+  const { address } = useContract();
   const navigation =
     useNavigation<BottomTabNavigationProp<TabParamList, 'Access'>>();
   const { params } = useRoute<RouteProp<TabParamList, 'Access'>>();
-  const sections = ACCESS_SECTIONS.filter(({ permission }) =>
-    hasPermission(role, permission),
-  );
+  const sections = useAccessSections();
   const section =
-    sections.find(({ id }) => id === params?.section) ?? ACCESS_SECTIONS[0];
+    sections.find(({ id }) => id === params?.section) ?? sections[0] ?? ACCESS_SECTIONS[0];
   const refresh = useTagRefresh(section.tag);
 
   return (

@@ -1,6 +1,7 @@
-import type { ContractPermission } from '@domivo/domain';
+import { type ContractPermission, hasPermission } from '@domivo/domain';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
+import { hasFeature, useAccount, useContract } from '../../hooks/useAccount';
 import type { AccessSectionId } from '../../navigation/routes';
 import type { ApiTag } from '../../services/api';
 import { NewPassButton, PassList } from '../passes/PassList';
@@ -17,7 +18,7 @@ interface AccessSection {
   headerAction?: ComponentType;
 }
 
-/** The underline tabs of Access. Every role has the first. */
+/** The underline tabs of Access. */
 export const ACCESS_SECTIONS: [AccessSection, ...AccessSection[]] = [
   {
     id: 'intercoms',
@@ -42,3 +43,10 @@ export const ACCESS_SECTIONS: [AccessSection, ...AccessSection[]] = [
     headerAction: NewPassButton,
   },
 ];
+
+/** Returns the sections that the user's role permits and the operator offers. */
+export function useAccessSections(): AccessSection[] {
+  const account = useAccount();
+  const { role } = useContract();
+  return ACCESS_SECTIONS.filter(({ id, permission }) => hasPermission(role, permission) && hasFeature(account, id));
+}

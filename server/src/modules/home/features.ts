@@ -1,14 +1,20 @@
-import type { FeatureId } from '@domivo/domain';
-import type { Adapters } from '../../integrations/adapters';
+import { type FeatureId, MINUTE_MS } from '@domivo/domain';
+import { createProcessCache, type ProcessCache } from '../../processCache';
+import type { ServerContext } from '../../ServerContext';
+import { intercoms } from '../doors/tables';
 
-/** Each feature, with the optional adapter that it needs. */
-const REQUIRED_ADAPTERS: [FeatureId, keyof Adapters][] = [
-  ['tv', 'mediaServer'],
-  ['cameras', 'mediaServer'],
-];
-
-export function listUnavailableFeatures(adapters: Adapters): FeatureId[] {
-  return REQUIRED_ADAPTERS.flatMap(([featureId, adapterName]) =>
-    adapters[adapterName] ? [] : featureId,
-  );
+/** Lists the features for which the operator has no integration or equipment. */
+export function createUnavailableFeatureCache({
+  callGateway,
+  database,
+  mediaServer,
+}: ServerContext): ProcessCache<FeatureId[], void> {
+  return createProcessCache(MINUTE_MS, async () => {
+    const featureIds: FeatureId[] = mediaServer ? [] : ['tv', 'cameras'];
+    // Without a call gateway, a panel still opens its door.
+    if (!callGateway && (await database.$count(intercoms)) === 0) {
+      featureIds.push('intercoms');
+    }
+    return featureIds;
+  });
 }

@@ -16,7 +16,7 @@ import { createFeaturedOfferCache } from '../offers/queries';
 import { prepareOutageListing } from '../outages/queries';
 import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
 import { users } from '../users/tables';
-import { listUnavailableFeatures } from './features';
+import { createUnavailableFeatureCache } from './features';
 
 export interface HomeQueries {
   getHome(userId: string, contractId?: string): Promise<Home>;
@@ -24,7 +24,7 @@ export interface HomeQueries {
 
 export function prepareHomeQueries(context: ServerContext): HomeQueries {
   const { database, config } = context;
-  const unavailableFeatures = listUnavailableFeatures(context);
+  const unavailableFeatureCache = createUnavailableFeatureCache(context);
   const zoneName = selectBuildingTimeZone(config);
   const localTime = sql`(now() at time zone ${zoneName})`;
   const chargeDate = sql`(${contracts.nextChargeAt} at time zone ${zoneName})::date`;
@@ -96,7 +96,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         inbox: { unreadCount: 0, lastSequence },
         offers: [],
         outages: [],
-        unavailableFeatures: [...unavailableFeatures, ...hiddenMenuIds],
+        unavailableFeatures: [...(await unavailableFeatureCache.get()), ...hiddenMenuIds],
         hasInvitations: hasInvitations || undefined,
         serverTime: new Date().toISOString(),
       };

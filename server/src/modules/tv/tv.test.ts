@@ -195,3 +195,9 @@ test('a new channel records from its creation until its deletion', async () => {
   await waitForJobs(backend.context.database, channelStreamJob);
   expect(await getStatus(body.url)).toBe(404);
 });
+
+test('the scheduled job imports the guide from EPG_URL', async () => {
+  await backend.runSql('delete from programmes');
+  await backend.runSql(`select graphile_worker.add_job('import_epg')`);
+  await expect.poll(async () => (await backend.runSql('select from programmes')).length).toBeGreaterThan(channels.length);
+});
