@@ -87,7 +87,9 @@ test('an admin registers an address, assigns a flat and reads the audit log', as
   openConsole,
   control,
 }) => {
-  const { contractId, contractNumber } = await control.createSubscriber();
+  const { contractId, contractNumber } = await control.createSubscriber({
+    isCameraAssigned: false,
+  });
   const complexName = `Aspen Hill ${contractNumber}`;
   const address = `${contractNumber} Osinovaya Street`;
   const page = await openConsole('admin');

@@ -109,3 +109,34 @@ test.each(Object.entries(accessCases))('%s', async (operation, accessCase) => {
   });
   expect((await sendAs('owner')).status).toBe(401);
 });
+
+test.each(['/home', '/requests', '/notifications', '/cameras'])(
+  'concurrent GET %s requests each get their own rows',
+  async path => {
+    const owners = [];
+    const readBody = async ({ api }) => (await api.get(path)).body;
+    for (let index = 0; index < 3; index++) {
+      const owner = await backend.createSubscriber();
+      await accessCases['GET /notifications'].prepareRequest(owner, backend);
+      await owner.api.post('/tickets', {
+        topic: 'internet',
+        text: 'The router is offline',
+        replyChannel: 'chat',
+      });
+      await owner.api.post('/cameras', {
+        serial: owner.cameraSerial,
+        name: 'Hall',
+      });
+      owners.push(owner);
+    }
+    const listOwnerIndexes = json =>
+      owners.flatMap(({ contractId }, index) =>
+        json.includes(contractId) ? index : [],
+      );
+    const readers = Array(10).fill(owners).flat();
+    const bodies = await Promise.all(readers.map(readBody));
+    expect(bodies.map(body => listOwnerIndexes(JSON.stringify(body)))).toEqual(
+      readers.map(reader => [owners.indexOf(reader)]),
+    );
+  },
+);

@@ -94,7 +94,8 @@ export function parseText(
   const value = isMultiline
     ? printableText
     : printableText.replace(/\s+/g, ' ');
-  const codePointCount = [...value].length;
+  // Each astral code point has one low surrogate.
+  const codePointCount = value.replace(/[\uDC00-\uDFFF]/g, '').length;
   if (codePointCount < minLength) {
     return { ok: false, error: minLength === 1 ? 'required' : 'too_short' };
   }

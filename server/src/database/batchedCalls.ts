@@ -2,20 +2,35 @@ import DataLoader from 'dataloader';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 const MAX_BATCH_SIZE = 100;
+const COLLECTION_DELAY_MS = 1;
+const CONCURRENCY_WINDOW_MS = 50;
 
 /**
  * Returns a function whose calls within one event loop iteration share one call
  * of `runBatch`, because a statement costs far more than a further row in it.
+ * Shortly after concurrent calls, a batch collects for COLLECTION_DELAY_MS.
  * `runBatch` returns one result per input, in order. Nothing is cached.
  */
 export function batchCalls<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<readonly Result[]>,
 ): (input: Input) => Promise<Result> {
-  const loader = new DataLoader(runBatch, {
-    cache: false,
-    maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: setImmediate,
-  });
+  let lastConcurrencyTime = -Infinity;
+  const loader = new DataLoader<Input, Result>(
+    inputs => {
+      if (inputs.length > 1) {
+        lastConcurrencyTime = performance.now();
+      }
+      return runBatch(inputs);
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: dispatchBatch =>
+        performance.now() - lastConcurrencyTime < CONCURRENCY_WINDOW_MS
+          ? setTimeout(dispatchBatch, COLLECTION_DELAY_MS)
+          : setImmediate(dispatchBatch),
+    },
+  );
   return input => loader.load(input);
 }
 
@@ -25,4 +40,31 @@ export function batchCalls<Input, Result>(
  */
 export function matchAnyId(column: SQLWrapper, placeholderName: string): SQL {
   return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
+}
+
+/** The call that a row of a query over defineInputTable belongs to. */
+export const INPUT_INDEX = sql<number>`input."inputIndex"`;
+
+/** The relation `input`: one row per call, with the fields of `columnList`. */
+export function defineInputTable(columnList: string): SQL {
+  return sql`json_to_recordset(${sql.placeholder('inputs')})
+    as input("inputIndex" integer, ${sql.raw(columnList)})`;
+}
+
+/** Batches a `query` that selects INPUT_INDEX. Each call gets only its own rows. */
+export function batchQuery<Row extends { inputIndex: number }>(query: {
+  execute(parameters: { inputs: string }): Promise<Row[]>;
+}): (input: object) => Promise<Row[]> {
+  return batchCalls(async inputs => {
+    const rows = await query.execute({
+      inputs: JSON.stringify(
+        inputs.map((input, inputIndex) => ({ ...input, inputIndex })),
+      ),
+    });
+    const results = inputs.map((): Row[] => []);
+    for (const row of rows) {
+      results[row.inputIndex]?.push(row);
+    }
+    return results;
+  });
 }

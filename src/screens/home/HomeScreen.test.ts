@@ -135,3 +135,22 @@ it('asks to link a contract when the last one is closed under an open screen', a
 
   expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
 });
+
+it.each([
+  [['intercoms'], 1],
+  [['intercoms', 'barriers', 'passes'], 0],
+])(
+  'without %j, has no Intercom tile and %i Access tabs',
+  async (unavailableFeatures, tabCount) => {
+    const getHome = app.api.routes['GET /home'];
+    app.api.routes['GET /home'] = (...request) => ({
+      ...getHome(...request),
+      unavailableFeatures,
+    });
+    await app.launchAndSignIn();
+
+    expect(screen.getByText('Support')).toBeOnTheScreen();
+    expect(screen.queryByText('Intercom')).toBeNull();
+    expect(screen.queryAllByText('Access')).toHaveLength(tabCount);
+  },
+);

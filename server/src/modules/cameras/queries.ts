@@ -1,5 +1,10 @@
 import { type Camera, compareCameras } from '@domivo/domain';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import {
+  batchQuery,
+  defineInputTable,
+  INPUT_INDEX,
+} from '../../database/batchedCalls';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { matchPermittedLink } from '../contracts/links';
@@ -33,9 +38,10 @@ export function getCameraViewer(
 
 export function prepareCameraQueries(context: ServerContext): CameraQueries {
   const { database, config } = context;
-  const userIdParameter = sql.placeholder('userId');
-  const contractIdParameter = sql.placeholder('contractId');
+  const userIdParameter = sql`input."userId"`;
+  const contractIdParameter = sql`input."contractId"`;
   const columns = {
+    inputIndex: INPUT_INDEX,
     id: cameras.id,
     name: sql<string>`${cameras.name}`,
     serial: cameras.serial,
@@ -55,8 +61,9 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
       ...columns,
       serviceStatus: selectServiceStatus(contractIdParameter, 'cctv'),
     })
-    .from(cameras)
-    .where(
+    .from(defineInputTable('"userId" uuid, "contractId" uuid'))
+    .innerJoin(
+      cameras,
       and(
         isNotNull(cameras.name),
         or(
@@ -72,7 +79,8 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
       contractId: contracts.id,
       serviceStatus: selectServiceStatus(contracts.id, 'cctv'),
     })
-    .from(contractLinks)
+    .from(defineInputTable('"userId" uuid, "cameraId" uuid'))
+    .innerJoin(contractLinks, eq(contractLinks.userId, userIdParameter))
     .innerJoin(contracts, eq(contracts.id, contractLinks.contractId))
     .innerJoin(
       cameras,
@@ -83,13 +91,14 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
     )
     .where(
       and(
-        eq(cameras.id, sql.placeholder('cameraId')),
+        eq(cameras.id, sql`input."cameraId"`),
         isNotNull(cameras.name),
-        eq(contractLinks.userId, userIdParameter),
         matchPermittedLink('cameras'),
       ),
     )
     .prepare('select_camera');
+  const loadList = batchQuery(listQuery);
+  const loadCamera = batchQuery(cameraQuery);
 
   /** The private cameras share one signer, and the common ones another. */
   function createSerializer(
@@ -119,7 +128,7 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
 
   return {
     async listCameras(principal, contractId) {
-      const rows = await listQuery.execute({
+      const rows = await loadList({
         userId: principal.userId,
         contractId,
       });
@@ -128,7 +137,7 @@ export function prepareCameraQueries(context: ServerContext): CameraQueries {
         .map(createSerializer(principal, contractId));
     },
     async getCamera(principal, cameraId) {
-      const rows = await cameraQuery.execute({
+      const rows = await loadCamera({
         userId: principal.userId,
         cameraId,
       });

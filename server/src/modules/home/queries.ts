@@ -1,6 +1,11 @@
 import { type Contract, hasPermission, type Home } from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import {
+  batchQuery,
+  defineInputTable,
+  INPUT_INDEX,
+} from '../../database/batchedCalls';
+import {
   selectIsoInstant,
   selectUtcOffsetMinutes,
 } from '../../database/columns';
@@ -31,6 +36,7 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
   // One row per linked contract, or one row without a contract.
   const homeQuery = database
     .select({
+      inputIndex: INPUT_INDEX,
       userPhone: users.phone,
       hasInvitations: users.hasInvitations,
       lastSequence: users.notificationSequence,
@@ -58,7 +64,8 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
       autopayId: autopays.id,
       autopayStatus: autopays.status,
     })
-    .from(users)
+    .from(defineInputTable('"userId" uuid'))
+    .innerJoin(users, eq(users.id, sql`input."userId"`))
     .leftJoin(
       contractLinks,
       and(eq(contractLinks.userId, users.id), IS_LINK_ACTIVE),
@@ -66,16 +73,16 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
     .leftJoin(contracts, eq(contracts.id, contractLinks.contractId))
     .leftJoin(buildings, eq(buildings.id, contracts.buildingId))
     .leftJoin(autopays, eq(autopays.contractId, contracts.id))
-    .where(eq(users.id, sql.placeholder('userId')))
     .orderBy(contractLinks.createdAt)
     .prepare('select_home');
+  const loadRows = batchQuery(homeQuery);
   const featuredOfferCache = createFeaturedOfferCache(database);
   const appSettingsCache = createAppSettingsCache(database);
   const listOutages = prepareOutageListing(database);
 
   return {
     async getHome(userId, contractId) {
-      const rows = await homeQuery.execute({ userId });
+      const rows = await loadRows({ userId });
       const {
         userPhone,
         hasInvitations,
@@ -96,7 +103,10 @@ export function prepareHomeQueries(context: ServerContext): HomeQueries {
         inbox: { unreadCount: 0, lastSequence },
         offers: [],
         outages: [],
-        unavailableFeatures: [...(await unavailableFeatureCache.get()), ...hiddenMenuIds],
+        unavailableFeatures: [
+          ...(await unavailableFeatureCache.get()),
+          ...hiddenMenuIds,
+        ],
         hasInvitations: hasInvitations || undefined,
         serverTime: new Date().toISOString(),
       };

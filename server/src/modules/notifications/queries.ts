@@ -1,14 +1,16 @@
 import type { InboxQuery, Language, Notification, Page } from '@domivo/domain';
 import {
-  and,
-  desc,
-  eq,
-  gt,
-  lt,
+  getTableColumns,
   type SQL,
   sql,
   type SQLWrapper,
+  Subquery,
 } from 'drizzle-orm';
+import {
+  batchQuery,
+  defineInputTable,
+  INPUT_INDEX,
+} from '../../database/batchedCalls';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { slicePage } from '../../http/paging';
@@ -16,9 +18,18 @@ import { notifications } from './tables';
 
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
-type NotificationSelection = {
-  [Field in Exclude<keyof Notification, 'userId'>]: SQL<Notification[Field]>;
+/** Drizzle maps a column several times faster than an SQL expression. */
+const STORED_FIELDS = {
+  contractId: notifications.contractId,
+  sequence: notifications.sequence,
+  kind: notifications.kind,
+  refType: notifications.refType,
+  refId: notifications.refId,
+  read: notifications.isRead,
 };
+
+type NotificationSelection = typeof STORED_FIELDS &
+  Record<'id' | 'title' | 'at', SQL<string>>;
 
 export interface NotificationQueries {
   listNotifications(
@@ -33,13 +44,8 @@ export function selectNotification(
 ): NotificationSelection {
   return {
     id: sql`${notifications.id}`,
-    contractId: sql`${notifications.contractId}`,
-    sequence: sql`${notifications.sequence}`,
-    kind: sql`${notifications.kind}`,
-    refType: sql`${notifications.refType}`,
-    refId: sql`${notifications.refId}`,
+    ...STORED_FIELDS,
     title: sql`${notifications.title} ->> ${language}::text`,
-    read: sql`${notifications.isRead}`,
     at: selectIsoInstant(notifications.createdAt),
   };
 }
@@ -47,24 +53,35 @@ export function selectNotification(
 export function prepareNotificationQueries(
   database: Database,
 ): NotificationQueries {
-  const pageQuery = database
-    .select(selectNotification(sql.placeholder('language')))
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.userId, sql.placeholder('userId')),
-        lt(notifications.sequence, sql.placeholder('beforeSequence')),
-        gt(notifications.sequence, sql.placeholder('afterSequence')),
-      ),
-    )
-    .orderBy(desc(notifications.sequence))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('select_notification_page');
+  const inputTable = defineInputTable(
+    '"userId" uuid, language text, "beforeSequence" bigint, "afterSequence" bigint, "rowLimit" integer',
+  );
+  const pageRows = sql`
+    select * from ${notifications}
+    where user_id = input."userId"
+      and sequence < input."beforeSequence" and sequence > input."afterSequence"
+    order by sequence desc limit input."rowLimit"`;
+  // Under the table's name, the page has the table's columns.
+  const page = new Subquery(
+    pageRows,
+    getTableColumns(notifications),
+    'notifications',
+  );
+  const loadPage = batchQuery(
+    database
+      .select({
+        inputIndex: INPUT_INDEX,
+        ...selectNotification(sql`input.language`),
+      })
+      .from(inputTable)
+      .crossJoinLateral(page)
+      .prepare('select_notification_page'),
+  );
 
   return {
     async listNotifications(userId, language, query) {
       const { cursor, limit, afterSequence = 0 } = query;
-      const rows = await pageQuery.execute({
+      const rows = await loadPage({
         userId,
         language,
         afterSequence,

@@ -98,10 +98,12 @@ export async function stageProgrammes(
   `);
 
   const batch: object[] = [];
+  // A statement's parameter reaches V8's old generation, and UTF-8 bytes are
+  // smaller than the string and are collected sooner.
   const flushBatch = (): Promise<unknown> =>
     transaction.execute(sql`
       insert into staged_programmes
-      select * from json_populate_recordset(null::staged_programmes, ${JSON.stringify(batch.splice(0))})
+      select * from json_populate_recordset(null::staged_programmes, ${Buffer.from(JSON.stringify(batch.splice(0)))})
     `);
 
   let rowCount = 0;
