@@ -18,6 +18,11 @@ import type { MediaMtxClient } from './client';
 /** The longest supported keyframe interval, and the length of an HLS segment. */
 export const SEGMENT_SECONDS = 6;
 const LOOKBACK_MS = (SEGMENT_SECONDS + 1) * 1000;
+/**
+ * MediaMTX ends a download when any track reaches its end, so the video can
+ * lack a last keyframe that the next range would start from.
+ */
+const LOOKAHEAD_MS = 2_000;
 
 /** Packets that begin with a keyframe. Times are Unix seconds. */
 export interface Footage {
@@ -44,10 +49,13 @@ async function readPackets(
   return packets;
 }
 
+function isBefore({ timestamp }: EncodedPacket, timeMs: number): boolean {
+  return Math.round(timestamp * 1000) < timeMs;
+}
+
 function findKeyframeIndex(packets: EncodedPacket[], beforeMs: number): number {
   return packets.findLastIndex(
-    ({ type, timestamp }) =>
-      type === 'key' && Math.round(timestamp * 1000) < beforeMs,
+    packet => packet.type === 'key' && isBefore(packet, beforeMs),
   );
 }
 
@@ -63,9 +71,11 @@ export async function readFootage(
 ): Promise<Footage | null> {
   const recordedRanges = await client.listRecordedRanges(streamName, {
     startMs: range.startMs - LOOKBACK_MS,
-    endMs: range.endMs,
+    endMs: range.endMs + LOOKAHEAD_MS,
   });
-  const sourceRange = recordedRanges.at(-1);
+  const sourceRange = recordedRanges.findLast(
+    ({ startMs }) => startMs < range.endMs,
+  );
   if (!sourceRange || sourceRange.endMs <= range.startMs) {
     return null;
   }
@@ -80,7 +90,11 @@ export async function readFootage(
   if (!videoTrack || !videoCodec) {
     return null;
   }
-  const packets = await readPackets(videoTrack, sourceRange.startMs);
+  const sourcePackets = await readPackets(videoTrack, sourceRange.startMs);
+  const packets = sourcePackets.slice(
+    0,
+    sourcePackets.findLastIndex(packet => isBefore(packet, range.endMs)) + 1,
+  );
   const startIndex = Math.max(
     findKeyframeIndex(packets, range.startMs),
     packets.findIndex(({ type }) => type === 'key'),
