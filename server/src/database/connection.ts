@@ -30,6 +30,8 @@ export function createPool(
     max: poolSize,
     // A connection holds the plans of the prepared statements, so it stays open.
     idleTimeoutMillis: 0,
+    // Compiling a page-sized statement takes longer than running it.
+    options: '-c jit=off',
   });
   // Without both listeners, a lost connection is an uncaught exception.
   const logError = (error: Error): void =>

@@ -112,7 +112,7 @@ export async function updateMonthlyFees(
   )`;
   await executor.execute(sql`
     update contracts set monthly_fee = ${monthlyFee}
-    where billing_account_id = any(${sql.param(accountIds)})
+    where billing_account_id = any(${sql.param([...new Set(accountIds)])})
       and monthly_fee <> ${monthlyFee}
   `);
 }
