@@ -100,11 +100,18 @@ test('a short rewind plays on; pause, full screen and watching from the start wo
   const channels = await page.request.get('/api/channels', {
     headers: { authorization: `Bearer ${subscriber.accessToken}` },
   });
-  const programmes = await page.request.get(`/api/channels/${(await channels.json()).items[0].id}/programmes`, {
-    headers: { authorization: `Bearer ${subscriber.accessToken}` },
-  });
-  const startUrls = (await programmes.json()).items.map(({ startsAt }) => `archive-${Date.parse(startsAt) / 1000}-`);
-  const startRequest = page.waitForRequest(request => startUrls.some(part => request.url().includes(part)));
+  const programmes = await page.request.get(
+    `/api/channels/${(await channels.json()).items[0].id}/programmes`,
+    {
+      headers: { authorization: `Bearer ${subscriber.accessToken}` },
+    },
+  );
+  const startUrls = (await programmes.json()).items.map(
+    ({ startsAt }) => `archive-${Date.parse(startsAt) / 1000}-`,
+  );
+  const startRequest = page.waitForRequest(request =>
+    startUrls.some(part => request.url().includes(part)),
+  );
   await app.getButton('Watch from the start').click();
   await startRequest;
   await expectDecodedFrames(page);

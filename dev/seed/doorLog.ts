@@ -52,11 +52,9 @@ export async function seedDoorLog(
       createdAt: addSecondsToNow(-96 * 60),
     },
   ]);
-  await database
-    .insert(guardEntries)
-    .values({
-      contractId,
-      passId: guestPass.id,
-      createdAt: addSecondsToNow(-52 * 60),
-    });
+  await database.insert(guardEntries).values({
+    contractId,
+    passId: guestPass.id,
+    createdAt: addSecondsToNow(-52 * 60),
+  });
 }

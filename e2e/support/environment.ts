@@ -13,8 +13,11 @@ export async function startEnvironment(variables?: Record<string, string>) {
   const backend = await startBackend({
     databaseUrl: database.url,
     environment: {
-// A scheduled run would change a test's data.
-BILLING_SYNC_SCHEDULE: UNMATCHED_SCHEDULE, EPG_IMPORT_SCHEDULE: UNMATCHED_SCHEDULE, ...variables },
+      // A scheduled run would change a test's data.
+      BILLING_SYNC_SCHEDULE: UNMATCHED_SCHEDULE,
+      EPG_IMPORT_SCHEDULE: UNMATCHED_SCHEDULE,
+      ...variables,
+    },
     previewUrl,
   });
   const previewServer = await preview(

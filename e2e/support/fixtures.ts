@@ -56,16 +56,14 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       collectErrors(page, consoleErrors);
       if (role) {
         const { sessionToken } = await control.createStaff(role, resident);
-        await page
-          .context()
-          .addCookies([
-            {
-              name: STAFF_COOKIE_NAME,
-              value: sessionToken,
-              domain: '127.0.0.1',
-              path: '/staff',
-            },
-          ]);
+        await page.context().addCookies([
+          {
+            name: STAFF_COOKIE_NAME,
+            value: sessionToken,
+            domain: '127.0.0.1',
+            path: '/staff',
+          },
+        ]);
       }
       await page.goto('');
       return page;

@@ -35,7 +35,9 @@ export function AccessScreen(): ReactNode {
   const { params } = useRoute<RouteProp<TabParamList, 'Access'>>();
   const sections = useAccessSections();
   const section =
-    sections.find(({ id }) => id === params?.section) ?? sections[0] ?? ACCESS_SECTIONS[0];
+    sections.find(({ id }) => id === params?.section) ??
+    sections[0] ??
+    ACCESS_SECTIONS[0];
   const refresh = useTagRefresh(section.tag);
 
   return (

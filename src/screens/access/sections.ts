@@ -48,5 +48,8 @@ export const ACCESS_SECTIONS: [AccessSection, ...AccessSection[]] = [
 export function useAccessSections(): AccessSection[] {
   const account = useAccount();
   const { role } = useContract();
-  return ACCESS_SECTIONS.filter(({ id, permission }) => hasPermission(role, permission) && hasFeature(account, id));
+  return ACCESS_SECTIONS.filter(
+    ({ id, permission }) =>
+      hasPermission(role, permission) && hasFeature(account, id),
+  );
 }

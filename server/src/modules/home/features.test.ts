@@ -9,7 +9,9 @@ const listUnavailableFeatures = adapters =>
 
 test('intercoms need a call gateway or a panel', async () => {
   expect(await listUnavailableFeatures({})).toEqual([]);
-  expect(await listUnavailableFeatures({ callGateway: null })).toEqual(['intercoms']);
+  expect(await listUnavailableFeatures({ callGateway: null })).toEqual([
+    'intercoms',
+  ]);
   await backend.createSubscriber();
   expect(await listUnavailableFeatures({ callGateway: null })).toEqual([]);
 });

@@ -124,21 +124,29 @@ test('deletes a job a week after its last attempt', async () => {
   ).toEqual([{ key: 'recent' }, { key: 'retrying' }]);
 });
 
-test.each(['attempt_counters', 'verification_codes', 'authorization_codes', 'auth_sessions', 'idempotency_keys'])(
-  'deletes only the expired rows of %s',
-  async table => {
-    for (let index = 0; index < 2; index++) {
-      const { api, contractNumber, password, phone } = await backend.createSubscriber();
-      await signIn(backend, { contractNumber, password });
-      await api.post('/auth/code', { phone });
-      await api.post('/payments', { amount: 350 }, { 'idempotency-key': 'key' });
-    }
-    const countRows = async () => (await runSql(`select from ${table}`)).length;
-    const initialRowCount = await countRows();
-    await runSql(`update ${table} set expires_at = '2020-01-01' where ctid = (select min(ctid) from ${table})`);
+test.each([
+  'attempt_counters',
+  'verification_codes',
+  'authorization_codes',
+  'auth_sessions',
+  'idempotency_keys',
+])('deletes only the expired rows of %s', async table => {
+  for (let index = 0; index < 2; index++) {
+    const { api, contractNumber, password, phone } =
+      await backend.createSubscriber();
+    await signIn(backend, { contractNumber, password });
+    await api.post('/auth/code', { phone });
+    await api.post('/payments', { amount: 350 }, { 'idempotency-key': 'key' });
+  }
+  const countRows = async () => (await runSql(`select from ${table}`)).length;
+  const initialRowCount = await countRows();
+  await runSql(
+    `update ${table} set expires_at = '2020-01-01' where ctid = (select min(ctid) from ${table})`,
+  );
 
-    await runSql('select graphile_worker.add_job($1)', [`delete_expired_${table}`]);
+  await runSql('select graphile_worker.add_job($1)', [
+    `delete_expired_${table}`,
+  ]);
 
-    await expect.poll(countRows).toBe(initialRowCount - 1);
-  },
-);
+  await expect.poll(countRows).toBe(initialRowCount - 1);
+});

@@ -54,7 +54,11 @@ export const tvModule: ServerModule = {
   jobs: [
     handleJob(channelStreamJob, synchronizeChannelStream),
     scheduleJob('restore_channel_streams', '* * * * *', restoreChannelStreams),
-    scheduleJob('import_epg', config => config.EPG_IMPORT_SCHEDULE, importScheduledGuide),
+    scheduleJob(
+      'import_epg',
+      config => config.EPG_IMPORT_SCHEDULE,
+      importScheduledGuide,
+    ),
     scheduleJob('delete_expired_guide', '50 2 * * *', deleteExpiredGuide),
   ],
 

@@ -199,5 +199,7 @@ test('a new channel records from its creation until its deletion', async () => {
 test('the scheduled job imports the guide from EPG_URL', async () => {
   await backend.runSql('delete from programmes');
   await backend.runSql(`select graphile_worker.add_job('import_epg')`);
-  await expect.poll(async () => (await backend.runSql('select from programmes')).length).toBeGreaterThan(channels.length);
+  await expect
+    .poll(async () => (await backend.runSql('select from programmes')).length)
+    .toBeGreaterThan(channels.length);
 });
