@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   exchangeCode,
   getWrongCode,
@@ -6,6 +6,7 @@ import {
   verifyCredentials,
 } from '../../../../dev/testing/signIn';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
+import { IntegrationError } from '../../integrations/IntegrationError';
 
 const DAILY_CODE_LIMIT = 15;
 const backend = await startTestBackend({
@@ -166,6 +167,20 @@ describe('phone code', () => {
     expect((await requestCode(credentials.phone)).body.code).toBe(
       'code_already_sent',
     );
+    expect((await verifyCredentials(backend, credentials)).status).toBe(200);
+  });
+
+  test("a code that was sent before a proxy's 504 counts and works", async () => {
+    const { smsGateway } = backend.context;
+    const { sendSms } = smsGateway;
+    vi.spyOn(smsGateway, 'sendSms').mockImplementationOnce(
+      async (phone, text) => {
+        await sendSms(phone, text);
+        throw new IntegrationError('status=504', { responseStatus: 504 });
+      },
+    );
+    const credentials = await receiveCode();
+    expect((await requestCode(credentials.phone)).status).toBe(429);
     expect((await verifyCredentials(backend, credentials)).status).toBe(200);
   });
 

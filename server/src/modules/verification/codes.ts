@@ -13,6 +13,7 @@ import { addSecondsToNow, NOW } from '../../database/columns';
 import type { Executor } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
 import { IntegrationError } from '../../integrations/IntegrationError';
+import { isCertainlyUnsent } from '../../integrations/sms/failures';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { type AttemptLimit, runWithinLimit } from './attemptLimits';
@@ -113,7 +114,7 @@ async function deliverCode(
     }
     context.logger.warn({ err: error }, 'SMS gateway did not confirm a code');
     // Without a reply the message may have been sent, so it counts as sent.
-    if (error.isConnectionFailure || error.responseStatus !== null) {
+    if (isCertainlyUnsent(error)) {
       throw new ProblemError(
         'sms_unavailable',
         'the SMS gateway is unavailable',
