@@ -113,6 +113,22 @@ const VARIABLE_GROUPS: (keyof Config)[][] = [
   S3_VARIABLE_GROUP,
 ];
 
+/** A variable that is set needs these, which also have a use without it. */
+const VARIABLE_DEPENDENCIES: Record<string, (keyof Config)[]> = {
+  CALL_PREVIEW_API_URL: ['CALL_PREVIEW_URL', 'CALL_PREVIEW_AUTHORIZATION'],
+};
+
+function listMissingVariables(variables: object): string[] {
+  return [
+    ...VARIABLE_GROUPS.filter(group => group.some(name => name in variables)),
+    ...Object.entries(VARIABLE_DEPENDENCIES).map(([name, dependencies]) =>
+      name in variables ? dependencies : [],
+    ),
+  ]
+    .flat()
+    .filter(name => !(name in variables));
+}
+
 /**
  * Throws one ConfigError that lists every invalid variable of `environment`,
  * without its value. An empty variable counts as unset.
@@ -131,10 +147,7 @@ export function loadConfig(
     ...(result.error?.issues ?? []).map(
       issue => `  ${String(issue.path[0])}: ${issue.message}`,
     ),
-    ...VARIABLE_GROUPS.filter(group => group.some(name => name in variables))
-      .flat()
-      .filter(name => !(name in variables))
-      .map(name => `  ${name}: is not set`),
+    ...listMissingVariables(variables).map(name => `  ${name}: is not set`),
   ];
   if (!result.success || lines.length > 0) {
     throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));

@@ -13,4 +13,5 @@ async function getIntercomId(owner: TestSubscriber): Promise<string> {
 export const staffAccessCases: StaffAccessCases = {
   ...createReadCases('sip-accounts', [], getIntercomId),
   ...createActionCases('sip-accounts', 'issue-credentials', [], getIntercomId),
+  ...createActionCases('intercoms', 'remove-camera', [], getIntercomId),
 };

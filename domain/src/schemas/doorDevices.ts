@@ -13,6 +13,7 @@ import {
   instantSchema,
   requiredTextSchema,
 } from './fields';
+import { streamSourceUrlSchema } from './playback';
 
 const BEWARD_RELAY_COUNT = 2;
 const MAX_RELAY_NUMBER = 16;
@@ -68,6 +69,10 @@ export const intercomInputSchema = deviceInputSchema.safeExtend({
   entranceId: idSchema,
   /** Whether residents of the building's other entrances can open the door. */
   isShared: z.boolean().default(false),
+  /** The panel's camera. Write-only; one that is absent or null stays unchanged. */
+  sourceUrl: normalizedTextSchema
+    .pipe(streamSourceUrlSchema.regex(/^rtsps?:\/\//))
+    .nullish(),
 });
 
 export const intercomRecordSchema = intercomSchema.extend({
@@ -77,6 +82,7 @@ export const intercomRecordSchema = intercomSchema.extend({
   entranceId: idSchema,
   entranceName: z.string(),
   isShared: z.boolean(),
+  hasSourceUrl: z.boolean(),
 });
 
 export const barrierInputSchema = deviceInputSchema.safeExtend({
@@ -111,6 +117,7 @@ export const plateEventResultSchema = z.object({
 });
 
 export type DeviceInput = z.output<typeof deviceInputSchema>;
+export type IntercomRecord = z.output<typeof intercomRecordSchema>;
 export type PlateCameraRecord = z.output<typeof plateCameraRecordSchema>;
 export type PlateCameraUrl = z.output<typeof plateCameraUrlSchema>;
 export type PlateEventOutcome = (typeof PLATE_EVENT_OUTCOMES)[number];

@@ -72,7 +72,7 @@ export const IMPORT_COLUMNS = {
   },
   intercoms: {
     required: [...BUILDING_COLUMNS, 'entranceName', ...DEVICE_COLUMNS],
-    optional: ['password', 'relayNumber', 'isShared'],
+    optional: ['password', 'relayNumber', 'isShared', 'sourceUrl'],
   },
   barriers: {
     required: ['complexName', ...DEVICE_COLUMNS],

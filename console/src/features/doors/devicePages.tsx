@@ -1,6 +1,8 @@
-import { DEVICE_MODELS } from '@domivo/domain';
+import { DEVICE_MODELS, type IntercomRecord } from '@domivo/domain';
+import CameraOffIcon from '@mui/icons-material/VideocamOffOutlined';
 import type { ReactNode } from 'react';
 import {
+  BooleanField,
   BooleanInput,
   NumberInput,
   PasswordInput,
@@ -8,6 +10,7 @@ import {
   TextInput,
   useRecordContext,
 } from 'react-admin';
+import { ActionButton } from '../../components/ActionButton';
 import { EnumField } from '../../components/fields';
 import { EnumInput, RecordInput } from '../../components/inputs';
 import { Column, ListPage } from '../../components/lists';
@@ -59,13 +62,36 @@ function DeviceInputs(): ReactNode {
 }
 
 function IntercomInputs(): ReactNode {
+  const hasSourceUrl = useRecordContext<IntercomRecord>()?.hasSourceUrl;
   return (
     <>
       <TextInput source="name" helperText="doors.nameHint" isRequired />
       <RecordInput source="entranceId" reference="entrances" isRequired />
       <BooleanInput source="isShared" label="doors.isShared" />
       <DeviceInputs />
+      <TextInput
+        source="sourceUrl"
+        label="doors.sourceUrl"
+        helperText={
+          hasSourceUrl ? 'doors.storedSourceUrlHint' : 'doors.sourceUrlHint'
+        }
+        autoComplete="off"
+      />
     </>
+  );
+}
+
+function CameraRemovalButton(): ReactNode {
+  return (
+    useRecordContext<IntercomRecord>()?.hasSourceUrl && (
+      <ActionButton
+        action="remove-camera"
+        label="doors.removeCamera"
+        description="doors.removeCameraDescription"
+        icon={<CameraOffIcon />}
+        isDestructive
+      />
+    )
   );
 }
 
@@ -79,7 +105,13 @@ function BarrierInputs(): ReactNode {
   );
 }
 
-function DeviceList({ addressFields }: { addressFields: string[] }): ReactNode {
+interface DeviceListProps {
+  addressFields: string[];
+  /** Further columns. */
+  children?: ReactNode;
+}
+
+function DeviceList({ addressFields, children }: DeviceListProps): ReactNode {
   return (
     <ListPage filters={SEARCH_FILTERS}>
       <Column source="name" sx={{ minWidth: 140 }} />
@@ -94,12 +126,17 @@ function DeviceList({ addressFields }: { addressFields: string[] }): ReactNode {
         label="doors.url"
         sx={{ overflowWrap: 'anywhere' }}
       />
+      {children}
     </ListPage>
   );
 }
 
 export function IntercomList(): ReactNode {
-  return <DeviceList addressFields={['buildingAddress', 'entranceName']} />;
+  return (
+    <DeviceList addressFields={['buildingAddress', 'entranceName']}>
+      <Column source="hasSourceUrl" label="doors.camera" field={BooleanField} />
+    </DeviceList>
+  );
 }
 
 export function IntercomCreation(): ReactNode {
@@ -112,7 +149,7 @@ export function IntercomCreation(): ReactNode {
 
 export function IntercomEditor(): ReactNode {
   return (
-    <EditPage isDeletable>
+    <EditPage actions={<CameraRemovalButton />} isDeletable>
       <IntercomInputs />
     </EditPage>
   );

@@ -8,6 +8,11 @@ export interface PanelCall {
   offerSdp: string;
 }
 
+export interface PreviewedCall extends Pick<PanelCall, 'id' | 'intercomId'> {
+  /** The RTSP URL of the panel's camera; null unless staff have entered it. */
+  sourceUrl: string | null;
+}
+
 /** What the panel is told about a call that was never accepted. */
 export type RejectionReason = 'unknownNumber' | 'declined' | 'unanswered';
 
@@ -39,7 +44,7 @@ export interface CallGateway {
    * can ring. It works in any server process, connected or not.
    */
   createPreviewConnection(
-    call: Pick<PanelCall, 'id' | 'intercomId'>,
+    call: PreviewedCall,
     offerSdp: string,
   ): Promise<string>;
 }

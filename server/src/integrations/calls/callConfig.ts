@@ -13,6 +13,8 @@ export const callConfigSchema = z.object({
   JANUS_SIP_PASSWORD: nonEmptyStringSchema.optional(),
   JANUS_MAX_CALLS: positiveIntegerSchema.default(200),
   CALL_PREVIEW_URL: baseUrlSchema.optional(),
+  /** MediaMTX's control API. Without it, the operator publishes the streams. */
+  CALL_PREVIEW_API_URL: baseUrlSchema.optional(),
   CALL_PREVIEW_AUTHORIZATION: z
     .string()
     .regex(/^[ -~]+$/)

@@ -225,7 +225,7 @@ export function createJanusGateway(config: CallConfig): CallGateway | null {
         throw error;
       }
     },
-    createPreviewConnection: ({ intercomId }, offerSdp) =>
-      createWhepSession(config, intercomId, offerSdp),
+    createPreviewConnection: (call, offerSdp) =>
+      createWhepSession(config, call, offerSdp),
   };
 }

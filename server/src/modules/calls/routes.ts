@@ -11,6 +11,7 @@ import { attemptIntegration } from '../../integrations/attempt';
 import { removeCandidates } from '../../integrations/calls/sdp';
 import { createIceServers } from '../../integrations/calls/turn';
 import type { ServerContext } from '../../ServerContext';
+import { findIntercomSourceUrl } from '../doors/panelCamera';
 import type { Principal } from '../sessions/tokens';
 import {
   type AttemptLimit,
@@ -108,10 +109,11 @@ export function registerCallRoutes(app: HttpApp, context: ServerContext): void {
       const call = await queries.getUserCall(userId, params.id);
       assertRinging(call);
       await consumeAttempt(context, PREVIEW_LIMIT, `${userId}:${call.id}`);
+      const sourceUrl = await findIntercomSourceUrl(context, call.intercomId);
       let sdp: string | undefined;
       await attemptIntegration(logger, async () => {
         sdp = await callGateway?.createPreviewConnection(
-          call,
+          { id: call.id, intercomId: call.intercomId, sourceUrl },
           removeCandidates(body.sdp),
         );
       });

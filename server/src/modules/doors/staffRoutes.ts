@@ -8,7 +8,7 @@ import {
   intercomInputSchema,
   intercomRecordSchema,
 } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
 import { createFieldProblem } from '../../http/problems';
 import { getRequestTimeMs } from '../../http/requestTime';
@@ -19,6 +19,7 @@ import { registerStaffCrud } from '../staff/crud';
 import { filterByText, filterByValue } from '../staff/filters';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { createDevicePasswordCipher, prepareDoorCommands } from './commands';
+import { createIntercomSourceCipher } from './panelCamera';
 import { getBarrierDoor } from './queries';
 import { barriers, intercoms } from './tables';
 
@@ -42,6 +43,7 @@ export function registerDeviceRoutes(
   app: HttpApp,
   context: ServerContext,
 ): void {
+  const sourceCipher = createIntercomSourceCipher(context.config);
   const intercomResource = registerStaffResource(app, context, {
     name: 'intercoms',
     table: intercoms,
@@ -51,6 +53,7 @@ export function registerDeviceRoutes(
       complexName: complexes.name,
       buildingAddress: buildings.address,
       entranceName: entrances.name,
+      hasSourceUrl: isNotNull(intercoms.encryptedSourceUrl),
     },
     joins: [
       [entrances, eq(entrances.id, intercoms.entranceId)],
@@ -70,7 +73,20 @@ export function registerDeviceRoutes(
       ...body,
       buildingId: await getEntranceBuildingId(transaction, body.entranceId),
       encryptedPassword: encryptPassword(context, body, previous?.url),
+      encryptedSourceUrl: body.sourceUrl
+        ? sourceCipher.encrypt(body.sourceUrl)
+        : undefined,
     }),
+  });
+  registerStaffAction(intercomResource, {
+    action: 'remove-camera',
+    summary: "Delete the address of a panel's camera",
+    async apply(transaction, { record }) {
+      await transaction
+        .update(intercoms)
+        .set({ encryptedSourceUrl: null })
+        .where(eq(intercoms.id, record.id));
+    },
   });
 
   const barrierResource = registerStaffResource(app, context, {

@@ -50,6 +50,8 @@ export const intercoms = pgTable(
     buildingId: uuid().notNull(),
     /** Whether residents of the building's other entrances can open the door. */
     isShared: boolean().notNull().default(false),
+    /** The camera's RTSP URL, encrypted by the cipher of createIntercomSourceCipher. */
+    encryptedSourceUrl: text(),
   },
   table => [
     index('intercoms_building_index').on(table.buildingId),

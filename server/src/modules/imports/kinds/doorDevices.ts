@@ -3,10 +3,12 @@ import {
   DEVICE_MODELS,
   type DeviceModel,
   deviceInputSchema,
+  intercomInputSchema,
 } from '@domivo/domain';
 import { z } from 'zod';
 import type { SecretCipher } from '../../../secretCipher';
 import { createDevicePasswordCipher } from '../../doors/commands';
+import { createIntercomSourceCipher } from '../../doors/panelCamera';
 import { barriers, intercoms } from '../../doors/tables';
 import {
   booleanCell,
@@ -47,6 +49,7 @@ const barrierRowSchema = deviceRowSchema.extend(COMPLEX_CELLS);
 const intercomRowSchema = deviceRowSchema.extend({
   ...ENTRANCE_CELLS,
   isShared: booleanCell.optional(),
+  sourceUrl: intercomInputSchema.shape.sourceUrl,
 });
 
 function planDevice(
@@ -78,6 +81,7 @@ export const intercomImport: ImportDefinition<
   rowSchema: intercomRowSchema,
   async startRun(context) {
     const cipher = createDevicePasswordCipher(context.config);
+    const sourceCipher = createIntercomSourceCipher(context.config);
     const index = await loadAddressIndex(context.transaction);
     const storedIntercoms = new NameIndex(
       'name',
@@ -99,6 +103,12 @@ export const intercomImport: ImportDefinition<
             entranceId,
             buildingId,
             isShared: row.isShared ?? previous?.isShared ?? false,
+            encryptedSourceUrl:
+              encryptIfChanged(
+                sourceCipher,
+                row.sourceUrl,
+                previous?.encryptedSourceUrl ?? undefined,
+              ) ?? null,
           },
         };
       },

@@ -1,0 +1,1 @@
+ALTER TABLE "intercoms" ADD COLUMN "encrypted_source_url" text;
