@@ -1,9 +1,11 @@
 import type { z } from 'zod';
+import { createTransport, type TransportRequest } from './httpTransport';
 import { IntegrationError } from './IntegrationError';
 
-export interface HttpRequest {
-  /** Names the call in error messages, which never contain `url`. */
-  operation: string;
+export interface HttpRequest extends Pick<
+  TransportRequest,
+  'operation' | 'timeoutMs' | 'signal'
+> {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   query?: Record<string, string | undefined>;
@@ -11,42 +13,19 @@ export interface HttpRequest {
   jsonBody?: object;
   /** Needs a content-type in `headers`. */
   textBody?: string;
-  /** Covers the connection, the headers and the whole response body. */
-  timeoutMs: number;
-  signal?: AbortSignal;
 }
 
 export interface HttpResponse {
   operation: string;
   status: number;
-  headers: Headers;
+  /** `name` is in lower case. */
+  headers: { get(name: string): string | undefined };
   text: string;
 }
 
-const CONNECTION_SYSCALLS = ['getaddrinfo', 'connect'];
-
-/** Errors that occur only before the TCP or TLS handshake completes. */
-const HANDSHAKE_ERROR_CODES = [
-  'UND_ERR_CONNECT_TIMEOUT',
-  'CERT_HAS_EXPIRED',
-  'CERT_NOT_YET_VALID',
-  'DEPTH_ZERO_SELF_SIGNED_CERT',
-  'ERR_TLS_CERT_ALTNAME_INVALID',
-  'SELF_SIGNED_CERT_IN_CHAIN',
-  'UNABLE_TO_GET_ISSUER_CERT_LOCALLY',
-  'UNABLE_TO_VERIFY_LEAF_SIGNATURE',
-];
-
-function isConnectionError(error?: NodeJS.ErrnoException): boolean {
-  // A host name with several addresses gives one error for each address.
-  if (error instanceof AggregateError) {
-    return error.errors.every(isConnectionError);
-  }
-  return (
-    CONNECTION_SYSCALLS.includes(error?.syscall ?? '') ||
-    HANDSHAKE_ERROR_CODES.includes(error?.code ?? '')
-  );
-}
+/** Common servers close an idle connection after 5 s or more. */
+const sendThroughTransport = createTransport(4_000);
+const textDecoder = new TextDecoder();
 
 function formatUrl({ url, query = {} }: HttpRequest): string {
   const parameters = Object.entries(query).filter(
@@ -57,40 +36,29 @@ function formatUrl({ url, query = {} }: HttpRequest): string {
     : url;
 }
 
-/**
- * Sends `request` once and resolves with a response of any status. It follows
- * no redirect, which would forward the credential to another address.
- */
+/** Sends `request` once and resolves with a response of any status. */
 export async function sendRequest(request: HttpRequest): Promise<HttpResponse> {
-  const { operation, jsonBody, timeoutMs, signal } = request;
-  const timeoutSignal = AbortSignal.timeout(timeoutMs);
-  let response: Response | undefined;
-  try {
-    response = await fetch(formatUrl(request), {
-      method: request.method,
-      headers: {
-        ...(jsonBody && { 'content-type': 'application/json' }),
-        ...request.headers,
-      },
-      body: jsonBody ? JSON.stringify(jsonBody) : request.textBody,
-      redirect: 'manual',
-      signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
-    });
-    const { status, headers } = response;
-    return { operation, status, headers, text: await response.text() };
-  } catch (error) {
-    const { cause } = error as { cause?: NodeJS.ErrnoException };
-    let reason = `failed with code=${cause?.code ?? 'unknown'}`;
-    if (signal?.aborted) {
-      reason = 'was aborted';
-    } else if (timeoutSignal.aborted) {
-      reason = `exceeded timeoutMs=${timeoutMs}`;
-    }
-    throw new IntegrationError(`${operation} ${reason}`, {
-      responseStatus: response?.status,
-      isConnectionFailure: isConnectionError(cause),
-    });
-  }
+  const { operation, method, jsonBody, timeoutMs, signal } = request;
+  const { status, headers, body } = await sendThroughTransport({
+    operation,
+    method,
+    url: new URL(formatUrl(request)),
+    headers: {
+      accept: '*/*',
+      'user-agent': 'Domivo',
+      ...(jsonBody && { 'content-type': 'application/json' }),
+      ...request.headers,
+    },
+    body: jsonBody ? JSON.stringify(jsonBody) : request.textBody,
+    timeoutMs,
+    signal,
+  });
+  return {
+    operation,
+    status,
+    headers: { get: name => headers[name]?.[0] },
+    text: textDecoder.decode(body),
+  };
 }
 
 export function isSuccessStatus(status: number): boolean {
