@@ -64,7 +64,7 @@ export const configSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
-  JOB_CONCURRENCY: positiveIntegerSchema.default(10),
+  JOB_CONCURRENCY: nonNegativeIntegerSchema.default(10),
   JOB_LEASE_SECONDS: positiveIntegerSchema.max(3_600).default(30),
   OVERLOAD_EVENT_LOOP_DELAY_MS: nonNegativeIntegerSchema.default(200),
   OVERLOAD_DATABASE_QUEUE_LENGTH: nonNegativeIntegerSchema.default(200),

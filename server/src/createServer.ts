@@ -155,10 +155,11 @@ export async function createServer(
   }
   await app.listen({ host: config.HOST, port: config.PORT });
 
-  const worker = await startJobWorker(
-    context,
-    MODULES.flatMap(module => module.jobs ?? []),
-  );
+  const jobHandlers = MODULES.flatMap(module => module.jobs ?? []);
+  const worker =
+    config.JOB_CONCURRENCY > 0
+      ? await startJobWorker(context, jobHandlers)
+      : null;
   isReady = true;
   return {
     app,
@@ -166,7 +167,7 @@ export async function createServer(
     async close() {
       isReady = false;
       await sleep(config.SHUTDOWN_DELAY_MS);
-      await Promise.all([app.close(), worker.stop()]);
+      await Promise.all([app.close(), worker?.stop()]);
       await pool.end();
     },
   };
