@@ -35,11 +35,11 @@ export function batchCalls<Input, Result>(
 }
 
 /**
- * Matches `column` against the uuid array of the parameter `placeholderName`.
- * The subquery hides the array's length, so PostgreSQL reuses one plan.
+ * Matches `column` against the placeholder `ids`, a uuid array. The subquery
+ * hides the array's length, so PostgreSQL reuses one plan.
  */
-export function matchAnyId(column: SQLWrapper, placeholderName: string): SQL {
-  return sql`${column} = any((select ${sql.placeholder(placeholderName)}::uuid[])::uuid[])`;
+export function matchAnyId(column: SQLWrapper, ids: SQLWrapper): SQL {
+  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
 
 /** The call that a row of a query over defineInputTable belongs to. */

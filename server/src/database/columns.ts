@@ -19,7 +19,7 @@ export function defineAmountColumn(): PgBigInt53BuilderInitial<''> {
 export const NOW = sql`now()`;
 
 /** The database's current time plus `seconds`, which can be negative. */
-export function addSecondsToNow(seconds: number): SQL {
+export function addSecondsToNow(seconds: number | SQLWrapper): SQL {
   return sql`now() + make_interval(secs => ${seconds})`;
 }
 

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { PreparingClient } from './PreparingClient';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -26,6 +27,7 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: poolSize,
     // A connection holds the plans of the prepared statements, so it stays open.
@@ -45,6 +47,9 @@ export function createDatabase(pool: pg.Pool): Database {
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** defineStatement keeps its queries for as long as their Drizzle session lives. */
+const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
 /**
  * Use this instead of `database.transaction`, which does not release its pool
  * connection when BEGIN fails. `operation` must not query `database` itself,
@@ -56,7 +61,10 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(operation);
+    const clientDatabase =
+      clientDatabases.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    clientDatabases.set(client, clientDatabase);
+    return await clientDatabase.transaction(operation);
   } finally {
     client.release();
   }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import { addSecondsToNow } from '../database/columns';
 import type { Executor } from '../database/connection';
+import { defineSqlStatement, type Placeholders } from '../database/statements';
 import type { ServerContext } from '../ServerContext';
 
 /** graphile-worker runs lower numbers first. */
@@ -73,6 +74,25 @@ export function scheduleJob(
   };
 }
 
+const addJobs = defineSqlStatement(
+  (
+    values: Placeholders<
+      Record<'name' | 'items', string> &
+        Record<'delaySeconds' | 'maxAttempts' | 'priority', number>
+    >,
+  ) => sql`
+    select count(graphile_worker.add_job(
+      ${values.name},
+      item.payload,
+      run_at => ${addSecondsToNow(values.delaySeconds)},
+      max_attempts => ${values.maxAttempts},
+      job_key => item.key,
+      priority => ${values.priority}
+    ))
+    from json_to_recordset(${values.items})
+      as item(payload json, key text)`,
+);
+
 /** Enqueues one job per payload. In a transaction, the jobs commit with it. */
 export async function enqueueJobs<Payload>(
   executor: Executor,
@@ -87,16 +107,10 @@ export async function enqueueJobs<Payload>(
     payload,
     key: job.getKey && `${job.name}:${job.getKey(payload)}`,
   }));
-  await executor.execute(sql`
-    select count(graphile_worker.add_job(
-      ${job.name},
-      item.payload,
-      run_at => ${addSecondsToNow(delaySeconds)},
-      max_attempts => ${job.maxAttempts},
-      job_key => item.key,
-      priority => ${JOB_PRIORITIES[job.priority]}
-    ))
-    from json_to_recordset(${JSON.stringify(items)})
-      as item(payload json, key text)
-  `);
+  await addJobs(executor, {
+    ...job,
+    priority: JOB_PRIORITIES[job.priority],
+    delaySeconds,
+    items: JSON.stringify(items),
+  });
 }

@@ -1,5 +1,5 @@
 import type { ContractRole } from '@domivo/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { batchCalls, matchAnyId } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
 import { IS_LINK_ACTIVE } from '../contracts/links';
@@ -33,7 +33,7 @@ function batchBySession<Row extends { sessionId: string }>(query: {
 
 export function prepareAccessQueries(database: Database): AccessQueries {
   const isLive = and(
-    matchAnyId(authSessions.id, 'sessionIds'),
+    matchAnyId(authSessions.id, sql.placeholder('sessionIds')),
     IS_SESSION_LIVE,
   );
   const loadSessionRows = batchBySession(

@@ -16,10 +16,16 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Executor, Transaction } from '../../database/connection';
 import { defineHook } from '../../database/hooks';
+import {
+  defineStatement,
+  type Placeholders,
+  defineSqlStatement,
+} from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
-import { publishMessages } from '../events/channel';
+import { publishMessages, selectEventPublication } from '../events/channel';
 import { contractLinks, contracts } from './tables';
 
 export interface ContractUser {
@@ -90,20 +96,33 @@ export function matchPermittedUser(
   );
 }
 
+const selectUsersByRole = defineStatement(
+  (
+    executor,
+    values: Placeholders<{
+      contractIds: string[];
+      roles: readonly ContractRole[];
+    }>,
+  ) =>
+    executor
+      .select(CONTRACT_USER_COLUMNS)
+      .from(contractLinks)
+      .where(
+        and(
+          matchAnyId(contractLinks.contractId, values.contractIds),
+          sql`${contractLinks.role} = any(${values.roles})`,
+          IS_LINK_ACTIVE,
+        ),
+      ),
+);
+
 export function listPermittedUsers(
   executor: Executor,
   contractIds: string[],
   permission: ContractPermission,
 ): Promise<ContractUser[]> {
-  return executor
-    .select(CONTRACT_USER_COLUMNS)
-    .from(contractLinks)
-    .where(
-      and(
-        inArray(contractLinks.contractId, contractIds),
-        matchPermittedLink(permission),
-      ),
-    );
+  const roles = PERMITTED_ROLES[permission];
+  return selectUsersByRole(executor, { contractIds, roles });
 }
 
 type ContractEvent = Extract<ServerEvent, { contractId: string }>;
@@ -127,17 +146,38 @@ export function publishToRecipients(
   );
 }
 
-/** Sends `event` to the users who have `permission` in its contract. */
-export async function publishContractEvent(
+const notifyUsersByRole = defineSqlStatement(
+  (
+    values: Placeholders<{
+      contractId: string;
+      roles: readonly ContractRole[];
+      event: ServerEvent;
+    }>,
+  ) => sql`
+    select ${selectEventPublication(contractLinks.userId, sql`${values.event}::json`)}
+    from ${contractLinks}
+    where ${contractLinks.contractId} = ${values.contractId}
+      and ${contractLinks.role} = any(${values.roles}) and ${IS_LINK_ACTIVE}`,
+);
+
+/** Sends `event` to the users who have `permission` in the contract. */
+export async function publishToContract(
+  executor: Executor,
+  contractId: string,
+  permission: ContractPermission,
+  event: ServerEvent,
+): Promise<void> {
+  const roles = PERMITTED_ROLES[permission];
+  await notifyUsersByRole(executor, { contractId, roles, event });
+}
+
+/** As publishToContract, for an event that names its contract. */
+export function publishContractEvent(
   executor: Executor,
   permission: ContractPermission,
   event: ContractEvent,
 ): Promise<void> {
-  await publishToRecipients(
-    executor,
-    await listPermittedUsers(executor, [event.contractId], permission),
-    event,
-  );
+  return publishToContract(executor, event.contractId, permission, event);
 }
 
 export function publishContractUpdates(

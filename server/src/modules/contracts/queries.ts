@@ -1,7 +1,8 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { NOW } from '../../database/columns';
-import { type Executor, getOnlyRow } from '../../database/connection';
+import { type Executor } from '../../database/connection';
+import { getRow } from '../../database/rows';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
 import { users } from '../users/tables';
@@ -28,13 +29,11 @@ export function selectContractTimeZone(
   )`;
 }
 
-export async function getContract(
+export function getContract(
   executor: Executor,
   contractId: string,
 ): Promise<ContractRecord> {
-  return getOnlyRow(
-    await executor.select().from(contracts).where(eq(contracts.id, contractId)),
-  );
+  return getRow(executor, contracts, contractId);
 }
 
 /** Yields null unless exactly one open contract has `contractNumber`. */

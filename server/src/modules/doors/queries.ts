@@ -84,8 +84,8 @@ function preparePermittedDoorQuery(
     .innerJoin(table, isContractDoor)
     .where(
       and(
-        matchAnyId(idColumn, 'doorIds'),
-        matchAnyId(contractLinks.userId, 'userIds'),
+        matchAnyId(idColumn, sql.placeholder('doorIds')),
+        matchAnyId(contractLinks.userId, sql.placeholder('userIds')),
         matchPermittedLink('doors'),
       ),
     )

@@ -69,7 +69,7 @@ export function prepareIdempotencyQueries(
     )
     .where(
       and(
-        matchAnyId(idempotencyKeys.userId, 'userIds'),
+        matchAnyId(idempotencyKeys.userId, sql.placeholder('userIds')),
         eq(idempotencyKeys.userId, sql`response."userId"`),
         eq(idempotencyKeys.key, sql`response.key`),
       ),

@@ -1,6 +1,10 @@
 import type { ContractPermission } from '@domivo/domain';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { enqueueJobs } from '../../jobs/definitions';
 import {
   type ContractUser,
@@ -21,31 +25,23 @@ export type NotificationContent = Pick<
   'kind' | 'refType' | 'refId' | 'title'
 >;
 
-/**
- * Notifies each user of `recipients` once, unless the user has turned the kind
- * off or has lost the contract. Returns the number of notified users.
- */
-export async function notifyUsers(
-  transaction: Transaction,
-  recipients: ContractUser[],
-  { kind, refType, refId, title }: NotificationContent,
-): Promise<number> {
-  if (recipients.length === 0) {
-    return 0;
-  }
-  // The lock on a user's row lasts until the commit, which orders the sequence.
-  const { rows } = await transaction.execute<{ id: string }>(sql`
+/** The lock on a user's row lasts until the commit, which orders the sequence. */
+const insertNotifications = defineSqlStatement(
+  (values: Placeholders<NotificationContent & { recipients: string }>) => sql<{
+    id: string;
+  }>`
     with recipient as (
       select ${contractLinks.userId}, ${contractLinks.contractId}
       from (
         select distinct on ("userId") *
-        from json_to_recordset(${JSON.stringify(recipients)})
+        from json_to_recordset(${values.recipients})
           as item("userId" uuid, "contractId" uuid)
       ) as requested
       join ${users} on ${users.id} = requested."userId"
       join ${contractLinks} on ${contractLinks.userId} = requested."userId"
         and ${contractLinks.contractId} = requested."contractId"
-      where ${IS_LINK_ACTIVE} and ${kind} <> all(${users.mutedNotificationTopics})
+      where ${IS_LINK_ACTIVE}
+        and ${values.kind} <> all(${users.mutedNotificationTopics})
       order by ${users.id}
       for no key update of ${users}, ${contractLinks}
     ), inbox as (
@@ -61,9 +57,27 @@ export async function notifyUsers(
     )
     insert into ${notifications}
       (user_id, contract_id, sequence, kind, ref_type, ref_id, title)
-    select *, ${kind}, ${refType}, ${refId}, ${JSON.stringify(title)} from inbox
-    returning id
-  `);
+    select *, ${values.kind}, ${values.refType},
+      ${values.refId}, ${values.title} from inbox
+    returning id`,
+);
+
+/**
+ * Notifies each user of `recipients` once, unless the user has turned the kind
+ * off or has lost the contract. Returns the number of notified users.
+ */
+export async function notifyUsers(
+  transaction: Transaction,
+  recipients: ContractUser[],
+  content: NotificationContent,
+): Promise<number> {
+  if (recipients.length === 0) {
+    return 0;
+  }
+  const { rows } = await insertNotifications(transaction, {
+    ...content,
+    recipients: JSON.stringify(recipients),
+  });
   if (rows.length > 0) {
     await enqueueJobs(transaction, sendPushJob, [
       { notificationIds: rows.map(row => Number(row.id)) },

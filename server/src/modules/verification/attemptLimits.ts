@@ -2,6 +2,7 @@ import type { ProblemCode } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
@@ -23,32 +24,37 @@ function computeCounterKey(
   return computeKeyedHash(config.SECRET_KEY, ['counter', limit.name, subject]);
 }
 
+const { attemptCount, expiresAt } = attemptCounters;
+const IS_WINDOW_OPEN = sql`${expiresAt} > now() and ${attemptCount} > 0`;
+
+const countAttempt = defineStatement(
+  (executor, values: Placeholders<AttemptLimit & { key: string }>) =>
+    executor
+      .insert(attemptCounters)
+      .values({
+        key: values.key,
+        attemptCount: 1,
+        expiresAt: addSecondsToNow(values.windowSeconds),
+      })
+      .onConflictDoUpdate({
+        target: attemptCounters.key,
+        set: {
+          attemptCount: sql`case when ${IS_WINDOW_OPEN} then ${attemptCount} + 1 else 1 end`,
+          expiresAt: sql`case when ${IS_WINDOW_OPEN} then ${expiresAt} else excluded.expires_at end`,
+        },
+        setWhere: sql`${expiresAt} <= now() or ${attemptCount} < ${values.maxAttempts}`,
+      }),
+);
+
 /** Counts an attempt by `subject`, and throws a ProblemError past `limit`. */
 export async function consumeAttempt(
   context: ServerContext,
   limit: AttemptLimit,
   subject: string,
 ): Promise<void> {
-  const { attemptCount, expiresAt } = attemptCounters;
-  const isWindowOpen = sql`${expiresAt} > now() and ${attemptCount} > 0`;
   const key = computeCounterKey(context, limit, subject);
-  const countedRows = await context.database
-    .insert(attemptCounters)
-    .values({
-      key,
-      attemptCount: 1,
-      expiresAt: addSecondsToNow(limit.windowSeconds),
-    })
-    .onConflictDoUpdate({
-      target: attemptCounters.key,
-      set: {
-        attemptCount: sql`case when ${isWindowOpen} then ${attemptCount} + 1 else 1 end`,
-        expiresAt: sql`case when ${isWindowOpen} then ${expiresAt} else excluded.expires_at end`,
-      },
-      setWhere: sql`${expiresAt} <= now() or ${attemptCount} < ${limit.maxAttempts}`,
-    })
-    .returning({ attemptCount });
-  if (countedRows.length > 0) {
+  const { rowCount } = await countAttempt(context.database, { ...limit, key });
+  if (rowCount) {
     return;
   }
   const retryDelay = getOnlyRow(
@@ -74,7 +80,7 @@ async function releaseAttempt(
 ): Promise<void> {
   await context.database
     .update(attemptCounters)
-    .set({ attemptCount: sql`${attemptCounters.attemptCount} - 1` })
+    .set({ attemptCount: sql`${attemptCount} - 1` })
     .where(eq(attemptCounters.key, computeCounterKey(context, limit, subject)));
 }
 

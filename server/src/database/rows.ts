@@ -1,0 +1,111 @@
+// Statements on one row. Each is built once for a table and a set of columns.
+import { eq, getTableColumns, getTableName, SQL } from 'drizzle-orm';
+import type {
+  PgColumn,
+  PgInsertValue,
+  PgTable,
+  PgUpdateSetSource,
+} from 'drizzle-orm/pg-core';
+import { NOW } from './columns';
+import { type Executor, getOnlyRow } from './connection';
+import { defineStatement, type Statement } from './statements';
+
+export type TableWithId = PgTable & { id: PgColumn };
+
+type Row = Record<string, unknown>;
+
+const QUERY_BUILDERS = {
+  insert: (executor: Executor, table: PgTable, values: Row) =>
+    executor.insert(table).values(values).returning(),
+  update: (executor: Executor, table: PgTable, values: Row, isRow: SQL) =>
+    executor.update(table).set(values).where(isRow).returning(),
+  select: (executor: Executor, table: PgTable, _values: Row, isRow: SQL) =>
+    executor.select().from(table).where(isRow),
+};
+
+const statements = new Map<string, Statement<Row, Row[]>>();
+
+/** A column without an expression gets a placeholder. */
+function defineRowStatement(
+  kind: keyof typeof QUERY_BUILDERS,
+  table: PgTable,
+  expressions: [columnName: string, expression?: SQL][],
+): Statement<Row, Row[]> {
+  return defineStatement<Row, Row[]>((executor, placeholders) =>
+    QUERY_BUILDERS[kind](
+      executor,
+      table,
+      Object.fromEntries(
+        expressions.map(([name, value]) => [name, value ?? placeholders[name]]),
+      ),
+      eq((table as TableWithId).id, placeholders.rowId),
+    ),
+  );
+}
+
+async function runRowStatement(
+  kind: keyof typeof QUERY_BUILDERS,
+  executor: Executor,
+  table: PgTable,
+  values: Row,
+  rowId?: string | number,
+): Promise<Row> {
+  const columns = getTableColumns(table);
+  const entries = Object.entries(values).filter(
+    ([name, value]) => name in columns && value !== undefined,
+  );
+  const key = `${kind} ${getTableName(table)} ${entries.map(([name, value]) =>
+    value === NOW ? `${name}=now` : name,
+  )}`;
+  // Any other SQL expression can differ from call to call.
+  const isReusable = entries.every(
+    ([, value]) => value === NOW || !(value instanceof SQL),
+  );
+  const statement =
+    (isReusable && statements.get(key)) ||
+    defineRowStatement(
+      kind,
+      table,
+      entries.map(([name, value]) =>
+        value instanceof SQL ? [name, value] : [name],
+      ),
+    );
+  if (isReusable) {
+    statements.set(key, statement);
+  }
+  const parameters: Row = { rowId };
+  for (const [name, value] of entries) {
+    if (value !== null && !(value instanceof SQL)) {
+      parameters[name] = columns[name]?.mapToDriverValue(value);
+    }
+  }
+  return getOnlyRow(await statement(executor, parameters));
+}
+
+/** Returns the stored row. */
+export function insertRow<Table extends PgTable>(
+  executor: Executor,
+  table: Table,
+  values: PgInsertValue<Table>,
+): Promise<Table['$inferSelect']> {
+  return runRowStatement('insert', executor, table, values);
+}
+
+/** Returns the changed row, which must exist. */
+export function updateRow<Table extends TableWithId>(
+  executor: Executor,
+  table: Table,
+  id: string | number,
+  values: PgUpdateSetSource<Table>,
+): Promise<Table['$inferSelect']> {
+  return runRowStatement('update', executor, table, values, id);
+}
+
+/** The row must exist. */
+export function getRow<Table extends TableWithId>(
+  executor: Executor,
+  table: Table,
+  id: string | number,
+): Promise<Table['$inferSelect']> {
+  return runRowStatement('select', executor, table, {}, id);
+}
