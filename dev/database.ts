@@ -61,6 +61,15 @@ export function createDatabase(databaseName: string): Promise<void> {
   );
 }
 
+export function copyDatabase(
+  sourceName: string,
+  copyName: string,
+): Promise<void> {
+  return runAdminStatement(
+    `create database ${pg.escapeIdentifier(copyName)} template ${pg.escapeIdentifier(sourceName)} strategy file_copy`,
+  );
+}
+
 export function dropDatabase(databaseName: string): Promise<void> {
   return runAdminStatement(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,

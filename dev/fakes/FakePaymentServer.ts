@@ -160,7 +160,7 @@ export class FakePaymentServer extends FakeServer {
     );
   }
 
-  private getPayment(reference: string): FakePayment {
+  getPayment(reference: string): FakePayment {
     const payment = this.payments.get(reference);
     if (!payment) {
       throw new Error(`Unknown payment reference=${reference}`);

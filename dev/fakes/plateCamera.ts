@@ -1,10 +1,9 @@
 // The events that plate cameras post.
 
-export function sendHikvisionEvent(
-  eventUrl: string,
+export function createHikvisionEvent(
   plate: string,
   capturedAt: Date = new Date(),
-): Promise<Response> {
+): FormData {
   const xml = `<?xml version="1.0" encoding="UTF-8"?>
 <EventNotificationAlert version="2.0" xmlns="http://www.isapi.org/ver20/XMLSchema">
 <channelID>1</channelID>
@@ -19,10 +18,29 @@ export function sendHikvisionEvent(
     new Blob([new Uint8Array(200_000)], { type: 'image/jpeg' }),
     'detectionPicture.jpg',
   );
+  return body;
+}
+
+export function sendHikvisionEvent(
+  eventUrl: string,
+  plate: string,
+  capturedAt?: Date,
+): Promise<Response> {
+  const body = createHikvisionEvent(plate, capturedAt);
   return fetch(eventUrl, { method: 'POST', body });
 }
 
 /** `localTime` is "YYYY-MM-DD HH:mm:ss" on the camera's clock. */
+export function createDahuaEvent(plate: string, localTime: string): object {
+  return {
+    Picture: {
+      NormalPic: { Content: 'A'.repeat(200_000), PicName: 'scene.jpg' },
+      Plate: { IsExist: true, PlateNumber: plate },
+      SnapInfo: { SnapTime: localTime },
+    },
+  };
+}
+
 export function sendDahuaEvent(
   eventUrl: string,
   plate: string,
@@ -31,12 +49,6 @@ export function sendDahuaEvent(
   return fetch(`${eventUrl}/NotificationInfo/TollgateInfo`, {
     method: 'POST',
     headers: { 'content-type': 'application/json;charset=UTF-8' },
-    body: JSON.stringify({
-      Picture: {
-        NormalPic: { Content: 'A'.repeat(200_000), PicName: 'scene.jpg' },
-        Plate: { IsExist: true, PlateNumber: plate },
-        SnapInfo: { SnapTime: localTime },
-      },
-    }),
+    body: JSON.stringify(createDahuaEvent(plate, localTime)),
   });
 }

@@ -63,10 +63,13 @@ const SEEDED_CAMERAS: (CameraDefinition & {
 ];
 
 /** Needs no HTTP call, so it also works while a fault is injected. */
-function startFakeStream(
+export function startFakeStream(
   { context: { config }, fakes }: DevContext,
-  camera: typeof cameras.$inferSelect,
-  { encryptedSourceUrl }: typeof cameraDevices.$inferSelect,
+  camera: Pick<
+    typeof cameras.$inferSelect,
+    'id' | 'retentionDays' | 'assignedAt'
+  >,
+  { encryptedSourceUrl }: { encryptedSourceUrl: string },
 ): void {
   const { streamName, retentionSeconds } = getCameraArchive(camera);
   fakes.media.streams.set(

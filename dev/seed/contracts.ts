@@ -45,9 +45,11 @@ export interface CreatedContract {
   userId: string;
 }
 
-function createBillingAccount(
+export function createBillingAccount(
   { context, fakes }: DevContext,
-  definition: ContractDefinition,
+  definition: Omit<ContractDefinition, 'password' | 'isLinked' | 'flat'> & {
+    flat: Pick<FlatDefinition, 'buildingAddress' | 'flatNumber'>;
+  },
 ): FakeAccount {
   const { store } = fakes.billing;
   const { contractNumber, phone, holderName, balanceMinorUnits, flat } =

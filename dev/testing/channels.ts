@@ -2,7 +2,7 @@ import type { ChannelRecord } from '@domivo/domain';
 import { getSceneSourceUrl } from '../fakes/media/loopFormat';
 import type { TestBackend } from './testBackend';
 
-let lastChannelNumber = 100;
+let lastChannelNumber = 1_000;
 
 export function createChannelBody(): object {
   const number = ++lastChannelNumber;

@@ -69,7 +69,13 @@ export async function startTestBackend(
     await backend.close();
     await testDatabase.drop();
   });
+  return addTestMethods(backend, logLines);
+}
 
+export function addTestMethods(
+  backend: Backend,
+  logLines: string[] = [],
+): TestBackend {
   const { database } = backend.context;
   const control = createApiClient(backend.controlUrl);
   const testBackend: TestBackend = {
