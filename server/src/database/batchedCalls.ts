@@ -35,11 +35,16 @@ export function batchCalls<Input, Result>(
 }
 
 /**
- * Matches `column` against the placeholder `ids`, a uuid array. The subquery
- * hides the array's length, so PostgreSQL reuses one plan.
+ * Matches `column` against the placeholder `ids`, an array. The subquery hides
+ * the array's length, so PostgreSQL reuses one plan.
  */
-export function matchAnyId(column: SQLWrapper, ids: SQLWrapper): SQL {
-  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
+export function matchAnyId(
+  column: SQLWrapper,
+  ids: SQLWrapper,
+  idType: 'uuid' | 'bigint' | 'text' = 'uuid',
+): SQL {
+  const arrayType = sql.raw(`${idType}[]`);
+  return sql`${column} = any((select ${ids}::${arrayType})::${arrayType})`;
 }
 
 /** The call that a row of a query over defineInputTable belongs to. */

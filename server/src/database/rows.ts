@@ -17,6 +17,8 @@ type Row = Record<string, unknown>;
 const QUERY_BUILDERS = {
   insert: (executor: Executor, table: PgTable, values: Row) =>
     executor.insert(table).values(values).returning(),
+  insertIfAbsent: (executor: Executor, table: PgTable, values: Row) =>
+    executor.insert(table).values(values).onConflictDoNothing().returning(),
   update: (executor: Executor, table: PgTable, values: Row, isRow: SQL) =>
     executor.update(table).set(values).where(isRow).returning(),
   select: (executor: Executor, table: PgTable, _values: Row, isRow: SQL) =>
@@ -43,13 +45,13 @@ function defineRowStatement(
   );
 }
 
-async function runRowStatement(
+function runRowStatement(
   kind: keyof typeof QUERY_BUILDERS,
   executor: Executor,
   table: PgTable,
   values: Row,
   rowId?: string | number,
-): Promise<Row> {
+): Promise<Row[]> {
   const columns = getTableColumns(table);
   const entries = Object.entries(values).filter(
     ([name, value]) => name in columns && value !== undefined,
@@ -79,33 +81,44 @@ async function runRowStatement(
       parameters[name] = columns[name]?.mapToDriverValue(value);
     }
   }
-  return getOnlyRow(await statement(executor, parameters));
+  return statement(executor, parameters);
 }
 
 /** Returns the stored row. */
-export function insertRow<Table extends PgTable>(
+export async function insertRow<Table extends PgTable>(
   executor: Executor,
   table: Table,
   values: PgInsertValue<Table>,
 ): Promise<Table['$inferSelect']> {
-  return runRowStatement('insert', executor, table, values);
+  return getOnlyRow(await runRowStatement('insert', executor, table, values));
+}
+
+/** As insertRow, and returns undefined when a unique index refuses the row. */
+export async function insertRowIfAbsent<Table extends PgTable>(
+  executor: Executor,
+  table: Table,
+  values: PgInsertValue<Table>,
+): Promise<Table['$inferSelect'] | undefined> {
+  return (await runRowStatement('insertIfAbsent', executor, table, values))[0];
 }
 
 /** Returns the changed row, which must exist. */
-export function updateRow<Table extends TableWithId>(
+export async function updateRow<Table extends TableWithId>(
   executor: Executor,
   table: Table,
   id: string | number,
   values: PgUpdateSetSource<Table>,
 ): Promise<Table['$inferSelect']> {
-  return runRowStatement('update', executor, table, values, id);
+  return getOnlyRow(
+    await runRowStatement('update', executor, table, values, id),
+  );
 }
 
 /** The row must exist. */
-export function getRow<Table extends TableWithId>(
+export async function getRow<Table extends TableWithId>(
   executor: Executor,
   table: Table,
   id: string | number,
 ): Promise<Table['$inferSelect']> {
-  return runRowStatement('select', executor, table, {}, id);
+  return getOnlyRow(await runRowStatement('select', executor, table, {}, id));
 }

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@domivo/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { createFieldProblem } from './problems';
 
-interface PageParameters {
+export interface PageParameters {
   cursorTime: string;
   cursorId: string;
   /** One more than the page size, to detect a further page. */
@@ -14,8 +14,9 @@ interface PageParameters {
 export function matchRowsAfterCursor(
   timeColumn: SQLWrapper,
   idColumn: SQLWrapper,
+  cursor: SQL = sql`${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')}`,
 ): SQL {
-  return sql`(${timeColumn}, ${idColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+  return sql`(${timeColumn}, ${idColumn}) < (${cursor})`;
 }
 
 export function getPageParameters({

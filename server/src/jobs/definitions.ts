@@ -74,6 +74,7 @@ export function scheduleJob(
   };
 }
 
+/** A migration defines enqueue_jobs, which calls graphile_worker.add_job. */
 const addJobs = defineSqlStatement(
   (
     values: Placeholders<
@@ -81,16 +82,8 @@ const addJobs = defineSqlStatement(
         Record<'delaySeconds' | 'maxAttempts' | 'priority', number>
     >,
   ) => sql`
-    select count(graphile_worker.add_job(
-      ${values.name},
-      item.payload,
-      run_at => ${addSecondsToNow(values.delaySeconds)},
-      max_attempts => ${values.maxAttempts},
-      job_key => item.key,
-      priority => ${values.priority}
-    ))
-    from json_to_recordset(${values.items})
-      as item(payload json, key text)`,
+    select enqueue_jobs(${values.name}, ${values.items},
+      ${addSecondsToNow(values.delaySeconds)}, ${values.maxAttempts}, ${values.priority})`,
 );
 
 /** Enqueues one job per payload. In a transaction, the jobs commit with it. */

@@ -7,6 +7,7 @@ import {
   runTransaction,
   type Transaction,
 } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { attemptIntegration } from '../../integrations/attempt';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
@@ -54,15 +55,35 @@ const IS_DUE = and(
   gt(autopays.threshold, EXPECTED_BALANCE),
 );
 
-function matchDueAutopay(contractId: string): SQL | undefined {
+function matchDueAutopay({
+  contractId,
+}: Placeholders<ContractReference>): SQL | undefined {
   return and(eq(autopays.contractId, contractId), IS_DUE);
 }
+
+const selectDueAutopay = defineStatement(
+  (executor, contract: Placeholders<ContractReference>) =>
+    executor
+      .select({ id: autopays.id })
+      .from(autopays)
+      .where(matchDueAutopay(contract)),
+);
+
+/** Of concurrent attempts, only the first still matches IS_DUE. */
+const claimDueAutopay = defineStatement(
+  (executor, contract: Placeholders<ContractReference>) =>
+    executor
+      .update(autopays)
+      .set({ lastAttemptAt: NOW })
+      .where(matchDueAutopay(contract))
+      .returning(),
+);
 
 async function isAutopayDue(
   executor: Executor,
   contractId: string,
 ): Promise<boolean> {
-  return (await executor.$count(autopays, matchDueAutopay(contractId))) > 0;
+  return (await selectDueAutopay(executor, { contractId })).length > 0;
 }
 
 export async function enqueueAttemptIfDue(
@@ -106,12 +127,7 @@ export async function attemptAutopay(
   await attemptIntegration(logger, async () => {
     await synchronizeContract(context, contractId);
     const attempt = await runTransaction(database, async transaction => {
-      // Of concurrent attempts, only the first still matches IS_DUE.
-      const [autopay] = await transaction
-        .update(autopays)
-        .set({ lastAttemptAt: NOW })
-        .where(matchDueAutopay(contractId))
-        .returning();
+      const [autopay] = await claimDueAutopay(transaction, { contractId });
       const { cardToken, cardUserId: userId, topUp: amount } = autopay ?? {};
       if (!cardToken || !userId || !amount) {
         return null;

@@ -1,6 +1,11 @@
 // Each function writes a whole page from billing with one statement.
 import { type SQL, sql } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Executor, Transaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type {
   BillingAccount,
   BillingProduct,
@@ -8,15 +13,34 @@ import type {
   LedgerEntry,
 } from '../../integrations/billing/BillingGateway';
 
-/** Exposes `rows` as the relation `item`, with the columns of `columnList`. */
-function createRecordSet(rows: object[], columnList: string): SQL {
+/** The JSON text of a page from billing. */
+type PageValues = { items: string };
+
+function serializePage(rows: object[]): PageValues {
   // PostgreSQL cannot store U+0000, and one such row must not fail its page.
-  const json = JSON.stringify(rows, (_key, value: unknown) =>
+  const items = JSON.stringify(rows, (_key, value: unknown) =>
     typeof value === 'string'
       ? value.toWellFormed().replaceAll('\0', '')
       : value,
   );
-  return sql`json_to_recordset(${json}) as item(${sql.raw(columnList)})`;
+  return { items };
+}
+
+/** Exposes `items` as the relation `item`, with the columns of `columnList`. */
+function selectItems(items: SQL, columnList: string): SQL {
+  return sql`json_to_recordset(${items}) as item(${sql.raw(columnList)})`;
+}
+
+/** The returned function resolves with the number of changed rows. */
+function definePageWrite<Item extends object>(
+  buildSql: (items: SQL) => SQL,
+): (executor: Executor, page: Item[]) => Promise<number> {
+  const writePage = defineSqlStatement(({ items }: Placeholders<PageValues>) =>
+    buildSql(items),
+  );
+  return async (executor, page) =>
+    page.length &&
+    Number((await writePage(executor, serializePage(page))).rowCount);
 }
 
 const ACCOUNT_COLUMNS = `"accountId" text, "contractNumber" text,
@@ -31,22 +55,17 @@ const SCHEDULE_COLUMNS = '"accountId" text, "nextChargeAt" timestamptz(3)';
 
 type ChangedContract = { id: string; isClosed: boolean };
 
-/**
- * Returns the existing contracts that changed. A row that was
- * requested later than `requestedAt` is newer and is kept.
- */
-export async function upsertAccounts(
-  transaction: Transaction,
-  accounts: BillingAccount[],
-  requestedAt: Date,
-): Promise<ChangedContract[]> {
-  // The outer query's snapshot still holds the values from before the upsert.
-  const { rows } = await transaction.execute<ChangedContract>(sql`
+// The outer query's snapshot still holds the values from before the upsert.
+const writeAccounts = defineSqlStatement(
+  ({
+    items,
+    requestedAt,
+  }: Placeholders<PageValues & { requestedAt: Date }>) => sql<ChangedContract>`
     with stored as (
       insert into contracts (billing_account_id, number, holder_name, address,
         phone, balance, currency, is_closed, synchronized_at)
       select distinct on ("accountId") item.*, ${requestedAt}::timestamptz
-      from ${createRecordSet(accounts, ACCOUNT_COLUMNS)}
+      from ${selectItems(items, ACCOUNT_COLUMNS)}
       order by "accountId"
       on conflict (billing_account_id) do update set
         number = excluded.number,
@@ -65,156 +84,151 @@ export async function upsertAccounts(
     select id, stored.is_closed as "isClosed"
     from stored join contracts as previous using (id)
     where to_jsonb(stored) - 'synchronized_at'
-      <> to_jsonb(previous) - 'synchronized_at'
-  `);
-  return rows;
+      <> to_jsonb(previous) - 'synchronized_at'`,
+);
+
+/**
+ * Returns the existing contracts that changed. A row that was
+ * requested later than `requestedAt` is newer and is kept.
+ */
+export async function upsertAccounts(
+  transaction: Transaction,
+  accounts: BillingAccount[],
+  requestedAt: Date,
+): Promise<ChangedContract[]> {
+  const values = { ...serializePage(accounts), requestedAt };
+  return (await writeAccounts(transaction, values)).rows;
 }
 
-async function countChangedRows(
-  executor: Executor,
-  statement: SQL,
-): Promise<number> {
-  return (await executor.execute(statement)).rowCount ?? 0;
-}
+export const upsertProducts = definePageWrite<BillingProduct>(
+  items => sql`
+    insert into services (contract_id, billing_product_id, kind, tariff_name,
+      monthly_price, status)
+    select distinct on (1, 2) contracts.id, "productId", kind, "tariffName",
+      "monthlyPriceMinorUnits", status
+    from ${selectItems(items, PRODUCT_COLUMNS)}
+    join contracts on contracts.billing_account_id = "accountId"
+    order by 1, 2
+    on conflict (contract_id, billing_product_id) do update set
+      kind = excluded.kind,
+      tariff_name = excluded.tariff_name,
+      monthly_price = excluded.monthly_price,
+      status = excluded.status
+    where to_jsonb(services) - 'id' <> to_jsonb(excluded) - 'id'`,
+);
 
-export function upsertProducts(
-  executor: Executor,
-  products: BillingProduct[],
-): Promise<number> {
-  return countChangedRows(
-    executor,
-    sql`
-      insert into services (contract_id, billing_product_id, kind, tariff_name,
-        monthly_price, status)
-      select distinct on (1, 2) contracts.id, "productId", kind, "tariffName",
-        "monthlyPriceMinorUnits", status
-      from ${createRecordSet(products, PRODUCT_COLUMNS)}
-      join contracts on contracts.billing_account_id = "accountId"
-      order by 1, 2
-      on conflict (contract_id, billing_product_id) do update set
-        kind = excluded.kind,
-        tariff_name = excluded.tariff_name,
-        monthly_price = excluded.monthly_price,
-        status = excluded.status
-      where to_jsonb(services) - 'id' <> to_jsonb(excluded) - 'id'
-    `,
-  );
-}
+const MONTHLY_FEE = sql`(
+  select coalesce(sum(monthly_price), 0) from services
+  where contract_id = contracts.id and status = 'active'
+)`;
+
+const writeMonthlyFees = defineSqlStatement(
+  ({ accountIds }: Placeholders<{ accountIds: string[] }>) => sql`
+    update contracts set monthly_fee = ${MONTHLY_FEE}
+    where ${matchAnyId(sql`billing_account_id`, accountIds, 'text')}
+      and monthly_fee <> ${MONTHLY_FEE}`,
+);
 
 /** Recomputes `monthly_fee`; call it after writing these accounts' services. */
 export async function updateMonthlyFees(
   executor: Executor,
   accountIds: string[],
 ): Promise<void> {
-  const monthlyFee = sql`(
-    select coalesce(sum(monthly_price), 0) from services
-    where contract_id = contracts.id and status = 'active'
-  )`;
-  await executor.execute(sql`
-    update contracts set monthly_fee = ${monthlyFee}
-    where billing_account_id = any(${sql.param([...new Set(accountIds)])})
-      and monthly_fee <> ${monthlyFee}
-  `);
+  await writeMonthlyFees(executor, { accountIds: [...new Set(accountIds)] });
 }
 
-export function upsertLedgerEntries(
-  executor: Executor,
-  entries: LedgerEntry[],
-): Promise<number> {
-  return countChangedRows(
-    executor,
-    sql`
-      insert into charges (contract_id, type, billing_entry_id, service_id,
-        amount, posted_at, note)
-      select distinct on (1, 2, 3) contracts.id, type, "entryId", services.id,
-        "amountMinorUnits", "postedAt", note
-      from ${createRecordSet(entries, ENTRY_COLUMNS)}
-      join contracts on contracts.billing_account_id = "accountId"
-      left join services on services.contract_id = contracts.id
-        and services.billing_product_id = "productId"
-      order by 1, 2, 3
-      on conflict (contract_id, type, billing_entry_id) do update set
-        service_id = excluded.service_id,
-        amount = excluded.amount,
-        posted_at = excluded.posted_at,
-        note = excluded.note
-      where to_jsonb(charges) - 'id' <> to_jsonb(excluded) - 'id'
-    `,
-  );
-}
+export const upsertLedgerEntries = definePageWrite<LedgerEntry>(
+  items => sql`
+    insert into charges (contract_id, type, billing_entry_id, service_id,
+      amount, posted_at, note)
+    select distinct on (1, 2, 3) contracts.id, type, "entryId", services.id,
+      "amountMinorUnits", "postedAt", note
+    from ${selectItems(items, ENTRY_COLUMNS)}
+    join contracts on contracts.billing_account_id = "accountId"
+    left join services on services.contract_id = contracts.id
+      and services.billing_product_id = "productId"
+    order by 1, 2, 3
+    on conflict (contract_id, type, billing_entry_id) do update set
+      service_id = excluded.service_id,
+      amount = excluded.amount,
+      posted_at = excluded.posted_at,
+      note = excluded.note
+    where to_jsonb(charges) - 'id' <> to_jsonb(excluded) - 'id'`,
+);
 
-function updateNextChargeTimes(
-  executor: Executor,
-  schedules: BillSchedule[],
-  comparison: '<' | '<>',
-): Promise<number> {
-  return countChangedRows(
-    executor,
-    sql`
-      update contracts set next_charge_at = latest.next_charge_at
-      from (
-        select "accountId", max("nextChargeAt") as next_charge_at
-        from ${createRecordSet(schedules, SCHEDULE_COLUMNS)}
-        group by 1
-      ) as latest
-      where contracts.billing_account_id = latest."accountId"
-        and (contracts.next_charge_at ${sql.raw(comparison)} latest.next_charge_at)
-          is not false
-    `,
-  );
+function updateNextChargeTimes(items: SQL, comparison: '<' | '<>'): SQL {
+  return sql`
+    update contracts set next_charge_at = latest.next_charge_at
+    from (
+      select "accountId", max("nextChargeAt") as next_charge_at
+      from ${selectItems(items, SCHEDULE_COLUMNS)}
+      group by 1
+    ) as latest
+    where contracts.billing_account_id = latest."accountId"
+      and (contracts.next_charge_at ${sql.raw(comparison)} latest.next_charge_at)
+        is not false`;
 }
 
 /** Keeps the latest date, since an account's bills can span several pages. */
-export function upsertBillSchedules(
-  executor: Executor,
-  schedules: BillSchedule[],
-): Promise<number> {
-  return updateNextChargeTimes(executor, schedules, '<');
-}
+export const upsertBillSchedules = definePageWrite<BillSchedule>(items =>
+  updateNextChargeTimes(items, '<'),
+);
 
-/** `schedules` holds every recent bill of the account, so the date can move back. */
-export function replaceBillSchedule(
-  executor: Executor,
-  schedules: BillSchedule[],
-): Promise<number> {
-  return updateNextChargeTimes(executor, schedules, '<>');
-}
+/** The page holds every recent bill of the account, so the date can move back. */
+export const replaceBillSchedule = definePageWrite<BillSchedule>(items =>
+  updateNextChargeTimes(items, '<>'),
+);
+
+const terminateServices = defineSqlStatement(
+  ({
+    items,
+    contractId,
+  }: Placeholders<PageValues & { contractId: string }>) => sql`
+    update services set status = 'terminated'
+    where contract_id = ${contractId} and status <> 'terminated'
+      and billing_product_id not in (
+        select "productId" from ${selectItems(items, PRODUCT_COLUMNS)}
+      )`,
+);
 
 /** `products` is billing's complete list for the contract. */
-export function terminateUnlistedServices(
+export async function terminateUnlistedServices(
   transaction: Transaction,
   contractId: string,
   products: BillingProduct[],
 ): Promise<number> {
-  return countChangedRows(
-    transaction,
-    sql`
-      update services set status = 'terminated'
-      where contract_id = ${contractId} and status <> 'terminated'
-        and billing_product_id not in (
-          select "productId" from ${createRecordSet(products, PRODUCT_COLUMNS)}
-        )
-    `,
-  );
+  const values = { ...serializePage(products), contractId };
+  return Number((await terminateServices(transaction, values)).rowCount);
 }
 
+export interface LedgerPeriod {
+  since: Date | undefined;
+  until: Date;
+}
+
+const deleteCharges = defineSqlStatement(
+  ({
+    items,
+    contractId,
+    since,
+    until,
+  }: Placeholders<PageValues & LedgerPeriod & { contractId: string }>) => sql`
+    delete from charges
+    where contract_id = ${contractId}
+      and posted_at > coalesce(${since}::timestamptz, '-infinity')
+      and posted_at < ${until}
+      and (type, billing_entry_id) not in (
+        select type, "entryId" from ${selectItems(items, ENTRY_COLUMNS)}
+      )`,
+);
+
 /** `entries` is billing's complete list for the contract within `period`. */
-export function deleteUnlistedCharges(
+export async function deleteUnlistedCharges(
   transaction: Transaction,
   contractId: string,
   entries: LedgerEntry[],
-  period: { since: Date | undefined; until: Date },
+  period: LedgerPeriod,
 ): Promise<number> {
-  return countChangedRows(
-    transaction,
-    sql`
-      delete from charges
-      where contract_id = ${contractId}
-        and posted_at > ${period.since ?? '-infinity'}
-        and posted_at < ${period.until}
-        and (type, billing_entry_id) not in (
-          select type, "entryId" from ${createRecordSet(entries, ENTRY_COLUMNS)}
-        )
-    `,
-  );
+  const values = { ...serializePage(entries), ...period, contractId };
+  return Number((await deleteCharges(transaction, values)).rowCount);
 }

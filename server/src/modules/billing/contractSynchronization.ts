@@ -1,6 +1,7 @@
 import { DAY_MS } from '@domivo/domain';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { attemptIntegration } from '../../integrations/attempt';
 import type {
   BillingProduct,
@@ -24,6 +25,7 @@ import {
   updateMonthlyFees,
   upsertLedgerEntries,
   upsertProducts,
+  type LedgerPeriod,
 } from './cacheWrites';
 import { contractSynchronizedHook } from './hooks';
 import { charges } from './tables';
@@ -58,26 +60,45 @@ interface LedgerSnapshot {
   products: BillingProduct[];
   entries: LedgerEntry[];
   schedules: BillSchedule[];
-  period: { since: Date | undefined; until: Date };
+  period: LedgerPeriod;
 }
+
+const advanceLedgerTime = defineStatement(
+  (
+    executor,
+    { contractId, until }: Placeholders<{ contractId: string; until: Date }>,
+  ) =>
+    executor
+      .update(contracts)
+      .set({ ledgerSynchronizedAt: until })
+      .where(
+        and(
+          eq(contracts.id, contractId),
+          or(
+            isNull(contracts.ledgerSynchronizedAt),
+            lte(contracts.ledgerSynchronizedAt, until),
+          ),
+        ),
+      ),
+);
+
+const updateOpeningBalance = defineStatement(
+  (executor, { contractId }: Placeholders<{ contractId: string }>) =>
+    executor
+      .update(contracts)
+      .set({ openingBalance: OPENING_BALANCE })
+      .where(eq(contracts.id, contractId)),
+);
 
 async function storeLedgerSnapshot(
   transaction: Transaction,
   contractId: string,
   { products, entries, schedules, period }: LedgerSnapshot,
 ): Promise<void> {
-  const { rowCount } = await transaction
-    .update(contracts)
-    .set({ ledgerSynchronizedAt: period.until })
-    .where(
-      and(
-        eq(contracts.id, contractId),
-        or(
-          isNull(contracts.ledgerSynchronizedAt),
-          lte(contracts.ledgerSynchronizedAt, period.until),
-        ),
-      ),
-    );
+  const { rowCount } = await advanceLedgerTime(transaction, {
+    contractId,
+    until: period.until,
+  });
   if (rowCount === 0) {
     // A concurrent synchronization has stored a newer snapshot.
     return;
@@ -88,10 +109,7 @@ async function storeLedgerSnapshot(
     (await upsertLedgerEntries(transaction, entries)) +
     (await deleteUnlistedCharges(transaction, contractId, entries, period)) +
     (await replaceBillSchedule(transaction, schedules));
-  await transaction
-    .update(contracts)
-    .set({ openingBalance: OPENING_BALANCE })
-    .where(eq(contracts.id, contractId));
+  await updateOpeningBalance(transaction, { contractId });
   if (changedRowCount > 0) {
     await publishBillingChanges(transaction, [contractId]);
   }

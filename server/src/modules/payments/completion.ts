@@ -3,15 +3,17 @@ import {
   listPaymentSourceStatuses,
   type PaymentFailureReason,
 } from '@domivo/domain';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import { type Executor, runTransaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { attemptIntegration } from '../../integrations/attempt';
 import type { GatewayPayment } from '../../integrations/payments/PaymentGateway';
+import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { publishContractEvent } from '../contracts/links';
 import { paymentCompletedHook } from './hooks';
-import { hasExpired, scheduleCheck } from './schedule';
+import { hasExpired, reconcilePaymentJob } from './schedule';
 import { type PaymentRecord, payments } from './tables';
 
 type GatewayState = GatewayPayment['state'] | 'absent' | 'unavailable';
@@ -26,6 +28,32 @@ export function publishPaymentUpdate(
     paymentId,
   });
 }
+
+type PaymentOutcome = Pick<
+  typeof payments.$inferInsert,
+  'id' | 'status' | 'failureReason' | 'creditStatus' | 'cardMask'
+> & { sourceStatuses: PaymentRecord['status'][] };
+
+const storeOutcome = defineStatement(
+  (executor, values: Placeholders<PaymentOutcome>) =>
+    executor
+      .update(payments)
+      .set({
+        status: values.status,
+        failureReason: values.failureReason,
+        creditStatus: values.creditStatus,
+        cardMask: values.cardMask,
+        completedAt: NOW,
+        nextCheckAt: NOW,
+      })
+      .where(
+        and(
+          eq(payments.id, values.id),
+          sql`${payments.status} = any(${values.sourceStatuses})`,
+        ),
+      )
+      .returning(),
+);
 
 /** The conditional update admits one of any number of concurrent callers. */
 export function completePayment(
@@ -44,23 +72,14 @@ export function completePayment(
       : ({ status: 'failed', failureReason: outcome } as const);
   const { cardLastDigits, cardToken = null } = gatewayPayment ?? {};
   return runTransaction(context.database, async transaction => {
-    const [payment] = await transaction
-      .update(payments)
-      .set({
-        ...values,
-        cardMask: cardLastDigits ? `•••• ${cardLastDigits}` : null,
-        completedAt: NOW,
-        nextCheckAt: NOW,
-      })
-      .where(
-        and(
-          eq(payments.id, paymentId),
-          inArray(payments.status, listPaymentSourceStatuses(values.status)),
-        ),
-      )
-      .returning();
+    const [payment] = await storeOutcome(transaction, {
+      ...values,
+      id: paymentId,
+      cardMask: cardLastDigits ? `•••• ${cardLastDigits}` : null,
+      sourceStatuses: listPaymentSourceStatuses(values.status),
+    });
     if (payment) {
-      await scheduleCheck(transaction, paymentId, 0);
+      await enqueueJobs(transaction, reconcilePaymentJob, [{ paymentId }]);
       await publishPaymentUpdate(transaction, payment);
       await context.runHook(transaction, paymentCompletedHook, {
         payment,

@@ -1,14 +1,11 @@
 import { HOUR_SECONDS, type Language } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
 import type { Config } from '../../config';
-import {
-  getOnlyRow,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+import { runTransaction, type Transaction } from '../../database/connection';
+import { insertRow, updateRow } from '../../database/rows';
 import { ProblemError } from '../../http/problems';
 import { attemptIntegration } from '../../integrations/attempt';
 import type { PaymentOrder } from '../../integrations/payments/PaymentGateway';
+import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { getContract } from '../contracts/queries';
 import {
@@ -16,10 +13,10 @@ import {
   consumeAttempt,
 } from '../verification/attemptLimits';
 import { completePayment } from './completion';
-import { getPaymentRecord } from './queries';
-import { PAYMENT_PAGE_TTL_SECONDS, scheduleCheck } from './schedule';
+import { PAYMENT_PAGE_TTL_SECONDS, reconcilePaymentJob } from './schedule';
 import { type PaymentRecord, payments } from './tables';
 
+/** It ends before the default `next_check_at`, the creation time, is overdue. */
 const FIRST_CHECK_DELAY_SECONDS = 5;
 
 const PAYMENT_CREATION_LIMIT: AttemptLimit = {
@@ -50,13 +47,18 @@ export async function insertPayment(
     newPayment.contractId,
   );
   const gatewayRef = paymentGateway.createReference();
-  const payment = getOnlyRow(
-    await transaction
-      .insert(payments)
-      .values({ ...newPayment, source, currency, gatewayRef })
-      .returning(),
+  const payment = await insertRow(transaction, payments, {
+    ...newPayment,
+    source,
+    currency,
+    gatewayRef,
+  });
+  await enqueueJobs(
+    transaction,
+    reconcilePaymentJob,
+    [{ paymentId: payment.id }],
+    FIRST_CHECK_DELAY_SECONDS,
   );
-  await scheduleCheck(transaction, payment.id, FIRST_CHECK_DELAY_SECONDS);
   return {
     payment,
     order: {
@@ -100,7 +102,8 @@ export async function createPayment(
   const { payment, order } = await runTransaction(database, transaction =>
     insertPayment(context, transaction, newPayment, 'manual'),
   );
-  const hasPage = await attemptIntegration(logger, async () => {
+  let paymentWithPage: PaymentRecord | undefined;
+  await attemptIntegration(logger, async () => {
     const paymentUrl = await paymentGateway.createPaymentPage({
       ...order,
       returnUrl: buildReturnUrl(config, returnUri, payment.id, language),
@@ -108,12 +111,11 @@ export async function createPayment(
       language,
       expiresInSeconds: PAYMENT_PAGE_TTL_SECONDS,
     });
-    await database
-      .update(payments)
-      .set({ paymentUrl })
-      .where(eq(payments.id, payment.id));
+    paymentWithPage = await updateRow(database, payments, payment.id, {
+      paymentUrl,
+    });
   });
-  if (!hasPage) {
+  if (!paymentWithPage) {
     // Nobody has the page's URL, so this payment cannot be paid.
     await completePayment(context, payment.id, 'gateway_unavailable', null);
     throw new ProblemError(
@@ -121,5 +123,5 @@ export async function createPayment(
       `the gateway created no page for payment id=${payment.id}`,
     );
   }
-  return getPaymentRecord(database, payment.id);
+  return paymentWithPage;
 }

@@ -2,6 +2,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import pRetry from 'p-retry';
 import type { Executor, Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { PaymentCredit } from '../../integrations/billing/BillingGateway';
 import type { ServerContext } from '../../ServerContext';
 import { synchronizeContract } from '../billing/contractSynchronization';
@@ -132,23 +133,30 @@ export async function advanceCredit(
   });
 }
 
+const setSynchronizedStatus = defineStatement(
+  (executor, values: Placeholders<ContractSynchronization>) =>
+    executor
+      .update(payments)
+      .set({ creditStatus: 'synchronized', nextCheckAt: null })
+      .where(
+        and(
+          eq(payments.contractId, values.contractId),
+          IS_CREDITING,
+          // Other systems' correlation ids are not UUIDs.
+          sql`${payments.id}::text = any(${values.creditedPaymentIds})`,
+        ),
+      )
+      .returning(),
+);
+
 export async function markSynchronizedPayments(
   transaction: Transaction,
-  { contractId, creditedPaymentIds }: ContractSynchronization,
+  synchronization: ContractSynchronization,
 ): Promise<void> {
-  const synchronizedPayments = await transaction
-    .update(payments)
-    .set({ creditStatus: 'synchronized', nextCheckAt: null })
-    .where(
-      and(
-        eq(payments.contractId, contractId),
-        IS_CREDITING,
-        // Other systems' correlation ids are not UUIDs.
-        sql`${payments.id}::text = any(${sql.param(creditedPaymentIds)})`,
-      ),
-    )
-    .returning();
-  for (const payment of synchronizedPayments) {
+  for (const payment of await setSynchronizedStatus(
+    transaction,
+    synchronization,
+  )) {
     await publishPaymentUpdate(transaction, payment);
   }
 }

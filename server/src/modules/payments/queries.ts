@@ -1,10 +1,8 @@
 import type { Payment } from '@domivo/domain';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import {
-  type Database,
-  type Executor,
-  getOnlyRow,
-} from '../../database/connection';
+import { type Database, type Executor } from '../../database/connection';
+import { getRow } from '../../database/rows';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { matchPermittedUser } from '../contracts/links';
 import { contracts } from '../contracts/tables';
 import { hasOpenPage } from './schedule';
@@ -21,24 +19,23 @@ export function selectPaymentTotal(condition: SQL): SQL<number> {
   return sql`coalesce((${totalQuery}), 0)`.mapWith(Number);
 }
 
-export async function getPaymentRecord(
+export function getPaymentRecord(
   executor: Executor,
   paymentId: string,
 ): Promise<PaymentRecord> {
-  return getOnlyRow(
-    await executor.select().from(payments).where(eq(payments.id, paymentId)),
-  );
+  return getRow(executor, payments, paymentId);
 }
+
+const selectPaymentByReference = defineStatement(
+  (executor, { gatewayRef }: Placeholders<{ gatewayRef: string }>) =>
+    executor.select().from(payments).where(eq(payments.gatewayRef, gatewayRef)),
+);
 
 export async function findPaymentByReference(
   executor: Executor,
   gatewayRef: string,
 ): Promise<PaymentRecord | undefined> {
-  const [payment] = await executor
-    .select()
-    .from(payments)
-    .where(eq(payments.gatewayRef, gatewayRef));
-  return payment;
+  return (await selectPaymentByReference(executor, { gatewayRef }))[0];
 }
 
 export interface PaymentQueries {

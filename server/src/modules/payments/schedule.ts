@@ -2,6 +2,7 @@
 import { eq, lt } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { type PaymentRecord, payments } from './tables';
@@ -45,15 +46,23 @@ export function computeCheckDelaySeconds(payment: PaymentRecord): number {
   );
 }
 
+const setNextCheckTime = defineStatement(
+  (
+    executor,
+    values: Placeholders<{ paymentId: string; delaySeconds: number }>,
+  ) =>
+    executor
+      .update(payments)
+      .set({ nextCheckAt: addSecondsToNow(values.delaySeconds) })
+      .where(eq(payments.id, values.paymentId)),
+);
+
 export async function scheduleCheck(
   transaction: Transaction,
   paymentId: string,
   delaySeconds: number,
 ): Promise<void> {
-  await transaction
-    .update(payments)
-    .set({ nextCheckAt: addSecondsToNow(delaySeconds) })
-    .where(eq(payments.id, paymentId));
+  await setNextCheckTime(transaction, { paymentId, delaySeconds });
   await enqueueJobs(
     transaction,
     reconcilePaymentJob,

@@ -6,6 +6,7 @@ import {
 } from '@domivo/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { IS_LINK_ACTIVE } from '../contracts/links';
@@ -32,15 +33,36 @@ function toDeletionRequest({
   };
 }
 
+type UserKey = Placeholders<{ userId: string }>;
+
+const selectLinks = defineStatement((executor, { userId }: UserKey) =>
+  executor
+    .select({ contractId: contractLinks.contractId })
+    .from(contractLinks)
+    .where(and(eq(contractLinks.userId, userId), IS_LINK_ACTIVE))
+    .orderBy(contractLinks.createdAt),
+);
+
+const selectOpenTicket = defineStatement((executor, { userId }: UserKey) =>
+  executor
+    .select()
+    .from(requests)
+    .where(and(matchDeletionTicket(userId), ne(requests.status, 'closed'))),
+);
+
+const lockUser = defineStatement((executor, { userId }: UserKey) =>
+  executor
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update'),
+);
+
 export async function listContractIds(
   executor: Executor,
   userId: string,
 ): Promise<string[]> {
-  const links = await executor
-    .select({ contractId: contractLinks.contractId })
-    .from(contractLinks)
-    .where(and(eq(contractLinks.userId, userId), IS_LINK_ACTIVE))
-    .orderBy(contractLinks.createdAt);
+  const links = await selectLinks(executor, { userId });
   return links.map(link => link.contractId);
 }
 
@@ -48,10 +70,7 @@ export async function findDeletionRequest(
   executor: Executor,
   userId: string,
 ): Promise<DeletionRequest | null> {
-  const [ticket] = await executor
-    .select()
-    .from(requests)
-    .where(and(matchDeletionTicket(userId), ne(requests.status, 'closed')));
+  const [ticket] = await selectOpenTicket(executor, { userId });
   return ticket ? toDeletionRequest(ticket) : null;
 }
 
@@ -64,11 +83,7 @@ export function requestDataDeletion(
 ): Promise<DeletionRequest> {
   return runSubmission(context, userId, async transaction => {
     // The lock serializes the user's concurrent requests.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    await lockUser(transaction, { userId });
     const contractIds = await listContractIds(transaction, userId);
     if (contractId && !contractIds.includes(contractId.toLowerCase())) {
       throw createNotFoundProblem('contract', contractId);

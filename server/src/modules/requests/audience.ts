@@ -7,6 +7,7 @@ import {
   listPermittedUsers,
   matchPermittedUser,
   IS_LINK_ACTIVE,
+  publishToContract,
 } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { publishMessages } from '../events/channel';
@@ -14,7 +15,7 @@ import { notifyUsers } from '../notifications/service';
 import { STATUS_TITLES } from './messages';
 import { type RequestRecord, requests } from './tables';
 
-export function matchVisibleRequest(userId: string): SQL {
+export function matchVisibleRequest(userId: string | SQL): SQL {
   return sql`case when ${requests.isPrivate} then ${eq(requests.userId, userId)}
     else not ${requests.isArchived} and ${matchPermittedUser(userId, requests.contractId, 'support')} end`;
 }
@@ -42,17 +43,13 @@ export async function publishRequestUpdate(
   transaction: Transaction,
   record: RequestRecord,
 ): Promise<void> {
-  const recipients = record.isPrivate
-    ? [record]
-    : await listRecipients(transaction, record);
-  const event = {
-    type: 'request.updated',
-    requestId: String(record.id),
-  } as const;
-  await publishMessages(
-    transaction,
-    recipients.flatMap(({ userId }) => (userId ? { userId, event } : [])),
-  );
+  const { id, isArchived, isPrivate, userId, contractId } = record;
+  const event = { type: 'request.updated', requestId: String(id) } as const;
+  if (isPrivate) {
+    await publishMessages(transaction, userId ? [{ userId, event }] : []);
+  } else if (contractId && !isArchived) {
+    await publishToContract(transaction, contractId, 'support', event);
+  }
 }
 
 /** Reports the status that staff have just given `record`. */

@@ -6,7 +6,11 @@ import {
   INPUT_INDEX,
 } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
-import { createPage, getPageParameters } from '../../http/paging';
+import {
+  createPage,
+  getPageParameters,
+  matchRowsAfterCursor,
+} from '../../http/paging';
 
 /** Returns the JSON text of a page of RequestEntry, latest activity first. */
 type RequestListing = (
@@ -24,7 +28,11 @@ const ENTRY_COLUMNS = sql`id, type, contract_id, status, is_cancelled, topic, te
 
 /** PostgreSQL writes the JSON, which costs far less than mapping 13 columns. */
 export function prepareRequestListing(database: Database): RequestListing {
-  const isAfterCursor = sql`(updated_at, id) < (input."cursorTime", input."cursorId")`;
+  const isAfterCursor = matchRowsAfterCursor(
+    sql`updated_at`,
+    sql`id`,
+    sql`input."cursorTime", input."cursorId"`,
+  );
   // Without its own limit, a branch is planned as a sort of all its rows.
   const pageOrder = sql`order by updated_at desc, id desc limit input."rowLimit"`;
   const pageQuery = database

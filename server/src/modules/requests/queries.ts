@@ -4,7 +4,10 @@ import type {
   TicketMessage,
 } from '@domivo/domain';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Executor, Transaction } from '../../database/connection';
+import { getRow } from '../../database/rows';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { VERIFIED_PHONE } from '../contracts/queries';
@@ -34,30 +37,37 @@ export const IS_UNFINISHED = inArray(requests.status, [
 export const AUTHOR_PHONE = sql<string | null>`case when ${users.id} is not null
   then ${VERIFIED_PHONE} end`;
 
-/** Throws `not_found` unless the request exists and matches `condition`. */
-export async function getRequest(
+export function getRequest(
   executor: Executor,
   id: string,
-  condition?: SQL,
 ): Promise<RequestRecord> {
-  const [record] = await executor
-    .select()
-    .from(requests)
-    .where(and(eq(requests.id, Number(id)), condition));
-  return requireFound(record, 'request', id);
+  return getRow(executor, requests, id);
 }
 
-/** As getRequest, and holds the row's lock until the transaction ends. */
-export async function lockRequest(
-  transaction: Transaction,
-  id: string,
-  condition?: SQL,
-): Promise<RequestRecord> {
-  const [record] = await lockRequests(
-    transaction,
-    and(eq(requests.id, Number(id)), condition),
+type UserRequestKey = Record<'userId' | 'id', string>;
+
+/**
+ * Returns a function that reads a request for a user, and throws `not_found`
+ * unless `matchUser` matches it. `isLocking` holds the row's lock until the
+ * transaction ends.
+ */
+export function defineRequestLookup(
+  matchUser: (userId: SQL) => SQL | undefined,
+  { isLocking = false }: { isLocking?: boolean } = {},
+): (executor: Executor, key: UserRequestKey) => Promise<RequestRecord> {
+  const selectRequest = defineStatement(
+    (executor, { userId, id }: Placeholders<UserRequestKey>) => {
+      const query = executor
+        .select()
+        .from(requests)
+        .where(and(eq(requests.id, id), matchUser(userId)));
+      return isLocking ? query.for('no key update') : query;
+    },
   );
-  return requireFound(record, 'request', id);
+  return async (executor, key) => {
+    const [record] = await selectRequest(executor, key);
+    return requireFound(record, 'request', key.id);
+  };
 }
 
 export function lockRequests(
@@ -80,6 +90,25 @@ export function serializeMessage(message: MessageRecord): TicketMessage {
   };
 }
 
+type RequestIds = Placeholders<{ requestIds: number[] }>;
+
+const selectStatusChanges = defineStatement(
+  (executor, { requestIds }: RequestIds) =>
+    executor
+      .select()
+      .from(requestStatusChanges)
+      .where(matchAnyId(requestStatusChanges.requestId, requestIds, 'bigint'))
+      .orderBy(requestStatusChanges.id),
+);
+
+const selectMessages = defineStatement((executor, { requestIds }: RequestIds) =>
+  executor
+    .select()
+    .from(ticketMessages)
+    .where(matchAnyId(ticketMessages.requestId, requestIds, 'bigint'))
+    .orderBy(ticketMessages.id),
+);
+
 /** Returns a function that adds its photos, history and messages to each of `records`. */
 export async function loadThreads(
   { config, database }: ServerContext,
@@ -87,16 +116,8 @@ export async function loadThreads(
 ): Promise<(record: RequestRecord) => RequestView> {
   const requestIds = records.map(({ id }) => id);
   const [changes, messages] = await Promise.all([
-    database
-      .select()
-      .from(requestStatusChanges)
-      .where(inArray(requestStatusChanges.requestId, requestIds))
-      .orderBy(requestStatusChanges.id),
-    database
-      .select()
-      .from(ticketMessages)
-      .where(inArray(ticketMessages.requestId, requestIds))
-      .orderBy(ticketMessages.id),
+    selectStatusChanges(database, { requestIds }),
+    selectMessages(database, { requestIds }),
   ]);
   return record => ({
     ...record,

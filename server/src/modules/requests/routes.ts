@@ -14,25 +14,31 @@ import type { ServerContext } from '../../ServerContext';
 import { matchPermittedUser } from '../contracts/links';
 import { matchVisibleRequest } from './audience';
 import { prepareRequestListing } from './listing';
-import { getRequest, loadRequestView, lockRequest } from './queries';
+import { loadRequestView, defineRequestLookup } from './queries';
 import { runSubmission, withdrawRequest } from './service';
 import { createServiceRequest } from './serviceRequests';
 import { type RequestRecord, requests } from './tables';
+
+const getVisibleRequest = defineRequestLookup(matchVisibleRequest);
+
+const lockCancellableRequest = defineRequestLookup(
+  userId =>
+    and(
+      matchVisibleRequest(userId),
+      or(
+        ne(requests.type, 'service'),
+        matchPermittedUser(userId, requests.contractId, 'serviceRequests'),
+      ),
+    ),
+  { isLocking: true },
+);
 
 async function cancelRequest(
   transaction: Transaction,
   userId: string,
   id: string,
 ): Promise<RequestRecord> {
-  const isPermitted = or(
-    ne(requests.type, 'service'),
-    matchPermittedUser(userId, requests.contractId, 'serviceRequests'),
-  );
-  const record = await lockRequest(
-    transaction,
-    id,
-    and(matchVisibleRequest(userId), isPermitted),
-  );
+  const record = await lockCancellableRequest(transaction, { userId, id });
   if (record.isCancelled) {
     return record;
   }
@@ -110,11 +116,7 @@ export function registerRequestRoutes(
     async ({ principal, params }) =>
       loadRequestView(
         context,
-        await getRequest(
-          database,
-          params.id,
-          matchVisibleRequest(principal.userId),
-        ),
+        await getVisibleRequest(database, { ...principal, ...params }),
       ),
   );
 

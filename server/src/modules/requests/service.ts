@@ -3,13 +3,9 @@ import {
   REQUEST_TRANSITIONS,
   type RequestStatus,
 } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
-import {
-  getOnlyRow,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+import { runTransaction, type Transaction } from '../../database/connection';
+import { insertRow, insertRowIfAbsent, updateRow } from '../../database/rows';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { attachPhotos } from '../uploads/service';
@@ -51,20 +47,21 @@ export async function createRequest(
 ): Promise<RequestRecord> {
   const status = values.type === 'ticket' ? 'open' : 'new';
   const photoIds = await attachPhotos(transaction, values.userId, photoUrls);
-  const [record] = await transaction
-    .insert(requests)
-    .values({ ...values, status, photoIds })
-    .onConflictDoNothing()
-    .returning();
+  const record = await insertRowIfAbsent(transaction, requests, {
+    ...values,
+    status,
+    photoIds,
+  });
   if (!record) {
     throw new ProblemError(
       'already_requested',
       `an equal request of type=${values.type} is open`,
     );
   }
-  await transaction
-    .insert(requestStatusChanges)
-    .values({ requestId: record.id, status });
+  await insertRow(transaction, requestStatusChanges, {
+    requestId: record.id,
+    status,
+  });
   await publishRequestUpdate(transaction, record);
   return record;
 }
@@ -74,13 +71,10 @@ export async function updateRequest(
   requestId: number,
   values: Partial<RequestRecord> = {},
 ): Promise<RequestRecord> {
-  const record = getOnlyRow(
-    await transaction
-      .update(requests)
-      .set({ ...values, updatedAt: NOW })
-      .where(eq(requests.id, requestId))
-      .returning(),
-  );
+  const record = await updateRow(transaction, requests, requestId, {
+    ...values,
+    updatedAt: NOW,
+  });
   await publishRequestUpdate(transaction, record);
   return record;
 }
@@ -98,9 +92,11 @@ export async function changeRequestStatus(
       `status=${record.status} cannot become status=${status}`,
     );
   }
-  await transaction
-    .insert(requestStatusChanges)
-    .values({ requestId: record.id, status, reason: reason || null });
+  await insertRow(transaction, requestStatusChanges, {
+    requestId: record.id,
+    status,
+    reason: reason || null,
+  });
   return updateRequest(transaction, record.id, { status, isCancelled });
 }
 

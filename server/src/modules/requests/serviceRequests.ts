@@ -2,6 +2,7 @@ import type { ServiceRequestCreation } from '@domivo/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { getOnlyRow, type Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { createFieldProblem, requireFound } from '../../http/problems';
 import { services } from '../billing/tables';
 import type { ContractUser } from '../contracts/links';
@@ -14,46 +15,48 @@ type ServiceRequestValues = ServiceRequestCreation & ContractUser;
 
 type Product = Pick<RequestRecord, 'serviceKind' | 'tariffName'>;
 
-async function getPublishedTariff(
-  transaction: Transaction,
-  tariffId: string,
-): Promise<Product> {
-  const [tariff] = await transaction
-    .select({ serviceKind: tariffs.kind, tariffName: tariffs.name })
-    .from(tariffs)
-    .where(and(eq(tariffs.id, tariffId), eq(tariffs.isPublished, true)))
-    .for('key share');
-  return requireFound(tariff, 'tariff', tariffId);
-}
+const lockPublishedTariff = defineStatement(
+  (executor, { tariffId }: Placeholders<ServiceRequestValues>) =>
+    executor
+      .select({ serviceKind: tariffs.kind, tariffName: tariffs.name })
+      .from(tariffs)
+      .where(and(eq(tariffs.id, tariffId), tariffs.isPublished))
+      .for('key share'),
+);
 
-async function getContractService(
-  transaction: Transaction,
-  contractId: string,
-  serviceId: string,
-): Promise<Product> {
-  const [service] = await transaction
-    .select({ serviceKind: services.kind, tariffName: services.tariffName })
-    .from(services)
-    .where(
-      and(
-        eq(services.id, serviceId),
-        eq(services.contractId, contractId),
-        ne(services.status, 'terminated'),
+const selectContractService = defineStatement(
+  (executor, { contractId, serviceId }: Placeholders<ServiceRequestValues>) =>
+    executor
+      .select({ serviceKind: services.kind, tariffName: services.tariffName })
+      .from(services)
+      .where(
+        and(
+          eq(services.id, serviceId),
+          eq(services.contractId, contractId),
+          ne(services.status, 'terminated'),
+        ),
       ),
-    );
-  return requireFound(service, 'service', serviceId);
-}
+);
 
 /** A request that names both a service and a tariff is a tariff change. */
 async function getRequestedProduct(
   transaction: Transaction,
-  { contractId, serviceId, tariffId }: ServiceRequestValues,
+  values: ServiceRequestValues,
 ): Promise<Partial<Product & Pick<RequestRecord, 'previousTariffName'>>> {
+  const { serviceId, tariffId } = values;
   const service = serviceId
-    ? await getContractService(transaction, contractId, serviceId)
+    ? requireFound(
+        (await selectContractService(transaction, values))[0],
+        'service',
+        serviceId,
+      )
     : null;
   const tariff = tariffId
-    ? await getPublishedTariff(transaction, tariffId)
+    ? requireFound(
+        (await lockPublishedTariff(transaction, values))[0],
+        'tariff',
+        tariffId,
+      )
     : null;
   if (!service || !tariff) {
     return { ...service, ...tariff };

@@ -8,61 +8,29 @@ import {
   ticketReplySchema,
   ticketSchema,
 } from '@domivo/domain';
-import { and, desc, eq, not, or, type SQL, sql } from 'drizzle-orm';
 import { runTransaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
-import {
-  createPage,
-  getPageParameters,
-  matchRowsAfterCursor,
-} from '../../http/paging';
+import { createPage, getPageParameters } from '../../http/paging';
 import type { ServerContext } from '../../ServerContext';
-import { matchVisibleRequest } from '../requests/audience';
 import {
-  getRequest,
   loadRequestView,
   loadThreads,
-  lockRequest,
   serializeMessage,
 } from '../requests/queries';
 import { runSubmission, withdrawRequest } from '../requests/service';
-import { type RequestRecord, requests } from '../requests/tables';
+import { type RequestRecord } from '../requests/tables';
+import {
+  getVisibleTicket,
+  lockVisibleTicket,
+  selectTicketPage,
+} from './queries';
 import { addSubscriberReply, createTicket } from './service';
-
-const IS_TICKET = eq(requests.type, 'ticket');
-
-function matchVisibleTicket(userId: string): SQL | undefined {
-  return and(IS_TICKET, matchVisibleRequest(userId));
-}
 
 export function registerTicketRoutes(
   app: HttpApp,
   context: ServerContext,
 ): void {
   const { database } = context;
-  const pageQuery = database
-    .select()
-    .from(requests)
-    .where(
-      and(
-        IS_TICKET,
-        or(
-          and(
-            eq(requests.contractId, sql.placeholder('contractId')),
-            not(requests.isPrivate),
-            not(requests.isArchived),
-          ),
-          and(
-            eq(requests.userId, sql.placeholder('userId')),
-            requests.isPrivate,
-          ),
-        ),
-        matchRowsAfterCursor(requests.updatedAt, requests.id),
-      ),
-    )
-    .orderBy(desc(requests.updatedAt), desc(requests.id))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('select_ticket_page');
 
   async function loadTicket(record: RequestRecord): Promise<Ticket> {
     return ticketSchema.parse(await loadRequestView(context, record));
@@ -83,7 +51,7 @@ export function registerTicketRoutes(
       contractAccess: { contractId },
       query,
     }) => {
-      const records = await pageQuery.execute({
+      const records = await selectTicketPage(database, {
         userId,
         contractId,
         ...getPageParameters(query),
@@ -128,13 +96,7 @@ export function registerTicketRoutes(
       },
     },
     async ({ principal, params }) =>
-      loadTicket(
-        await getRequest(
-          database,
-          params.id,
-          matchVisibleTicket(principal.userId),
-        ),
-      ),
+      loadTicket(await getVisibleTicket(database, { ...principal, ...params })),
   );
 
   app.post(
@@ -155,11 +117,7 @@ export function registerTicketRoutes(
         async transaction =>
           addSubscriberReply(
             transaction,
-            await lockRequest(
-              transaction,
-              params.id,
-              matchVisibleTicket(userId),
-            ),
+            await lockVisibleTicket(transaction, { userId, ...params }),
             { ...body, userId },
           ),
       );
@@ -179,11 +137,10 @@ export function registerTicketRoutes(
     },
     async ({ principal, params }) => {
       const record = await runTransaction(database, async transaction => {
-        const ticket = await lockRequest(
-          transaction,
-          params.id,
-          matchVisibleTicket(principal.userId),
-        );
+        const ticket = await lockVisibleTicket(transaction, {
+          ...principal,
+          ...params,
+        });
         return ticket.status === 'closed'
           ? ticket
           : withdrawRequest(transaction, ticket);

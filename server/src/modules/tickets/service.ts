@@ -1,6 +1,7 @@
 import { DATA_DELETION_TOPIC, type ReplyChannel } from '@domivo/domain';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { getOnlyRow, type Transaction } from '../../database/connection';
+import { type Transaction } from '../../database/connection';
+import { insertRow } from '../../database/rows';
 import { createFieldProblem } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
 import { notifyRequestAudience } from '../requests/audience';
@@ -29,7 +30,7 @@ interface TicketValues {
 }
 
 /** Matches the user's data deletion ticket, whatever its status. */
-export function matchDeletionTicket(userId: string): SQL | undefined {
+export function matchDeletionTicket(userId: string | SQL): SQL | undefined {
   return and(eq(requests.userId, userId), requests.isPrivate);
 }
 
@@ -38,12 +39,10 @@ async function addMessage(
   ticket: RequestRecord,
   values: Omit<typeof ticketMessages.$inferInsert, 'requestId'>,
 ): Promise<{ ticket: RequestRecord; message: MessageRecord }> {
-  const message = getOnlyRow(
-    await transaction
-      .insert(ticketMessages)
-      .values({ ...values, requestId: ticket.id })
-      .returning(),
-  );
+  const message = await insertRow(transaction, ticketMessages, {
+    ...values,
+    requestId: ticket.id,
+  });
   const status = values.sender === 'support' ? 'answered' : 'open';
   return {
     message,

@@ -47,6 +47,9 @@ export async function attachPhotos(
   userId: string,
   photoUrls: string[],
 ): Promise<string[]> {
+  if (photoUrls.length === 0) {
+    return [];
+  }
   const uploadIds = photoUrls.flatMap(
     url =>
       idSchema.safeParse(/\/photos\/(.{36})\.jpg/.exec(url)?.[1]).data ?? [],

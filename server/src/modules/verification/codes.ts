@@ -11,6 +11,7 @@ import {
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import type { Executor } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import { IntegrationError } from '../../integrations/IntegrationError';
 import { isCertainlyUnsent } from '../../integrations/sms/failures';
@@ -74,6 +75,31 @@ export function generateCode(digitCount: number = SMS_CODE_LENGTH): string {
   return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 }
 
+type StoredCode = Record<'key' | 'codeHash', string>;
+
+const upsertCode = defineStatement(
+  (
+    executor,
+    {
+      key,
+      codeHash,
+      phone,
+      ttlSeconds,
+    }: Placeholders<StoredCode & { phone: string; ttlSeconds: number }>,
+  ) => {
+    const values = {
+      codeHash,
+      phone,
+      attemptCount: 0,
+      expiresAt: addSecondsToNow(ttlSeconds),
+    };
+    return executor
+      .insert(verificationCodes)
+      .values({ key, ...values })
+      .onConflictDoUpdate({ target: verificationCodes.key, set: values });
+  },
+);
+
 /** Replaces the code of `scope`. A code that staff hand over has no `phone`. */
 export async function storeCode(
   context: ServerContext,
@@ -86,16 +112,8 @@ export async function storeCode(
   }: { code: string; ttlSeconds: number; phone?: string },
 ): Promise<void> {
   const key = computeScopeKey(context, scope);
-  const values = {
-    codeHash: computeCodeHash(context, key, code),
-    phone,
-    attemptCount: 0,
-    expiresAt: addSecondsToNow(ttlSeconds),
-  };
-  await executor
-    .insert(verificationCodes)
-    .values({ key, ...values })
-    .onConflictDoUpdate({ target: verificationCodes.key, set: values });
+  const codeHash = computeCodeHash(context, key, code);
+  await upsertCode(executor, { key, codeHash, phone, ttlSeconds });
 }
 
 async function deliverCode(
@@ -160,6 +178,33 @@ export function createInvalidCodeProblem(): ProblemError {
   );
 }
 
+const countCodeAttempt = defineStatement(
+  (executor, { key }: Placeholders<StoredCode>) =>
+    executor
+      .update(verificationCodes)
+      .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
+      .where(
+        and(
+          eq(verificationCodes.key, key),
+          lt(verificationCodes.attemptCount, SMS_CODE_MAX_ATTEMPTS),
+          gt(verificationCodes.expiresAt, NOW),
+        ),
+      ),
+);
+
+const deleteMatchingCode = defineStatement(
+  (executor, { key, codeHash }: Placeholders<StoredCode>) =>
+    executor
+      .delete(verificationCodes)
+      .where(
+        and(
+          eq(verificationCodes.key, key),
+          eq(verificationCodes.codeHash, codeHash),
+        ),
+      )
+      .returning({ phone: verificationCodes.phone }),
+);
+
 /** Uses up `code` and returns the phone that received it. */
 export async function redeemCode(
   context: ServerContext,
@@ -168,30 +213,12 @@ export async function redeemCode(
 ): Promise<string> {
   const { database } = context;
   const key = computeScopeKey(context, scope);
+  const storedCode = { key, codeHash: computeCodeHash(context, key, code) };
   // Counting before comparing bounds concurrent guesses too.
-  const [countedCode] = await database
-    .update(verificationCodes)
-    .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
-    .where(
-      and(
-        eq(verificationCodes.key, key),
-        lt(verificationCodes.attemptCount, SMS_CODE_MAX_ATTEMPTS),
-        gt(verificationCodes.expiresAt, NOW),
-      ),
-    )
-    .returning({ key: verificationCodes.key });
-  if (!countedCode) {
+  if (!(await countCodeAttempt(database, storedCode)).rowCount) {
     throw createInvalidCodeProblem();
   }
-  const [redeemedCode] = await database
-    .delete(verificationCodes)
-    .where(
-      and(
-        eq(verificationCodes.key, key),
-        eq(verificationCodes.codeHash, computeCodeHash(context, key, code)),
-      ),
-    )
-    .returning({ phone: verificationCodes.phone });
+  const [redeemedCode] = await deleteMatchingCode(database, storedCode);
   if (!redeemedCode) {
     throw createInvalidCodeProblem();
   }
