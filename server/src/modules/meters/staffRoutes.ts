@@ -8,7 +8,6 @@ import {
 } from '@domivo/domain';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { selectIsoInstant } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import { sendCsv } from '../../http/csv';
@@ -50,8 +49,8 @@ export function registerMeterStaffRoutes(
     fields: {
       ...FLAT_ADDRESS_FIELDS,
       lastReadingId: sql`${selectLastReading(meterReadings.id)}::text`,
-      lastValue: selectLastReading(meterReadings.value).mapWith(Number),
-      lastTakenAt: selectIsoInstant(selectLastReading(meterReadings.takenAt)),
+      lastValue: selectLastReading(meterReadings.value),
+      lastTakenAt: selectLastReading(meterReadings.takenAt),
     },
     joins: [[flats, eq(flats.id, meters.flatId)], ...FLAT_ADDRESS_JOINS],
     complexId: buildings.complexId,

@@ -2,6 +2,7 @@ import type { StaffIdentity } from '@domivo/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { runTransaction, type Transaction } from '../../database/connection';
+import { insertRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { getResourceName } from './resourceName';
@@ -98,7 +99,7 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
       database,
       async transaction => {
         const result = await change.apply(transaction, { ...input, prepared });
-        await transaction.insert(auditEntries).values({
+        await insertRow(transaction, auditEntries, {
           accountId: input.staff.id,
           resourceName,
           action,

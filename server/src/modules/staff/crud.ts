@@ -1,8 +1,13 @@
 import type { StaffIdentity } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
-import { getOnlyRow, type Transaction } from '../../database/connection';
+import type { Transaction } from '../../database/connection';
+import { insertRow, updateRow } from '../../database/rows';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { pickFields, registerStaffChange } from './changes';
 import type { RecordTable } from './records';
 import type { StaffResource } from './resources';
@@ -59,11 +64,11 @@ export function registerStaffCrud<
   async function saveRecord(
     body: Creation | Update,
     writeContext: WriteContext<Item>,
-    writeRow: (values: object) => Promise<{ id: unknown }[]>,
+    writeRow: (values: object) => Promise<Record<string, unknown>>,
   ): Promise<Item> {
     const { transaction, staff } = writeContext;
     const values = (await options.getValues?.(body, writeContext)) ?? body;
-    const { id } = getOnlyRow(await writeRow(values));
+    const { id } = await writeRow(values);
     const current = await resource.getRecord(transaction, staff, String(id));
     await onChange?.({ ...writeContext, current });
     return current;
@@ -80,7 +85,7 @@ export function registerStaffCrud<
       statusCode: 201,
       apply: (transaction, { staff, body }) =>
         saveRecord(body, { transaction, staff }, values =>
-          transaction.insert(table).values(values).returning({ id: table.id }),
+          insertRow(transaction, table, values),
         ),
       getAuditDetails,
     });
@@ -98,11 +103,7 @@ export function registerStaffCrud<
       async apply(transaction, { staff, params: { id }, body }) {
         const previous = await resource.lockRecord(transaction, staff, id);
         return saveRecord(body, { transaction, staff, previous }, values =>
-          transaction
-            .update(table)
-            .set(values)
-            .where(eq(table.id, id))
-            .returning({ id: table.id }),
+          updateRow(transaction, table, id, values),
         );
       },
       getAuditDetails,
@@ -110,6 +111,10 @@ export function registerStaffCrud<
   }
 
   if (options.isDeletable) {
+    const deleteRecord = defineSqlStatement(
+      ({ id }: Placeholders<{ id: string }>) =>
+        sql`delete from ${table} where ${table.id} = ${id}`,
+    );
     registerStaffChange(app, context, {
       method: 'DELETE',
       url: `/staff/${name}/:id`,
@@ -118,7 +123,7 @@ export function registerStaffCrud<
       params: paramsSchema,
       async apply(transaction, { staff, params: { id } }) {
         const previous = await resource.lockRecord(transaction, staff, id);
-        await transaction.delete(table).where(eq(table.id, id));
+        await deleteRecord(transaction, { id });
         await onChange?.({ transaction, staff, previous });
         return previous;
       },

@@ -1,5 +1,11 @@
 // Reads of a staff resource: one record, or a keyset page of records.
-import type { Page, StaffIdentity, StaffResourceName } from '@domivo/domain';
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_PAGE_SIZE,
+  type Page,
+  type StaffIdentity,
+  type StaffResourceName,
+} from '@domivo/domain';
 import {
   and,
   asc,
@@ -10,15 +16,20 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import type { PgColumn, PgSelect, PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { Executor, Transaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { slicePage } from '../../http/paging';
 import { createFieldProblem, requireFound } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { pickFields } from './changes';
 import type { ListFilter } from './filters';
+import { decodeRows, type RecordRow } from './recordRows';
 import { matchStaffComplex } from './scope';
 
 export type RecordTable = PgTable & { id: PgColumn };
@@ -29,6 +40,7 @@ export interface ResourceDefinition<Table extends RecordTable, Item> {
   table: Table;
   /** A field is the table's column of that name, unless `fields` defines it. */
   itemSchema: z.ZodType<Item> & { shape: object };
+  /** An expression is decoded by its SQL type; `mapWith` has no effect. */
   fields?: Partial<Record<keyof NoInfer<Item>, PgColumn | SQL>>;
   /** Left joins, each of which yields at most one row. */
   joins?: RecordJoin[];
@@ -63,20 +75,23 @@ export interface RecordQueries<Item> {
   ): Promise<Item>;
 }
 
-type Row = Record<string, unknown> & { sortKey: string[] };
-
-/** Gives instants and a numeric id their wire types. */
-function serializeRow<Item>(row: Row): Item {
-  const entries = Object.entries(row).map(([name, value]) => [
-    name,
-    value instanceof Date ? value.toISOString() : value,
-  ]);
-  return { ...Object.fromEntries(entries), id: String(row.id) };
+/** Unlike `and`, parenthesizes each condition, so an OR cannot widen the scope. */
+export function matchAll(conditions: (SQL | undefined)[]): SQL {
+  return (
+    and(...conditions.map(condition => condition && sql`(${condition})`)) ??
+    sql`true`
+  );
 }
 
-/** Unlike `and`, parenthesizes each condition, so an OR cannot widen the scope. */
-export function matchAll(conditions: (SQL | undefined)[]): SQL | undefined {
-  return and(...conditions.map(condition => condition && sql`(${condition})`));
+function joinWithCommas(expressions: SQLWrapper[]): SQL {
+  return sql.join(expressions, sql`, `);
+}
+
+/** PostgreSQL reuses a plan only if it knows that the query reads few rows. */
+function selectPlannedRowCount(limit: number): SQL {
+  const pageSize =
+    limit > DEFAULT_PAGE_SIZE ? MAX_PAGE_SIZE : DEFAULT_PAGE_SIZE;
+  return sql.raw(String(pageSize + 1));
 }
 
 export function createRecordQueries<Table extends RecordTable, Item>(
@@ -85,40 +100,46 @@ export function createRecordQueries<Table extends RecordTable, Item>(
 ): RecordQueries<Item> {
   const { name, itemSchema, joins = [], complexId, isDescending } = definition;
   const table: RecordTable = definition.table;
-  const sortColumns = [...definition.orderBy, table.id];
-  const sortTexts = sortColumns.map(column => sql`(${column})::text`);
+
+  /** Builds the text of `fragment` now, instead of in each request. */
+  function renderSql(fragment: SQL): SQL {
+    const query = database.execute(sql`${fragment}`.inlineParams());
+    return sql.raw(query.getQuery().sql);
+  }
+
   const selection = {
     ...pickFields(getTableColumns(table), Object.keys(itemSchema.shape)),
     ...(definition.fields as object),
-    sortKey: sql`array[${sql.join(sortTexts, sql`, `)}]`,
   };
-
-  async function selectRows(
-    executor: Executor,
-    staff: StaffIdentity,
-    condition: SQL | undefined,
-    rowLimit: number,
-  ): Promise<Row[]> {
-    const query = joins.reduce<PgSelect>(
-      (joinedQuery, join) => joinedQuery.leftJoin(...join),
-      executor.select(selection).from(table).$dynamic(),
-    );
-    const isInScope = complexId && matchStaffComplex(staff, complexId);
-    return (await query
-      .where(matchAll([definition.where, isInScope, condition]))
-      .orderBy(...sortColumns.map(isDescending ? desc : asc))
-      .limit(rowLimit)) as Row[];
-  }
+  const fieldList = renderSql(
+    joinWithCommas(
+      Object.entries(selection).map(
+        ([fieldName, value]) => sql`${value} as ${sql.identifier(fieldName)}`,
+      ),
+    ),
+  );
+  const source = renderSql(
+    sql.join([
+      table,
+      ...joins.map(
+        ([joinedTable, condition]) =>
+          sql` left join ${joinedTable} on ${condition}`,
+      ),
+    ]),
+  );
+  const isRecord = definition.where && renderSql(definition.where);
+  const sortColumns = [...definition.orderBy, table.id];
+  const sortOrder = renderSql(
+    joinWithCommas(sortColumns.map(isDescending ? desc : asc)),
+  );
+  const sortTexts = sortColumns.map(column => sql`(${column})::text`);
+  const sortKeyJson = renderSql(
+    sql`to_json(array[${joinWithCommas(sortTexts)}])::text`,
+  );
 
   /** The signature guarantees that PostgreSQL can parse the cursor's values. */
   function signCursor(payload: string): string {
     return `${payload}.${computeKeyedHash(config.SECRET_KEY, ['cursor', name, payload])}`;
-  }
-
-  function encodeCursor({ sortKey }: Row): string {
-    return signCursor(
-      Buffer.from(JSON.stringify(sortKey)).toString('base64url'),
-    );
   }
 
   function matchRowsAfter(cursor: string): SQL {
@@ -130,27 +151,45 @@ export function createRecordQueries<Table extends RecordTable, Item>(
     return sql`${sortColumns} ${isDescending ? sql`<` : sql`>`} ${sortKey}`;
   }
 
+  const selectRecord = defineSqlStatement(
+    (values: Placeholders<{ id: string; staffComplexId: string | null }>) =>
+      sql<RecordRow>`select ${fieldList} from ${source} where ${matchAll([
+        eq(table.id, values.id),
+        isRecord,
+        complexId &&
+          sql`${values.staffComplexId}::uuid is null or ${complexId} = ${values.staffComplexId}`,
+      ])}`,
+  );
+  const lockRow = defineSqlStatement(
+    ({ id }: Placeholders<{ id: string }>) =>
+      sql`select from ${table} where ${table.id} = ${id} for no key update`,
+  );
+
   const queries: RecordQueries<Item> = {
     async listRecords(staff, condition, { cursor, limit }) {
-      const rows = await selectRows(
-        database,
-        staff,
-        cursor ? matchAll([condition, matchRowsAfter(cursor)]) : condition,
-        limit + 1,
+      const isListed = matchAll([
+        isRecord,
+        complexId && matchStaffComplex(staff, complexId),
+        condition,
+        cursor ? matchRowsAfter(cursor) : undefined,
+      ]);
+      const result = await database.execute(sql`
+        select * from (
+          select ${fieldList}, ${sortKeyJson} as "sortKey" from ${source}
+          where ${isListed} order by ${sortOrder} limit ${selectPlannedRowCount(limit)}
+        ) as page limit ${limit + 1}`);
+      const rows = decodeRows<Item & { sortKey: string }>(selection, result);
+      return slicePage(rows, limit, ({ sortKey }) =>
+        signCursor(Buffer.from(sortKey).toString('base64url')),
       );
-      const { items, nextCursor } = slicePage(rows, limit, encodeCursor);
-      return { items: items.map(serializeRow<Item>), nextCursor };
     },
-    async getRecord(executor, staff, id) {
-      const [row] = await selectRows(executor, staff, eq(table.id, id), 1);
-      return serializeRow(requireFound(row, name, id));
+    async getRecord(executor, { complexId: staffComplexId }, id) {
+      const result = await selectRecord(executor, { id, staffComplexId });
+      return requireFound(decodeRows<Item>(selection, result)[0], name, id);
     },
     async lockRecord(transaction, staff, id) {
-      await transaction
-        .select({ id: table.id })
-        .from(table)
-        .where(eq(table.id, id))
-        .for('no key update');
+      // A statement that waits for the lock would read stale joined rows.
+      await lockRow(transaction, { id });
       return queries.getRecord(transaction, staff, id);
     },
   };

@@ -10,6 +10,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import type { Executor, Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { complexes } from '../addresses/tables';
@@ -57,31 +58,38 @@ export async function createStaffSession(
   return token;
 }
 
+const selectIdentity = defineStatement(
+  (executor, { tokenHash }: Placeholders<{ tokenHash: string }>) => {
+    const { id, username, fullName, role, complexId, isActive } = staffAccounts;
+    return executor
+      .select({
+        id,
+        username,
+        fullName,
+        role,
+        complexId,
+        complexName: complexes.name,
+      })
+      .from(staffSessions)
+      .innerJoin(staffAccounts, eq(id, staffSessions.accountId))
+      .leftJoin(complexes, eq(complexes.id, complexId))
+      .where(
+        and(
+          eq(staffSessions.tokenHash, tokenHash),
+          gt(staffSessions.expiresAt, NOW),
+          isActive,
+        ),
+      );
+  },
+);
+
 /** Nothing is cached, so a change of the account applies at its next request. */
 export async function findStaffIdentity(
   { database, config }: ServerContext,
   token: string,
 ): Promise<StaffIdentity | undefined> {
-  const { id, username, fullName, role, complexId, isActive } = staffAccounts;
-  const [identity] = await database
-    .select({
-      id,
-      username,
-      fullName,
-      role,
-      complexId,
-      complexName: complexes.name,
-    })
-    .from(staffSessions)
-    .innerJoin(staffAccounts, eq(id, staffSessions.accountId))
-    .leftJoin(complexes, eq(complexes.id, complexId))
-    .where(
-      and(
-        eq(staffSessions.tokenHash, hashToken(config, token)),
-        gt(staffSessions.expiresAt, NOW),
-        isActive,
-      ),
-    );
+  const tokenHash = hashToken(config, token);
+  const [identity] = await selectIdentity(database, { tokenHash });
   return identity;
 }
 

@@ -5,7 +5,6 @@ import {
   MAX_PHOTO_BYTES,
 } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
-import { selectIsoInstant } from '../../database/columns';
 import type { HttpApp } from '../../http/app';
 import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
@@ -26,10 +25,10 @@ export function registerChannelStaffRoutes(
     table: channels,
     itemSchema: channelRecordSchema,
     fields: {
-      guideEndsAt: selectIsoInstant(sql`(
+      guideEndsAt: sql`(
         select ends_at from ${programmes} where channel_id = ${channels.id}
         order by starts_at desc limit 1
-      )`),
+      )`,
     },
     orderBy: [channels.number],
     filters: {
