@@ -6,8 +6,9 @@ import { EVENT_CHANNEL } from '../events/channel';
 import { callStartedHook } from './hooks';
 
 /**
- * One round trip, since the phones ring only at its commit. A conflict is the
- * caller's repeat of an attempt whose commit was not acknowledged.
+ * The phones ring only at the commit, so this is one round trip that does not
+ * wait for the disk. The next commit, which createCall starts at once, does. A
+ * conflict is the caller's repeat of an attempt that was not acknowledged.
  */
 const CREATION_STATEMENT = {
   name: 'create_call',
@@ -28,7 +29,7 @@ const CREATION_STATEMENT = {
       select id, $1 from recipient
       on conflict do nothing
     )
-    select (
+    select set_config('synchronous_commit', 'off', true), (
       select count(pg_notify('${EVENT_CHANNEL}', json_build_object(
         'userId', user_id,
         'event', json_build_object('type', 'call.ringing', 'contractId', contract_id, 'callId', $1)

@@ -1,5 +1,5 @@
 import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { unionAll, type PgSelect } from 'drizzle-orm/pg-core';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { matchRowsAfterCursor, type PageParameters } from '../../http/paging';
 import type { ContractUser } from '../contracts/links';
@@ -19,31 +19,38 @@ export const lockVisibleTicket = defineRequestLookup(matchVisibleTicket, {
   isLocking: true,
 });
 
+function limitToPage<Query extends PgSelect>(
+  query: Query,
+  condition: SQL | undefined,
+): Query {
+  return query
+    .where(
+      and(
+        IS_TICKET,
+        condition,
+        matchRowsAfterCursor(requests.updatedAt, requests.id),
+      ),
+    )
+    .orderBy(desc(requests.updatedAt), desc(requests.id))
+    .limit(sql.placeholder('rowLimit'));
+}
+
 /** With OR instead of a union, PostgreSQL sorts all of a contract's tickets. */
 export const selectTicketPage = defineStatement(
   (executor, values: Placeholders<ContractUser & PageParameters>) => {
-    const selectTickets = (condition: SQL | undefined) =>
-      executor
-        .select()
-        .from(requests)
-        .where(
-          and(
-            IS_TICKET,
-            condition,
-            matchRowsAfterCursor(requests.updatedAt, requests.id),
-          ),
-        )
-        .orderBy(desc(requests.updatedAt), desc(requests.id))
-        .limit(sql.placeholder('rowLimit'));
+    const householdQuery = executor.select().from(requests).$dynamic();
+    const privateQuery = executor.select().from(requests).$dynamic();
     return unionAll(
-      selectTickets(
+      limitToPage(
+        householdQuery,
         and(
           eq(requests.contractId, values.contractId),
           not(requests.isPrivate),
           not(requests.isArchived),
         ),
       ),
-      selectTickets(
+      limitToPage(
+        privateQuery,
         and(eq(requests.userId, values.userId), requests.isPrivate),
       ),
     )

@@ -73,7 +73,7 @@ export const tvModule: ServerModule = {
       await app.register(async scope => {
         scope.addHook('onSend', async request => {
           if (request.method !== 'GET' && request.staff) {
-            queries.clearLineupCache();
+            queries.clearCaches();
           }
         });
         registerStaffRoutes(scope, context);

@@ -7,12 +7,14 @@ import {
   listSearchWords,
   type Programme,
   TV_ARCHIVE_HOURS,
+  programmePageSchema,
 } from '@domivo/domain';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { addSecondsToNow, NOW, selectIsoInstant } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
 import { requireFound } from '../../http/problems';
+import { compileSerializer } from '../../http/serializer';
 import { createProcessCache } from '../../processCache';
 import type { ServerContext } from '../../ServerContext';
 import { selectServiceStatus } from '../media/entitlement';
@@ -58,11 +60,14 @@ export interface TvQueries {
   serializeChannelPage(userId: string, viewer: StreamViewer): Promise<Buffer>;
   /** Returns `id` as it is stored, or throws `not_found`. */
   requireChannelId(id: string): Promise<string>;
-  /** Covers whole days of the archive and of the future, in any time zone. */
-  listProgrammes(channelId: string): Promise<Programme[]>;
+  /**
+   * Returns the JSON of a page of programmes. It covers whole days of the
+   * archive and of the future, in any time zone.
+   */
+  serializeGuide(channelId: string): Promise<Buffer>;
   /** Returns the matches nearest to the present that are or will be playable. */
   searchProgrammes(text: string): Promise<Programme[]>;
-  clearLineupCache(): void;
+  clearCaches(): void;
 }
 
 /** Returns the channels by id, in the order of their numbers. */
@@ -156,6 +161,29 @@ export function prepareTvQueries(context: ServerContext): TvQueries {
     )
     .orderBy(programmes.startsAt)
     .prepare('select_programmes');
+  const serializeProgrammePage = compileSerializer(programmePageSchema);
+  const guideCache = createProcessCache(
+    LINEUP_TTL_MS,
+    async (channelId: string) => {
+      const items = await guideQuery.execute({ channelId });
+      return Buffer.from(serializeProgrammePage({ items, nextCursor: null }));
+    },
+  );
+  // The subquery hides how common the words are, which rules out a table scan.
+  const searchQuery = database
+    .select(PROGRAMME_FIELDS)
+    .from(programmes)
+    .where(
+      and(
+        sql`${selectSearchVector(programmes.searchText)} @@ (select ${sql.placeholder('prefixes')}::tsquery)`,
+        gt(programmes.endsAt, addSecondsToNow(-ARCHIVE_SECONDS)),
+      ),
+    )
+    .orderBy(
+      sql`greatest(${programmes.startsAt} - now(), now() - ${programmes.endsAt})`,
+    )
+    .limit(SEARCH_RESULT_COUNT)
+    .prepare('search_programmes');
 
   return {
     async serializeChannelPage(userId, viewer) {
@@ -183,7 +211,7 @@ export function prepareTvQueries(context: ServerContext): TvQueries {
       const lineup = await lineupCache.get();
       return requireFound(lineup.get(id.toLowerCase()), 'channel', id).id;
     },
-    listProgrammes: channelId => guideQuery.execute({ channelId }),
+    serializeGuide: guideCache.get,
     async searchProgrammes(text) {
       // A search word has only letters and digits, so it needs no escaping.
       const prefixes = listSearchWords(text).map(
@@ -192,20 +220,11 @@ export function prepareTvQueries(context: ServerContext): TvQueries {
       if (prefixes.length === 0) {
         return [];
       }
-      return database
-        .select(PROGRAMME_FIELDS)
-        .from(programmes)
-        .where(
-          and(
-            sql`${selectSearchVector(programmes.searchText)} @@ ${prefixes.join(' & ')}::tsquery`,
-            gt(programmes.endsAt, addSecondsToNow(-ARCHIVE_SECONDS)),
-          ),
-        )
-        .orderBy(
-          sql`greatest(${programmes.startsAt} - now(), now() - ${programmes.endsAt})`,
-        )
-        .limit(SEARCH_RESULT_COUNT);
+      return searchQuery.execute({ prefixes: prefixes.join(' & ') });
     },
-    clearLineupCache: lineupCache.clear,
+    clearCaches() {
+      lineupCache.clear();
+      guideCache.clear();
+    },
   };
 }

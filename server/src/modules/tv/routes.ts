@@ -21,6 +21,8 @@ import type { TvQueries } from './queries';
 import { getChannelArchive } from './streams';
 import { channelFavourites, channels } from './tables';
 
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 const config = { access: { permission: 'tv' } } as const;
 
 function getViewer({
@@ -53,7 +55,7 @@ export function registerTvRoutes(
     },
     async (request, reply: FastifyReply) =>
       reply
-        .type('application/json; charset=utf-8')
+        .type(JSON_CONTENT_TYPE)
         .send(
           await queries.serializeChannelPage(
             request.principal.userId,
@@ -128,12 +130,14 @@ export function registerTvRoutes(
         response: { 200: programmePageSchema },
       },
     },
-    async ({ params }) => ({
-      items: await queries.listProgrammes(
-        await queries.requireChannelId(params.id),
-      ),
-      nextCursor: null,
-    }),
+    async ({ params }, reply) =>
+      (reply as FastifyReply)
+        .type(JSON_CONTENT_TYPE)
+        .send(
+          await queries.serializeGuide(
+            await queries.requireChannelId(params.id),
+          ),
+        ),
   );
 
   app.get(
