@@ -38,10 +38,13 @@ export class FakeBillingStore {
   revision = 0;
   private accounts = new Map<string, FakeAccount>();
 
-  addAccount(fields: NewFakeAccount): FakeAccount {
+  addAccount(
+    fields: NewFakeAccount,
+    accountId: string = randomUUID(),
+  ): FakeAccount {
     const account: FakeAccount = {
       ...fields,
-      accountId: randomUUID(),
+      accountId,
       isClosed: false,
       products: [],
       entries: [],
