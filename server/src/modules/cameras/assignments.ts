@@ -1,14 +1,20 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import {
   type Executor,
   getOnlyRow,
   type Transaction,
 } from '../../database/connection';
+import {
+  defineSqlStatement,
+  defineStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { AccountChanges } from '../billing/hooks';
-import { listPermittedUsers, publishToRecipients } from '../contracts/links';
-import { deleteClips } from './clipDeletion';
+import { selectContractPublication } from '../passes/publication';
+import { deleteCameraClips } from './clipDeletion';
 import { enqueueStreamSynchronization } from './streams';
-import { clips, cameraDevices, cameras } from './tables';
+import { cameraDevices, cameras } from './tables';
 
 type Assignment = Pick<
   typeof cameras.$inferInsert,
@@ -16,14 +22,45 @@ type Assignment = Pick<
 >;
 
 /** A building's residents get no event: the open list polls. */
+function selectCameraPublication(contractId: SQLWrapper): SQL {
+  return selectContractPublication(contractId, 'cameras', 'cameras.updated');
+}
+
+/** Sends `cameras.updated` for each row that a statement returns. */
+export const CAMERA_PUBLICATION = selectCameraPublication(cameras.contractId);
+
+const notifyContracts = defineSqlStatement(
+  ({ contractIds }: Placeholders<{ contractIds: string }>) => sql`
+    select count(${selectCameraPublication(sql`contract.id::uuid`)})
+    from json_array_elements_text(${contractIds}) as contract(id)`,
+);
+
 export async function publishCameraChanges(
   executor: Executor,
   changedCameras: Assignment[],
 ): Promise<void> {
   const contractIds = changedCameras.flatMap(row => row.contractId ?? []);
-  const recipients = await listPermittedUsers(executor, contractIds, 'cameras');
-  await publishToRecipients(executor, recipients, { type: 'cameras.updated' });
+  if (contractIds.length > 0) {
+    await notifyContracts(executor, {
+      contractIds: JSON.stringify(contractIds),
+    });
+  }
 }
+
+const insertCamera = defineStatement(
+  (executor, values: Placeholders<typeof cameras.$inferInsert>) =>
+    executor
+      .insert(cameras)
+      .values({
+        deviceId: values.deviceId,
+        serial: values.serial,
+        retentionDays: values.retentionDays,
+        contractId: values.contractId,
+        buildingId: values.buildingId,
+        name: values.name,
+      })
+      .returning({ id: cameras.id, publication: CAMERA_PUBLICATION }),
+);
 
 /** Starts a new stream for the locked `device`, and returns the camera's id. */
 export async function assignDevice(
@@ -32,14 +69,42 @@ export async function assignDevice(
   assignment: Assignment,
 ): Promise<string> {
   const { id: deviceId, serial, retentionDays } = device;
-  const rows = await transaction
-    .insert(cameras)
-    .values({ ...assignment, deviceId, serial, retentionDays })
-    .returning();
+  const rows = await insertCamera(transaction, {
+    ...assignment,
+    deviceId,
+    serial,
+    retentionDays,
+  });
   await enqueueStreamSynchronization(transaction, rows);
-  await publishCameraChanges(transaction, rows);
   return getOnlyRow(rows).id;
 }
+
+const deleteCameras = defineStatement(
+  (executor, { cameraIds }: Placeholders<{ cameraIds: string[] }>) => {
+    const deletedCameras = executor.$with('deleted_cameras').as(
+      executor
+        .delete(cameras)
+        .where(matchAnyId(cameras.id, cameraIds))
+        .returning({
+          deviceId: cameras.deviceId,
+          contractId: cameras.contractId,
+        }),
+    );
+    return executor
+      .with(deletedCameras)
+      .update(cameraDevices)
+      .set({
+        // The former owner knows the code, and the camera may stay in the flat.
+        verificationCodeHash: null,
+        formerContractIds: sql`array_remove(${cameraDevices.formerContractIds} || ${deletedCameras.contractId}, null)`,
+      })
+      .from(deletedCameras)
+      .where(eq(cameraDevices.id, deletedCameras.deviceId))
+      .returning({
+        publication: selectCameraPublication(deletedCameras.contractId),
+      });
+  },
+);
 
 /** Ends the matching assignments, and deletes their streams and clips. */
 export async function releaseCameras(
@@ -47,7 +112,7 @@ export async function releaseCameras(
   condition: SQL,
 ): Promise<void> {
   const rows = await transaction
-    .select()
+    .select({ id: cameras.id })
     .from(cameras)
     .where(condition)
     .for('update');
@@ -55,20 +120,9 @@ export async function releaseCameras(
     return;
   }
   const cameraIds = rows.map(({ id }) => id);
-  await deleteClips(transaction, inArray(clips.cameraId, cameraIds));
-  const isReleased = inArray(cameras.id, cameraIds);
-  await transaction
-    .update(cameraDevices)
-    .set({
-      // The former owner knows the code, and the camera may stay in the flat.
-      verificationCodeHash: null,
-      formerContractIds: sql`array_remove(${cameraDevices.formerContractIds} || ${cameras.contractId}, null)`,
-    })
-    .from(cameras)
-    .where(and(eq(cameras.deviceId, cameraDevices.id), isReleased));
-  await transaction.delete(cameras).where(isReleased);
+  await deleteCameraClips(transaction, { cameraIds });
+  await deleteCameras(transaction, { cameraIds });
   await enqueueStreamSynchronization(transaction, rows);
-  await publishCameraChanges(transaction, rows);
 }
 
 export function releaseCamerasOfClosedContracts(

@@ -11,11 +11,13 @@ import {
   getPeriodNearGap,
   getUrlStatus,
 } from '../../../../dev/testing/cameras';
+import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { runTransaction } from '../../database/connection';
 import { JOB_PRIORITIES } from '../../jobs/definitions';
 import { synchronizeContract } from '../billing/contractSynchronization';
 import { deleteFileJob } from '../files/deletion';
+import { publishCameraChanges } from './assignments';
 import { exportClipJob } from './clipExport';
 import {
   cameraStreamJob,
@@ -381,4 +383,21 @@ test('a lost stream is restored at bulk priority', async () => {
     key: `${cameraStreamJob.name}:${camera.id}`,
     priority: JOB_PRIORITIES.bulk,
   });
+});
+
+test("each change of a household's camera sends an event", async () => {
+  const owner = await backend.createSubscriber();
+  const { contractId, contractNumber, cameraSerial } = owner;
+  const { events } = await openEventSocket(backend.apiUrl, owner.accessToken);
+
+  const { id } = await addAssignedCamera(owner);
+  await owner.api.patch(`/cameras/${id}`, { name });
+  await owner.api.delete(`/cameras/${id}`);
+  await runStaffAction(cameraSerial, 'unassign');
+  await runStaffAction(cameraSerial, 'assign', { contractNumber });
+  await publishCameraChanges(database, [{ contractId }, { contractId: null }]);
+
+  await expect
+    .poll(() => events.filter(({ type }) => type === 'cameras.updated'))
+    .toEqual(Array(6).fill({ type: 'cameras.updated', contractId }));
 });

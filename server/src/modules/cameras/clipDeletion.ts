@@ -1,6 +1,8 @@
 import { eq, lt, type SQL } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import { NOW } from '../../database/columns';
 import { runTransaction, type Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { enqueueFileDeletion } from '../files/deletion';
 import type { UserErasure } from '../users/hooks';
@@ -10,29 +12,37 @@ export function getClipFileKey(clipId: string): string {
   return `clips/${clipId}.mp4`;
 }
 
-export async function deleteClips(
-  transaction: Transaction,
-  condition: SQL,
-): Promise<void> {
-  const rows = await transaction
-    .delete(clips)
-    .where(condition)
-    .returning({ id: clips.id });
-  await enqueueFileDeletion(
-    transaction,
-    rows.map(({ id }) => getClipFileKey(id)),
+/** Returns a function that deletes the matching clips with their files. */
+function defineClipDeletion<Values extends object>(
+  matchClips: (values: Placeholders<Values>) => SQL,
+): (transaction: Transaction, values: Values) => Promise<void> {
+  const deleteRows = defineStatement((executor, values: Placeholders<Values>) =>
+    executor
+      .delete(clips)
+      .where(matchClips(values))
+      .returning({ id: clips.id }),
   );
+  return async (transaction, values) => {
+    const rows = await deleteRows(transaction, values);
+    await enqueueFileDeletion(
+      transaction,
+      rows.map(({ id }) => getClipFileKey(id)),
+    );
+  };
 }
+
+export const deleteCameraClips = defineClipDeletion<{ cameraIds: string[] }>(
+  ({ cameraIds }) => matchAnyId(clips.cameraId, cameraIds),
+);
+
+export const deleteUserClips = defineClipDeletion<Pick<UserErasure, 'userId'>>(
+  ({ userId }) => eq(clips.userId, userId),
+);
+
+const deleteClipsByExpiry = defineClipDeletion(() => lt(clips.expiresAt, NOW));
 
 export function deleteExpiredClips({ database }: ServerContext): Promise<void> {
   return runTransaction(database, transaction =>
-    deleteClips(transaction, lt(clips.expiresAt, NOW)),
+    deleteClipsByExpiry(transaction, {}),
   );
-}
-
-export function deleteUserClips(
-  transaction: Transaction,
-  { userId }: UserErasure,
-): Promise<void> {
-  return deleteClips(transaction, eq(clips.userId, userId));
 }

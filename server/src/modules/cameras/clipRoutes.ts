@@ -8,7 +8,7 @@ import {
   getClipRange,
   idParamsSchema,
 } from '@domivo/domain';
-import { and, eq, getTableColumns, gt, gte, or, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
@@ -17,6 +17,7 @@ import {
   type Transaction,
 } from '../../database/connection';
 import { acquireTransactionLock } from '../../database/locks';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { HttpApp } from '../../http/app';
 import { ProblemError, requireFound } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
@@ -56,18 +57,60 @@ function serializeClip(config: Config, clip: ClipRow): Clip {
   };
 }
 
+const selectUsableClips = defineStatement(
+  (executor, { userId }: Placeholders<{ userId: string }>) =>
+    executor
+      .select(CLIP_COLUMNS)
+      .from(clips)
+      .where(and(eq(clips.userId, userId), IS_CLIP_USABLE)),
+);
+
+const countQueuedClips = defineStatement(executor =>
+  executor
+    .select({ queuedClipCount: count() })
+    .from(clips)
+    .where(IS_CLIP_QUEUED),
+);
+
+const insertClip = defineStatement(
+  (
+    executor,
+    {
+      userId,
+      cameraId,
+      from,
+      to,
+      durationSeconds,
+    }: Placeholders<Omit<typeof clips.$inferInsert, 'expiresAt'>>,
+  ) =>
+    executor
+      .insert(clips)
+      .values({
+        userId,
+        cameraId,
+        from,
+        to,
+        durationSeconds,
+        expiresAt: addSecondsToNow(CLIP_TTL_SECONDS),
+      })
+      .returning(CLIP_COLUMNS),
+);
+
 async function assertQueueCapacity(
   transaction: Transaction,
-  userId: string,
+  userClips: ClipRow[],
 ): Promise<void> {
-  const isOwn = eq(clips.userId, userId);
+  const { queuedClipCount } = getOnlyRow(
+    await countQueuedClips(transaction, {}),
+  );
+  const queuedUserClips = userClips.filter(clip => clip.isQueued);
   const limits = [
-    ['clip_limit_reached', MAX_CLIPS_PER_USER, and(isOwn, IS_CLIP_USABLE)],
-    ['clip_queue_full', MAX_QUEUED_CLIPS_PER_USER, and(isOwn, IS_CLIP_QUEUED)],
-    ['clip_queue_full', MAX_QUEUED_CLIPS, IS_CLIP_QUEUED],
+    ['clip_limit_reached', MAX_CLIPS_PER_USER, userClips.length],
+    ['clip_queue_full', MAX_QUEUED_CLIPS_PER_USER, queuedUserClips.length],
+    ['clip_queue_full', MAX_QUEUED_CLIPS, queuedClipCount],
   ] as const;
-  for (const [problemCode, maxClipCount, condition] of limits) {
-    if ((await transaction.$count(clips, condition)) >= maxClipCount) {
+  for (const [problemCode, maxClipCount, clipCount] of limits) {
+    if (clipCount >= maxClipCount) {
       throw new ProblemError(
         problemCode,
         `a further clip exceeds maxClipCount=${maxClipCount}`,
@@ -83,7 +126,7 @@ async function requestClip(
   camera: Camera,
   request: ClipRequest,
 ): Promise<ClipRow> {
-  if (!camera.isCommon) {
+  if (camera.serviceStatus !== 'active') {
     await assertServiceActive(context.database, camera.contractId, 'cctv');
   }
   const { durationSeconds } = await getFootage(
@@ -96,35 +139,26 @@ async function requestClip(
   return runTransaction(context.database, async transaction => {
     // Without the lock, concurrent requests would all pass the limits.
     await acquireTransactionLock(transaction, 'clip_queue');
-    const [existingClip] = await transaction
-      .select(CLIP_COLUMNS)
-      .from(clips)
-      .where(
-        and(
-          eq(clips.userId, userId),
-          eq(clips.cameraId, camera.id),
-          eq(clips.from, from),
-          eq(clips.to, to),
-          gte(clips.durationSeconds, durationSeconds),
-          IS_CLIP_USABLE,
-        ),
-      );
+    const userClips = await selectUsableClips(transaction, { userId });
+    const existingClip = userClips.find(
+      clip =>
+        clip.cameraId === camera.id &&
+        clip.from.getTime() === from.getTime() &&
+        clip.to.getTime() === to.getTime() &&
+        clip.durationSeconds >= durationSeconds,
+    );
     if (existingClip) {
       return existingClip;
     }
-    await assertQueueCapacity(transaction, userId);
+    await assertQueueCapacity(transaction, userClips);
     const clip = getOnlyRow(
-      await transaction
-        .insert(clips)
-        .values({
-          userId,
-          cameraId: camera.id,
-          from,
-          to,
-          durationSeconds,
-          expiresAt: addSecondsToNow(CLIP_TTL_SECONDS),
-        })
-        .returning(CLIP_COLUMNS),
+      await insertClip(transaction, {
+        userId,
+        cameraId: camera.id,
+        from,
+        to,
+        durationSeconds,
+      }),
     );
     await enqueueJobs(transaction, exportClipJob, [{ clipId: clip.id }]);
     return clip;

@@ -1,7 +1,8 @@
 // A subscriber's changes to the household's list of cameras.
 import { type CameraRequest, HOUR_SECONDS } from '@domivo/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { ProblemError, requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { matchPermittedUser } from '../contracts/links';
@@ -10,7 +11,7 @@ import {
   type AttemptLimit,
   consumeAttempt,
 } from '../verification/attemptLimits';
-import { assignDevice, publishCameraChanges } from './assignments';
+import { assignDevice, CAMERA_PUBLICATION } from './assignments';
 import { hashVerificationCode } from './secrets';
 import { cameraDevices, cameraFavourites, cameras } from './tables';
 
@@ -20,6 +21,100 @@ const CLAIM_ATTEMPT_LIMIT: AttemptLimit = {
   windowSeconds: HOUR_SECONDS,
 };
 
+type Favourite = typeof cameraFavourites.$inferSelect;
+
+/** A camera that is already in the list keeps its name. */
+const setInitialName = defineStatement(
+  (
+    executor,
+    values: Placeholders<Record<'contractId' | 'serial' | 'name', string>>,
+  ) =>
+    executor
+      .update(cameras)
+      .set({ name: sql`coalesce(${cameras.name}, ${values.name})` })
+      .where(
+        and(
+          eq(cameras.contractId, values.contractId),
+          eq(cameras.serial, values.serial),
+        ),
+      )
+      .returning({
+        id: cameras.id,
+        hasRequestedName: eq(cameras.name, values.name),
+        publication: CAMERA_PUBLICATION,
+      }),
+);
+
+const lockVerifiedDevice = defineStatement(
+  (executor, values: Placeholders<Record<'serial' | 'codeHash', string>>) =>
+    executor
+      .select()
+      .from(cameraDevices)
+      .where(
+        and(
+          eq(cameraDevices.serial, values.serial),
+          eq(cameraDevices.verificationCodeHash, values.codeHash),
+        ),
+      )
+      .for('update'),
+);
+
+const selectAssignment = defineStatement(
+  (executor, device: Placeholders<{ id: string }>) =>
+    executor
+      .select({ id: cameras.id })
+      .from(cameras)
+      .where(eq(cameras.deviceId, device.id)),
+);
+
+const updateName = defineStatement(
+  (
+    executor,
+    values: Placeholders<{
+      userId: string;
+      cameraId: string;
+      name: string | null;
+    }>,
+  ) =>
+    executor
+      .update(cameras)
+      .set({ name: values.name })
+      .where(
+        and(
+          eq(cameras.id, values.cameraId),
+          matchPermittedUser(values.userId, cameras.contractId, 'cameras'),
+        ),
+      )
+      .returning({ publication: CAMERA_PUBLICATION }),
+);
+
+const insertFavourite = defineStatement(
+  (executor, { userId, cameraId }: Placeholders<Favourite>) =>
+    executor
+      .insert(cameraFavourites)
+      .values({ userId, cameraId })
+      .onConflictDoNothing(),
+);
+
+const deleteFavourite = defineStatement(
+  (executor, { userId, cameraId }: Placeholders<Favourite>) =>
+    executor
+      .delete(cameraFavourites)
+      .where(
+        and(
+          eq(cameraFavourites.userId, userId),
+          eq(cameraFavourites.cameraId, cameraId),
+        ),
+      ),
+);
+
+const deleteCameraFavourites = defineStatement(
+  (executor, { cameraId }: Placeholders<{ cameraId: string }>) =>
+    executor
+      .delete(cameraFavourites)
+      .where(eq(cameraFavourites.cameraId, cameraId)),
+);
+
 /** Returns undefined unless the operator has assigned the camera to the contract. */
 function addAssignedCamera(
   database: Database,
@@ -27,27 +122,18 @@ function addAssignedCamera(
   { serial, name }: CameraRequest,
 ): Promise<string | undefined> {
   return runTransaction(database, async transaction => {
-    const isAssigned = and(
-      eq(cameras.contractId, contractId),
-      eq(cameras.serial, serial),
-    );
-    const [camera] = await transaction
-      .select()
-      .from(cameras)
-      .where(isAssigned)
-      .for('update');
-    if (!camera) {
-      return undefined;
-    }
-    if (camera.name !== null && camera.name !== name) {
+    const [camera] = await setInitialName(transaction, {
+      contractId,
+      serial,
+      name,
+    });
+    if (camera && !camera.hasRequestedName) {
       throw new ProblemError(
         'camera_already_added',
         `serial=${serial} is listed under another name`,
       );
     }
-    await transaction.update(cameras).set({ name }).where(isAssigned);
-    await publishCameraChanges(transaction, [camera]);
-    return camera.id;
+    return camera?.id;
   });
 }
 
@@ -60,20 +146,11 @@ async function claimUnassignedCamera(
   await consumeAttempt(context, CLAIM_ATTEMPT_LIMIT, contractId);
   const codeHash = hashVerificationCode(context.config, verificationCode);
   return runTransaction(context.database, async transaction => {
-    const [device] = await transaction
-      .select()
-      .from(cameraDevices)
-      .where(
-        and(
-          eq(cameraDevices.serial, serial),
-          eq(cameraDevices.verificationCodeHash, codeHash),
-        ),
-      )
-      .for('update');
-    if (
-      !device ||
-      (await transaction.$count(cameras, eq(cameras.deviceId, device.id)))
-    ) {
+    const [device] = await lockVerifiedDevice(transaction, {
+      serial,
+      codeHash,
+    });
+    if (!device || (await selectAssignment(transaction, device)).length > 0) {
       throw new ProblemError(
         'camera_not_found',
         'no camera available to the contract has this serial and verificationCode',
@@ -104,23 +181,11 @@ export function setCameraName(
   name: string | null,
 ): Promise<void> {
   return runTransaction(database, async transaction => {
-    const rows = await transaction
-      .update(cameras)
-      .set({ name })
-      .where(
-        and(
-          eq(cameras.id, cameraId),
-          matchPermittedUser(userId, cameras.contractId, 'cameras'),
-        ),
-      )
-      .returning();
-    requireFound(rows[0], 'camera', cameraId);
+    const [camera] = await updateName(transaction, { userId, cameraId, name });
+    requireFound(camera, 'camera', cameraId);
     if (name === null) {
-      await transaction
-        .delete(cameraFavourites)
-        .where(eq(cameraFavourites.cameraId, cameraId));
+      await deleteCameraFavourites(transaction, { cameraId });
     }
-    await publishCameraChanges(transaction, rows);
   });
 }
 
@@ -130,17 +195,6 @@ export async function setFavourite(
   cameraId: string,
   isFavourite: boolean,
 ): Promise<void> {
-  await (isFavourite
-    ? database
-        .insert(cameraFavourites)
-        .values({ userId, cameraId })
-        .onConflictDoNothing()
-    : database
-        .delete(cameraFavourites)
-        .where(
-          and(
-            eq(cameraFavourites.userId, userId),
-            eq(cameraFavourites.cameraId, cameraId),
-          ),
-        ));
+  const changeFavourite = isFavourite ? insertFavourite : deleteFavourite;
+  await changeFavourite(database, { userId, cameraId });
 }

@@ -1,6 +1,7 @@
 import { DAY_SECONDS } from '@domivo/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { defineJob, enqueueJobs, type Job } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { contracts } from '../contracts/tables';
@@ -31,6 +32,21 @@ export function getStreamName(cameraId: string): string {
   return STREAM_NAME_PREFIX + cameraId;
 }
 
+const selectCommonCamera = defineStatement(
+  (
+    executor,
+    {
+      cameraId,
+      contractId,
+    }: Placeholders<Record<'cameraId' | 'contractId', string>>,
+  ) =>
+    executor
+      .select({ id: cameras.id })
+      .from(cameras)
+      .innerJoin(contracts, eq(contracts.buildingId, cameras.buildingId))
+      .where(and(eq(cameras.id, cameraId), eq(contracts.id, contractId))),
+);
+
 /** Whether `streamName` is a common camera's in the contract's current building. */
 export async function isCommonStreamPermitted(
   executor: Executor,
@@ -38,11 +54,7 @@ export async function isCommonStreamPermitted(
   contractId: string,
 ): Promise<boolean> {
   const cameraId = streamName.slice(STREAM_NAME_PREFIX.length);
-  const rows = await executor
-    .select({ id: cameras.id })
-    .from(cameras)
-    .innerJoin(contracts, eq(contracts.buildingId, cameras.buildingId))
-    .where(and(eq(cameras.id, cameraId), eq(contracts.id, contractId)));
+  const rows = await selectCommonCamera(executor, { cameraId, contractId });
   return rows.length > 0;
 }
 

@@ -1,5 +1,7 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { hangUpCall } from '../calls/commands';
 import { calls, contractCalls } from '../calls/tables';
 import { lockCall } from '../calls/transitions';
@@ -7,25 +9,29 @@ import type { DeletedLink } from '../contracts/links';
 import { publishMessages } from '../events/channel';
 import { authSessions } from '../sessions/tables';
 
+const selectActiveCalls = defineStatement(
+  (executor, { contractIds }: Placeholders<{ contractIds: string[] }>) =>
+    executor
+      .select({ callId: calls.id, contractId: contractCalls.contractId })
+      .from(calls)
+      .innerJoin(contractCalls, eq(contractCalls.callId, calls.id))
+      .where(
+        and(
+          isNull(calls.endedAt),
+          matchAnyId(contractCalls.contractId, contractIds),
+        ),
+      )
+      .orderBy(calls.id),
+);
+
 /** Stops the ring on the unlinked users' devices, and ends a call that one answered. */
 export async function disconnectUnlinkedUsers(
   transaction: Transaction,
   links: DeletedLink[],
 ): Promise<void> {
-  const activeCalls = await transaction
-    .select({ callId: calls.id, contractId: contractCalls.contractId })
-    .from(calls)
-    .innerJoin(contractCalls, eq(contractCalls.callId, calls.id))
-    .where(
-      and(
-        isNull(calls.endedAt),
-        inArray(
-          contractCalls.contractId,
-          links.map(link => link.contractId),
-        ),
-      ),
-    )
-    .orderBy(calls.id);
+  const activeCalls = await selectActiveCalls(transaction, {
+    contractIds: links.map(link => link.contractId),
+  });
 
   for (const { callId, contractId } of activeCalls) {
     const userIds = links

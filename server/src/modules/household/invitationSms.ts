@@ -1,10 +1,8 @@
 import type { Language, LocalizedText } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
 import { sendSmsAtMostOnce } from '../../integrations/sms/failures';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
-import { listPendingInvitations } from './queries';
-import { householdInvitations } from './tables';
+import { prepareHouseholdQueries } from './queries';
 
 interface InvitationSms {
   invitationId: string;
@@ -32,10 +30,8 @@ export async function sendInvitationSms(
   context: ServerContext,
   { invitationId, language }: InvitationSms,
 ): Promise<void> {
-  const [invitation] = await listPendingInvitations(
-    context,
-    eq(householdInvitations.id, invitationId),
-  );
+  const invitation =
+    await prepareHouseholdQueries(context).findPendingInvitation(invitationId);
   if (invitation) {
     const { phone, inviterPhone } = invitation;
     const text = createSmsText(context.config.OPERATOR_NAME, inviterPhone);

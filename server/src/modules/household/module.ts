@@ -7,6 +7,7 @@ import { userErasureHook } from '../users/hooks';
 import { disconnectUnlinkedUsers } from './activeCalls';
 import { sendInvitationSms, sendInvitationSmsJob } from './invitationSms';
 import { publishHouseholdUpdates } from './invitees';
+import { prepareHouseholdQueries } from './queries';
 import {
   deleteEndedAccess,
   deleteInvalidInvitations,
@@ -26,7 +27,8 @@ export const householdModule: ServerModule = {
     handleHook(userErasureHook, eraseInvitations),
   ],
   registerRoutes(app, context) {
-    registerOwnerRoutes(app, context);
-    registerInviteeRoutes(app, context);
+    const queries = prepareHouseholdQueries(context);
+    registerOwnerRoutes(app, context, queries);
+    registerInviteeRoutes(app, context, queries);
   },
 };

@@ -2,11 +2,13 @@ import type {
   Household,
   InvitedRole,
   ReceivedInvitation,
+  SentInvitation,
 } from '@domivo/domain';
-import { and, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type { Config } from '../../config';
 import { NOW, selectIsoInstant } from '../../database/columns';
-import type { Executor } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { IS_LINK_ACTIVE, selectEndDate } from '../contracts/links';
 import { selectContractTimeZone, VERIFIED_PHONE } from '../contracts/queries';
@@ -17,74 +19,117 @@ import { householdInvitations as invitations } from './tables';
 export const IS_PENDING = gt(invitations.expiresAt, NOW);
 export const IS_INVITED_LINK = ne(contractLinks.role, 'owner');
 
+type PendingInvitation = ReceivedInvitation & { phone: string };
+
+export interface HouseholdQueries {
+  getHousehold(contractId: string): Promise<Household>;
+  listReceivedInvitations(userId: string): Promise<PendingInvitation[]>;
+  findPendingInvitation(id: string): Promise<PendingInvitation | undefined>;
+}
+
+export function matchMembers(contractId: SQLWrapper): SQL | undefined {
+  return and(
+    eq(contractLinks.contractId, contractId),
+    IS_INVITED_LINK,
+    IS_LINK_ACTIVE,
+  );
+}
+
+export function matchSentInvitations(contractId: SQLWrapper): SQL | undefined {
+  return and(eq(invitations.contractId, contractId), IS_PENDING);
+}
+
 /** A password user has no phone, and so matches no invitation. */
-export function matchInvitee(userId: string): SQL {
+export function matchInvitee(userId: SQLWrapper): SQL {
   return eq(
     invitations.phone,
     sql`(select invitee.phone from ${users} invitee where invitee.id = ${userId})`,
   );
 }
 
-export async function getHousehold(
-  executor: Executor,
-  config: Config,
-  contractId: string,
-): Promise<Household> {
-  const zoneName = selectContractTimeZone(config, contractId);
+/** The fields of the query's `household_invitations` row. */
+export function selectSentInvitation(config: Config): {
+  [Name in keyof SentInvitation]: SQL<SentInvitation[Name]>;
+} {
+  const zoneName = selectContractTimeZone(config, invitations.contractId);
   return {
-    members: await executor
-      .select({
-        id: users.id,
-        phone: sql<string>`${users.phone}`,
-        name: contractLinks.memberName,
-        role: sql<InvitedRole>`${contractLinks.role}`,
-        endDate: selectEndDate(contractLinks.endsAt, zoneName),
-      })
-      .from(contractLinks)
-      .innerJoin(users, eq(users.id, contractLinks.userId))
-      .where(
-        and(
-          eq(contractLinks.contractId, contractId),
-          IS_INVITED_LINK,
-          IS_LINK_ACTIVE,
-        ),
-      )
-      .orderBy(contractLinks.createdAt),
-    invitations: await executor
-      .select({
-        id: invitations.id,
-        phone: invitations.phone,
-        name: invitations.memberName,
-        role: invitations.role,
-        endDate: selectEndDate(invitations.endsAt, zoneName),
-        expiresAt: selectIsoInstant(invitations.expiresAt),
-      })
-      .from(invitations)
-      .where(and(eq(invitations.contractId, contractId), IS_PENDING))
-      .orderBy(invitations.createdAt),
+    id: sql`${invitations.id}`,
+    phone: sql`${invitations.phone}`,
+    name: sql`${invitations.memberName}`,
+    role: sql`${invitations.role}`,
+    endDate: selectEndDate(invitations.endsAt, zoneName),
+    expiresAt: selectIsoInstant(invitations.expiresAt),
   };
 }
 
-/** Selects pending invitations with their contract and their sender's phone. */
-export function listPendingInvitations(
-  { database, config }: ServerContext,
-  condition: SQL,
-): Promise<(ReceivedInvitation & { phone: string })[]> {
-  return database
-    .select({
-      id: invitations.id,
-      phone: invitations.phone,
-      address: contracts.address,
-      inviterPhone: VERIFIED_PHONE,
-      role: invitations.role,
-      endDate: selectEndDate(
-        invitations.endsAt,
-        selectContractTimeZone(config, invitations.contractId),
-      ),
-    })
-    .from(invitations)
-    .innerJoin(contracts, eq(contracts.id, invitations.contractId))
-    .innerJoin(users, eq(users.id, invitations.inviterId))
-    .where(and(condition, IS_PENDING))
-    .orderBy(invitations.createdAt);
+export function prepareHouseholdQueries({
+  database,
+  config,
+}: ServerContext): HouseholdQueries {
+  const invitationFields = selectSentInvitation(config);
+  const selectHousehold = defineStatement(
+    (executor, { contractId }: Placeholders<{ contractId: string }>) =>
+      unionAll(
+        executor
+          .select({
+            ...invitationFields,
+            createdAt: sql`${invitations.createdAt}`,
+          })
+          .from(invitations)
+          .where(matchSentInvitations(contractId)),
+        executor
+          .select({
+            id: users.id,
+            phone: sql<string>`${users.phone}`,
+            name: contractLinks.memberName,
+            role: sql<InvitedRole>`${contractLinks.role}`,
+            endDate: selectEndDate(
+              contractLinks.endsAt,
+              selectContractTimeZone(config, contractId),
+            ),
+            expiresAt: sql<string>`null`,
+            createdAt: sql`${contractLinks.createdAt}`,
+          })
+          .from(contractLinks)
+          .innerJoin(users, eq(users.id, contractLinks.userId))
+          .where(matchMembers(contractId)),
+      ).orderBy(sql`created_at`),
+  );
+
+  /** Selects pending invitations with their contract and their sender's phone. */
+  function definePendingList(
+    matchInvitations: (id: SQLWrapper) => SQL,
+  ): (id: string) => Promise<PendingInvitation[]> {
+    const selectInvitations = defineStatement(
+      (executor, { id }: Placeholders<{ id: string }>) =>
+        executor
+          .select({
+            id: invitations.id,
+            phone: invitations.phone,
+            address: contracts.address,
+            inviterPhone: VERIFIED_PHONE,
+            role: invitations.role,
+            endDate: invitationFields.endDate,
+          })
+          .from(invitations)
+          .innerJoin(contracts, eq(contracts.id, invitations.contractId))
+          .innerJoin(users, eq(users.id, invitations.inviterId))
+          .where(and(matchInvitations(id), IS_PENDING))
+          .orderBy(invitations.createdAt),
+    );
+    return id => selectInvitations(database, { id });
+  }
+  const listById = definePendingList(id => eq(invitations.id, id));
+
+  return {
+    async getHousehold(contractId) {
+      const rows = await selectHousehold(database, { contractId });
+      return {
+        members: rows.filter(row => !row.expiresAt),
+        invitations: rows.filter(row => row.expiresAt),
+      };
+    },
+    listReceivedInvitations: definePendingList(matchInvitee),
+    findPendingInvitation: async id => (await listById(id))[0],
+  };
 }

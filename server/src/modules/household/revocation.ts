@@ -1,4 +1,5 @@
-import { and, eq, inArray, not, or } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import { runTransaction, type Transaction } from '../../database/connection';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -11,9 +12,26 @@ import {
   matchLink,
 } from '../contracts/links';
 import type { UserErasure } from '../users/hooks';
-import { deleteInvitations } from './invitees';
+import { defineInvitationDeletion } from './invitees';
 import { IS_INVITED_LINK, IS_PENDING, matchInvitee } from './queries';
 import { householdInvitations as invitations } from './tables';
+
+const deleteExpiredInvitations = defineInvitationDeletion(() =>
+  not(IS_PENDING),
+);
+
+const deleteUnconfirmedInvitations = defineInvitationDeletion<{
+  contractIds: string[];
+}>(({ contractIds }) =>
+  and(
+    matchAnyId(invitations.contractId, contractIds),
+    matchInvalidConfirmation(invitations),
+  ),
+);
+
+const deleteUserInvitations = defineInvitationDeletion<{ userId: string }>(
+  ({ userId }) => or(matchInvitee(userId), eq(invitations.inviterId, userId)),
+);
 
 /** Throws `not_found` for an owner, whom only billing's changes unlink. */
 export async function removeMember(
@@ -32,7 +50,7 @@ export async function deleteEndedAccess(context: ServerContext): Promise<void> {
     deleteLinks(context, transaction, IS_LINK_ENDED),
   );
   await runTransaction(context.database, transaction =>
-    deleteInvitations(transaction, not(IS_PENDING)),
+    deleteExpiredInvitations(transaction, {}),
   );
 }
 
@@ -40,21 +58,12 @@ export async function deleteInvalidInvitations(
   transaction: Transaction,
   { contractIds }: AccountChanges,
 ): Promise<void> {
-  await deleteInvitations(
-    transaction,
-    and(
-      inArray(invitations.contractId, contractIds),
-      matchInvalidConfirmation(invitations),
-    ),
-  );
+  await deleteUnconfirmedInvitations(transaction, { contractIds });
 }
 
 export async function eraseInvitations(
   transaction: Transaction,
   { userId }: UserErasure,
 ): Promise<void> {
-  await deleteInvitations(
-    transaction,
-    or(matchInvitee(userId), eq(invitations.inviterId, userId)),
-  );
+  await deleteUserInvitations(transaction, { userId });
 }

@@ -13,23 +13,23 @@ import type { HttpApp } from '../../http/app';
 import { getRequestLanguage } from '../../http/language';
 import type { ServerContext } from '../../ServerContext';
 import { assertPermission } from '../access/enforcement';
-import { matchPermittedUser } from '../contracts/links';
 import {
   acceptInvitation,
-  createInvitation,
-  deletePendingInvitation,
-} from './invitations';
-import { getHousehold, listPendingInvitations, matchInvitee } from './queries';
+  deleteReceivedInvitation,
+  deleteSentInvitation,
+} from './answers';
+import { prepareInvitationCreation } from './invitations';
+import type { HouseholdQueries } from './queries';
 import { removeMember } from './revocation';
-import { householdInvitations } from './tables';
 
 const NO_CONTENT = { 204: z.null() };
 
 export function registerOwnerRoutes(
   app: HttpApp,
   context: ServerContext,
+  queries: HouseholdQueries,
 ): void {
-  const { database, config } = context;
+  const createInvitation = prepareInvitationCreation(context);
   const access = { permission: 'household' } as const;
 
   app.get(
@@ -42,8 +42,7 @@ export function registerOwnerRoutes(
         response: { 200: householdSchema },
       },
     },
-    ({ contractAccess }) =>
-      getHousehold(database, config, contractAccess.contractId),
+    ({ contractAccess }) => queries.getHousehold(contractAccess.contractId),
   );
 
   app.post(
@@ -59,7 +58,6 @@ export function registerOwnerRoutes(
     async (request, reply) => {
       const { principal, contractAccess, body } = request;
       const invitation = await createInvitation(
-        context,
         { userId: principal.userId, contractId: contractAccess.contractId },
         body,
         getRequestLanguage(request),
@@ -78,14 +76,9 @@ export function registerOwnerRoutes(
         response: NO_CONTENT,
       },
     },
-    async ({ principal, params }, reply) => {
-      const isOwner = matchPermittedUser(
-        principal.userId,
-        householdInvitations.contractId,
-        'household',
-      );
-      await runTransaction(database, transaction =>
-        deletePendingInvitation(transaction, params.id, isOwner),
+    async ({ principal: { userId }, params }, reply) => {
+      await runTransaction(context.database, transaction =>
+        deleteSentInvitation(transaction, { userId, invitationId: params.id }),
       );
       return reply.code(204).send(null);
     },
@@ -119,6 +112,7 @@ export function registerOwnerRoutes(
 export function registerInviteeRoutes(
   app: HttpApp,
   context: ServerContext,
+  queries: HouseholdQueries,
 ): void {
   app.get(
     '/invitations',
@@ -130,10 +124,7 @@ export function registerInviteeRoutes(
       },
     },
     async ({ principal }) => ({
-      items: await listPendingInvitations(
-        context,
-        matchInvitee(principal.userId),
-      ),
+      items: await queries.listReceivedInvitations(principal.userId),
       nextCursor: null,
     }),
   );
@@ -165,7 +156,10 @@ export function registerInviteeRoutes(
     },
     async ({ principal: { userId }, params }, reply) => {
       await runTransaction(context.database, transaction =>
-        deletePendingInvitation(transaction, params.id, matchInvitee(userId)),
+        deleteReceivedInvitation(transaction, {
+          userId,
+          invitationId: params.id,
+        }),
       );
       return reply.code(204).send(null);
     },

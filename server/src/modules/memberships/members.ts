@@ -1,14 +1,21 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { FastifyContextConfig } from 'fastify';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Executor, Transaction } from '../../database/connection';
+import {
+  defineStatement,
+  type Placeholders,
+  type Statement,
+} from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
+import { type ContractUser, matchPermittedLink } from '../contracts/links';
+import { contractLinks } from '../contracts/tables';
 import {
-  type ContractUser,
-  listPermittedUsers,
-  publishToRecipients,
-} from '../contracts/links';
+  selectContractPublication,
+  selectLinkPublication,
+} from '../passes/publication';
 import { memberships } from './tables';
 
 export interface Member {
@@ -48,57 +55,109 @@ export function requireMembership<Row>(
   return row;
 }
 
+const selectMember = defineStatement(
+  (executor, { contractId }: Placeholders<{ contractId: string }>) =>
+    executor.select().from(members).where(eq(members.contractId, contractId)),
+);
+
 export async function getMember(
   executor: Executor,
   contractId: string,
 ): Promise<Member> {
-  const [member] = await executor
-    .select()
-    .from(members)
-    .where(eq(members.contractId, contractId));
+  const [member] = await selectMember(executor, { contractId });
   return requireMembership(member, contractId);
 }
+
+const selectLockedMember = defineStatement(
+  (executor, { contractId }: Placeholders<{ contractId: string }>) => {
+    // It yields null if the membership ends while the statement waits.
+    const lockedContractId = executor
+      .select({ contractId: memberships.contractId })
+      .from(memberships)
+      .where(eq(memberships.contractId, contractId))
+      .for('key share');
+    return executor
+      .select()
+      .from(members)
+      .where(eq(members.contractId, lockedContractId));
+  },
+);
 
 /** As getMember, and delays the end of the membership until the transaction ends. */
 export async function lockMember(
   transaction: Transaction,
   contractId: string,
 ): Promise<Member> {
-  await transaction
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(eq(memberships.contractId, contractId))
-    .for('key share');
-  return getMember(transaction, contractId);
+  const [member] = await selectLockedMember(transaction, { contractId });
+  return requireMembership(member, contractId);
+}
+
+/** The statement sends `complex.updated` through the matching links. */
+function definePublication<Values extends object>(
+  matchLinks: (values: Placeholders<Values>) => SQL,
+): Statement<Values, ContractUser[]> {
+  return defineStatement((executor, values: Placeholders<Values>) =>
+    executor
+      .select({
+        userId: contractLinks.userId,
+        contractId: contractLinks.contractId,
+        publication: selectLinkPublication('complex.updated'),
+      })
+      .from(contractLinks)
+      .where(and(matchLinks(values), matchPermittedLink('complex'))),
+  );
+}
+
+function matchMemberLinks(condition: SQL): SQL {
+  return sql`${contractLinks.contractId} = any(array(
+    select ${members.contractId} from ${members} where ${condition}
+  ))`;
+}
+
+const publishToContracts = definePublication<{ contractIds: string[] }>(
+  ({ contractIds }) => matchAnyId(contractLinks.contractId, contractIds),
+);
+
+const publishToComplexMembers = definePublication<{ complexId: string }>(
+  ({ complexId }) => matchMemberLinks(eq(members.complexId, complexId)),
+);
+
+/** Does what publishToMembers does, in a select list or a RETURNING list. */
+export function selectMemberPublication(condition: SQL): SQL {
+  const publication = selectContractPublication(
+    members.contractId,
+    'complex',
+    'complex.updated',
+  );
+  return sql`(select count(${publication}) from ${members} where ${condition})`;
 }
 
 /** Refreshes the open My Complex screens of the contracts' users, and returns them. */
-export async function publishComplexUpdates(
+export function publishComplexUpdates(
   executor: Executor,
   changedRows: { contractId: string }[],
 ): Promise<ContractUser[]> {
   const contractIds = changedRows.map(row => row.contractId);
-  const recipients = await listPermittedUsers(executor, contractIds, 'complex');
-  await publishToRecipients(executor, recipients, { type: 'complex.updated' });
-  return recipients;
+  return publishToContracts(executor, { contractIds });
 }
 
 /** As publishComplexUpdates, for the `members` that match `condition`. */
-export async function publishToMembers(
+export function publishToMembers(
   executor: Executor,
   condition: SQL,
 ): Promise<ContractUser[]> {
-  return publishComplexUpdates(
-    executor,
-    await executor.select().from(members).where(condition),
-  );
+  return definePublication(() => matchMemberLinks(condition))(executor, {});
 }
 
 /** As publishToMembers, for the complex of a record before and after a change. */
-export function publishComplexRecordChange(
+export async function publishComplexRecordChange(
   executor: Executor,
   versions: ({ complexId: string } | undefined)[],
 ): Promise<ContractUser[]> {
   const complexIds = versions.flatMap(record => record?.complexId ?? []);
-  return publishToMembers(executor, inArray(members.complexId, complexIds));
+  const recipients: ContractUser[][] = [];
+  for (const complexId of new Set(complexIds)) {
+    recipients.push(await publishToComplexMembers(executor, { complexId }));
+  }
+  return recipients.flat();
 }

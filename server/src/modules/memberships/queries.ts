@@ -9,6 +9,10 @@ import { managementContacts, memberships } from './tables';
 
 export const IS_REQUEST_OPEN = inArray(requests.status, ['new', 'in_progress']);
 
+/** With parameters, no reusable plan could use the partial index. */
+const IS_OPEN_CONNECTION_REQUEST =
+  sql`${requests.type} = 'building_connection' and ${IS_REQUEST_OPEN}`.inlineParams();
+
 export interface MembershipQueries {
   getComplexState(contractUser: ContractUser): Promise<ComplexState>;
 }
@@ -42,11 +46,7 @@ export function prepareMembershipQueries(
     .leftJoin(flats, eq(flats.id, memberships.flatId))
     .leftJoin(
       requests,
-      and(
-        eq(requests.contractId, contracts.id),
-        eq(requests.type, 'building_connection'),
-        IS_REQUEST_OPEN,
-      ),
+      and(eq(requests.contractId, contracts.id), IS_OPEN_CONNECTION_REQUEST),
     )
     .where(eq(contracts.id, sql.placeholder('contractId')))
     .prepare('select_complex_state');

@@ -5,6 +5,7 @@ import {
 } from '@domivo/domain';
 import { and, eq, not } from 'drizzle-orm';
 import { type Executor, runTransaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { createFieldProblem, ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, flats } from '../addresses/tables';
@@ -37,25 +38,30 @@ export async function issueFlatCode(
   return code;
 }
 
+const selectConnectedFlat = defineStatement(
+  (executor, { contractId }: Placeholders<{ contractId: string }>) =>
+    executor
+      .select({ id: flats.id, number: flats.number })
+      .from(contracts)
+      .innerJoin(flats, eq(flats.id, contracts.flatId))
+      .innerJoin(buildings, eq(buildings.id, flats.buildingId))
+      .where(
+        and(
+          eq(contracts.id, contractId),
+          not(contracts.isClosed),
+          buildings.isConnected,
+        ),
+      )
+      .for('share', { of: contracts }),
+);
+
 /** In a transaction, this delays a concurrent move or closure of the contract. */
 async function getMatchingFlatId(
   executor: Executor,
   contractId: string,
   flatNumber: string,
 ): Promise<string> {
-  const [flat] = await executor
-    .select({ id: flats.id, number: flats.number })
-    .from(contracts)
-    .innerJoin(flats, eq(flats.id, contracts.flatId))
-    .innerJoin(buildings, eq(buildings.id, flats.buildingId))
-    .where(
-      and(
-        eq(contracts.id, contractId),
-        not(contracts.isClosed),
-        buildings.isConnected,
-      ),
-    )
-    .for('share', { of: contracts });
+  const [flat] = await selectConnectedFlat(executor, { contractId });
   if (!flat) {
     throw new ProblemError(
       'building_not_connected',
@@ -68,30 +74,48 @@ async function getMatchingFlatId(
   return flat.id;
 }
 
-/** Confirms the membership with a code; without one, it is `pending` if new. */
-export async function registerMembership(
-  context: ServerContext,
-  contractId: string,
-  { flat, code }: Registration,
-): Promise<void> {
-  const flatId = await getMatchingFlatId(context.database, contractId, flat);
-  if (code) {
-    // Outside the transaction, whose rollback would undo a counted attempt.
-    await redeemCode(context, getCodeScope(flatId), code);
-  }
-  await runTransaction(context.database, async transaction => {
-    if ((await getMatchingFlatId(transaction, contractId, flat)) !== flatId) {
-      throw createInvalidCodeProblem();
-    }
-    const status = code ? 'confirmed' : 'pending';
-    await transaction
+const upsertMembership = defineStatement(
+  (
+    executor,
+    {
+      contractId,
+      flatId,
+      status,
+    }: Placeholders<typeof memberships.$inferInsert>,
+  ) =>
+    executor
       .insert(memberships)
       .values({ contractId, flatId, status })
       .onConflictDoUpdate({
         target: memberships.contractId,
         set: { status },
         setWhere: eq(memberships.status, 'pending'),
-      });
+      }),
+);
+
+/** Confirms the membership with a code; without one, it is `pending` if new. */
+export async function registerMembership(
+  context: ServerContext,
+  contractId: string,
+  { flat, code }: Registration,
+): Promise<void> {
+  let confirmedFlatId: string | undefined;
+  if (code) {
+    confirmedFlatId = await getMatchingFlatId(
+      context.database,
+      contractId,
+      flat,
+    );
+    // Outside the transaction, whose rollback would undo a counted attempt.
+    await redeemCode(context, getCodeScope(confirmedFlatId), code);
+  }
+  await runTransaction(context.database, async transaction => {
+    const flatId = await getMatchingFlatId(transaction, contractId, flat);
+    if (code && flatId !== confirmedFlatId) {
+      throw createInvalidCodeProblem();
+    }
+    const status = code ? 'confirmed' : 'pending';
+    await upsertMembership(transaction, { contractId, flatId, status });
     await publishComplexUpdates(transaction, [{ contractId }]);
   });
 }

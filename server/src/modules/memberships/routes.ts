@@ -63,15 +63,16 @@ export function registerMembershipRoutes(
     },
     async ({ principal: { userId }, contractAccess: { contractId } }) => {
       const state = await getComplexState({ userId, contractId });
-      if (!state.complex && !state.connectionRequestedAt) {
-        await runSubmission(context, userId, transaction =>
-          createRequest(transaction, {
-            type: 'building_connection',
-            userId,
-            contractId,
-          }),
-        );
+      if (state.complex || state.connectionRequestedAt) {
+        return state;
       }
+      await runSubmission(context, userId, transaction =>
+        createRequest(transaction, {
+          type: 'building_connection',
+          userId,
+          contractId,
+        }),
+      );
       return getComplexState({ userId, contractId });
     },
   );

@@ -4,6 +4,7 @@ import {
   confirmMembership,
   createMeter,
 } from '../../../../dev/testing/complex';
+import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { assignFlat } from '../contracts/queries';
 
@@ -182,3 +183,19 @@ test.each([
     expect(text.match(/\r\n/g)).toHaveLength(2);
   },
 );
+
+test("a reading and its correction each send an event to the flat's members", async () => {
+  const { resident, submitReading } = await createMeterFixture();
+  const { contractId, accessToken } = await backend.createHouseholdUser(
+    resident,
+    'member',
+  );
+  const { events } = await openEventSocket(backend.apiUrl, accessToken);
+
+  const { id } = await submitReading({ value: 121 });
+  await submitReading({ value: 122, correctedReadingId: id });
+
+  await expect
+    .poll(() => events.filter(({ type }) => type === 'complex.updated'))
+    .toEqual(Array(2).fill({ type: 'complex.updated', contractId }));
+});

@@ -49,7 +49,9 @@ export function prepareMeterQueries(
     .prepare('select_meters');
 
   const zoneName = selectContractTimeZone(config, contractParameter);
-  const monthStart = sql`date_trunc('month', now() at time zone ${zoneName}) - make_interval(months => month_offset)`;
+  const monthStart = sql`(select date_trunc('month', now() at time zone ${zoneName})) - make_interval(months => month_offset)`;
+  // It saves the conversion of older readings to the contract's time zone.
+  const isRecentReading = sql`${meterReadings.takenAt} > (select now() - make_interval(months => ${CONSUMPTION_MONTH_COUNT + 1}))`;
   // Without this, a new resident would see when the previous one was away.
   const isOwnReading = or(
     eq(meterReadings.contractId, contractParameter),
@@ -61,27 +63,41 @@ export function prepareMeterQueries(
         .where(eq(memberships.contractId, contractParameter)),
     ),
   );
-  const monthsQuery = database
+  const monthTotals = database
     .select({
-      month: sql<string>`to_char(${monthStart}, 'YYYY-MM')`,
-      consumption:
-        sql`sum(${meterReadings.value} - ${meterReadings.previousValue})`.mapWith(
-          Number,
+      start:
+        sql`date_trunc('month', ${meterReadings.takenAt} at time zone ${zoneName})`.as(
+          'month_start',
         ),
-      lastValue: sql`max(${meterReadings.value})`.mapWith(Number),
+      consumption:
+        sql`sum(${meterReadings.value} - ${meterReadings.previousValue})`
+          .mapWith(Number)
+          .as('consumption'),
+      lastValue: sql`max(${meterReadings.value})`
+        .mapWith(Number)
+        .as('last_value'),
     })
-    .from(
-      sql`generate_series(0, ${CONSUMPTION_MONTH_COUNT - 1}::int) as month_offset`,
-    )
-    .leftJoin(
-      meterReadings,
+    .from(meterReadings)
+    .where(
       and(
         eq(meterReadings.meterId, sql.placeholder('meterId')),
-        sql`date_trunc('month', ${meterReadings.takenAt} at time zone ${zoneName}) = ${monthStart}`,
+        isRecentReading,
         isOwnReading,
       ),
     )
-    .groupBy(sql`month_offset`)
+    .groupBy(({ start }) => start)
+    .as('month_totals');
+  // With a parameter, the reusable plan would expect 1,000 months.
+  const monthOffsets =
+    sql`generate_series(0, ${CONSUMPTION_MONTH_COUNT - 1}) as month_offset`.inlineParams();
+  const monthsQuery = database
+    .select({
+      month: sql<string>`to_char(${monthStart}, 'YYYY-MM')`,
+      consumption: monthTotals.consumption,
+      lastValue: monthTotals.lastValue,
+    })
+    .from(monthOffsets)
+    .leftJoin(monthTotals, eq(monthTotals.start, monthStart))
     .orderBy(sql`month_offset desc`)
     .prepare('select_meter_months');
 

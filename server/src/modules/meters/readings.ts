@@ -3,21 +3,28 @@ import {
   type MeterReading,
   type ReadingSubmission,
 } from '@domivo/domain';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import { getOnlyRow, type Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import {
   createFieldProblem,
   ProblemError,
   requireFound,
 } from '../../http/problems';
-import { type Member, members, publishToMembers } from '../memberships/members';
+import {
+  type Member,
+  members,
+  selectMemberPublication,
+} from '../memberships/members';
 import { meterReadings, meters } from './tables';
 
 type ReadingRecord = Pick<
   typeof meterReadings.$inferSelect,
   keyof MeterReading
 >;
+
+type ReadingValues = typeof meterReadings.$inferInsert & { flatId: string };
 
 export function serializeReading(reading: ReadingRecord): MeterReading {
   return {
@@ -26,6 +33,70 @@ export function serializeReading(reading: ReadingRecord): MeterReading {
     takenAt: reading.takenAt.toISOString(),
   };
 }
+
+/** With a `flatId`, only an active meter of that flat matches. */
+const lockMeter = defineStatement(
+  (
+    executor,
+    {
+      meterId,
+      flatId,
+    }: Placeholders<{ meterId: string; flatId: string | null }>,
+  ) =>
+    executor
+      .select({ kind: meters.kind, flatId: meters.flatId })
+      .from(meters)
+      .where(
+        and(
+          eq(meters.id, meterId),
+          or(
+            and(eq(meters.flatId, flatId), meters.isActive),
+            sql`${flatId}::uuid is null`,
+          ),
+        ),
+      )
+      .for('update'),
+);
+
+const selectLatestReadings = defineStatement(
+  (executor, { meterId }: Placeholders<{ meterId: string }>) =>
+    executor
+      .select()
+      .from(meterReadings)
+      .where(eq(meterReadings.meterId, meterId))
+      .orderBy(desc(meterReadings.id))
+      .limit(2),
+);
+
+const SAVED_READING_FIELDS = {
+  ...getTableColumns(meterReadings),
+  publication: selectMemberPublication(
+    eq(members.flatId, sql.placeholder('flatId')),
+  ),
+};
+
+const insertReading = defineStatement(
+  (
+    executor,
+    { meterId, contractId, value, previousValue }: Placeholders<ReadingValues>,
+  ) =>
+    executor
+      .insert(meterReadings)
+      .values({ meterId, contractId, value, previousValue })
+      .returning(SAVED_READING_FIELDS),
+);
+
+const correctReading = defineStatement(
+  (
+    executor,
+    { id, contractId, value }: Placeholders<ReadingValues & { id: number }>,
+  ) =>
+    executor
+      .update(meterReadings)
+      .set({ value, contractId, correctedAt: NOW })
+      .where(eq(meterReadings.id, id))
+      .returning(SAVED_READING_FIELDS),
+);
 
 /**
  * Adds a reading or corrects the latest one, with the meter locked. `member` is
@@ -38,21 +109,12 @@ export async function saveReading(
   { value, isJumpConfirmed, correctedReadingId }: ReadingSubmission,
 ): Promise<MeterReading> {
   const contractId = member?.contractId ?? null;
-  const isPermitted = member
-    ? and(eq(meters.flatId, member.flatId), meters.isActive)
-    : undefined;
-  const [meter] = await transaction
-    .select()
-    .from(meters)
-    .where(and(eq(meters.id, meterId), isPermitted))
-    .for('update');
+  const [meter] = await lockMeter(transaction, {
+    meterId,
+    flatId: member?.flatId ?? null,
+  });
   const { kind, flatId } = requireFound(meter, 'meter', meterId);
-  const latestReadings = await transaction
-    .select()
-    .from(meterReadings)
-    .where(eq(meterReadings.meterId, meterId))
-    .orderBy(desc(meterReadings.id))
-    .limit(2);
+  const latestReadings = await selectLatestReadings(transaction, { meterId });
 
   const correctedReading =
     correctedReadingId === undefined ? undefined : latestReadings.shift();
@@ -84,21 +146,12 @@ export async function saveReading(
     }
   }
 
+  const values = { meterId, flatId, contractId, value };
   const savedReadings = correctedReading
-    ? await transaction
-        .update(meterReadings)
-        .set({ value, contractId, correctedAt: NOW })
-        .where(eq(meterReadings.id, correctedReading.id))
-        .returning()
-    : await transaction
-        .insert(meterReadings)
-        .values({
-          meterId,
-          contractId,
-          value,
-          previousValue: previousReading?.value,
-        })
-        .returning();
-  await publishToMembers(transaction, eq(members.flatId, flatId));
+    ? await correctReading(transaction, { ...values, id: correctedReading.id })
+    : await insertReading(transaction, {
+        ...values,
+        previousValue: previousReading?.value,
+      });
   return serializeReading(getOnlyRow(savedReadings));
 }

@@ -43,6 +43,16 @@ export function prepareNoticeQueries(database: Database): NoticeQueries {
     .where(eq(members.contractId, sql.placeholder('contractId')))
     .orderBy(desc(noticePage.publishedAt), desc(noticePage.id))
     .prepare('select_notice_page');
+  const noticeQuery = database
+    .select()
+    .from(notices)
+    .where(
+      and(
+        eq(notices.id, sql.placeholder('id')),
+        eq(notices.complexId, sql.placeholder('complexId')),
+      ),
+    )
+    .prepare('select_notice');
 
   return {
     async listNotices(contractId, page) {
@@ -57,15 +67,10 @@ export function prepareNoticeQueries(database: Database): NoticeQueries {
 
     async getNotice(contractId, noticeId) {
       const { complexId } = await getMember(database, contractId);
-      const [notice] = await database
-        .select()
-        .from(notices)
-        .where(
-          and(
-            eq(notices.id, Number(noticeId)),
-            eq(notices.complexId, complexId),
-          ),
-        );
+      const [notice] = await noticeQuery.execute({
+        id: Number(noticeId),
+        complexId,
+      });
       return serializeNotice(requireFound(notice, 'notice', noticeId));
     },
   };

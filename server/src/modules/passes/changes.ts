@@ -1,72 +1,86 @@
 import type { Pass } from '@domivo/domain';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import { NOW } from '../../database/columns';
 import {
   type Database,
   type Executor,
   getOnlyRow,
-  runTransaction,
   type Transaction,
 } from '../../database/connection';
+import {
+  defineStatement,
+  type Placeholders,
+  type Statement,
+} from '../../database/statements';
 import { requireFound } from '../../http/problems';
 import { selectBuildingComplexId } from '../addresses/queries';
 import type { AccountChanges } from '../billing/hooks';
 import type { FlatAssignments } from '../contracts/flatHooks';
 import {
+  type ContractUser,
   type DeletedLink,
   matchPermittedUser,
-  publishContractEvent,
 } from '../contracts/links';
 import { contracts } from '../contracts/tables';
+import { selectContractPublication } from './publication';
 import { IS_ACTIVE, PASS_FIELDS } from './queries';
 import { passes } from './tables';
 
-export function publishPassUpdate(
-  executor: Executor,
-  contractId: string,
-): Promise<void> {
-  return publishContractEvent(executor, 'passes', {
-    type: 'pass.updated',
-    contractId,
-  });
+interface PassSelector {
+  userId: string;
+  passId: string;
 }
 
-/** `condition` can refer to the pass's row of `contracts`. */
-async function revokeActivePasses(
-  transaction: Transaction,
-  condition: SQL | undefined,
-): Promise<void> {
-  const revokedPasses = await transaction
-    .update(passes)
-    .set({ revokedAt: NOW })
-    .from(contracts)
-    .where(and(eq(contracts.id, passes.contractId), IS_ACTIVE, condition))
-    .returning({ contractId: passes.contractId });
-  for (const contractId of new Set(
-    revokedPasses.map(pass => pass.contractId),
-  )) {
-    await publishPassUpdate(transaction, contractId);
-  }
+/** Sends `pass.updated` for each row that a statement returns. */
+export const PASS_PUBLICATION = selectContractPublication(
+  passes.contractId,
+  'passes',
+  'pass.updated',
+);
+
+/** The statement revokes the matching passes that are active. */
+function defineRevocation<Values extends object>(
+  matchPasses: (values: Placeholders<Values>) => SQL | undefined,
+): Statement<Values, Pass[]> {
+  return defineStatement((executor, values: Placeholders<Values>) =>
+    executor
+      .update(passes)
+      .set({ revokedAt: NOW })
+      .where(and(IS_ACTIVE, matchPasses(values)))
+      .returning({ ...PASS_FIELDS, publication: PASS_PUBLICATION }),
+  );
 }
+
+function matchRequestedPass({
+  userId,
+  passId,
+}: Placeholders<PassSelector>): SQL | undefined {
+  return and(
+    eq(passes.id, passId),
+    matchPermittedUser(userId, passes.contractId, 'passes'),
+  );
+}
+
+const revokeRequestedPass = defineRevocation(matchRequestedPass);
+
+const selectRequestedPass = defineStatement(
+  (executor, values: Placeholders<PassSelector>) =>
+    executor.select(PASS_FIELDS).from(passes).where(matchRequestedPass(values)),
+);
 
 /** A pass that has already ended is returned unchanged. */
-export function revokePass(
+export async function revokePass(
   database: Database,
   userId: string,
   passId: string,
 ): Promise<Pass> {
-  const isRequestedPass = and(
-    eq(passes.id, passId),
-    matchPermittedUser(userId, passes.contractId, 'passes'),
-  );
-  return runTransaction(database, async transaction => {
-    await revokeActivePasses(transaction, isRequestedPass);
-    const [pass] = await transaction
-      .select(PASS_FIELDS)
-      .from(passes)
-      .where(isRequestedPass);
-    return requireFound(pass, 'pass', passId);
-  });
+  const [revokedPass] = await revokeRequestedPass(database, { userId, passId });
+  if (revokedPass) {
+    return revokedPass;
+  }
+  const [pass] = await selectRequestedPass(database, { userId, passId });
+  return requireFound(pass, 'pass', passId);
 }
 
 /** Billing can reopen a closed account for the next resident. */
@@ -79,45 +93,60 @@ export async function deletePassesOfClosedContracts(
     .where(inArray(passes.contractId, contractIds));
 }
 
+const revokeUserPasses = defineRevocation<ContractUser>(
+  ({ userId, contractId }) =>
+    and(eq(passes.userId, userId), eq(passes.contractId, contractId)),
+);
+
 /** Otherwise a former member's own pass would still open the barrier. */
 export async function revokePassesOfFormerMembers(
   transaction: Transaction,
   links: DeletedLink[],
 ): Promise<void> {
-  for (const { userId, contractId, role } of links) {
-    if (role !== 'owner') {
-      await revokeActivePasses(
-        transaction,
-        and(eq(passes.userId, userId), eq(passes.contractId, contractId)),
-      );
+  for (const link of links) {
+    if (link.role !== 'owner') {
+      await revokeUserPasses(transaction, link);
     }
   }
 }
 
-export function revokePassesOfFormerComplex(
+const CURRENT_COMPLEX_ID = selectBuildingComplexId(
+  sql`(select ${contracts.buildingId} from ${contracts} where ${contracts.id} = ${passes.contractId})`,
+);
+
+const revokeMovedPasses = defineRevocation<{ contractIds: string[] }>(
+  ({ contractIds }) =>
+    and(
+      matchAnyId(passes.contractId, contractIds),
+      sql`${passes.complexId} is distinct from ${CURRENT_COMPLEX_ID}`,
+    ),
+);
+
+export async function revokePassesOfFormerComplex(
   transaction: Transaction,
   { contractIds }: FlatAssignments,
 ): Promise<void> {
-  return revokeActivePasses(
-    transaction,
-    and(
-      inArray(contracts.id, contractIds),
-      sql`${passes.complexId} is distinct from ${selectBuildingComplexId(contracts.buildingId)}`,
-    ),
-  );
+  await revokeMovedPasses(transaction, { contractIds });
 }
+
+const updateLastEntry = defineStatement(
+  (executor, { passId }: Placeholders<{ passId: string }>) =>
+    executor
+      .update(passes)
+      .set({ lastEntryAt: NOW })
+      .where(eq(passes.id, passId))
+      .returning({
+        contractId: passes.contractId,
+        publication: PASS_PUBLICATION,
+      }),
+);
 
 export async function recordEntry(
   executor: Executor,
   passId: string,
 ): Promise<{ passId: string; contractId: string }> {
-  const entry = getOnlyRow(
-    await executor
-      .update(passes)
-      .set({ lastEntryAt: NOW })
-      .where(eq(passes.id, passId))
-      .returning({ passId: passes.id, contractId: passes.contractId }),
+  const { contractId } = getOnlyRow(
+    await updateLastEntry(executor, { passId }),
   );
-  await publishPassUpdate(executor, entry.contractId);
-  return entry;
+  return { passId, contractId };
 }

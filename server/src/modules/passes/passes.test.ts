@@ -6,9 +6,11 @@ import {
   getInstantAfterHours,
   PERMANENT_PASS,
 } from '../../../../dev/testing/doors';
+import { openEventSocket } from '../../../../dev/testing/eventSocket';
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { runTransaction } from '../../database/connection';
 import { flatAssignedHook } from '../contracts/flatHooks';
+import { publishContractEvent } from '../contracts/links';
 import { assignFlat } from '../contracts/queries';
 
 const backend = await startTestBackend();
@@ -178,4 +180,32 @@ test('only leaving the complex revokes the passes of a moved contract', async ()
   expect((await subscriber.api.post('/passes', PERMANENT_PASS)).body.code).toBe(
     'passes_unavailable',
   );
+});
+
+test('creating and revoking a pass send an event to the users who can see it', async () => {
+  const owner = await backend.createSubscriber();
+  const { contractId } = owner;
+  const [memberEvents, guestEvents] = await Promise.all(
+    ['member', 'access_only'].map(async role => {
+      const { accessToken } = await backend.createHouseholdUser(owner, role);
+      return (await openEventSocket(backend.apiUrl, accessToken)).events;
+    }),
+  );
+
+  const { id } = await createTestPass(owner);
+  await owner.api.post(`/passes/${id}/revoke`);
+  await owner.api.post(`/passes/${id}/revoke`);
+
+  // Events arrive in order, so this one follows every `pass.updated`.
+  const lastEvent = { type: 'contract.updated', contractId };
+  await publishContractEvent(database, 'doors', lastEvent);
+  await expect
+    .poll(() => [memberEvents.at(-1), guestEvents.at(-1)])
+    .toEqual([lastEvent, lastEvent]);
+  const expectedEvent = { type: 'pass.updated', contractId };
+  expect(memberEvents.filter(({ type }) => type === 'pass.updated')).toEqual([
+    expectedEvent,
+    expectedEvent,
+  ]);
+  expect(guestEvents).not.toContainEqual(expectedEvent);
 });

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 import { type PlateEventOutcome, plateEventResultSchema } from '@domivo/domain';
 import multipart from '@fastify/multipart';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { NOW, selectUtcOffsetMinutes } from '../../database/columns';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { type HttpApp, MAX_BODY_BYTES } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import { parsePlateEvent } from '../../integrations/plateCameras/messages';
@@ -39,11 +40,11 @@ export function hashCameraToken(token: string): string {
   return hash('sha256', token);
 }
 
-async function authenticateCamera(
-  { database, config }: ServerContext,
-  token: string,
-): Promise<AuthenticatedCamera> {
-  const [camera] = await database
+function prepareCameraAuthentication({
+  database,
+  config,
+}: ServerContext): (token: string) => Promise<AuthenticatedCamera> {
+  const cameraQuery = database
     .select({
       id: plateCameras.id,
       barrier: barriers,
@@ -52,17 +53,35 @@ async function authenticateCamera(
     .from(plateCameras)
     .innerJoin(barriers, eq(barriers.id, plateCameras.barrierId))
     .leftJoin(buildings, eq(buildings.complexId, barriers.complexId))
-    .where(eq(plateCameras.tokenHash, hashCameraToken(token)))
+    .where(eq(plateCameras.tokenHash, sql.placeholder('tokenHash')))
     .orderBy(buildings.timeZone)
-    .limit(1);
-  if (!camera) {
-    throw new ProblemError(
-      'unauthorized',
-      'the token in the path belongs to no plate camera',
-    );
-  }
-  return camera;
+    .limit(1)
+    .prepare('select_plate_camera');
+
+  return async token => {
+    const [camera] = await cameraQuery.execute({
+      tokenHash: hashCameraToken(token),
+    });
+    if (!camera) {
+      throw new ProblemError(
+        'unauthorized',
+        'the token in the path belongs to no plate camera',
+      );
+    }
+    return camera;
+  };
 }
+
+const storeOutcome = defineStatement(
+  (
+    executor,
+    values: Placeholders<{ id: string; outcome: PlateEventOutcome }>,
+  ) =>
+    executor
+      .update(plateCameras)
+      .set({ lastEventAt: NOW, lastOutcome: values.outcome })
+      .where(eq(plateCameras.id, values.id)),
+);
 
 /** Returns the XML part of Hikvision's multipart event. */
 async function readXmlPart(request: FastifyRequest): Promise<string> {
@@ -93,6 +112,7 @@ export async function registerPlateEventRoutes(
 ): Promise<void> {
   const { database } = context;
   const commands = prepareDoorCommands(context);
+  const authenticateCamera = prepareCameraAuthentication(context);
 
   async function handleEvent(
     request: FastifyRequest,
@@ -117,10 +137,7 @@ export async function registerPlateEventRoutes(
       barrier,
       event,
     );
-    await database
-      .update(plateCameras)
-      .set({ lastEventAt: NOW, lastOutcome: outcome })
-      .where(eq(plateCameras.id, id));
+    await storeOutcome(database, { id, outcome });
     return outcome;
   }
 
@@ -135,10 +152,7 @@ export async function registerPlateEventRoutes(
   app.decorateRequest('plateCamera');
   // The token is checked before a large body is read.
   app.addHook<{ Params: { token: string } }>('onRequest', async request => {
-    request.plateCamera = await authenticateCamera(
-      context,
-      request.params.token,
-    );
+    request.plateCamera = await authenticateCamera(request.params.token);
   });
 
   // A Dahua camera appends /NotificationInfo/TollgateInfo or …/KeepAlive.

@@ -1,6 +1,7 @@
 import type { PlateEventOutcome } from '@domivo/domain';
 import { and, eq, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { PlateEvent } from '../../integrations/plateCameras/messages';
 import type { DoorCommands } from '../doors/commands';
 import type { barriers } from '../doors/tables';
@@ -10,34 +11,55 @@ import { passes, plateCaptures } from './tables';
 
 /** After an outage, a camera uploads the events of cars that have long left. */
 const MAX_EVENT_AGE_MS = 30_000;
-const REPEAT_INTERVAL_MS = 10_000;
+const REPEAT_INTERVAL_SECONDS = 10;
 
 /** Neither a camera nor a person reliably tells the letter O from zero. */
 export function selectComparablePlate(plate: SQLWrapper | string): SQL {
   return sql`translate(${plate}, 'O', '0')`;
 }
 
-/** Returns false for a repeat. Of concurrent equal events, one gets true. */
-async function claimCapture(
-  database: Database,
-  passId: string,
-  barrierId: string,
-  capturedAtMs: number,
-): Promise<boolean> {
-  const capturedAt = new Date(capturedAtMs);
-  const { rowCount } = await database
-    .insert(plateCaptures)
-    .values({ passId, barrierId, capturedAt })
-    .onConflictDoUpdate({
-      target: [plateCaptures.passId, plateCaptures.barrierId],
-      set: { capturedAt },
-      setWhere: lt(
-        plateCaptures.capturedAt,
-        new Date(capturedAtMs - REPEAT_INTERVAL_MS),
-      ),
-    });
-  return rowCount === 1;
-}
+const selectValidPass = defineStatement(
+  (executor, values: Placeholders<Record<'complexId' | 'plate', string>>) =>
+    executor
+      .select({ passId: passes.id, contractId: passes.contractId })
+      .from(passes)
+      .where(
+        and(
+          eq(passes.complexId, values.complexId),
+          IS_ACTIVE,
+          eq(PASS_VALIDITY, 'valid'),
+          eq(
+            selectComparablePlate(passes.plate),
+            selectComparablePlate(values.plate),
+          ),
+        ),
+      )
+      .orderBy(passes.sequenceNumber)
+      .limit(1),
+);
+
+/** Changes no row for a repeat. Of concurrent equal events, one changes a row. */
+const claimCapture = defineStatement(
+  (
+    executor,
+    {
+      passId,
+      barrierId,
+      capturedAt,
+    }: Placeholders<typeof plateCaptures.$inferInsert>,
+  ) =>
+    executor
+      .insert(plateCaptures)
+      .values({ passId, barrierId, capturedAt })
+      .onConflictDoUpdate({
+        target: [plateCaptures.passId, plateCaptures.barrierId],
+        set: { capturedAt },
+        setWhere: lt(
+          plateCaptures.capturedAt,
+          sql`excluded.captured_at - make_interval(secs => ${REPEAT_INTERVAL_SECONDS})`,
+        ),
+      }),
+);
 
 export async function openBarrierForPlate(
   database: Database,
@@ -52,23 +74,19 @@ export async function openBarrierForPlate(
   ) {
     return 'stale';
   }
-  const [pass] = await database
-    .select({ passId: passes.id, contractId: passes.contractId })
-    .from(passes)
-    .where(
-      and(
-        eq(passes.complexId, barrier.complexId),
-        IS_ACTIVE,
-        eq(PASS_VALIDITY, 'valid'),
-        eq(selectComparablePlate(passes.plate), selectComparablePlate(plate)),
-      ),
-    )
-    .orderBy(passes.sequenceNumber)
-    .limit(1);
+  const [pass] = await selectValidPass(database, {
+    complexId: barrier.complexId,
+    plate,
+  });
   if (!pass) {
     return 'no_pass';
   }
-  if (!(await claimCapture(database, pass.passId, barrier.id, capturedAtMs))) {
+  const { rowCount } = await claimCapture(database, {
+    passId: pass.passId,
+    barrierId: barrier.id,
+    capturedAt: new Date(capturedAtMs),
+  });
+  if (!rowCount) {
     return 'repeated';
   }
   const result = await commands.sendCommand(
