@@ -18,6 +18,13 @@ export const CONNECTION_OPTIONS: pg.ClientConfig = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+const PLANNER_SETTINGS = [
+  // Compiling a page-sized statement takes longer than running it.
+  'jit=off',
+  // At the default, a join with one JSON record scans tables of 20,000 rows.
+  'random_page_cost=1.1',
+];
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(
@@ -32,8 +39,7 @@ export function createPool(
     max: poolSize,
     // A connection holds the plans of the prepared statements, so it stays open.
     idleTimeoutMillis: 0,
-    // Compiling a page-sized statement takes longer than running it.
-    options: '-c jit=off',
+    options: PLANNER_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // Without both listeners, a lost connection is an uncaught exception.
   const logError = (error: Error): void =>
