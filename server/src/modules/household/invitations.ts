@@ -109,7 +109,8 @@ const selectPreconditions = defineStatement(
 /** The statement replaces the contract's earlier invitation to the phone. */
 function defineInvitationUpsert(config: Config): InvitationUpsert {
   return defineStatement((executor, values) => {
-    const endsAt = sql`(${values.endDate}::date + 1)::timestamp at time zone ${selectContractTimeZone(config, values.contractId)}`;
+    // The subquery hides a null endDate, so PostgreSQL reuses one plan.
+    const endsAt = sql`(select ${values.endDate}::date + 1)::timestamp at time zone ${selectContractTimeZone(config, values.contractId)}`;
     const row = {
       id: sql`default`,
       contractId: values.contractId,

@@ -119,7 +119,9 @@ const publishToContracts = definePublication<{ contractIds: string[] }>(
 );
 
 const publishToComplexMembers = definePublication<{ complexId: string }>(
-  ({ complexId }) => matchMemberLinks(eq(members.complexId, complexId)),
+  // The subquery hides the complex's size, so PostgreSQL reuses one plan.
+  ({ complexId }) =>
+    matchMemberLinks(eq(members.complexId, sql`(select ${complexId}::uuid)`)),
 );
 
 /** Does what publishToMembers does, in a select list or a RETURNING list. */

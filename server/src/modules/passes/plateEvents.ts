@@ -25,7 +25,8 @@ const selectValidPass = defineStatement(
       .from(passes)
       .where(
         and(
-          eq(passes.complexId, values.complexId),
+          // The subquery hides the complex's size, so PostgreSQL reuses one plan.
+          eq(passes.complexId, sql`(select ${values.complexId}::uuid)`),
           IS_ACTIVE,
           eq(PASS_VALIDITY, 'valid'),
           eq(
