@@ -13,9 +13,14 @@ import { buildings, complexes } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByText, filterByValue } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  COMPLEX_TEXT,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffResource } from '../staff/resources';
 import { publishResidentUpdates } from './residents';
-import { resolveTimeZone } from './timeZones';
+import { createTimeZoneResolver } from './timeZones';
 
 export function registerComplexRoutes(
   app: HttpApp,
@@ -49,10 +54,11 @@ export function registerBuildingRoutes(
     complexId: buildings.complexId,
     orderBy: [complexes.name, buildings.address],
     filters: {
-      q: filterByText(complexes.name, buildings.address),
+      q: filterByIndexedText(COMPLEX_TEXT, BUILDING_TEXT),
       complexId: filterByValue(buildings.complexId, idSchema),
     },
   });
+  const resolveTimeZone = createTimeZoneResolver();
   registerStaffCrud(resource, {
     creationSchema: buildingCreationSchema,
     updateSchema: buildingUpdateSchema,

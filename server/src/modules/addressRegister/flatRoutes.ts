@@ -8,8 +8,12 @@ import {
   idSchema,
   parseFlatNumber,
 } from '@domivo/domain';
-import { eq, like, type SQL } from 'drizzle-orm';
+import { eq, like, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import {
@@ -21,18 +25,25 @@ import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
 import {
   defineFilter,
-  filterByText,
   filterByValue,
   searchTextSchema,
 } from '../staff/filters';
-import type { RecordJoin } from '../staff/records';
+import {
+  BUILDING_TEXT,
+  COMPLEX_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
+import type { RecordJoin } from '../staff/ResourceDefinition';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { publishResidentUpdates } from './residents';
 
-const ENTRANCE_PARENT_JOINS: RecordJoin[] = [
-  [buildings, eq(buildings.id, entrances.buildingId)],
-  [complexes, eq(complexes.id, buildings.complexId)],
-];
+function listBuildingJoins(buildingId: PgColumn): RecordJoin[] {
+  return [
+    [buildings, eq(buildings.id, buildingId)],
+    [complexes, eq(complexes.id, buildings.complexId)],
+  ];
+}
 
 const ENTRANCE_PARENT_FIELDS = {
   complexId: buildings.complexId,
@@ -45,13 +56,48 @@ function listSortKeys(label: PgColumn): (SQL | PgColumn)[] {
   return [complexes.name, buildings.address, selectLeadingNumber(label), label];
 }
 
-/** A flat number alone matches the start of numbers, and no building's address. */
-function matchFlatSearch(text: string): SQL | undefined {
+const addressFilter = filterByIndexedText(
+  COMPLEX_TEXT,
+  BUILDING_TEXT,
+  defineTextSource(flats.id, flats.number),
+);
+
+function parseNumberPrefix(text: string): string | undefined {
   const number = parseFlatNumber(text);
   return number.ok && /^[\d/.-]+\p{L}?$/u.test(number.value)
-    ? like(flats.number, `${number.value}%`)
-    : filterByText(complexes.name, buildings.address, flats.number).match(text);
+    ? number.value
+    : undefined;
 }
+
+/** A flat number alone matches the start of numbers, and no building's address. */
+const flatSearchFilter = defineFilter(
+  searchTextSchema,
+  text => {
+    const prefix = parseNumberPrefix(text);
+    return prefix
+      ? like(flats.number, `${prefix}%`)
+      : addressFilter.match(text);
+  },
+  async (search, text) =>
+    parseNumberPrefix(text)
+      ? undefined
+      : addressFilter.findCandidates(search, text),
+);
+
+const insertFlatRange = defineSqlStatement(
+  (
+    values: Placeholders<{
+      buildingId: string;
+      entranceId: string;
+      firstNumber: number;
+      lastNumber: number;
+    }>,
+  ) => sql`
+    insert into ${flats} (building_id, entrance_id, number)
+    select ${values.buildingId}, ${values.entranceId},
+      generate_series(${values.firstNumber}::bigint, ${values.lastNumber}::bigint)
+    on conflict do nothing`,
+);
 
 export function registerEntranceRoutes(
   app: HttpApp,
@@ -62,11 +108,15 @@ export function registerEntranceRoutes(
     table: entrances,
     itemSchema: entranceRecordSchema,
     fields: ENTRANCE_PARENT_FIELDS,
-    joins: ENTRANCE_PARENT_JOINS,
+    joins: listBuildingJoins(entrances.buildingId),
     complexId: buildings.complexId,
     orderBy: listSortKeys(entrances.name),
     filters: {
-      q: filterByText(complexes.name, buildings.address, entrances.name),
+      q: filterByIndexedText(
+        COMPLEX_TEXT,
+        BUILDING_TEXT,
+        defineTextSource(entrances.id, entrances.name),
+      ),
       buildingId: filterByValue(entrances.buildingId, idSchema),
     },
   });
@@ -80,16 +130,12 @@ export function registerEntranceRoutes(
     summary: 'Add the flats of a range of numbers that the building lacks',
     body: flatRangeSchema,
     auditedFields: ['firstNumber', 'lastNumber'],
-    async apply(transaction, { record, body: { firstNumber, lastNumber } }) {
-      const rows = Array.from(
-        { length: lastNumber - firstNumber + 1 },
-        (_, index) => ({
-          buildingId: record.buildingId,
-          entranceId: record.id,
-          number: String(firstNumber + index),
-        }),
-      );
-      await transaction.insert(flats).values(rows).onConflictDoNothing();
+    async apply(transaction, { record: { id, buildingId }, body }) {
+      await insertFlatRange(transaction, {
+        ...body,
+        buildingId,
+        entranceId: id,
+      });
     },
   });
 }
@@ -102,12 +148,12 @@ export function registerFlatRoutes(app: HttpApp, context: ServerContext): void {
     fields: { ...ENTRANCE_PARENT_FIELDS, entranceName: entrances.name },
     joins: [
       [entrances, eq(entrances.id, flats.entranceId)],
-      ...ENTRANCE_PARENT_JOINS,
+      ...listBuildingJoins(flats.buildingId),
     ],
     complexId: buildings.complexId,
     orderBy: listSortKeys(flats.number),
     filters: {
-      q: defineFilter(searchTextSchema, matchFlatSearch),
+      q: flatSearchFilter,
       buildingId: filterByValue(flats.buildingId, idSchema),
     },
   });

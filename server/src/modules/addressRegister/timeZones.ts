@@ -3,6 +3,8 @@ import { configSchema } from '../../config';
 import type { Executor } from '../../database/connection';
 import { createFieldProblem } from '../../http/problems';
 
+type TimeZoneLookup = (name: string) => string | undefined;
+
 /**
  * The returned function gives the spelling of a zone that both PostgreSQL and
  * Intl know. PostgreSQL reads a bare name such as CET as a fixed offset, while
@@ -10,7 +12,7 @@ import { createFieldProblem } from '../../http/problems';
  */
 export async function loadTimeZones(
   executor: Executor,
-): Promise<(name: string) => string | undefined> {
+): Promise<TimeZoneLookup> {
   const { rows } = await executor.execute<{ name: string }>(sql`
     select name from pg_timezone_names where name like '%/%' or name = 'UTC'`);
   const spellings = new Map(rows.map(({ name }) => [name.toLowerCase(), name]));
@@ -26,15 +28,22 @@ export async function loadTimeZones(
   };
 }
 
-export async function resolveTimeZone(
+/** PostgreSQL reads every zone's file to list them, so only an unknown name reloads the list. */
+export function createTimeZoneResolver(): (
   executor: Executor,
   name: string,
-): Promise<string> {
-  const timeZone = (await loadTimeZones(executor))(name);
-  if (!timeZone) {
-    throw createFieldProblem([
-      { field: 'timeZone', code: 'time_zone_unknown' },
-    ]);
-  }
-  return timeZone;
+) => Promise<string> {
+  let findTimeZone: TimeZoneLookup | undefined;
+  return async (executor, name) => {
+    if (!findTimeZone?.(name)) {
+      findTimeZone = await loadTimeZones(executor);
+    }
+    const timeZone = findTimeZone(name);
+    if (!timeZone) {
+      throw createFieldProblem([
+        { field: 'timeZone', code: 'time_zone_unknown' },
+      ]);
+    }
+    return timeZone;
+  };
 }

@@ -1,6 +1,7 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
 import type { Executor } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { createFieldProblem } from '../../http/problems';
 import { buildings, entrances } from './tables';
 
@@ -15,18 +16,22 @@ export function selectBuildingComplexId(buildingId: SQLWrapper): SQL<string> {
 
 /** A sort key of a flat's or an entrance's `label` that puts 9 before 10. */
 export function selectLeadingNumber(label: SQLWrapper): SQL {
-  return sql`coalesce(substring(${label} from '^[0-9]+')::numeric, 0)`;
+  // A regular expression would take most of the time of a list's sort.
+  const digitCount = sql`length(${label}) - length(ltrim(${label}, '0123456789'))`;
+  return sql`('0' || left(${label}, ${digitCount}))::numeric`;
 }
+
+const selectEntrance = defineStatement(
+  (executor, { entranceId }: Placeholders<{ entranceId: string }>) =>
+    executor.select().from(entrances).where(eq(entrances.id, entranceId)),
+);
 
 /** Throws a field problem of `entranceId` unless the entrance exists. */
 export async function getEntranceBuildingId(
   executor: Executor,
   entranceId: string,
 ): Promise<string> {
-  const [entrance] = await executor
-    .select()
-    .from(entrances)
-    .where(eq(entrances.id, entranceId));
+  const [entrance] = await selectEntrance(executor, { entranceId });
   if (!entrance) {
     throw createFieldProblem([{ field: 'entranceId', code: 'invalid_value' }]);
   }

@@ -2,20 +2,26 @@ import { PASS_LIMIT_SCOPES } from '@domivo/domain';
 import {
   boolean,
   foreignKey,
+  index,
   pgEnum,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineSubstringIndex } from './substringIndex';
 
 export const passLimitScopeEnum = pgEnum('pass_limit_scope', PASS_LIMIT_SCOPES);
 
-export const complexes = pgTable('complexes', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull().unique(),
-  passLimitScope: passLimitScopeEnum().notNull().default('contract'),
-});
+export const complexes = pgTable(
+  'complexes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull().unique(),
+    passLimitScope: passLimitScopeEnum().notNull().default('contract'),
+  },
+  table => [defineSubstringIndex('complexes_text_index', table.name)],
+);
 
 export const buildings = pgTable(
   'buildings',
@@ -30,7 +36,11 @@ export const buildings = pgTable(
     /** Whether the management company works with residents through the app. */
     isConnected: boolean().notNull().default(false),
   },
-  table => [unique('buildings_address_key').on(table.complexId, table.address)],
+  table => [
+    index('buildings_address_index').on(table.address),
+    defineSubstringIndex('buildings_text_index', table.address),
+    unique('buildings_address_key').on(table.complexId, table.address),
+  ],
 );
 
 export const entrances = pgTable(
@@ -43,6 +53,7 @@ export const entrances = pgTable(
     name: text().notNull(),
   },
   table => [
+    defineSubstringIndex('entrances_text_index', table.name),
     unique('entrances_name_key').on(table.buildingId, table.name),
     unique('entrances_building_key').on(table.id, table.buildingId),
   ],
@@ -57,6 +68,8 @@ export const flats = pgTable(
     number: text().notNull(),
   },
   table => [
+    index('flats_number_index').on(table.number),
+    defineSubstringIndex('flats_text_index', table.number),
     unique('flats_number_key').on(table.buildingId, table.number),
     unique('flats_address_key').on(
       table.id,

@@ -7,7 +7,11 @@ import { SIP_REALM } from '../../integrations/calls/callConfig';
 import type { ServerContext } from '../../ServerContext';
 import { buildings } from '../addresses/tables';
 import { intercoms } from '../doors/tables';
-import { filterByText } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { sipAccounts } from './tables';
 
@@ -34,7 +38,11 @@ export function registerSipAccountRoutes(
     ],
     orderBy: [buildings.address, intercoms.name],
     filters: {
-      q: filterByText(intercoms.name, buildings.address, sipAccounts.username),
+      q: filterByIndexedText(
+        defineTextSource(intercoms.id, intercoms.name),
+        BUILDING_TEXT,
+        defineTextSource(sipAccounts.intercomId, sipAccounts.username),
+      ),
     },
   });
 

@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { contractLinks, defineContractColumn } from '../contracts/tables';
 import { intercoms } from '../doors/tables';
 import { users } from '../users/tables';
@@ -88,14 +89,18 @@ export const callForwardings = pgTable(
 );
 
 /** Kamailio reads this table to authenticate panels. */
-export const sipAccounts = pgTable('sip_accounts', {
-  intercomId: uuid()
-    .primaryKey()
-    .references(() => intercoms.id, { onDelete: 'cascade' }),
-  username: text().notNull().unique('sip_accounts_username_key'),
-  /** The digest authentication hash: MD5 of "username:realm:password". */
-  ha1: text('ha1').notNull(),
-  issuedAt: defineInstantColumn().notNull(),
-});
+export const sipAccounts = pgTable(
+  'sip_accounts',
+  {
+    intercomId: uuid()
+      .primaryKey()
+      .references(() => intercoms.id, { onDelete: 'cascade' }),
+    username: text().notNull().unique('sip_accounts_username_key'),
+    /** The digest authentication hash: MD5 of "username:realm:password". */
+    ha1: text('ha1').notNull(),
+    issuedAt: defineInstantColumn().notNull(),
+  },
+  table => [defineSubstringIndex('sip_accounts_text_index', table.username)],
+);
 
 export type CallRecord = typeof calls.$inferSelect;

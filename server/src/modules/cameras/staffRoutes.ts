@@ -7,7 +7,8 @@ import {
   idSchema,
   parseCameraSerial,
 } from '@domivo/domain';
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import type { HttpApp } from '../../http/app';
 import { createFieldProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -17,10 +18,14 @@ import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
 import {
   defineFilter,
-  filterByText,
   filterByValue,
   searchTextSchema,
 } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import {
   assignDevice,
@@ -36,21 +41,54 @@ const ASSIGNMENT = sql`case
   when ${cameras.buildingId} is not null then 'building'
   else 'none' end`;
 
-const textFilter = filterByText(
-  cameraDevices.serial,
-  cameraDevices.model,
-  contracts.number,
-  buildings.address,
+const ASSIGNMENT_CONDITIONS = {
+  contract: isNotNull(cameras.contractId),
+  building: isNotNull(cameras.buildingId),
+  // Unlike the join, the subquery reads only the index.
+  none: sql`not exists (select from ${cameras} where serial = ${cameraDevices.serial})`,
+};
+
+const textFilter = filterByIndexedText(
+  defineTextSource(cameraDevices.id, cameraDevices.serial, cameraDevices.model),
+  defineTextSource(contracts.id, contracts.number),
+  BUILDING_TEXT,
 );
 
-/** Also finds a serial that is typed as on the label, with dashes or "S/N". */
-const searchFilter = defineFilter(searchTextSchema, text => {
+function listSerialMatches(text: string): SQL[] {
   const serial = parseCameraSerial(text);
-  return or(
-    textFilter.match(text),
-    serial.ok ? eq(cameraDevices.serial, serial.value) : undefined,
-  );
-});
+  return serial.ok ? [eq(cameraDevices.serial, serial.value)] : [];
+}
+
+/** Also finds a serial that is typed as on the label, with dashes or "S/N". */
+const searchFilter = defineFilter(
+  searchTextSchema,
+  text => or(textFilter.match(text), ...listSerialMatches(text)),
+  async (search, text) =>
+    (await textFilter.findCandidates(search, text))?.concat(
+      listSerialMatches(text),
+    ),
+);
+
+const selectAssignments = defineStatement(
+  (executor, { deviceId }: Placeholders<{ deviceId: string }>) =>
+    executor.select().from(cameras).where(eq(cameras.deviceId, deviceId)),
+);
+
+const renameCommonCamera = defineStatement(
+  (
+    executor,
+    values: Placeholders<Record<'deviceId' | 'buildingId' | 'name', string>>,
+  ) =>
+    executor
+      .update(cameras)
+      .set({ name: values.name })
+      .where(
+        and(
+          eq(cameras.deviceId, values.deviceId),
+          eq(cameras.buildingId, values.buildingId),
+        ),
+      ),
+);
 
 export function registerCameraStaffRoutes(
   app: HttpApp,
@@ -73,16 +111,16 @@ export function registerCameraStaffRoutes(
       buildingAddress: buildings.address,
     },
     joins: [
-      [cameras, eq(cameras.deviceId, cameraDevices.id)],
+      [cameras, eq(cameras.serial, cameraDevices.serial)],
       [contracts, eq(contracts.id, cameras.contractId)],
       [buildings, eq(buildings.id, cameras.buildingId)],
     ],
     orderBy: [cameraDevices.serial],
     filters: {
       q: searchFilter,
-      assignment: filterByValue(
-        ASSIGNMENT,
+      assignment: defineFilter(
         cameraDeviceSchema.shape.assignment,
+        assignment => ASSIGNMENT_CONDITIONS[assignment],
       ),
       contractId: filterByValue(cameras.contractId, idSchema),
       buildingId: filterByValue(cameras.buildingId, idSchema),
@@ -102,10 +140,9 @@ export function registerCameraStaffRoutes(
     }),
     async onChange({ transaction, current }) {
       if (current) {
-        const rows = await transaction
-          .select()
-          .from(cameras)
-          .where(eq(cameras.deviceId, current.id));
+        const rows = await selectAssignments(transaction, {
+          deviceId: current.id,
+        });
         await enqueueStreamSynchronization(transaction, rows);
         await publishCameraChanges(transaction, rows);
       }
@@ -135,15 +172,10 @@ export function registerCameraStaffRoutes(
     body: commonCameraSchema,
     auditedFields: ['buildingId', 'name'],
     async apply(transaction, { record, body }) {
-      const { rowCount } = await transaction
-        .update(cameras)
-        .set({ name: body.name })
-        .where(
-          and(
-            eq(cameras.deviceId, record.id),
-            eq(cameras.buildingId, body.buildingId),
-          ),
-        );
+      const { rowCount } = await renameCommonCamera(transaction, {
+        ...body,
+        deviceId: record.id,
+      });
       if (!rowCount) {
         await assignDevice(transaction, record, body);
       }

@@ -11,9 +11,11 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { buildings } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { defineUserColumn } from '../users/tables';
@@ -34,6 +36,11 @@ export const cameraDevices = pgTable(
     formerContractIds: uuid().array().notNull().default([]),
   },
   table => [
+    defineSubstringIndex(
+      'camera_devices_text_index',
+      table.serial,
+      table.model,
+    ),
     unique('camera_devices_copy_key').on(
       table.id,
       table.serial,
@@ -61,6 +68,10 @@ export const cameras = pgTable(
     assignedAt: defineInstantColumn().notNull().defaultNow(),
   },
   table => [
+    uniqueIndex('cameras_serial_key').on(table.serial),
+    index('cameras_common_index')
+      .on(table.serial)
+      .where(sql`${table.buildingId} is not null`),
     index('cameras_contract_index').on(table.contractId),
     index('cameras_building_index').on(table.buildingId),
     foreignKey({

@@ -18,6 +18,7 @@ import {
   defineAmountColumn,
   defineInstantColumn,
 } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { flats } from '../addresses/tables';
 import { defineUserColumn } from '../users/tables';
 import { selectSearchVector } from './searchVector';
@@ -54,6 +55,14 @@ export const contracts = pgTable(
     balanceChangedAt: defineInstantColumn(),
   },
   table => [
+    defineSubstringIndex(
+      'contracts_text_index',
+      table.number,
+      table.holderName,
+      table.address,
+      table.phone,
+    ),
+    index('contracts_building_index').on(table.buildingId),
     index('contracts_number_index').on(table.number),
     index('contracts_number_prefix_index').on(
       table.number.op('text_pattern_ops'),

@@ -16,7 +16,13 @@ import type { ServerContext } from '../../ServerContext';
 import { getEntranceBuildingId } from '../addresses/queries';
 import { buildings, complexes, entrances } from '../addresses/tables';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByText, filterByValue } from '../staff/filters';
+import { filterByValue } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  COMPLEX_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { createDevicePasswordCipher, prepareDoorCommands } from './commands';
 import { createIntercomSourceCipher } from './panelCamera';
@@ -62,7 +68,11 @@ export function registerDeviceRoutes(
     ],
     orderBy: [buildings.address, intercoms.name],
     filters: {
-      q: filterByText(intercoms.name, buildings.address, complexes.name),
+      q: filterByIndexedText(
+        defineTextSource(intercoms.id, intercoms.name),
+        BUILDING_TEXT,
+        COMPLEX_TEXT,
+      ),
     },
   });
   registerStaffCrud(intercomResource, {
@@ -96,7 +106,12 @@ export function registerDeviceRoutes(
     fields: { complexName: complexes.name },
     joins: [[complexes, eq(complexes.id, barriers.complexId)]],
     orderBy: [complexes.name, barriers.name],
-    filters: { q: filterByText(barriers.name, complexes.name) },
+    filters: {
+      q: filterByIndexedText(
+        defineTextSource(barriers.id, barriers.name),
+        COMPLEX_TEXT,
+      ),
+    },
   });
   registerStaffCrud(barrierResource, {
     creationSchema: barrierInputSchema,

@@ -16,6 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { complexes, entrances } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { users } from '../users/tables';
@@ -54,6 +55,7 @@ export const intercoms = pgTable(
     encryptedSourceUrl: text(),
   },
   table => [
+    defineSubstringIndex('intercoms_text_index', table.name),
     index('intercoms_building_index').on(table.buildingId),
     foreignKey({
       name: 'intercoms_entrance_fk',
@@ -71,7 +73,10 @@ export const barriers = pgTable(
       .notNull()
       .references(() => complexes.id),
   },
-  table => [index('barriers_complex_index').on(table.complexId)],
+  table => [
+    defineSubstringIndex('barriers_text_index', table.name),
+    index('barriers_complex_index').on(table.complexId),
+  ],
 );
 
 /** The log of open commands. A row is `unconfirmed` until its device replies. */

@@ -4,6 +4,8 @@ import { and, eq, exists, gt, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database, Transaction } from '../../database/connection';
 import { acquireTransactionLock } from '../../database/locks';
+import { insertRow } from '../../database/rows';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import {
   createFieldProblem,
   ProblemError,
@@ -18,6 +20,26 @@ const DUPLICATE_WINDOW_SECONDS = 10 * 60;
 
 type NamedAudience = Audience & { name: string | null };
 
+const selectComplexAudience = defineStatement(
+  (executor, { id }: Placeholders<{ id?: string | null }>) =>
+    executor
+      .select({ complexId: complexes.id, name: complexes.name })
+      .from(complexes)
+      .where(eq(complexes.id, id)),
+);
+
+const selectBuildingAudience = defineStatement(
+  (executor, { id }: Placeholders<{ id?: string | null }>) =>
+    executor
+      .select({
+        buildingId: buildings.id,
+        name: sql<string>`${complexes.name} || ', ' || ${buildings.address}`,
+      })
+      .from(buildings)
+      .innerJoin(complexes, eq(complexes.id, buildings.complexId))
+      .where(eq(buildings.id, id)),
+);
+
 async function resolveAudience(
   transaction: Transaction,
   { audience, complexId, buildingId }: ImportantMessageInput,
@@ -27,18 +49,8 @@ async function resolveAudience(
   }
   const [namedAudience] =
     audience === 'complex'
-      ? await transaction
-          .select({ complexId: complexes.id, name: complexes.name })
-          .from(complexes)
-          .where(sql`${complexes.id} = ${complexId}`)
-      : await transaction
-          .select({
-            buildingId: buildings.id,
-            name: sql<string>`${complexes.name} || ', ' || ${buildings.address}`,
-          })
-          .from(buildings)
-          .innerJoin(complexes, eq(complexes.id, buildings.complexId))
-          .where(sql`${buildings.id} = ${buildingId}`);
+      ? await selectComplexAudience(transaction, { id: complexId })
+      : await selectBuildingAudience(transaction, { id: buildingId });
   if (!namedAudience) {
     throw createFieldProblem([
       { field: `${audience}Id`, code: 'invalid_value' },
@@ -47,6 +59,29 @@ async function resolveAudience(
   return namedAudience;
 }
 
+const selectRecentDuplicates = defineStatement(
+  (
+    executor,
+    values: Placeholders<
+      Record<'title' | 'body' | 'audienceName', string | null>
+    >,
+  ) =>
+    executor
+      .select({ id: importantMessages.id })
+      .from(importantMessages)
+      .where(
+        and(
+          eq(importantMessages.title, values.title),
+          eq(importantMessages.body, values.body),
+          sql`${importantMessages.audienceName} is not distinct from ${values.audienceName}`,
+          gt(
+            importantMessages.createdAt,
+            addSecondsToNow(-DUPLICATE_WINDOW_SECONDS).inlineParams(),
+          ),
+        ),
+      ),
+);
+
 /** A form that is submitted again after a lost response must not send twice. */
 async function assertNoRecentDuplicate(
   transaction: Transaction,
@@ -54,19 +89,12 @@ async function assertNoRecentDuplicate(
   audienceName: string | null,
 ): Promise<void> {
   await acquireTransactionLock(transaction, 'important_messages');
-  const duplicateCount = await transaction.$count(
-    importantMessages,
-    and(
-      eq(importantMessages.title, title),
-      eq(importantMessages.body, body),
-      sql`${importantMessages.audienceName} is not distinct from ${audienceName}`,
-      gt(
-        importantMessages.createdAt,
-        addSecondsToNow(-DUPLICATE_WINDOW_SECONDS),
-      ),
-    ),
-  );
-  if (duplicateCount > 0) {
+  const duplicates = await selectRecentDuplicates(transaction, {
+    title,
+    body,
+    audienceName,
+  });
+  if (duplicates.length > 0) {
     throw new ProblemError(
       'message_already_sent',
       `the same message went to the same audience within DUPLICATE_WINDOW_SECONDS=${DUPLICATE_WINDOW_SECONDS}`,
@@ -93,9 +121,13 @@ export async function sendImportantMessage(
     title: { en: title, ru: title },
     smsText: smsText ?? undefined,
   });
-  await transaction
-    .insert(importantMessages)
-    .values({ id, title, body, audienceName, broadcastId });
+  await insertRow(transaction, importantMessages, {
+    id,
+    title,
+    body,
+    audienceName,
+    broadcastId,
+  });
   return id;
 }
 

@@ -1,16 +1,21 @@
 // Parts of the staff resources whose rows belong to a flat.
 import { idSchema, parseFlatNumber } from '@domivo/domain';
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { z } from 'zod';
 import { selectLeadingNumber } from '../addresses/queries';
 import { buildings, complexes, flats } from '../addresses/tables';
 import {
   defineFilter,
-  filterByText,
-  filterByValue,
   type ListFilter,
   searchTextSchema,
 } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  COMPLEX_TEXT,
+  filterByIndexedText,
+  type TextSource,
+} from '../staff/indexedText';
 
 export const FLAT_ADDRESS_JOINS: [PgTable, SQL][] = [
   [buildings, eq(buildings.id, flats.buildingId)],
@@ -26,15 +31,25 @@ export const FLAT_ADDRESS_FIELDS = {
 /** 2, 12, 12A, 100. */
 export const FLAT_ORDER = [selectLeadingNumber(flats.number), flats.number];
 
+function matchFlatNumber(text: string): SQL {
+  const number = parseFlatNumber(text);
+  return number.ok ? eq(flats.number, number.value) : sql`false`;
+}
+
+/** A filter whose matches are few enough to be its candidates. */
+function defineSelectiveFilter(
+  schema: z.ZodType<string>,
+  match: (value: string) => SQL,
+): ListFilter {
+  return defineFilter(schema, match, async (_search, value) => [match(value)]);
+}
+
 export function createFlatFilters(
-  ...searchedColumns: SQLWrapper[]
+  ...textSources: TextSource[]
 ): Record<string, ListFilter> {
   return {
-    q: filterByText(complexes.name, buildings.address, ...searchedColumns),
-    buildingId: filterByValue(flats.buildingId, idSchema),
-    flatNumber: defineFilter(searchTextSchema, text => {
-      const number = parseFlatNumber(text);
-      return number.ok ? eq(flats.number, number.value) : sql`false`;
-    }),
+    q: filterByIndexedText(COMPLEX_TEXT, BUILDING_TEXT, ...textSources),
+    buildingId: defineSelectiveFilter(idSchema, id => eq(flats.buildingId, id)),
+    flatNumber: defineSelectiveFilter(searchTextSchema, matchFlatNumber),
   };
 }

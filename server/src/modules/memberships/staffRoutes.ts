@@ -11,6 +11,7 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../../database/connection';
+import { updateRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, complexes, flats } from '../addresses/tables';
@@ -18,6 +19,12 @@ import { contracts } from '../contracts/tables';
 import { notifyUsers } from '../notifications/service';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  COMPLEX_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import {
   createFlatFilters,
@@ -78,8 +85,15 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     complexId: buildings.complexId,
     orderBy: [sql`(${memberships.status} = 'pending')`, memberships.createdAt],
     isDescending: true,
+    shouldSortSubsets: true,
     filters: {
-      ...createFlatFilters(...Object.values(HOLDER_FIELDS)),
+      ...createFlatFilters(),
+      // Each of these addresses adds all of its memberships to the sort.
+      q: filterByIndexedText(
+        { ...COMPLEX_TEXT, maxIdCount: 10 },
+        { ...BUILDING_TEXT, maxIdCount: 50 },
+        defineTextSource(contracts.id, ...Object.values(HOLDER_FIELDS)),
+      ),
       status: filterByValue(memberships.status, z.enum(MEMBERSHIP_STATUSES)),
     },
   });
@@ -89,10 +103,9 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     summary: 'Confirm a pending membership',
     async apply(transaction, { record }) {
       if (record.status === 'pending') {
-        await transaction
-          .update(memberships)
-          .set({ status: 'confirmed' })
-          .where(eq(memberships.id, record.id));
+        await updateRow(transaction, memberships, record.id, {
+          status: 'confirmed',
+        });
         await announceDecision(transaction, record, 'approved');
       }
     },

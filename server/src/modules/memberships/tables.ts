@@ -1,4 +1,5 @@
 import { MEMBERSHIP_STATUSES } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
 import { complexes, flats } from '../addresses/tables';
@@ -24,7 +25,14 @@ export const memberships = pgTable(
     status: membershipStatusEnum().notNull(),
     createdAt: defineInstantColumn().notNull().defaultNow(),
   },
-  table => [index('memberships_flat_index').on(table.flatId)],
+  table => [
+    index('memberships_list_index').on(
+      sql`(${table.status} = 'pending')`,
+      table.createdAt,
+      table.id,
+    ),
+    index('memberships_flat_index').on(table.flatId),
+  ],
 );
 
 export const managementContacts = pgTable('management_contacts', {

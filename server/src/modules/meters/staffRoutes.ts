@@ -6,9 +6,9 @@ import {
   readingExportQuerySchema,
   staffReadingSchema,
 } from '@domivo/domain';
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { getOnlyRow } from '../../database/connection';
+import { insertRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import { sendCsv } from '../../http/csv';
 import type { ServerContext } from '../../ServerContext';
@@ -23,20 +23,18 @@ import { members, publishToMembers } from '../memberships/members';
 import { registerStaffChange } from '../staff/changes';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
+import { defineTextSource } from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { matchStaffComplex } from '../staff/scope';
 import { listReadingRows } from './export';
 import { saveReading } from './readings';
 import { meterReadings, meters } from './tables';
 
-/** Unlike a join, this runs only for the rows of the returned page. */
-function selectLastReading(column: SQLWrapper): SQL {
-  return sql`(
-    select ${column} from ${meterReadings}
-    where ${meterReadings.meterId} = ${meters.id}
-    order by ${meterReadings.id} desc limit 1
-  )`;
-}
+/** DISTINCT ON lets PostgreSQL drop the join while it looks for a page's rows. */
+const LAST_READING = sql`lateral (
+  select distinct on (meter_id) * from ${meterReadings}
+  where meter_id = ${meters.id} order by meter_id, id desc limit 1
+) as ${meterReadings}`;
 
 export function registerMeterStaffRoutes(
   app: HttpApp,
@@ -48,15 +46,19 @@ export function registerMeterStaffRoutes(
     itemSchema: meterRecordSchema,
     fields: {
       ...FLAT_ADDRESS_FIELDS,
-      lastReadingId: sql`${selectLastReading(meterReadings.id)}::text`,
-      lastValue: selectLastReading(meterReadings.value),
-      lastTakenAt: selectLastReading(meterReadings.takenAt),
+      lastReadingId: sql`${meterReadings.id}::text`,
+      lastValue: meterReadings.value,
+      lastTakenAt: meterReadings.takenAt,
     },
-    joins: [[flats, eq(flats.id, meters.flatId)], ...FLAT_ADDRESS_JOINS],
+    joins: [
+      [flats, eq(flats.id, meters.flatId)],
+      ...FLAT_ADDRESS_JOINS,
+      [LAST_READING, eq(meterReadings.meterId, meters.id)],
+    ],
     complexId: buildings.complexId,
     orderBy: [buildings.address, ...FLAT_ORDER, meters.kind],
     filters: {
-      ...createFlatFilters(meters.serial),
+      ...createFlatFilters(defineTextSource(meters.id, meters.serial)),
       kind: filterByValue(meters.kind, z.enum(METER_KINDS)),
     },
   });
@@ -71,9 +73,7 @@ export function registerMeterStaffRoutes(
     response: meterRecordSchema,
     statusCode: 201,
     async apply(transaction, { staff, body: { value, ...meter } }) {
-      const { id: meterId } = getOnlyRow(
-        await transaction.insert(meters).values(meter).returning(),
-      );
+      const { id: meterId } = await insertRow(transaction, meters, meter);
       await saveReading(transaction, meterId, null, { value });
       return resource.getRecord(transaction, staff, meterId);
     },

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 
@@ -29,7 +30,10 @@ export const meters = pgTable(
     /** A replaced meter is hidden from residents and keeps its readings. */
     isActive: boolean().notNull().default(true),
   },
-  table => [unique('meters_serial_key').on(table.flatId, table.serial)],
+  table => [
+    defineSubstringIndex('meters_text_index', table.serial),
+    unique('meters_serial_key').on(table.flatId, table.serial),
+  ],
 );
 
 /** Values are thousandths. Within a meter, a later reading has a greater id. */

@@ -14,6 +14,7 @@ export const notices = pgTable(
     publishedAt: defineInstantColumn().notNull().defaultNow(),
   },
   table => [
+    index('notices_list_index').on(table.publishedAt, table.id),
     index('notices_complex_index').on(
       table.complexId,
       table.publishedAt,

@@ -1,11 +1,8 @@
 import { type ContractPermission, PERMITTED_ROLES } from '@domivo/domain';
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
-import {
-  getOnlyRow,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+import { runTransaction, type Transaction } from '../../database/connection';
+import { insertRow } from '../../database/rows';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { buildings } from '../addresses/tables';
@@ -44,12 +41,12 @@ export async function notifyAudience(
   { complexId, buildingId, permission }: Audience,
   content: NotificationContent & { smsText?: string },
 ): Promise<string> {
-  const { broadcastId } = getOnlyRow(
-    await transaction
-      .insert(broadcasts)
-      .values({ complexId, buildingId, permission, ...content })
-      .returning({ broadcastId: broadcasts.id }),
-  );
+  const { id: broadcastId } = await insertRow(transaction, broadcasts, {
+    complexId,
+    buildingId,
+    permission,
+    ...content,
+  });
   await enqueueJobs(transaction, continueBroadcastJob, [{ broadcastId }]);
   return broadcastId;
 }

@@ -104,6 +104,7 @@ export const broadcastSms = pgTable(
     nextAttemptAt: defineInstantColumn().defaultNow(),
   },
   table => [
+    index('broadcast_sms_user_index').on(table.userId),
     primaryKey({ columns: [table.broadcastId, table.phone] }),
     index('broadcast_sms_due_index')
       .on(table.broadcastId, table.nextAttemptAt)

@@ -61,7 +61,7 @@ export function registerOfferRoutes(
       },
     },
     async ({ contractAccess: { contractId }, params }) => {
-      await insertParticipation(database, contractId, params.id);
+      await insertParticipation(database, { contractId, offerId: params.id });
       const offer = await queries.getOffer(contractId, params.id);
       if (!offer.joined) {
         throw new ProblemError(

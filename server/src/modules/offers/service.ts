@@ -1,25 +1,32 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
-import { type Database, runTransaction } from '../../database/connection';
+import { runTransaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { notifyAudience } from '../notifications/broadcasts';
 import { IS_RUNNING } from './queries';
 import { offerParticipations, offers } from './tables';
 
 /** Has no effect unless the offer is running and the contract has not joined. */
-export async function insertParticipation(
-  database: Database,
-  contractId: string,
-  offerId: string,
-): Promise<void> {
-  await database.execute(sql`
-    insert into ${offerParticipations} (offer_id, contract_id)
-    select ${offers.id}, ${contractId} from ${offers}
-    where ${and(eq(offers.id, offerId), IS_RUNNING)}
-    for key share
-    on conflict do nothing
-  `);
-}
+export const insertParticipation = defineSqlStatement(
+  ({
+    contractId,
+    offerId,
+  }: Placeholders<{ contractId: string; offerId: string }>) => sql`
+    with inserted as (
+      insert into ${offerParticipations} (offer_id, contract_id)
+      select ${offers.id}, ${contractId} from ${offers}
+      where ${and(eq(offers.id, offerId), IS_RUNNING)}
+      for no key update
+      on conflict do nothing
+      returning offer_id
+    )
+    update ${offers} set participant_count = participant_count + 1
+    where ${offers.id} = (select offer_id from inserted)`,
+);
 
 /** Notifies subscribers of each started offer that asks for it, once. */
 export function announceOffers({ database }: ServerContext): Promise<void> {

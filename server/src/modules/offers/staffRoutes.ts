@@ -9,7 +9,11 @@ import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { contracts } from '../contracts/tables';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByText, filterByValue } from '../staff/filters';
+import {
+  filterByIndexPrefix,
+  filterByText,
+  filterByValue,
+} from '../staff/filters';
 import { registerStaffResource } from '../staff/resources';
 import { HAS_STARTED, IS_RUNNING } from './queries';
 import { offerParticipations, offers } from './tables';
@@ -25,11 +29,7 @@ export function registerStaffOfferRoutes(
     name: 'offers',
     table: offers,
     itemSchema: staffOfferSchema,
-    fields: {
-      status: STATUS,
-      participantCount: sql`(select count(*)::int from ${offerParticipations}
-        where ${eq(offerParticipations.offerId, offers.id)})`,
-    },
+    fields: { status: STATUS },
     orderBy: [offers.startsAt],
     isDescending: true,
     filters: {
@@ -61,6 +61,8 @@ export function registerStaffOfferRoutes(
     joins: [[contracts, eq(contracts.id, offerParticipations.contractId)]],
     orderBy: [offerParticipations.joinedAt],
     isDescending: true,
-    filters: { offerId: filterByValue(offerParticipations.offerId, idSchema) },
+    filters: {
+      offerId: filterByIndexPrefix(offerParticipations.offerId, idSchema),
+    },
   });
 }

@@ -4,6 +4,7 @@ import {
   boolean,
   check,
   index,
+  integer,
   pgTable,
   text,
   unique,
@@ -23,6 +24,8 @@ export const offers = pgTable(
     endsAt: defineInstantColumn().notNull(),
     shouldNotify: boolean().notNull().default(false),
     announcedAt: defineInstantColumn(),
+    /** Kept by insertParticipation. A participation is never deleted. */
+    participantCount: integer().notNull().default(0),
   },
   table => [
     index('offers_end_index').on(table.endsAt),
@@ -46,6 +49,11 @@ export const offerParticipations = pgTable(
       table.contractId,
       table.offerId,
     ),
-    index('offer_participations_offer_index').on(table.offerId, table.joinedAt),
+    index('offer_participations_offer_index').on(
+      table.offerId,
+      table.joinedAt,
+      table.id,
+    ),
+    index('offer_participations_list_index').on(table.joinedAt, table.id),
   ],
 );

@@ -3,12 +3,18 @@ import {
   outageUpdateSchema,
   staffOutageSchema,
 } from '@domivo/domain';
-import { sql } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import { handleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
 import { buildings } from '../addresses/tables';
 import { registerStaffChange } from '../staff/changes';
-import { filterByText, filterByValue } from '../staff/filters';
+import { defineFilter } from '../staff/filters';
+import {
+  BUILDING_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+  type TextSource,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { announceOutage, announceOutageJob } from './announcement';
 import { OUTAGE_STATUS } from './queries';
@@ -20,6 +26,13 @@ const ADDRESS_QUERY = sql`
   join ${buildings} on ${buildings.id} = ${outageBuildings.buildingId}
   where ${outageBuildings.outageId} = ${outages.id} order by 1`;
 const ADDRESSES = sql`array(${ADDRESS_QUERY})`;
+
+const ADDRESS_TEXT: TextSource = {
+  ...defineTextSource(outages.id, sql`array_to_string(${ADDRESSES}, ' ')`),
+  selectIds:
+    word => sql`select ${outageBuildings.outageId} from ${outageBuildings}
+    where ${outageBuildings.buildingId} = any(array(${BUILDING_TEXT.selectIds(word)}))`,
+};
 
 export const outagesModule: ServerModule = {
   jobs: [handleJob(announceOutageJob, announceOutage)],
@@ -33,8 +46,15 @@ export const outagesModule: ServerModule = {
       orderBy: [sql`(${outages.endedAt} is null)`, outages.createdAt],
       isDescending: true,
       filters: {
-        q: filterByText(ADDRESSES, outages.note),
-        status: filterByValue(OUTAGE_STATUS, staffOutageSchema.shape.status),
+        q: filterByIndexedText(
+          ADDRESS_TEXT,
+          defineTextSource(outages.id, outages.note),
+        ),
+        status: defineFilter(staffOutageSchema.shape.status, status =>
+          status === 'active'
+            ? isNull(outages.endedAt)
+            : isNotNull(outages.endedAt),
+        ),
       },
     });
 
@@ -59,13 +79,13 @@ export const outagesModule: ServerModule = {
       body: outageUpdateSchema,
       auditedFields: ['expectedEndAt'],
       apply: (transaction, { record, body }) =>
-        updateOutage(transaction, record.id, body),
+        updateOutage(transaction, record, body),
     });
 
     registerStaffAction(resource, {
       action: 'end',
       summary: 'End an outage and notify the affected subscribers',
-      apply: (transaction, { record }) => endOutage(transaction, record.id),
+      apply: (transaction, { record }) => endOutage(transaction, record),
     });
   },
 };

@@ -1,18 +1,32 @@
 import {
   type OutageCreation,
+  type OutageStatus,
   type OutageUpdate,
   SERVICE_KINDS,
 } from '@domivo/domain';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { matchAnyId } from '../../database/batchedCalls';
 import { NOW } from '../../database/columns';
-import { getOnlyRow, type Transaction } from '../../database/connection';
+import type { Transaction } from '../../database/connection';
+import { insertRow, updateRow } from '../../database/rows';
+import {
+  defineSqlStatement,
+  defineStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { createFieldProblem, ProblemError } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
 import { buildings } from '../addresses/tables';
 import { announceOutageJob } from './announcement';
 import { BUILDING_CACHE_TTL_SECONDS } from './queries';
 import { outageBuildings, outages } from './tables';
+
+/** An outage whose row lock the transaction holds. */
+interface LockedOutage {
+  id: string;
+  status: OutageStatus;
+}
 
 function getEstimateValues({ note, expectedEndAt }: OutageUpdate): {
   note: string | null;
@@ -26,30 +40,50 @@ function getEstimateValues({ note, expectedEndAt }: OutageUpdate): {
   return { note: note || null, expectedEndAt: new Date(expectedEndAt) };
 }
 
+const selectBuildings = defineStatement(
+  (executor, { buildingIds }: Placeholders<{ buildingIds: string[] }>) =>
+    executor
+      .select({ id: buildings.id })
+      .from(buildings)
+      .where(matchAnyId(buildings.id, buildingIds)),
+);
+
+const insertTargets = defineSqlStatement(
+  (values: Placeholders<{ outageId: string; buildingIds: string[] }>) => sql`
+    insert into ${outageBuildings} (outage_id, building_id)
+    select ${values.outageId}, unnest(${values.buildingIds}::uuid[])`,
+);
+
+const selectTargets = defineStatement(
+  (executor, { outageId }: Placeholders<{ outageId: string }>) =>
+    executor
+      .select({
+        outageId: outageBuildings.outageId,
+        buildingId: outageBuildings.buildingId,
+      })
+      .from(outageBuildings)
+      .where(eq(outageBuildings.outageId, outageId)),
+);
+
 /** Returns the id of the outage. */
 export async function createOutage(
   transaction: Transaction,
   input: OutageCreation,
 ): Promise<string> {
   const buildingIds = [...new Set(input.buildingIds)];
-  const buildingCount = await transaction.$count(
-    buildings,
-    inArray(buildings.id, buildingIds),
-  );
-  if (buildingCount !== buildingIds.length) {
+  const knownBuildings = await selectBuildings(transaction, { buildingIds });
+  if (knownBuildings.length !== buildingIds.length) {
     throw createFieldProblem([{ field: 'buildingIds', code: 'invalid_value' }]);
   }
   const serviceKinds = SERVICE_KINDS.filter(kind =>
     input.serviceKinds.includes(kind),
   );
-  const { outageId } = getOnlyRow(
-    await transaction
-      .insert(outages)
-      .values({ ...getEstimateValues(input), serviceKinds })
-      .returning({ outageId: outages.id }),
-  );
+  const { id: outageId } = await insertRow(transaction, outages, {
+    ...getEstimateValues(input),
+    serviceKinds,
+  });
   const targets = buildingIds.map(buildingId => ({ outageId, buildingId }));
-  await transaction.insert(outageBuildings).values(targets);
+  await insertTargets(transaction, { outageId, buildingIds });
   // A notified app reads Home, so every process must know the buildings by then.
   await enqueueJobs(
     transaction,
@@ -62,37 +96,28 @@ export async function createOutage(
 
 async function changeActiveOutage(
   transaction: Transaction,
-  outageId: string,
+  { id: outageId, status }: LockedOutage,
   values: PgUpdateSetSource<typeof outages>,
 ): Promise<void> {
-  const { rowCount } = await transaction
-    .update(outages)
-    .set(values)
-    .where(and(eq(outages.id, outageId), isNull(outages.endedAt)));
-  if (!rowCount) {
+  if (status !== 'active') {
     throw new ProblemError('outage_ended', `outage id=${outageId} has ended`);
   }
-  const targets = await transaction
-    .select({
-      outageId: outageBuildings.outageId,
-      buildingId: outageBuildings.buildingId,
-    })
-    .from(outageBuildings)
-    .where(eq(outageBuildings.outageId, outageId));
+  await updateRow(transaction, outages, outageId, values);
+  const targets = await selectTargets(transaction, { outageId });
   await enqueueJobs(transaction, announceOutageJob, targets);
 }
 
 export function updateOutage(
   transaction: Transaction,
-  outageId: string,
+  outage: LockedOutage,
   update: OutageUpdate,
 ): Promise<void> {
-  return changeActiveOutage(transaction, outageId, getEstimateValues(update));
+  return changeActiveOutage(transaction, outage, getEstimateValues(update));
 }
 
 export function endOutage(
   transaction: Transaction,
-  outageId: string,
+  outage: LockedOutage,
 ): Promise<void> {
-  return changeActiveOutage(transaction, outageId, { endedAt: NOW });
+  return changeActiveOutage(transaction, outage, { endedAt: NOW });
 }

@@ -5,6 +5,7 @@ import {
   passRecordSchema,
 } from '@domivo/domain';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { insertRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import { getRequestTimeMs } from '../../http/requestTime';
@@ -14,31 +15,59 @@ import { buildings, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { prepareDoorCommands } from '../doors/commands';
 import { getBarrierDoor } from '../doors/queries';
-import { defineFilter, filterByText, searchTextSchema } from '../staff/filters';
+import {
+  defineFilter,
+  type SearchContext,
+  searchTextSchema,
+} from '../staff/filters';
+import { defineTextSource, filterByIndexedText } from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { recordEntry } from './changes';
-import { selectComparablePlate } from './plateEvents';
+import { selectComparableName, selectComparablePlate } from './comparableText';
 import { IS_VISIBLE_TO_GUARD, PASS_VALIDITY } from './queries';
 import { guardEntries, passes } from './tables';
 
-const guestNameFilter = filterByText(
-  sql`translate(${passes.guestName}, 'Ёё’', 'Ее''')`,
+const PLATE = selectComparablePlate(passes.plate);
+const plateFilter = filterByIndexedText(defineTextSource(passes.id, PLATE));
+const guestNameFilter = filterByIndexedText(
+  defineTextSource(passes.id, selectComparableName(passes.guestName)),
 );
+
+function normalizeName(text: string): string {
+  return text.replace(/ё/gi, 'е').replaceAll('’', "'");
+}
 
 /** Matches the whole code, a part of the plate, or words of the guest's name. */
 function matchSearchText(text: string): SQL | undefined {
-  const matchesName = guestNameFilter.match(
-    text.replace(/ё/gi, 'е').replaceAll('’', "'"),
-  );
+  const matchesName = guestNameFilter.match(normalizeName(text));
   // A typed code has the same separators as a plate.
   const identifier = parsePlate(text);
   return identifier.ok
     ? or(
         matchesName,
         eq(passes.code, identifier.value),
-        sql`strpos(${selectComparablePlate(passes.plate)}, ${selectComparablePlate(identifier.value)}) > 0`,
+        sql`strpos(${PLATE}, (select ${selectComparablePlate(identifier.value)})) > 0`,
       )
     : matchesName;
+}
+
+async function findSearchCandidates(
+  search: SearchContext,
+  text: string,
+): Promise<SQL[] | undefined> {
+  const byName = await guestNameFilter.findCandidates(
+    search,
+    normalizeName(text),
+  );
+  const identifier = parsePlate(text);
+  if (!byName || !identifier.ok) {
+    return byName;
+  }
+  const byPlate = await plateFilter.findCandidates(
+    search,
+    identifier.value.replaceAll('O', '0'),
+  );
+  return byPlate?.concat(byName, eq(passes.code, identifier.value));
 }
 
 export function registerGuardRoutes(
@@ -74,7 +103,9 @@ export function registerGuardRoutes(
     complexId: passes.complexId,
     orderBy: [passes.endsAt],
     isDescending: true,
-    filters: { q: defineFilter(searchTextSchema, matchSearchText) },
+    filters: {
+      q: defineFilter(searchTextSchema, matchSearchText, findSearchCandidates),
+    },
   });
 
   registerStaffAction(resource, {
@@ -93,7 +124,7 @@ export function registerGuardRoutes(
       }
       const entry = await recordEntry(transaction, id);
       if (!barrierId) {
-        await transaction.insert(guardEntries).values(entry);
+        await insertRow(transaction, guardEntries, entry);
       }
       return {
         door: barrierId

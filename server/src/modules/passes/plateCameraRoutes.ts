@@ -6,12 +6,17 @@ import {
   plateCameraUrlSchema,
 } from '@domivo/domain';
 import { eq, isNotNull } from 'drizzle-orm';
+import { updateRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { complexes } from '../addresses/tables';
 import { barriers } from '../doors/tables';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByText } from '../staff/filters';
+import {
+  COMPLEX_TEXT,
+  defineTextSource,
+  filterByIndexedText,
+} from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { hashCameraToken, PLATE_EVENT_PATH } from './plateEventRoutes';
 import { plateCameras } from './tables';
@@ -38,7 +43,11 @@ export function registerPlateCameraRoutes(
     ],
     orderBy: [complexes.name, plateCameras.name],
     filters: {
-      q: filterByText(plateCameras.name, barriers.name, complexes.name),
+      q: filterByIndexedText(
+        defineTextSource(plateCameras.id, plateCameras.name),
+        defineTextSource(barriers.id, barriers.name),
+        COMPLEX_TEXT,
+      ),
     },
   });
 
@@ -54,10 +63,9 @@ export function registerPlateCameraRoutes(
     response: plateCameraUrlSchema,
     async apply(transaction, { record }): Promise<PlateCameraUrl> {
       const token = randomBytes(TOKEN_BYTES).toString('hex');
-      await transaction
-        .update(plateCameras)
-        .set({ tokenHash: hashCameraToken(token) })
-        .where(eq(plateCameras.id, record.id));
+      await updateRow(transaction, plateCameras, record.id, {
+        tokenHash: hashCameraToken(token),
+      });
       return {
         eventUrl: `${context.config.PUBLIC_URL}${PLATE_EVENT_PATH}/${token}`,
       };

@@ -1,22 +1,18 @@
 import type { PlateEventOutcome } from '@domivo/domain';
-import { and, eq, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import type { PlateEvent } from '../../integrations/plateCameras/messages';
 import type { DoorCommands } from '../doors/commands';
 import type { barriers } from '../doors/tables';
 import { recordEntry } from './changes';
+import { selectComparablePlate } from './comparableText';
 import { IS_ACTIVE, PASS_VALIDITY } from './queries';
 import { passes, plateCaptures } from './tables';
 
 /** After an outage, a camera uploads the events of cars that have long left. */
 const MAX_EVENT_AGE_MS = 30_000;
 const REPEAT_INTERVAL_SECONDS = 10;
-
-/** Neither a camera nor a person reliably tells the letter O from zero. */
-export function selectComparablePlate(plate: SQLWrapper | string): SQL {
-  return sql`translate(${plate}, 'O', '0')`;
-}
 
 const selectValidPass = defineStatement(
   (executor, values: Placeholders<Record<'complexId' | 'plate', string>>) =>

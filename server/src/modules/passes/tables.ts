@@ -11,10 +11,12 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
+import { defineSubstringIndex } from '../addresses/substringIndex';
 import { complexes } from '../addresses/tables';
 import { defineContractColumn } from '../contracts/tables';
 import { barriers } from '../doors/tables';
 import { defineUserColumn } from '../users/tables';
+import { selectComparableName, selectComparablePlate } from './comparableText';
 
 export const passKindEnum = pgEnum('pass_kind', PASS_KINDS);
 export const plateEventOutcomeEnum = pgEnum(
@@ -56,7 +58,19 @@ export const passes = pgTable(
       table.endsAt,
       table.sequenceNumber,
     ),
-    index('passes_complex_index').on(table.complexId, table.endsAt),
+    index('passes_complex_index').on(table.complexId, table.endsAt, table.id),
+    index('passes_list_index').on(table.endsAt, table.id),
+    index('passes_code_index').on(table.code, table.complexId, table.endsAt),
+    index('passes_plate_index').on(
+      table.complexId,
+      selectComparablePlate(table.plate),
+      table.endsAt,
+    ),
+    defineSubstringIndex(
+      'passes_text_index',
+      selectComparablePlate(table.plate),
+      selectComparableName(table.guestName),
+    ),
     index('passes_user_index').on(table.userId),
     check(
       'passes_terms_check',
@@ -90,17 +104,24 @@ export const guardEntries = pgTable(
   ],
 );
 
-export const plateCameras = pgTable('plate_cameras', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  barrierId: uuid()
-    .notNull()
-    .references(() => barriers.id),
-  /** SHA-256 of the token in the camera's event URL; null until one is issued. */
-  tokenHash: text().unique('plate_cameras_token_key'),
-  lastEventAt: defineInstantColumn(),
-  lastOutcome: plateEventOutcomeEnum(),
-});
+export const plateCameras = pgTable(
+  'plate_cameras',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    barrierId: uuid()
+      .notNull()
+      .references(() => barriers.id),
+    /** SHA-256 of the token in the camera's event URL; null until one is issued. */
+    tokenHash: text().unique('plate_cameras_token_key'),
+    lastEventAt: defineInstantColumn(),
+    lastOutcome: plateEventOutcomeEnum(),
+  },
+  table => [
+    defineSubstringIndex('plate_cameras_text_index', table.name),
+    index('plate_cameras_barrier_index').on(table.barrierId),
+  ],
+);
 
 /** The capture time of the latest event that sent a command for a pass. */
 export const plateCaptures = pgTable(
@@ -114,5 +135,8 @@ export const plateCaptures = pgTable(
       .references(() => barriers.id, { onDelete: 'cascade' }),
     capturedAt: defineInstantColumn().notNull(),
   },
-  table => [primaryKey({ columns: [table.passId, table.barrierId] })],
+  table => [
+    index('plate_captures_barrier_index').on(table.barrierId),
+    primaryKey({ columns: [table.passId, table.barrierId] }),
+  ],
 );

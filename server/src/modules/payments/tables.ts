@@ -66,6 +66,7 @@ export const payments = pgTable(
     nextCheckAt: defineInstantColumn().defaultNow(),
   },
   table => [
+    index('payments_list_index').on(table.createdAt, table.id),
     index('payments_contract_index').on(table.contractId, table.createdAt),
     index('payments_user_index').on(table.userId),
     index('payments_crediting_index')

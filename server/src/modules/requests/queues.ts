@@ -3,6 +3,7 @@ import {
   type QueuedRequest,
   queuedRequestSchema,
   REPLY_CHANNELS,
+  type RequestStatus,
   requestStatusSchema,
   requestThreadSchema,
   type RequestType,
@@ -10,7 +11,7 @@ import {
   type StaffResourceName,
   statusUpdateSchema,
 } from '@domivo/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -18,10 +19,14 @@ import { selectBuildingComplexId } from '../addresses/queries';
 import { contracts } from '../contracts/tables';
 import {
   defineFilter,
-  filterByText,
   filterByValue,
   searchTextSchema,
 } from '../staff/filters';
+import {
+  defineTextSource,
+  filterByIndexedText,
+  type TextSource,
+} from '../staff/indexedText';
 import {
   registerStaffAction,
   registerStaffResource,
@@ -46,19 +51,53 @@ const ADDRESS = sql`case
     or ${requests.complexId} = ${selectBuildingComplexId(contracts.buildingId)}
   then ${contracts.address} end`;
 
+/** Lists the numbers that contain the word, so the ids need no text index. */
+const REQUEST_NUMBER_TEXT: TextSource = {
+  texts: [requests.id],
+  id: requests.id,
+  maxIdCount: 5000,
+  selectIds: word => sql`
+    select overlay(lpad(other_digits::text, digit_count, '0') placing ${word} from word_position for 0)::bigint
+    from (
+      select digit_count, word_position,
+        generate_series(0, (10 ^ digit_count)::bigint - 1) as other_digits
+      from (select length(max(id)::text) - length(${word}) as digit_count from ${requests}) as longest,
+        generate_series(1, digit_count + 1) as word_position
+      where ${word} ~ '^[0-9]+$'
+    ) as numbers`,
+};
+
+const CONTRACT_TEXT: TextSource = {
+  ...defineTextSource(
+    contracts.id,
+    contracts.number,
+    contracts.holderName,
+    contracts.address,
+  ),
+  texts: [contracts.number, contracts.holderName, ADDRESS],
+};
+
+/** The values are part of the statement, so each set gets a plan of its own. */
+function matchStatuses(statuses: RequestStatus[]): SQL {
+  return inArray(requests.status, statuses).inlineParams();
+}
+
 const QUEUE_FILTERS = {
-  q: filterByText(requests.id, contracts.number, contracts.holderName, ADDRESS),
+  q: filterByIndexedText(REQUEST_NUMBER_TEXT, CONTRACT_TEXT),
   /** One status, or several with commas between them. */
   status: defineFilter(
     z
       .string()
-      .transform(text => text.split(','))
+      .transform(text => [...new Set(text.split(','))].sort())
       .pipe(z.array(requestStatusSchema)),
-    statuses => inArray(requests.status, statuses),
+    matchStatuses,
+    // An index has the requests of one status in order, but not those of several.
+    async (_search, statuses) =>
+      statuses.map(status => matchStatuses([status])),
   ),
   contractId: filterByValue(requests.contractId, idSchema),
   unfinishedContractId: defineFilter(idSchema, id =>
-    and(eq(requests.contractId, id), IS_UNFINISHED),
+    and(eq(requests.contractId, id), sql`${IS_UNFINISHED}`.inlineParams()),
   ),
   topic: filterByValue(requests.topic, searchTextSchema),
   action: filterByValue(requests.action, z.enum(SERVICE_ACTIONS)),

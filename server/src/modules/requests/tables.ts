@@ -31,6 +31,12 @@ export const requestStatusEnum = pgEnum('request_status', REQUEST_STATUSES);
 
 const IS_OPEN = sql`status in ('new', 'in_progress')`;
 
+const QUEUE_CONDITIONS = {
+  ticket: sql`type = 'ticket'`,
+  service: sql`type in ('service', 'building_connection')`,
+  management: sql`type = 'management'`,
+};
+
 /** Everything that a subscriber asks of staff, in one sequence of numbers. */
 export const requests = pgTable(
   'requests',
@@ -74,7 +80,24 @@ export const requests = pgTable(
       table.id,
     ),
     index('requests_user_index').on(table.userId),
-    index('requests_queue_index').on(table.status, table.id),
+    ...Object.entries(QUEUE_CONDITIONS).flatMap(([name, isQueued]) => [
+      index(`requests_${name}_queue_index`).on(table.id).where(isQueued),
+      index(`requests_${name}_status_index`)
+        .on(table.status, table.id)
+        .where(isQueued),
+    ]),
+    index('requests_deletion_queue_index')
+      .on(table.id)
+      .where(sql`${table.isPrivate}`),
+    index('requests_unfinished_index')
+      .on(table.contractId)
+      .where(sql`status in ('new', 'in_progress', 'open', 'answered')`),
+    index('requests_tariff_index')
+      .on(table.tariffId)
+      .where(sql`${table.tariffId} is not null`),
+    index('requests_complex_status_index')
+      .on(table.complexId, table.status, table.id)
+      .where(sql`${table.complexId} is not null`),
     index('requests_complex_index')
       .on(table.complexId, table.id)
       .where(sql`${table.complexId} is not null`),

@@ -9,7 +9,7 @@ import {
   type Placeholders,
 } from '../../database/statements';
 import { pickFields, registerStaffChange } from './changes';
-import type { RecordTable } from './records';
+import type { RecordTable } from './ResourceDefinition';
 import type { StaffResource } from './resources';
 
 type BodySchema<Body> = z.ZodType<Body> & { shape: object };

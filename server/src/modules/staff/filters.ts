@@ -1,11 +1,32 @@
-import { createTextField } from '@domivo/domain';
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { z } from 'zod';
+import {
+  createTextField,
+  type PageQuery,
+  type StaffIdentity,
+} from '@domivo/domain';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Database } from '../../database/connection';
+
+export interface SearchContext {
+  database: Database;
+  staff: StaffIdentity;
+}
 
 /** An optional query parameter of a staff list. */
-export interface ListFilter {
-  schema: z.ZodType;
-  match(value: unknown): SQL | undefined;
+export interface ListFilter<Value = unknown> {
+  schema: z.ZodType<Value>;
+  match(value: Value, page?: PageQuery): SQL | undefined;
+  /**
+   * Returns conditions that indexes serve, of which each match meets at least
+   * one. Returns undefined if matches are so common that a scan is faster.
+   */
+  findCandidates?(
+    search: SearchContext,
+    value: Value,
+  ): Promise<SQL[] | undefined>;
+  /** A column that is equal in all matches, and precedes the sort keys in an index. */
+  indexPrefix?: PgColumn;
 }
 
 export const searchTextSchema = createTextField({
@@ -15,27 +36,64 @@ export const searchTextSchema = createTextField({
 
 export function defineFilter<Value>(
   schema: z.ZodType<Value>,
-  match: (value: Value) => SQL | undefined,
-): ListFilter {
-  return { schema, match };
+  match: ListFilter<Value>['match'],
+  findCandidates?: ListFilter<Value>['findCandidates'],
+): ListFilter<Value> {
+  return { schema, match, findCandidates };
 }
 
-/** `schema` parses a string, so a boolean needs `z.stringbool()`. */
+/**
+ * `schema` parses a string, so a boolean needs `z.stringbool()`. An enum's value
+ * is part of the statement, so a rare value does not get the plan of a common one.
+ */
 export function filterByValue(
   column: SQLWrapper,
   schema: z.ZodType,
 ): ListFilter {
-  return defineFilter(schema, value => eq(column, value));
+  return defineFilter(schema, value =>
+    schema instanceof z.ZodEnum
+      ? eq(column, value).inlineParams()
+      : eq(column, value),
+  );
+}
+
+/**
+ * As filterByValue, for an indexed column with few values of unequal frequency.
+ * With `=`, a reused plan can look for a rare value by reading the whole list.
+ */
+export function filterByIndexPrefix(
+  column: PgColumn,
+  schema: z.ZodType,
+): ListFilter {
+  return {
+    schema,
+    match: value => sql`${column} = any(${sql.param([value])})`,
+    indexPrefix: column,
+  };
+}
+
+/** The subquery hides the number of `ids`, so PostgreSQL reuses one plan. */
+export function matchIds(column: PgColumn, ids: unknown[]): SQL {
+  const type = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.param(ids)}::${type})::${type})`;
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(/[^ ,]+/g) ?? [];
 }
 
 /** Matches rows whose `columns` contain every typed word. It uses no index. */
-export function filterByText(...columns: SQLWrapper[]): ListFilter {
+export function filterByText(...columns: SQLWrapper[]): ListFilter<string> {
   const rowText = sql`lower(concat_ws(' ', ${sql.join(columns, sql`, `)}))`;
-  return defineFilter(searchTextSchema, text =>
-    and(
-      ...text
-        .split(/[ ,]+/)
-        .map(word => sql`strpos(${rowText}, lower(${word})) > 0`),
-    ),
-  );
+  return defineFilter(searchTextSchema, text => {
+    const patterns = splitWords(text).map(
+      word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
+    );
+    // PostgreSQL expects a CASE to match half of the rows, so it reads them in
+    // the list's order and stops after a page.
+    return patterns.length > 0
+      ? sql`case when ${rowText} like all(array(
+          select lower(unnest(${sql.param(patterns)}::text[])))) then true end`
+      : undefined;
+  });
 }

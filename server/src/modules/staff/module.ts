@@ -3,7 +3,11 @@ import { eq } from 'drizzle-orm';
 import { scheduleExpiredRowDeletion } from '../../jobs/expiry';
 import type { ServerModule } from '../../ServerModule';
 import { registerAccountRoutes } from './accountRoutes';
-import { filterByValue, searchTextSchema } from './filters';
+import {
+  filterByIndexPrefix,
+  filterByValue,
+  searchTextSchema,
+} from './filters';
 import { registerStaffResource } from './resources';
 import { registerSessionRoutes } from './sessionRoutes';
 import { auditEntries, staffAccounts, staffSessions } from './tables';
@@ -23,8 +27,8 @@ export const staffModule: ServerModule = {
       orderBy: [],
       isDescending: true,
       filters: {
-        accountId: filterByValue(auditEntries.accountId, idSchema),
-        resourceName: filterByValue(
+        accountId: filterByIndexPrefix(auditEntries.accountId, idSchema),
+        resourceName: filterByIndexPrefix(
           auditEntries.resourceName,
           searchTextSchema,
         ),

@@ -8,7 +8,6 @@ import {
   pageQuerySchema,
   STAFF_ROLES,
 } from '@domivo/domain';
-import { inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
@@ -18,14 +17,10 @@ import {
   registerStaffChange,
   type StaffRequest,
 } from './changes';
-import { defineFilter } from './filters';
-import {
-  createRecordQueries,
-  matchAll,
-  type RecordQueries,
-  type RecordTable,
-  type ResourceDefinition,
-} from './records';
+import { defineFilter, type ListFilter, matchIds } from './filters';
+import { prepareRecordListing } from './lists';
+import { createRecordQueries, type RecordQueries } from './records';
+import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 
 const MAX_CURSOR_LENGTH = 4000;
 
@@ -56,17 +51,18 @@ export function registerStaffResource<Table extends RecordTable, Item>(
       `resource=${name} is open to a dispatcher or a guard and has no complexId`,
     );
   }
-  const queries = createRecordQueries(context, definition);
+  const queries = createRecordQueries(definition);
+  const listRecords = prepareRecordListing(context, definition);
   const recordIdSchema: z.ZodType<string, string> =
     table.id.dataType === 'number' ? z.string().regex(/^\d{1,15}$/) : idSchema;
   const paramsSchema = z.object({ id: recordIdSchema });
-  const filters = Object.entries({
+  const filters = Object.entries<ListFilter>({
     ids: defineFilter(
       z
         .string()
         .transform(text => text.split(','))
         .pipe(z.array(recordIdSchema).max(MAX_PAGE_SIZE)),
-      ids => inArray(table.id, ids),
+      ids => matchIds(table.id, ids),
     ),
     ...definition.filters,
   });
@@ -89,10 +85,10 @@ export function registerStaffResource<Table extends RecordTable, Item>(
       },
     },
     ({ staff, query }) => {
-      const conditions = filters
-        .filter(([key]) => query[key] !== undefined)
-        .map(([key, filter]) => filter.match(query[key]));
-      return queries.listRecords(staff, matchAll(conditions), query);
+      const appliedFilters = filters
+        .map(([key, filter]) => ({ ...filter, value: query[key] }))
+        .filter(({ value }) => value !== undefined);
+      return listRecords(staff, appliedFilters, query);
     },
   );
 

@@ -31,6 +31,7 @@ export const staffAccounts = pgTable(
     createdAt: defineInstantColumn().notNull().defaultNow(),
   },
   table => [
+    index('staff_accounts_complex_index').on(table.complexId),
     check(
       'staff_accounts_complex_check',
       sql`(${table.role} in ('dispatcher', 'guard')) = (${table.complexId} is not null)`,

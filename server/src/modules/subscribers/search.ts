@@ -1,7 +1,11 @@
 // Each alternative of the search has an index of its own.
-import { normalizeInput, parseContractNumber } from '@domivo/domain';
+import {
+  normalizeInput,
+  type PageQuery,
+  parseContractNumber,
+} from '@domivo/domain';
 import { parsePhone } from '@domivo/domain/phone';
-import { eq, like, or, type SQL, sql } from 'drizzle-orm';
+import { eq, or, type SQL, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { selectSearchVector } from '../contracts/searchVector';
 import { contractLinks, contracts } from '../contracts/tables';
@@ -10,6 +14,7 @@ import { users } from '../users/tables';
 
 const MIN_NUMBER_PREFIX_LENGTH = 4;
 const MAX_MATCH_COUNT = 1000;
+const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Words that billing and the person who searches abbreviate differently. */
 const ADDRESS_TERMS = new Set(
@@ -25,7 +30,9 @@ function matchContractNumber(text: string): SQL | undefined {
   }
   return number.value.length < MIN_NUMBER_PREFIX_LENGTH
     ? eq(contracts.number, number.value)
-    : like(contracts.number, `${number.value.replaceAll('_', '\\_')}%`);
+    : // PostgreSQL would plan a LIKE, or visible bounds, for each search.
+      sql`${contracts.number} ~>=~ (select ${number.value})
+        and ${contracts.number} ~<~ (select ${number.value + LAST_CHARACTER})`;
 }
 
 /** Matches billing's phone, and the phone of any user of the contract. */
@@ -62,21 +69,32 @@ function matchWords(text: string): SQL | undefined {
 export function matchSubscriberSearch(
   config: Config,
   text: string,
+  page?: PageQuery,
 ): SQL | undefined {
   if (text === '') {
     return undefined;
   }
+  const matchCount = page && !page.cursor ? page.limit + 1 : MAX_MATCH_COUNT;
+  // OFFSET keeps PostgreSQL from testing every contract in the order of numbers.
+  const selectFirstMatches = (query: SQL): SQL =>
+    sql`(select id, number from (${query} offset 0) as matches
+      order by number, id limit (select ${matchCount}::int))`;
   const alternatives = [
     matchContractNumber(text),
     matchPhone(config, text),
     matchWords(text),
-  ].map(
-    (condition = sql`false`) =>
-      sql`select id, number from ${contracts} where ${condition}`,
-  );
+  ]
+    .filter(condition => condition !== undefined)
+    .map(condition =>
+      selectFirstMatches(
+        sql`select id, number from ${contracts} where ${condition}`,
+      ),
+    );
   // With OR instead of UNION, PostgreSQL computes each row's search vector
   // again instead of trusting the index.
-  return sql`${contracts.id} = any(array(
-    select id from (${sql.join(alternatives, sql` union `)}) as matches
-    order by number limit ${MAX_MATCH_COUNT}))`;
+  return alternatives.length > 0
+    ? sql`${contracts.id} = any(array(
+        select id from (${sql.join(alternatives, sql` union `)}) as matches
+        order by number, id limit ${sql.raw(String(MAX_MATCH_COUNT))}))`
+    : sql`false`;
 }

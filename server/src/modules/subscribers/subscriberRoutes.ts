@@ -59,8 +59,8 @@ export function registerSubscriberRoutes(
     ],
     orderBy: [contracts.number],
     filters: {
-      q: defineFilter(searchTextSchema, text =>
-        matchSubscriberSearch(context.config, text),
+      q: defineFilter(searchTextSchema, (text, page) =>
+        matchSubscriberSearch(context.config, text, page),
       ),
       flatId: filterByValue(contracts.flatId, idSchema),
     },

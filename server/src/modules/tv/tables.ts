@@ -38,6 +38,7 @@ export const channelFavourites = pgTable(
       .references(() => channels.id, { onDelete: 'cascade' }),
   },
   table => [
+    index('channel_favourites_channel_index').on(table.channelId),
     primaryKey({
       name: 'channel_favourites_pkey',
       columns: [table.userId, table.channelId],

@@ -1,0 +1,116 @@
+// Text search in the lists that grow with the number of households.
+import { or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { getOnlyRow } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
+import { matchSubstring } from '../addresses/substringIndex';
+import { buildings, complexes } from '../addresses/tables';
+import {
+  filterByText,
+  type ListFilter,
+  matchIds,
+  type SearchContext,
+  splitWords,
+} from './filters';
+
+const DEFAULT_MAX_ID_COUNT = 2000;
+/** Reading so few rows costs no more than looking another word up. */
+const SMALL_CANDIDATE_COUNT = 100;
+const MAX_LOOKUP_COUNT = 4;
+/** Reading one complex costs less than looking a shorter word up in all of them. */
+const MIN_SCOPED_WORD_LENGTH = 5;
+
+/** The searched texts of one of a list's tables. */
+export interface TextSource {
+  texts: SQLWrapper[];
+  id: PgColumn;
+  /** Selects the `id` of at least every row whose texts contain `word`. */
+  selectIds(word: SQL): SQL;
+  /** With more ids, a scan fills a page sooner than their rows are read. */
+  maxIdCount: number;
+  /** Replaces `maxIdCount` for staff who see one complex. */
+  maxScopedIdCount?: number;
+}
+
+type IndexedTextFilter = ListFilter<string> &
+  Required<Pick<ListFilter<string>, 'findCandidates'>>;
+
+/** Each of `texts` must be in a defineSubstringIndex of the table of `id`. */
+export function defineTextSource(
+  id: PgColumn,
+  ...texts: SQLWrapper[]
+): TextSource {
+  return {
+    texts,
+    id,
+    maxIdCount: DEFAULT_MAX_ID_COUNT,
+    selectIds: word => sql`select ${id} from ${id.table}
+      where ${or(...texts.map(text => matchSubstring(text, word)))}`,
+  };
+}
+
+// A matching address leaves most rows of one complex to read.
+export const COMPLEX_TEXT: TextSource = {
+  ...defineTextSource(complexes.id, complexes.name),
+  maxScopedIdCount: 0,
+};
+export const BUILDING_TEXT: TextSource = {
+  ...defineTextSource(buildings.id, buildings.address),
+  maxScopedIdCount: 0,
+};
+
+/** As filterByText, but reads only the rows that contain the rarest word. */
+export function filterByIndexedText(
+  ...sources: TextSource[]
+): IndexedTextFilter {
+  const selectIdLists = defineSqlStatement(
+    ({ word }: Placeholders<{ word: string }>) => {
+      const idLists = sources.map(
+        source =>
+          sql`array(${source.selectIds(word)} limit ${sql.raw(String(source.maxIdCount + 1))})`,
+      );
+      return sql<{ idLists: unknown[][] }>`
+        select json_build_array(${sql.join(idLists, sql`, `)}) as "idLists"`;
+    },
+  );
+
+  async function findCandidates(
+    { database, staff }: SearchContext,
+    text: string,
+  ): Promise<SQL[] | undefined> {
+    const words = splitWords(text)
+      .filter(word => !staff.complexId || word.length >= MIN_SCOPED_WORD_LENGTH)
+      .sort((left, right) => right.length - left.length)
+      .slice(0, MAX_LOOKUP_COUNT);
+    let candidates: SQL[] | undefined;
+    let candidateCount = Infinity;
+    for (const word of words) {
+      const { rows } = await selectIdLists(database, { word });
+      const { idLists } = getOnlyRow(rows);
+      const idCount = idLists.flat().length;
+      const isSelective = sources.every(
+        ({ maxIdCount, maxScopedIdCount = maxIdCount }, index) =>
+          (idLists[index]?.length ?? 0) <=
+          (staff.complexId ? maxScopedIdCount : maxIdCount),
+      );
+      if (isSelective && idCount < candidateCount) {
+        candidates = sources.flatMap(({ id }, index) =>
+          idLists[index]?.length ? matchIds(id, idLists[index]) : [],
+        );
+        candidateCount = idCount;
+      }
+      if (candidateCount <= SMALL_CANDIDATE_COUNT) {
+        break;
+      }
+    }
+    return candidates;
+  }
+
+  return {
+    ...filterByText(...sources.flatMap(source => source.texts)),
+    findCandidates,
+  };
+}
