@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -17,9 +17,14 @@ interface Paging {
   fetchNextPage(): unknown;
 }
 
+export type ListProps = ScrollViewProps & { ref?: Ref<FlatList> };
+
 interface ListScreenProps<Item> extends ScreenProps {
   items: Item[];
   paging?: Paging;
+  /** Follows the last item of the last page. */
+  listFooter?: ReactElement;
+  listProps?: ListProps;
   renderItem(item: Item): ReactElement;
 }
 
@@ -27,6 +32,8 @@ interface ListScreenProps<Item> extends ScreenProps {
 export function ListScreen<Item extends { id: string }>({
   items,
   paging,
+  listFooter,
+  listProps,
   renderItem,
   title,
   subtitle,
@@ -54,6 +61,7 @@ export function ListScreen<Item extends { id: string }>({
     <ScreenFrame {...frameProps}>
       <FlatList
         {...scrollProps}
+        {...listProps}
         data={items}
         renderItem={({ item }) => renderItem(item)}
         onEndReached={handleEndReached}
@@ -72,7 +80,9 @@ export function ListScreen<Item extends { id: string }>({
               isLoading={paging.isFetching}
               onPress={paging.fetchNextPage}
             />
-          ) : undefined
+          ) : (
+            listFooter
+          )
         }
       />
     </ScreenFrame>

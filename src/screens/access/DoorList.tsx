@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
-import { useContract } from '../../hooks/useAccount';
-import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
+import type { Door } from '../../services/endpoints/doorsApi';
+import type { QueryResult } from '../../services/queryResult';
 import { DoorLogLink } from '../doorLog/DoorLogLink';
 import { DOOR_ICONS, DoorCard } from './DoorCard';
 import { PinButton } from './PinButton';
 
-function DoorList({ kind }: { kind: DoorKind }): ReactNode {
+interface DoorListProps {
+  kind: DoorKind;
+  query: QueryResult<Door[]>;
+}
+
+export function DoorList({ kind, query }: DoorListProps): ReactNode {
   const { t } = useTranslation();
-  const query = useGetDoorsQuery({ kind, contractId: useContract().id });
 
   return (
     <QueryState
@@ -42,12 +46,4 @@ function DoorList({ kind }: { kind: DoorKind }): ReactNode {
       )}
     </QueryState>
   );
-}
-
-export function IntercomList(): ReactNode {
-  return <DoorList kind="intercom" />;
-}
-
-export function BarrierList(): ReactNode {
-  return <DoorList kind="barrier" />;
 }

@@ -1,21 +1,18 @@
-import { type ContractPermission, hasPermission } from '@domivo/domain';
+import {
+  type ContractPermission,
+  type DoorKind,
+  hasPermission,
+} from '@domivo/domain';
 import type { ParseKeys } from 'i18next';
-import type { ComponentType } from 'react';
 import { hasFeature, useAccount, useContract } from '../../hooks/useAccount';
 import type { AccessSectionId } from '../../navigation/routes';
-import type { ApiTag } from '../../services/api';
-import { NewPassButton, PassList } from '../passes/PassList';
-import { BarrierList, IntercomList } from './DoorList';
 
 interface AccessSection {
   id: AccessSectionId;
   labelKey: ParseKeys;
   permission: ContractPermission;
-  /** Pull to refresh invalidates it. */
-  tag: ApiTag;
-  /** Rendered below the tabs, inside the screen's scroll view. */
-  component: ComponentType;
-  headerAction?: ComponentType;
+  /** The section lists passes when it has no kind of door. */
+  doorKind?: DoorKind;
 }
 
 /** The underline tabs of Access. */
@@ -24,23 +21,18 @@ export const ACCESS_SECTIONS: [AccessSection, ...AccessSection[]] = [
     id: 'intercoms',
     labelKey: 'access.intercom.title',
     permission: 'doors',
-    tag: 'Door',
-    component: IntercomList,
+    doorKind: 'intercom',
   },
   {
     id: 'barriers',
     labelKey: 'access.barrier.title',
     permission: 'doors',
-    tag: 'Door',
-    component: BarrierList,
+    doorKind: 'barrier',
   },
   {
     id: 'passes',
     labelKey: 'passes.title',
     permission: 'passes',
-    tag: 'Pass',
-    component: PassList,
-    headerAction: NewPassButton,
   },
 ];
 

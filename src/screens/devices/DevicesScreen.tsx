@@ -7,7 +7,7 @@ import { Column } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
 import { QueryState } from '../../components/QueryState';
 import { RemovableCard } from '../../components/RemovableCard';
-import { Screen } from '../../components/screen/Screen';
+import { ListScreen } from '../../components/screen/ListScreen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useResultToast } from '../../hooks/useResultToast';
@@ -17,6 +17,7 @@ import {
   useRevokeOtherSessionsMutation,
   useRevokeSessionMutation,
 } from '../../services/endpoints/sessionsApi';
+import { getVisibleData } from '../../services/queryResult';
 
 function DeviceCard({ session }: { session: AuthSession }): ReactNode {
   const { t } = useTranslation();
@@ -61,54 +62,54 @@ function DeviceCard({ session }: { session: AuthSession }): ReactNode {
   );
 }
 
-function OtherDevices({ sessions }: { sessions: AuthSession[] }): ReactNode {
+function SignOutOthersButton(): ReactNode {
   const { t } = useTranslation();
   const showResult = useResultToast();
   const [revokeOtherSessions, { isLoading }] = useRevokeOtherSessionsMutation();
 
   return (
-    <Column gap="md">
-      <SectionTitle title={t('devices.otherDevices')} />
-      {sessions.map(session => (
-        <DeviceCard key={session.id} session={session} />
-      ))}
-      {sessions.length === 0 ? (
-        <AppText color="muted">{t('devices.noOtherDevices')}</AppText>
-      ) : (
-        <ConfirmButton
-          label={t('devices.signOutOthers.action')}
-          isLoading={isLoading}
-          dialog={{
-            title: t('devices.signOutOthers.title'),
-            message: t('devices.signOutOthers.message'),
-            confirmLabel: t('auth.signOut.action'),
-          }}
-          onConfirm={async () =>
-            showResult(
-              await revokeOtherSessions(),
-              t('devices.signOutOthers.done'),
-            )
-          }
-        />
-      )}
-    </Column>
+    <ConfirmButton
+      label={t('devices.signOutOthers.action')}
+      isLoading={isLoading}
+      dialog={{
+        title: t('devices.signOutOthers.title'),
+        message: t('devices.signOutOthers.message'),
+        confirmLabel: t('auth.signOut.action'),
+      }}
+      onConfirm={async () =>
+        showResult(await revokeOtherSessions(), t('devices.signOutOthers.done'))
+      }
+    />
   );
 }
 
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useGetSessionsQuery();
+  const [currentSession, ...otherSessions] = getVisibleData(query)?.items ?? [];
+  const hasOtherSessions = otherSessions.length > 0;
 
   return (
-    <Screen title={t('devices.title')} subtitle={useSignedInLabel()}>
+    <ListScreen
+      title={t('devices.title')}
+      subtitle={useSignedInLabel()}
+      items={otherSessions}
+      listFooter={hasOtherSessions ? <SignOutOthersButton /> : undefined}
+      renderItem={session => <DeviceCard session={session} />}
+    >
       <QueryState query={query}>
-        {({ items: [currentSession, ...otherSessions] }) => (
+        {() => (
           <>
             {currentSession && <DeviceCard session={currentSession} />}
-            <OtherDevices sessions={otherSessions} />
+            <Column gap="md">
+              <SectionTitle title={t('devices.otherDevices')} />
+              {!hasOtherSessions && (
+                <AppText color="muted">{t('devices.noOtherDevices')}</AppText>
+              )}
+            </Column>
           </>
         )}
       </QueryState>
-    </Screen>
+    </ListScreen>
   );
 }

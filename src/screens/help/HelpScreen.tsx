@@ -2,9 +2,8 @@ import { TICKET_TOPICS, type TicketTopic } from '@domivo/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components/form/SearchField';
-import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/screen/Screen';
+import { ListScreen } from '../../components/screen/ListScreen';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -30,7 +29,13 @@ export function HelpScreen(): ReactNode {
     : allEntries.filter(({ topic }) => topic === (selectedTopic ?? topic));
 
   return (
-    <Screen title={t('help.title')} refresh={useRefresh([query])}>
+    <ListScreen
+      title={t('help.title')}
+      refresh={useRefresh([query])}
+      items={entries}
+      listFooter={<HelpLinks />}
+      renderItem={entry => <FaqCard entry={entry} />}
+    >
       <SearchField
         label={t('help.search')}
         value={searchText}
@@ -60,16 +65,7 @@ export function HelpScreen(): ReactNode {
             isSearching ? 'help.noMatchesMessage' : 'help.noAnswersMessage',
           ),
         }}
-      >
-        {() => (
-          <Column gap="md">
-            {entries.map(entry => (
-              <FaqCard key={entry.id} entry={entry} />
-            ))}
-          </Column>
-        )}
-      </QueryState>
-      <HelpLinks />
-    </Screen>
+      />
+    </ListScreen>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/screen/Screen';
+import { ListScreen } from '../../components/screen/ListScreen';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useGetOffersQuery } from '../../services/endpoints/offersApi';
+import { getVisibleData } from '../../services/queryResult';
 import { OfferCard } from './OfferCard';
 
 export function OffersScreen(): ReactNode {
@@ -12,29 +13,28 @@ export function OffersScreen(): ReactNode {
   const { id, number } = useContract();
   const query = useGetOffersQuery(id);
   const refresh = useRefresh([query]);
+  const offers = getVisibleData(query)?.items ?? [];
 
   return (
-    <Screen
+    <ListScreen
       title={t('offers.title')}
       subtitle={t('common.contractNumber', { number })}
       refresh={refresh}
+      items={offers}
+      renderItem={offer => (
+        <OfferCard offer={offer} buttonVariant="secondary" />
+      )}
     >
       <QueryState
         query={query}
         emptyState={{
-          isEmpty: query.currentData?.items.length === 0,
+          isEmpty: offers.length === 0,
           icon: 'gift-outline',
           title: t('offers.emptyTitle'),
           message: t('offers.emptyMessage'),
           action: { label: t('common.refresh'), onPress: refresh.start },
         }}
-      >
-        {({ items }) =>
-          items.map(offer => (
-            <OfferCard key={offer.id} offer={offer} buttonVariant="secondary" />
-          ))
-        }
-      </QueryState>
-    </Screen>
+      />
+    </ListScreen>
   );
 }

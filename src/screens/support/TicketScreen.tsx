@@ -1,7 +1,7 @@
 import { DATA_DELETION_TOPIC, type Ticket } from '@domivo/domain';
-import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/dialog/Dialog';
@@ -10,9 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
-import { PageTitle } from '../../components/screen/PageTitle';
-import { ScreenFrame } from '../../components/screen/ScreenFrame';
-import { useScrollProps } from '../../components/screen/useScrollProps';
+import { ListScreen } from '../../components/screen/ListScreen';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
@@ -26,6 +24,7 @@ import { getTopicLabel } from '../requests/requestTitle';
 import { StatusHistory } from '../requests/StatusHistory';
 import { MessageBubble } from './MessageBubble';
 import { ReplyComposer } from './ReplyComposer';
+import { useScrollToEnd } from './useScrollToEnd';
 
 interface TicketProps {
   ticket: Ticket;
@@ -92,7 +91,7 @@ function NextStep({ ticket }: TicketProps): ReactNode {
   );
 }
 
-function Thread({ ticket }: TicketProps): ReactNode {
+function ThreadHeader({ ticket }: TicketProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -102,19 +101,13 @@ function Thread({ ticket }: TicketProps): ReactNode {
         </AppText>
         <RequestStatusChip status={ticket.status} />
       </Row>
-      <Column role="log" aria-live="polite" gap="md">
-        <MessageBubble
-          from="subscriber"
-          channel="chat"
-          text={ticket.text}
-          at={ticket.createdAt}
-          photoUrls={ticket.photoUrls}
-        />
-        {ticket.messages.map(message => (
-          <MessageBubble key={message.id} {...message} />
-        ))}
-      </Column>
-      <NextStep ticket={ticket} />
+      <MessageBubble
+        from="subscriber"
+        channel="chat"
+        text={ticket.text}
+        at={ticket.createdAt}
+        photoUrls={ticket.photoUrls}
+      />
     </>
   );
 }
@@ -124,32 +117,24 @@ export function TicketScreen({ route }: RootScreenProps<'Ticket'>): ReactNode {
   const { t } = useTranslation();
   const query = useGetTicketQuery(ticketId);
   const ticket = getVisibleData(query);
-  const scrollProps = useScrollProps({
-    gap: SPACING.lg,
-    hasFooter: ticket !== undefined,
-    refresh: useRefresh([query]),
-  });
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const showLatestMessage = (): void =>
-    scrollViewRef.current?.scrollToEnd({ animated: false });
+  const messages = ticket?.messages ?? [];
+  const scrollProps = useScrollToEnd(messages.length);
 
   return (
-    <ScreenFrame
+    <ListScreen
+      title={t('support.ticketTitle', { number: ticketId })}
       headerAction={ticket && <HistoryButton ticket={ticket} />}
       footer={ticket && <ReplyComposer ticketId={ticketId} />}
+      refresh={useRefresh([query])}
+      items={messages}
+      listFooter={ticket && <NextStep ticket={ticket} />}
+      listProps={{ ...scrollProps, role: 'log' }}
+      renderItem={message => <MessageBubble {...message} />}
     >
-      <ScrollView
-        {...scrollProps}
-        ref={scrollViewRef}
-        onContentSizeChange={showLatestMessage}
-        onLayout={showLatestMessage}
-      >
-        <PageTitle title={t('support.ticketTitle', { number: ticketId })} />
-        <QueryState query={query}>
-          {data => <Thread ticket={data} />}
-        </QueryState>
-      </ScrollView>
-    </ScreenFrame>
+      <QueryState query={query}>
+        {data => <ThreadHeader ticket={data} />}
+      </QueryState>
+    </ListScreen>
   );
 }
 
@@ -157,6 +142,6 @@ const styles = StyleSheet.create({
   topicRow: {
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.md,
   },
 });

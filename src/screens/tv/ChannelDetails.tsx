@@ -1,20 +1,17 @@
 import type { Channel } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import type { Playback } from '../../components/player/Playback';
 import { usePositionSelector } from '../../components/player/usePlayback';
 import { QueryState } from '../../components/QueryState';
-import { useScrollProps } from '../../components/screen/useScrollProps';
 import { useContract } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetProgrammesQuery } from '../../services/endpoints/tvApi';
-import { SPACING } from '../../theme/metrics';
 import { ChannelFavouriteButton } from './ChannelFavouriteButton';
 import { ChannelLogo } from './ChannelLogo';
 import { DayGuide } from './DayGuide';
@@ -34,7 +31,6 @@ export function ChannelDetails({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const scrollProps = useScrollProps({ gap: SPACING.lg, hasFooter: false });
   const query = useGetProgrammesQuery({
     contractId: useContract().id,
     channelId: channel.id,
@@ -48,7 +44,7 @@ export function ChannelDetails({
   const guideProps = { programmes, playingProgramme, playback, nowMs };
 
   return (
-    <ScrollView {...scrollProps}>
+    <DayGuide {...guideProps}>
       <Column gap="md">
         <Row>
           <ChannelLogo channel={channel} />
@@ -86,10 +82,9 @@ export function ChannelDetails({
             {programme?.description ? (
               <AppText color="muted">{programme.description}</AppText>
             ) : null}
-            <DayGuide {...guideProps} />
           </>
         )}
       </QueryState>
-    </ScrollView>
+    </DayGuide>
   );
 }

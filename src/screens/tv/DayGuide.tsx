@@ -5,26 +5,32 @@ import {
   toTimeRange,
   TV_ARCHIVE_HOURS,
 } from '@domivo/domain';
-import { memo, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
+import { useScrollProps } from '../../components/screen/useScrollProps';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/metrics';
 import { type GuideProps, ProgrammeCard } from './ProgrammeCard';
 import { getDayRange } from './programmeTiming';
 
 const PAST_DAY_COUNT = TV_ARCHIVE_HOURS / 24;
 const NEAR_DAY_KEYS = ['tv.yesterday', 'tv.today', 'tv.tomorrow'] as const;
 
-/** One day's programmes, with arrows to the other days. */
-export const DayGuide = memo(function DayGuideContent({
+/** A scrolling list of one day's programmes, below `children`. */
+export function DayGuide({
   programmes,
   playingProgramme,
+  children,
   ...cardProps
-}: GuideProps): ReactNode {
+}: PropsWithChildren<GuideProps>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const scrollProps = useScrollProps({ gap: SPACING.sm, hasFooter: false });
   const [dayOffset, setDayOffset] = useState(0);
   const day = getDayRange(cardProps.nowMs, dayOffset);
   const dayProgrammes = programmes.filter(
@@ -35,13 +41,11 @@ export const DayGuide = memo(function DayGuideContent({
   const date = formatDate(new Date(wallClockMs).toISOString().slice(0, 10));
   const nearDayKey = NEAR_DAY_KEYS[dayOffset + 1];
 
-  return (
+  const dayPager = (
     <Column gap="sm">
       <Row gap="sm">
         <Column isFlexible>
-          <AppText role="heading" variant="cardTitle">
-            {t('tv.guide')}
-          </AppText>
+          <SectionTitle title={t('tv.guide')} />
           <AppText aria-live="polite" color="muted">
             {nearDayKey ? t(nearDayKey, { date }) : date}
           </AppText>
@@ -59,17 +63,30 @@ export const DayGuide = memo(function DayGuideContent({
           onPress={() => setDayOffset(dayOffset + 1)}
         />
       </Row>
-      {dayProgrammes.map(programme => (
-        <ProgrammeCard
-          key={programme.startsAt}
-          {...cardProps}
-          programme={programme}
-          isPlaying={programme === playingProgramme}
-        />
-      ))}
       {dayProgrammes.length === 0 && (
         <AppText color="muted">{t('tv.emptyDay')}</AppText>
       )}
     </Column>
   );
-});
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={dayProgrammes}
+      keyExtractor={({ startsAt }) => startsAt}
+      renderItem={({ item }) => (
+        <ProgrammeCard
+          {...cardProps}
+          programme={item}
+          isPlaying={item === playingProgramme}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="lg">
+          {children}
+          {programmes.length > 0 && dayPager}
+        </Column>
+      }
+    />
+  );
+}
