@@ -52,3 +52,6 @@ export const api = createApi({
   extractRehydrationInfo: action => extractPersistedCache<TagType>(action),
   endpoints: () => ({}),
 });
+
+/** Hook options for a query that sends a request only when it has no cached data. */
+export const CACHE_FIRST = { refetchOnMountOrArgChange: false };

@@ -1,4 +1,4 @@
-import { CONTRACT_ID, USER_ID } from './fixtures';
+import { CONTRACT_ID, createPage, USER_ID } from './fixtures';
 
 const COMPLEX_ID = '00000000-0000-4000-8000-000000000121';
 
@@ -22,7 +22,7 @@ export const COMPLEX_STATE = {
 
 /** The routes of a confirmed resident who has no notices or requests. */
 export function createComplexRoutes(meters: object[] = []) {
-  const servePage = (items: object[]) => () => ({ items, nextCursor: null });
+  const servePage = (items: object[]) => () => createPage(items);
   return {
     'GET /complex': () => COMPLEX_STATE,
     'GET /notices': servePage([]),

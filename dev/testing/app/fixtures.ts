@@ -11,6 +11,10 @@ export const CONTRACT_ID = createId(3);
 export const OTHER_CONTRACT_ID = createId(4);
 export const PAYMENT_ID = createId(5);
 
+export function createPage(items: object[] = []) {
+  return { items, nextCursor: null };
+}
+
 export function createContract(overrides = {}) {
   return {
     id: CONTRACT_ID,

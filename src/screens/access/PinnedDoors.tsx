@@ -1,6 +1,7 @@
 import { DOOR_KINDS, type DoorKind } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { useContract } from '../../hooks/useAccount';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
 import { getVisibleData } from '../../services/queryResult';
 import { useAppSelector } from '../../store/hooks';
@@ -12,10 +13,7 @@ function PinnedDoorsOfKind({ kind }: { kind: DoorKind }): ReactNode {
   // A cached list is not refetched, so a warm start sends no further request.
   const query = useGetDoorsQuery(
     { kind, contractId: useContract().id },
-    {
-      skip: !Object.values(pinnedDoors).includes(kind),
-      refetchOnMountOrArgChange: false,
-    },
+    { ...CACHE_FIRST, skip: !Object.values(pinnedDoors).includes(kind) },
   );
 
   return getVisibleData(query)

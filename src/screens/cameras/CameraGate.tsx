@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { useContract } from '../../hooks/useAccount';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetCamerasQuery } from '../../services/endpoints/camerasApi';
 import { getVisibleData } from '../../services/queryResult';
 
@@ -15,7 +16,7 @@ interface CameraGateProps {
 /** Renders a camera's screen for as long as the camera is in the list. */
 export function CameraGate({ cameraId, children }: CameraGateProps): ReactNode {
   const { t } = useTranslation();
-  const query = useGetCamerasQuery(useContract().id);
+  const query = useGetCamerasQuery(useContract().id, CACHE_FIRST);
   const camera = getVisibleData(query)?.items.find(({ id }) => id === cameraId);
 
   return camera ? (

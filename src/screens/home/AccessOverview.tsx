@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
 import { useContract } from '../../hooks/useAccount';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
 import { getVisibleData } from '../../services/queryResult';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinnedDoors } from '../../store/userDataSlice';
 import { DOOR_ICONS, DoorCard } from '../access/DoorCard';
 import { AccessSummary } from '../household/AccessSummary';
-
-/** A cached list is not refetched, so a warm start sends no further request. */
-const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
 /** Home of the `access_only` role: every door, the pinned ones first. */
 export function AccessOverview(): ReactNode {
@@ -20,11 +18,11 @@ export function AccessOverview(): ReactNode {
   const pinnedDoors = useAppSelector(selectPinnedDoors) ?? {};
   const intercomQuery = useGetDoorsQuery(
     { kind: 'intercom', contractId },
-    QUERY_OPTIONS,
+    CACHE_FIRST,
   );
   const barrierQuery = useGetDoorsQuery(
     { kind: 'barrier', contractId },
-    QUERY_OPTIONS,
+    CACHE_FIRST,
   );
   const queries = [intercomQuery, barrierQuery];
   const doors = queries

@@ -16,6 +16,7 @@ import { useContract } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { CACHE_FIRST } from '../../services/api';
 import {
   useGetPassesInfiniteQuery,
   useRevokePassMutation,
@@ -45,7 +46,7 @@ export function PassDetailScreen({
   const { share } = useRuntime().platform;
   const { formatDateTime } = useFormatter();
   const { id: contractId, address } = useContract();
-  const query = useGetPassesInfiniteQuery(contractId);
+  const query = useGetPassesInfiniteQuery(contractId, CACHE_FIRST);
   const [revokePass, revocation] = useRevokePassMutation();
   const initialPass = route.params.pass;
   const pass =

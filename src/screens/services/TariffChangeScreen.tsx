@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useContract } from '../../hooks/useAccount';
 import type { RootScreenProps } from '../../navigation/routes';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetTariffsQuery } from '../../services/endpoints/requestsApi';
 import { useGetServicesQuery } from '../../services/endpoints/servicesApi';
 import { ServiceRequestForm } from './ServiceRequestForm';
@@ -13,8 +14,9 @@ export function TariffChangeScreen({
 }: RootScreenProps<'TariffChange'>): ReactNode {
   const { tariffId, serviceId } = route.params;
   const createProduct = useProductFactory();
-  const query = useGetServicesQuery(useContract().id);
-  const tariffs = useGetTariffsQuery().currentData?.items ?? [];
+  const query = useGetServicesQuery(useContract().id, CACHE_FIRST);
+  const tariffs =
+    useGetTariffsQuery(undefined, CACHE_FIRST).currentData?.items ?? [];
   const tariff = tariffs.find(({ id }) => id === tariffId);
   const services = (query.currentData?.items ?? []).filter(
     service => tariff && canChangeToTariff(service, tariff),

@@ -9,6 +9,7 @@ import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useContract } from '../../hooks/useAccount';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetTariffsQuery } from '../../services/endpoints/requestsApi';
 import { useGetServicesQuery } from '../../services/endpoints/servicesApi';
 import { PlanCard } from './PlanCard';
@@ -19,8 +20,9 @@ export function TariffsScreen({
 }: RootScreenProps<'Tariffs'>): ReactNode {
   const { t } = useTranslation();
   const { id, role } = useContract();
-  const query = useGetTariffsQuery();
-  const services = useGetServicesQuery(id).currentData?.items ?? [];
+  const query = useGetTariffsQuery(undefined, CACHE_FIRST);
+  const services =
+    useGetServicesQuery(id, CACHE_FIRST).currentData?.items ?? [];
   const [selectedKind, setSelectedKind] = useState<ServiceKind>();
 
   const tariffs = query.currentData?.items ?? [];

@@ -5,6 +5,7 @@ import { PlayerScreen } from '../../components/player/PlayerScreen';
 import { usePlayback } from '../../components/player/usePlayback';
 import { useContract } from '../../hooks/useAccount';
 import type { RootScreenProps } from '../../navigation/routes';
+import { CACHE_FIRST } from '../../services/api';
 import { useGetChannelsQuery } from '../../services/endpoints/tvApi';
 import { ChannelDetails } from './ChannelDetails';
 import { DeviceTimeZone } from './DeviceTimeZone';
@@ -15,9 +16,7 @@ export function ChannelScreen({
   const { channelId, startMs } = route.params;
   const { t } = useTranslation();
   const playback = usePlayback(`/channels/${channelId}/playback`, startMs);
-  const { currentData } = useGetChannelsQuery(useContract().id, {
-    refetchOnMountOrArgChange: false,
-  });
+  const { currentData } = useGetChannelsQuery(useContract().id, CACHE_FIRST);
   const channel = currentData?.items.find(({ id }) => id === channelId);
 
   return (

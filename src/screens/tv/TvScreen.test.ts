@@ -10,21 +10,13 @@ import {
   TestApp,
   typeText,
 } from '../../../dev/testing/app/TestApp';
+import {
+  addTvRoutes,
+  CHANNELS,
+  PLAYBACK_ROUTE,
+} from '../../../dev/testing/app/tvRoutes';
 import { STALL_TIMEOUT_MS } from '../../components/player/Playback';
 import { LOCK_TIMEOUT_MS } from '../appLock/BackgroundCover';
-
-const CHANNELS = ['Meridian One', 'Globe 24'].map((name, index) => ({
-  id: `00000000-0000-4000-8000-00000000010${index}`,
-  name,
-  number: index + 1,
-  streamUrl: 'live',
-  archiveHours: 72,
-  logoUrl: null,
-  favourite: false,
-  programmes: [],
-}));
-const PLAYBACK_ROUTE = `GET /channels/${CHANNELS[0].id}/playback`;
-const EMPTY_PAGE = { items: [], nextCursor: null };
 
 let app: TestApp;
 
@@ -46,20 +38,7 @@ async function openChannel() {
 
 beforeEach(() => {
   app = new TestApp();
-  Object.assign(app.api.routes, {
-    'GET /channels': () => ({
-      ...EMPTY_PAGE,
-      items: CHANNELS,
-      serviceStatus: 'active',
-    }),
-    'GET /programmes': () => EMPTY_PAGE,
-    [`GET /channels/${CHANNELS[0].id}/programmes`]: () => EMPTY_PAGE,
-    [PLAYBACK_ROUTE]: () => ({
-      url: `live-${app.api.listRequests(PLAYBACK_ROUTE).length}`,
-      startsAt: new Date().toISOString(),
-      endsAt: null,
-    }),
-  });
+  addTvRoutes(app.api);
 });
 
 test('the tab and the tile are absent when the server lacks TV', async () => {
