@@ -11,7 +11,7 @@ import { sendRequest } from './sendRequest';
 /** react-admin asks for page numbers, in order. This maps each to its cursor. */
 const pageCursors = new Map<string, string | null>();
 
-export function getRecordPath(resource: string, id: Identifier): string {
+function getRecordPath(resource: string, id: Identifier): string {
   return `${resource}/${encodeURIComponent(id)}`;
 }
 

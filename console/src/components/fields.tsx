@@ -7,12 +7,12 @@ import {
   Link,
   useCanAccess,
   useFieldValue,
-  useLocaleState,
   useRecordContext,
   useTranslate,
 } from 'react-admin';
 import { useSession } from '../api/useSession';
 import { BRAND, type Tone } from '../brand';
+import { useIntlLocale } from '../i18n/useIntlLocale';
 
 export const EMPTY_VALUE = '—';
 
@@ -32,8 +32,7 @@ function FormattedField<Value>({
   formatValue(value: Value, locale: string): string;
 }): ReactNode {
   const value = useFieldValue({ source }) ?? null;
-  const [language] = useLocaleState();
-  const locale = language === 'en' ? 'en-GB' : language;
+  const locale = useIntlLocale();
   return (
     <Box component="span" sx={{ whiteSpace: 'nowrap' }}>
       {value === null ? EMPTY_VALUE : formatValue(value, locale)}

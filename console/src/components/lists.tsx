@@ -11,6 +11,7 @@ import {
   type InfiniteListProps,
   ListContextProvider,
   ReferenceManyField,
+  SearchInput,
   TopToolbar,
   useListContext,
   useResourceDefinition,
@@ -22,6 +23,8 @@ const PAGE_SIZE = 50;
 const RELATED_ROW_COUNT = 10;
 
 export const Column = DataTable.Col;
+
+export const SEARCH_FILTER = <SearchInput key="q" source="q" alwaysOn />;
 
 type TableProps = Pick<
   DataTableProps,

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useWallClock } from '../../hooks/useWallClock';
 import type { DateTimeRange } from '../../platform/DateTimePicker';
@@ -43,10 +42,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
         icon="calendar-outline"
         hint={hint}
         errorMessage={errorMessage}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <DateTimeDialog

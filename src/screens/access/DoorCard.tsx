@@ -1,4 +1,3 @@
-import type { DoorKind } from '@domivo/domain';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -8,16 +7,12 @@ import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Layout';
 import { SectionCard } from '../../components/SectionCard';
+import { SERVICE_ICONS } from '../../components/serviceIcons';
 import { useIsServerReachable } from '../../hooks/useIsServerReachable';
 import type { Door } from '../../services/endpoints/doorsApi';
 import type { Tone } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { type DoorOutcome, useDoorCommand } from './useDoorCommand';
-
-export const DOOR_ICONS: Record<DoorKind, IconName> = {
-  intercom: 'doorbell-video',
-  barrier: 'boom-gate-outline',
-};
 
 const OUTCOME_STYLES: Record<DoorOutcome, { icon: IconName; tone: Tone }> = {
   opened: { icon: 'lock-open-variant-outline', tone: 'success' },
@@ -55,7 +50,7 @@ export function DoorCard({
     <SectionCard style={styles.card}>
       <Row>
         <IconCircle
-          icon={DOOR_ICONS[door.kind]}
+          icon={SERVICE_ICONS[door.kind]}
           size="medium"
           {...outcomeStyle}
         />

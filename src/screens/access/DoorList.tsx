@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
+import { SERVICE_ICONS } from '../../components/serviceIcons';
 import type { Door } from '../../services/endpoints/doorsApi';
 import type { QueryResult } from '../../services/queryResult';
 import { DoorLogLink } from '../doorLog/DoorLogLink';
-import { DOOR_ICONS, DoorCard } from './DoorCard';
+import { DoorCard } from './DoorCard';
 import { PinButton } from './PinButton';
 
 interface DoorListProps {
@@ -23,7 +24,7 @@ export function DoorList({ kind, query }: DoorListProps): ReactNode {
       query={query}
       emptyState={{
         isEmpty: query.currentData?.length === 0,
-        icon: DOOR_ICONS[kind],
+        icon: SERVICE_ICONS[kind],
         title: t(`access.${kind}.emptyTitle`),
         message: t(`access.${kind}.emptyMessage`),
         action: { label: t('access.checkAgain'), onPress: query.refetch },

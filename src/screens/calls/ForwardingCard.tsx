@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { SectionCard } from '../../components/SectionCard';
 import { SwitchRow } from '../../components/SwitchRow';
-import { showToast } from '../../components/ToastHost';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useResultToast } from '../../hooks/useResultToast';
 import {
   useGetCallForwardingQuery,
   useSaveCallForwardingMutation,
@@ -18,7 +17,7 @@ export function ForwardingCard({
   contractId: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const forwarding = useGetCallForwardingQuery(contractId).currentData;
   const [saveForwarding] = useSaveCallForwardingMutation();
   if (!forwarding?.doorCode || !forwarding.phone) {
@@ -26,10 +25,7 @@ export function ForwardingCard({
   }
 
   async function saveSetting(enabled: boolean): Promise<void> {
-    const { error } = await saveForwarding({ contractId, enabled });
-    if (error) {
-      showToast('error', getErrorMessage(error));
-    }
+    showResult(await saveForwarding({ contractId, enabled }));
   }
 
   return (

@@ -1,8 +1,7 @@
 import type { Camera } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { FavouriteButton } from '../../components/FavouriteButton';
-import { showToast } from '../../components/ToastHost';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useUpdateCameraMutation } from '../../services/endpoints/camerasApi';
 
 export function CameraFavouriteButton({
@@ -10,14 +9,11 @@ export function CameraFavouriteButton({
 }: {
   camera: Camera;
 }): ReactNode {
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const [updateCamera] = useUpdateCameraMutation();
 
   async function setFavourite(favourite: boolean): Promise<void> {
-    const { error } = await updateCamera({ camera, body: { favourite } });
-    if (error) {
-      showToast('error', getErrorMessage(error));
-    }
+    showResult(await updateCamera({ camera, body: { favourite } }));
   }
 
   return (

@@ -7,9 +7,9 @@ import type {
 import { formatPhone } from '@domivo/domain/phone';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/Icon';
+import { SERVICE_ICONS } from '../../components/serviceIcons';
 import type { Tone } from '../../theme/colors';
 import { formatDuration } from '../../utils/formatter';
-import { DOOR_ICONS } from '../access/DoorCard';
 
 interface EntryDescription {
   icon: IconName;
@@ -88,7 +88,7 @@ export function describeEntry(
     }
     case 'opening':
       return {
-        icon: DOOR_ICONS[entry.doorKind],
+        icon: SERVICE_ICONS[entry.doorKind],
         tone: DOOR_RESULT_TONES[entry.result],
         title: entry.doorName,
         status: t(`doorLog.results.${entry.result}`),

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
+import { SERVICE_ICONS } from '../../components/serviceIcons';
 import { useContract } from '../../hooks/useAccount';
 import { CACHE_FIRST } from '../../services/api';
 import { useGetDoorsQuery } from '../../services/endpoints/doorsApi';
 import { getVisibleData } from '../../services/queryResult';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinnedDoors } from '../../store/userDataSlice';
-import { DOOR_ICONS, DoorCard } from '../access/DoorCard';
+import { DoorCard } from '../access/DoorCard';
 import { AccessSummary } from '../household/AccessSummary';
 
 /** Home of the `access_only` role: every door, the pinned ones first. */
@@ -42,7 +43,7 @@ export function AccessOverview(): ReactNode {
         hasStaleNotice={false}
         emptyState={{
           isEmpty: doors.length === 0,
-          icon: DOOR_ICONS.intercom,
+          icon: SERVICE_ICONS.intercom,
           title: t('access.intercom.emptyTitle'),
           message: t('household.noDoors'),
         }}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
-import { showToast } from '../../components/ToastHost';
 import { useAccount } from '../../hooks/useAccount';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useResultToast } from '../../hooks/useResultToast';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   useGetNotificationsInfiniteQuery,
@@ -20,7 +19,7 @@ export function NotificationsScreen({
   navigation,
 }: RootScreenProps<'Notifications'>): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const account = useAccount();
   const { unreadCount } = account.inbox;
   const query = useGetNotificationsInfiniteQuery();
@@ -31,10 +30,7 @@ export function NotificationsScreen({
   const lastSequence = notifications[0]?.sequence ?? 0;
 
   async function markAllRead(): Promise<void> {
-    const { error } = await markInboxRead({ lastSequence });
-    if (error) {
-      showToast('error', getErrorMessage(error));
-    }
+    showResult(await markInboxRead({ lastSequence }));
   }
 
   const summary =

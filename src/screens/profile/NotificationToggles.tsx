@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Divider';
 import { SectionCard } from '../../components/SectionCard';
 import { SwitchRow } from '../../components/SwitchRow';
-import { showToast } from '../../components/ToastHost';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useUpdateNotificationSettingsMutation } from '../../services/endpoints/profileApi';
 
 export function NotificationToggles({
@@ -18,17 +17,14 @@ export function NotificationToggles({
   settings: NotificationSettings;
 }): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const [updateSettings] = useUpdateNotificationSettingsMutation();
 
   async function saveTopic(
     topic: NotificationTopic,
     isOn: boolean,
   ): Promise<void> {
-    const { error } = await updateSettings({ [topic]: isOn });
-    if (error) {
-      showToast('error', getErrorMessage(error));
-    }
+    showResult(await updateSettings({ [topic]: isOn }));
   }
 
   return (

@@ -9,11 +9,10 @@ import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/screen/Screen';
 import { SectionCard } from '../../components/SectionCard';
-import { showToast } from '../../components/ToastHost';
 import { useContract } from '../../hooks/useAccount';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useResultToast } from '../../hooks/useResultToast';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   useCancelRequestMutation,
@@ -77,16 +76,13 @@ function RequestSummary({ request }: { request: RequestDetail }): ReactNode {
 function CancelButton({ request }: { request: RequestDetail }): ReactNode {
   const { t } = useTranslation();
   const { role } = useContract();
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const [cancelRequest, { isLoading }] = useCancelRequestMutation();
   const isPermitted =
     request.type !== 'service' || hasPermission(role, 'serviceRequests');
 
   async function submitCancellation(): Promise<void> {
-    const { error } = await cancelRequest(request.id);
-    if (error) {
-      showToast('error', getErrorMessage(error));
-    }
+    showResult(await cancelRequest(request.id));
   }
 
   return request.status === 'new' && isPermitted ? (

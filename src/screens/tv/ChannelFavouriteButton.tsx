@@ -1,9 +1,8 @@
 import type { Channel } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import { FavouriteButton } from '../../components/FavouriteButton';
-import { showToast } from '../../components/ToastHost';
 import { useContract } from '../../hooks/useAccount';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useResultToast } from '../../hooks/useResultToast';
 import { useSetChannelFavouriteMutation } from '../../services/endpoints/tvApi';
 
 export function ChannelFavouriteButton({
@@ -12,16 +11,16 @@ export function ChannelFavouriteButton({
   channel: Channel;
 }): ReactNode {
   const contractId = useContract().id;
-  const getErrorMessage = useErrorMessage();
+  const showResult = useResultToast();
   const [setFavourite] = useSetChannelFavouriteMutation();
   return (
     <FavouriteButton
       name={channel.name}
       isFavourite={channel.favourite}
-      onChange={favourite =>
-        setFavourite({ contractId, channelId: channel.id, favourite })
-          .unwrap()
-          .catch(error => showToast('error', getErrorMessage(error)))
+      onChange={async favourite =>
+        showResult(
+          await setFavourite({ contractId, channelId: channel.id, favourite }),
+        )
       }
     />
   );

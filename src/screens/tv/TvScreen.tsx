@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/form/SearchField';
 import { Grid } from '../../components/Grid';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
 import { RefreshButton } from '../../components/screen/RefreshButton';
+import { SectionTitle } from '../../components/SectionTitle';
 import { Spinner } from '../../components/Spinner';
 import { StateMessage } from '../../components/StateMessage';
 import { useContract } from '../../hooks/useAccount';
@@ -65,11 +65,7 @@ export function TvScreen(): ReactNode {
   if (search.programmes.length > 0) {
     rows.push({
       id: 'programmes',
-      render: () => (
-        <AppText role="heading" variant="cardTitle">
-          {t('tv.programmes')}
-        </AppText>
-      ),
+      render: () => <SectionTitle title={t('tv.programmes')} />,
     });
   }
   for (const programme of search.programmes) {

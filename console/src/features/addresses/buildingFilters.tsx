@@ -1,8 +1,8 @@
-import { SearchInput } from 'react-admin';
 import { RecordInput } from '../../components/inputs';
+import { SEARCH_FILTER } from '../../components/lists';
 
 export const BUILDING_FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <RecordInput
     key="building"
     source="buildingId"

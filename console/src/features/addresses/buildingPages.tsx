@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import {
   AutocompleteInput,
   BooleanInput,
-  SearchInput,
   TextInput,
   useRecordContext,
   useTranslate,
 } from 'react-admin';
 import { StatusField } from '../../components/fields';
 import { RecordInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <RecordInput
     key="complex"
     source="complexId"

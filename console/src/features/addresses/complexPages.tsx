@@ -1,17 +1,15 @@
 import { PASS_LIMIT_SCOPES } from '@domivo/domain';
 import type { ReactNode } from 'react';
-import { required, SearchInput, TextInput } from 'react-admin';
+import { required, TextInput } from 'react-admin';
 import { EnumField } from '../../components/fields';
 import { EnumInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 
 const SCOPE_PROPS = {
   source: 'passLimitScope',
   labelPrefix: 'addresses.passLimitScopes',
 };
-
-const FILTERS = [<SearchInput key="q" source="q" alwaysOn />];
 
 const INPUTS = (
   <>
@@ -27,7 +25,7 @@ const INPUTS = (
 
 export function ComplexList(): ReactNode {
   return (
-    <ListPage filters={FILTERS}>
+    <ListPage filters={[SEARCH_FILTER]}>
       <Column source="name" />
       <Column source="passLimitScope">
         <EnumField {...SCOPE_PROPS} />

@@ -1,9 +1,9 @@
 import { CAMERA_ASSIGNMENTS, MAX_RETENTION_DAYS } from '@domivo/domain';
 import type { ReactNode } from 'react';
-import { NumberInput, SearchInput, TextInput } from 'react-admin';
+import { NumberInput, TextInput } from 'react-admin';
 import { ContractField, StatusField } from '../../components/fields';
 import { EnumInput, RecordInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 
 const DEFAULT_RETENTION_DAYS = 7;
@@ -13,7 +13,7 @@ const ASSIGNMENT_PROPS = {
 };
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput
     key="assignment"
     {...ASSIGNMENT_PROPS}

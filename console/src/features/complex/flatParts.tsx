@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { SearchInput, TextInput, useRecordContext } from 'react-admin';
+import { TextInput, useRecordContext } from 'react-admin';
 import { useSession } from '../../api/useSession';
 import { RecordInput } from '../../components/inputs';
-
-export const SEARCH_FILTER = <SearchInput key="q" source="q" alwaysOn />;
+import { SEARCH_FILTER } from '../../components/lists';
 
 export const FLAT_FILTERS = [
   SEARCH_FILTER,

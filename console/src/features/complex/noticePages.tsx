@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-admin';
 import { TimeField } from '../../components/fields';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
-import { ComplexInput, SEARCH_FILTER } from './flatParts';
+import { ComplexInput } from './flatParts';
 
 export function NoticeList(): ReactNode {
   return (

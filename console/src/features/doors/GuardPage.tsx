@@ -6,15 +6,11 @@ import {
 } from '@domivo/domain';
 import { Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import {
-  SearchInput,
-  useGetList,
-  useLocaleState,
-  useTranslate,
-} from 'react-admin';
+import { SearchInput, useGetList, useTranslate } from 'react-admin';
 import { useSession } from '../../api/useSession';
 import { StatusField } from '../../components/fields';
 import { Column, ListPage } from '../../components/lists';
+import { useIntlLocale } from '../../i18n/useIntlLocale';
 import { GuardButton } from './GuardButton';
 
 const VALIDITY_REFRESH_INTERVAL_MS = 10_000;
@@ -99,18 +95,15 @@ function PassPeriod({
   timeZone,
 }: PassRecord): ReactNode {
   const translate = useTranslate();
-  const [language] = useLocaleState();
+  const locale = useIntlLocale();
   const formatLine = (key: string, instant: string | null): string | null =>
     instant &&
     translate(key, {
-      time: new Date(instant).toLocaleString(
-        language === 'en' ? 'en-GB' : language,
-        {
-          timeZone,
-          dateStyle: 'medium',
-          timeStyle: 'short',
-        },
-      ),
+      time: new Date(instant).toLocaleString(locale, {
+        timeZone,
+        dateStyle: 'medium',
+        timeStyle: 'short',
+      }),
     });
   return (
     <TextLines

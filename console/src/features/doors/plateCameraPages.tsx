@@ -6,13 +6,12 @@ import { TextInput, useRecordContext, useTranslate } from 'react-admin';
 import { ActionButton } from '../../components/ActionButton';
 import { StatusField, TimeField } from '../../components/fields';
 import { RecordInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
-import { SEARCH_FILTERS } from './devicePages';
 
 export function PlateCameraList(): ReactNode {
   return (
-    <ListPage filters={SEARCH_FILTERS}>
+    <ListPage filters={[SEARCH_FILTER]}>
       <Column source="name" />
       <Column source="complexName" />
       <Column source="barrierName" />

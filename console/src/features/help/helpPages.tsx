@@ -2,7 +2,6 @@ import { LANGUAGES, TICKET_TOPICS } from '@domivo/domain';
 import type { ReactNode } from 'react';
 import {
   NumberInput,
-  SearchInput,
   TextField,
   TextInput,
   type TextInputProps,
@@ -12,7 +11,7 @@ import {
 } from 'react-admin';
 import { EnumField } from '../../components/fields';
 import { EnumInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 import { SettingsPage } from '../../components/SettingsPage';
 
@@ -57,7 +56,7 @@ const FAQ_INPUTS = (
 );
 
 const FAQ_FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput key="topic" {...TOPIC_PROPS} values={TICKET_TOPICS} alwaysOn />,
 ];
 

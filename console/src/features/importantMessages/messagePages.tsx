@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
-import {
-  RecordField,
-  SearchInput,
-  TextField,
-  useRecordContext,
-} from 'react-admin';
+import { RecordField, TextField, useRecordContext } from 'react-admin';
 import { StatusField, TimeField } from '../../components/fields';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { ShowPage } from '../../components/pages';
 import { DetailGrid, SectionCard } from '../../components/SectionCard';
 
 const PROGRESS_INTERVAL_MS = 2_000;
 const TEXT_STYLE = { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', mb: 2 };
-
-const FILTERS = [<SearchInput key="q" source="q" alwaysOn />];
 
 const STATUS_FIELD = (
   <StatusField
@@ -31,7 +24,7 @@ const AUDIENCE_FIELD = (
 
 export function MessageList(): ReactNode {
   return (
-    <ListPage filters={FILTERS}>
+    <ListPage filters={[SEARCH_FILTER]}>
       <Column source="createdAt" field={TimeField} />
       <Column source="title" />
       <Column source="audienceName">{AUDIENCE_FIELD}</Column>

@@ -6,7 +6,6 @@ import {
   InfiniteListBase,
   InfinitePagination,
   RecordField,
-  SearchInput,
   TextField,
   TextInput,
   useRecordContext,
@@ -18,7 +17,12 @@ import {
   TimeField,
 } from '../../components/fields';
 import { EnumInput, InstantInput } from '../../components/inputs';
-import { Column, ListPage, RecordTable } from '../../components/lists';
+import {
+  Column,
+  ListPage,
+  RecordTable,
+  SEARCH_FILTER,
+} from '../../components/lists';
 import { CreatePage, EditPage, ShowPage } from '../../components/pages';
 import { DetailGrid, SectionCard } from '../../components/SectionCard';
 
@@ -26,11 +30,11 @@ const PARTICIPANT_PAGE_SIZE = 50;
 const STATUS_PROPS = { source: 'status', labelPrefix: 'offers.statuses' };
 const SERVICE_PROPS = {
   source: 'serviceKind',
-  labelPrefix: 'offers.serviceKinds',
+  labelPrefix: 'serviceKinds',
 };
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput
     key="status"
     {...STATUS_PROPS}

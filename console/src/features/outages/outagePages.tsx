@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import {
   AutocompleteArrayInput,
   ReferenceArrayInput,
-  SearchInput,
   TextInput,
   useRecordContext,
   useTranslate,
@@ -20,13 +19,13 @@ import {
   EnumInput,
   InstantInput,
 } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage } from '../../components/pages';
 
 const STATUS_PROPS = { source: 'status', labelPrefix: 'outages.statuses' };
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput
     key="status"
     {...STATUS_PROPS}
@@ -47,7 +46,7 @@ function OutageSummary(): ReactNode {
   const { serviceKinds, addresses } = useRecordContext() as StaffOutage;
   return (
     <>
-      {serviceKinds.map(kind => translate(`tariffs.kinds.${kind}`)).join(', ')}
+      {serviceKinds.map(kind => translate(`serviceKinds.${kind}`)).join(', ')}
       <Box sx={{ color: 'text.secondary' }}>{addresses.join('; ')}</Box>
     </>
   );
@@ -103,7 +102,7 @@ export function OutageCreation(): ReactNode {
       <EnumGroupInput
         source="serviceKinds"
         values={SERVICE_KINDS}
-        labelPrefix="tariffs.kinds"
+        labelPrefix="serviceKinds"
         isRequired
       />
       {ESTIMATE_INPUTS}

@@ -1,14 +1,13 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { SearchInput } from 'react-admin';
 import { ContractField, TimeField } from '../../components/fields';
 import { EnumInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { RequestStatusField, SummaryField } from './requestFields';
 
 /** The console has no socket, so an open queue or request polls. */
 export const POLLING_OPTIONS = { refetchInterval: 10_000 };
 
-export const OPEN_STATUS_FILTER = 'new,in_progress';
+const OPEN_STATUS_FILTER = 'new,in_progress';
 
 interface QueueListProps extends PropsWithChildren {
   /** Values of the status filter. The first is selected initially. */
@@ -25,7 +24,7 @@ export function QueueList({
   return (
     <ListPage
       filters={[
-        <SearchInput key="q" source="q" alwaysOn />,
+        SEARCH_FILTER,
         <EnumInput
           key="status"
           source="status"

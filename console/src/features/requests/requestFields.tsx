@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import {
   DateField,
   RecordContextProvider,
-  useLocaleState,
   useRecordContext,
   useTranslate,
 } from 'react-admin';
 import type { Tone } from '../../brand';
 import { EMPTY_VALUE, EnumField, StatusField } from '../../components/fields';
+import { useIntlLocale } from '../../i18n/useIntlLocale';
 
 const STATUS_TONES: Record<string, Tone> = {
   new: 'primary',
@@ -46,7 +46,7 @@ export function SubjectField(): ReactNode {
       `requests.actions.${previousTariffName ? 'change' : action}`,
     );
     const tariffNames = [previousTariffName, tariffName].filter(Boolean);
-    return `${actionName}: ${translate(`tariffs.kinds.${serviceKind}`)} · ${tariffNames.join(' → ')}`;
+    return `${actionName}: ${translate(`serviceKinds.${serviceKind}`)} · ${tariffNames.join(' → ')}`;
   }
   if (!topic) {
     return translate('requests.buildingConnection');
@@ -82,12 +82,12 @@ export function ReplyChannelField(): ReactNode {
 }
 
 export function DesiredDateField(): ReactNode {
-  const [language] = useLocaleState();
+  const locale = useIntlLocale();
   return (
     <DateField
       source="desiredDate"
       noWrap
-      locales={language === 'en' ? 'en-GB' : language}
+      locales={locale}
       options={{ dateStyle: 'medium', timeZone: 'UTC' }}
       emptyText={EMPTY_VALUE}
     />

@@ -1,7 +1,7 @@
 import { isComplexRole, STAFF_ROLES } from '@domivo/domain';
 import KeyIcon from '@mui/icons-material/KeyOutlined';
 import type { ReactNode } from 'react';
-import { BooleanInput, SearchInput, TextInput } from 'react-admin';
+import { BooleanInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { ActionButton } from '../../components/ActionButton';
 import { EnumField, StatusField } from '../../components/fields';
@@ -10,13 +10,13 @@ import {
   NewPasswordInput,
   RecordInput,
 } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 
 const ROLE_PROPS = { source: 'role', labelPrefix: 'staff.roles' };
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput key="role" {...ROLE_PROPS} values={STAFF_ROLES} alwaysOn />,
 ];
 

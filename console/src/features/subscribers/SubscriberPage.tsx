@@ -52,7 +52,7 @@ function ServiceSection(): ReactNode {
       <ArrayField source="services">
         <RecordTable rowClick={false}>
           <Column source="kind">
-            <EnumField source="kind" labelPrefix="subscribers.serviceKinds" />
+            <EnumField source="kind" labelPrefix="serviceKinds" />
           </Column>
           <Column source="tariffName" />
           <Column source="monthlyPrice" field={AmountField} align="right" />

@@ -7,20 +7,19 @@ import type { ReactNode } from 'react';
 import {
   ArrayInput,
   BooleanInput,
-  SearchInput,
   SimpleFormIterator,
   TextInput,
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { AmountField, EnumField, StatusField } from '../../components/fields';
 import { AmountInput, EnumInput } from '../../components/inputs';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 
-const KIND_PROPS = { source: 'kind', labelPrefix: 'tariffs.kinds' };
+const KIND_PROPS = { source: 'kind', labelPrefix: 'serviceKinds' };
 
 const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
+  SEARCH_FILTER,
   <EnumInput key="kind" {...KIND_PROPS} values={SERVICE_KINDS} alwaysOn />,
 ];
 

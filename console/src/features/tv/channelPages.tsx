@@ -2,19 +2,12 @@ import { type ChannelRecord, getChannelLogoPath } from '@domivo/domain';
 import ImageIcon from '@mui/icons-material/ImageOutlined';
 import { Avatar } from '@mui/material';
 import type { ReactNode } from 'react';
-import {
-  NumberInput,
-  SearchInput,
-  TextInput,
-  useRecordContext,
-} from 'react-admin';
+import { NumberInput, TextInput, useRecordContext } from 'react-admin';
 import { ActionButton } from '../../components/ActionButton';
 import { TimeField } from '../../components/fields';
-import { Column, ListPage } from '../../components/lists';
+import { Column, ListPage, SEARCH_FILTER } from '../../components/lists';
 import { CreatePage, EditPage } from '../../components/pages';
 import { getUploadedFile, UploadInput } from '../../components/UploadInput';
-
-const FILTERS = [<SearchInput key="q" source="q" alwaysOn />];
 
 function LogoField(): ReactNode {
   const logoId = useRecordContext<ChannelRecord>()?.logoId;
@@ -32,7 +25,7 @@ function LogoField(): ReactNode {
 
 export function ChannelList(): ReactNode {
   return (
-    <ListPage filters={FILTERS}>
+    <ListPage filters={[SEARCH_FILTER]}>
       <Column source="number" />
       <Column source="logoId" field={LogoField} />
       <Column source="name" />
