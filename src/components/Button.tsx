@@ -73,9 +73,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    // Leaves room for a long word in half of a 320-point dialog.
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 14,
     borderRadius: RADIUS.md,
   },
-  small: { paddingVertical: SPACING.sm, borderRadius: RADIUS.sm, minWidth: 88 },
+  small: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    minWidth: 88,
+  },
 });

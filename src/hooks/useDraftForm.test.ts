@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { ProblemResponse } from '../../dev/testing/app/FakeApi';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
+import {
+  failWithNetworkError,
+  ProblemResponse,
+} from '../../dev/testing/app/FakeApi';
 import { createContract, OTHER_USER_ID } from '../../dev/testing/app/fixtures';
-import { pressControl, TestApp, typeText } from '../../dev/testing/app/TestApp';
+import {
+  pressControl,
+  runAndSettle,
+  TestApp,
+  typeText,
+} from '../../dev/testing/app/TestApp';
 
 let app: TestApp;
 
@@ -73,4 +82,20 @@ it('shows a field error of the server beside the field', async () => {
   await pressControl('Pay 350.00 ₽');
 
   expect(screen.getByText('The maximum is 100,000 ₽')).toBeOnTheScreen();
+});
+
+it('never shows the error above the button together with the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  app.api.routes['POST /payments'] = failWithNetworkError;
+
+  await pressControl('Pay 350.00 ₽');
+  expect(screen.getByText(/^No connection\./)).toBeOnTheScreen();
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+
+  await runAndSettle(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 260 },
+    }),
+  );
+  expect(screen.queryByText(/^No connection\./)).toBeNull();
 });

@@ -7,6 +7,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import {
   type ApiError,
@@ -117,6 +118,18 @@ export function useDraftForm<Input extends FieldValues, Output>({
 
   const serializedDefaults = JSON.stringify(defaultValues);
   useEffect(() => applyDefaults(), [draftKey, serializedDefaults]);
+
+  // On a small phone, the error above the button and the keyboard together
+  // cover every field, so only one of them is shown at a time.
+  useEffect(() => {
+    if (submitError) {
+      Keyboard.dismiss();
+      const subscription = Keyboard.addListener('keyboardDidShow', () =>
+        setSubmitError(null),
+      );
+      return () => subscription.remove();
+    }
+  }, [submitError]);
 
   function showError(error: ApiError): void {
     const mappedField = errorFields[error.code];

@@ -49,7 +49,9 @@ export function PhotoViewer({
         isFlexible
         style={{
           paddingTop: insets.top,
+          paddingRight: insets.right,
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
           backgroundColor: colors.page,
         }}
       >

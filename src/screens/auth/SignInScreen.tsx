@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
@@ -23,6 +23,9 @@ const SIGN_IN_METHODS = [
   { id: 'phone', icon: 'message-text-outline' },
 ] as const;
 
+/** A lower window shows the button only if a notice replaces the methods. */
+const FULL_CARD_MIN_HEIGHT = 700;
+
 export function SignInScreen({
   isSessionExpired,
 }: {
@@ -33,6 +36,9 @@ export function SignInScreen({
   const { apiUrl, platform, session } = useRuntime();
   const language = useLanguage();
   const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const { height } = useWindowDimensions();
+  const hasNotice = status === 'failed' || isSessionExpired;
+  const showsMethods = !hasNotice || height >= FULL_CARD_MIN_HEIGHT;
 
   async function signIn(): Promise<void> {
     setStatus('pending');
@@ -69,15 +75,16 @@ export function SignInScreen({
           </AppText>
         </Column>
         <SectionCard
-          title={t('auth.methodsTitle')}
+          title={showsMethods ? t('auth.methodsTitle') : undefined}
           style={[styles.card, { borderColor: colors.border }]}
         >
-          {SIGN_IN_METHODS.map(({ id, icon }) => (
-            <Row key={id}>
-              <IconCircle icon={icon} tone="muted" />
-              <AppText>{t(`auth.methods.${id}`)}</AppText>
-            </Row>
-          ))}
+          {showsMethods &&
+            SIGN_IN_METHODS.map(({ id, icon }) => (
+              <Row key={id}>
+                <IconCircle icon={icon} tone="muted" />
+                <AppText>{t(`auth.methods.${id}`)}</AppText>
+              </Row>
+            ))}
           {status === 'failed' ? (
             <Notice tone="error" message={t('auth.signInFailed')} />
           ) : (

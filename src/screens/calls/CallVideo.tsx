@@ -13,7 +13,7 @@ import type { CallView } from './CallSession';
 export function CallVideo({ view }: { view: CallView }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
   const { StreamView } = useRuntime().platform.webRtc;
   // Filling the screen crops the sides, where another visitor can stand.
   const [isCropped, setIsCropped] = useState(true);
@@ -45,7 +45,7 @@ export function CallVideo({ view }: { view: CallView }): ReactNode {
           { height: top, backgroundColor: colors.scrim },
         ]}
       />
-      <View style={styles.cropButton}>
+      <View style={[styles.cropButton, { marginRight: right }]}>
         <IconButton
           icon={isCropped ? 'arrow-collapse' : 'arrow-expand'}
           label={t(isCropped ? 'calls.showWholePicture' : 'calls.fillScreen')}

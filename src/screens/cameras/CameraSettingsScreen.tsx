@@ -59,13 +59,13 @@ function CameraSettings({ camera }: { camera: Camera }): ReactNode {
         />
       }
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('cameras.name')}
-        onSubmitEditing={submitForm}
-      />
       <SectionCard>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('cameras.name')}
+          onSubmitEditing={submitForm}
+        />
         <Column>
           <DetailRow label={t('cameras.serial')} value={camera.serial} />
           <DetailRow

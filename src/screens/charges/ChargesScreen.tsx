@@ -44,6 +44,8 @@ export function ChargesScreen({
     month,
   });
   const queries = [summaryQuery, chargesQuery];
+  const refetch = (): Promise<unknown> =>
+    Promise.all(queries.map(query => query.refetch()));
   const refresh = useBillingRefresh(queries);
   const charges = listPageItems(chargesQuery);
 
@@ -77,7 +79,7 @@ export function ChargesScreen({
           lastMonth={currentMonth}
           onSelect={setMonth}
         />
-        <QueryState query={summaryQuery} hasStaleNotice={false}>
+        <QueryState query={{ ...summaryQuery, refetch }} hasStaleNotice={false}>
           {({ months }) => (
             <>
               <SpendingChart

@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { ListScreen } from '../../components/screen/ListScreen';
+import { StaleNotice } from '../../components/StaleNotice';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
@@ -127,11 +128,18 @@ export function TicketScreen({ route }: RootScreenProps<'Ticket'>): ReactNode {
       footer={ticket && <ReplyComposer ticketId={ticketId} />}
       refresh={useRefresh([query])}
       items={messages}
-      listFooter={ticket && <NextStep ticket={ticket} />}
+      listFooter={
+        ticket && (
+          <Column gap="md">
+            <StaleNotice queries={[query]} />
+            <NextStep ticket={ticket} />
+          </Column>
+        )
+      }
       listProps={{ ...scrollProps, role: 'log' }}
       renderItem={message => <MessageBubble {...message} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} hasStaleNotice={false}>
         {data => <ThreadHeader ticket={data} />}
       </QueryState>
     </ListScreen>
