@@ -151,3 +151,26 @@ test('an admin registers an address, assigns a flat and reads the audit log', as
   await page.getByRole('cell', { name: 'Contract’s flat' }).first().click();
   await expect(page.getByText(`Contract${contractNumber}`)).toBeVisible();
 });
+
+test('a page that failed to load offers a retry, and a failed refresh keeps the form', async ({
+  openConsole,
+}) => {
+  const page = await openConsole('admin');
+  const settingsUrl = '**/staff/app-settings/*';
+  const versionInput = page.getByLabel('Minimum version');
+  await page.route(settingsUrl, route => route.abort());
+  await page.getByRole('menuitem', { name: 'App settings' }).click();
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible();
+
+  await page.unroute(settingsUrl);
+  await retryButton.click();
+  await versionInput.fill('2.0');
+  await page.route(settingsUrl, route => route.abort());
+  const failedRequest = page.waitForEvent('requestfailed');
+  await page.getByRole('button', { name: 'Refresh' }).click();
+  await failedRequest;
+
+  await expect(versionInput).toHaveValue('2.0');
+  await expect(page.getByText('does not exist')).toBeHidden();
+});

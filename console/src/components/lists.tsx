@@ -1,6 +1,6 @@
 import type { StaffResourceName } from '@domivo/domain';
 import InboxIcon from '@mui/icons-material/InboxOutlined';
-import { Alert, Button, Stack, Typography } from '@mui/material';
+import { Stack, TableContainer, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
   CanAccess,
@@ -17,6 +17,7 @@ import {
   useResourceDefinition,
   useTranslate,
 } from 'react-admin';
+import { LoadFailure } from './LoadFailure';
 import { SectionCard } from './SectionCard';
 
 const PAGE_SIZE = 50;
@@ -38,7 +39,7 @@ function EmptyList(): ReactNode {
   return (
     <Stack sx={{ alignItems: 'center', gap: 1, p: 4, color: 'text.secondary' }}>
       <InboxIcon fontSize="large" />
-      <Typography>
+      <Typography align="center">
         {translate(isFiltered ? 'console.noMatches' : 'console.emptyList')}
       </Typography>
     </Stack>
@@ -47,30 +48,17 @@ function EmptyList(): ReactNode {
 
 /** The rows of the enclosing list, with its empty and error states. */
 export function RecordTable(props: TableProps): ReactNode {
-  const translate = useTranslate();
   const list = useListContext();
   if (list.error) {
-    const retryButton = (
-      <Button color="inherit" size="small" onClick={() => list.refetch()}>
-        {translate('console.retry')}
-      </Button>
-    );
-    return (
-      <Alert severity="error" action={retryButton}>
-        {translate(list.error.message)}
-      </Alert>
-    );
+    return <LoadFailure {...list} />;
   }
   // The server fixes each list's order. Without setSort, headers are plain text.
   const unsortedList = { ...list, setSort: undefined as never };
   return (
     <ListContextProvider value={unsortedList}>
-      <DataTable
-        bulkActionButtons={false}
-        empty={<EmptyList />}
-        sx={{ overflowX: 'auto' }}
-        {...props}
-      />
+      <TableContainer tabIndex={0}>
+        <DataTable bulkActionButtons={false} empty={<EmptyList />} {...props} />
+      </TableContainer>
     </ListContextProvider>
   );
 }

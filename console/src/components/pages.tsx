@@ -13,7 +13,9 @@ import {
   SimpleForm,
   Toolbar,
   TopToolbar,
+  useNotify,
 } from 'react-admin';
+import { LoadFailure } from './LoadFailure';
 
 /** An `aside` goes below the form. */
 const FORM_PAGE_STYLE = {
@@ -29,6 +31,12 @@ type PageProps<Props> = Omit<Props, 'actions'> & {
 interface RecordFormProps {
   children?: ReactNode;
   isDeletable?: boolean;
+}
+
+/** After any failure, react-admin reports a missing record and leaves the page. */
+function useQueryErrorHandler(): (error: Error) => void {
+  const notify = useNotify();
+  return error => notify(error.message, { type: 'error' });
 }
 
 function RecordForm({ children, isDeletable }: RecordFormProps): ReactNode {
@@ -72,10 +80,16 @@ export function EditPage({
         actions ? <TopToolbar sx={{ mb: 1 }}>{actions}</TopToolbar> : false
       }
       sx={FORM_PAGE_STYLE}
+      queryOptions={{ onError: useQueryErrorHandler() }}
+      render={query =>
+        query.record ? (
+          <RecordForm isDeletable={isDeletable}>{children}</RecordForm>
+        ) : (
+          <LoadFailure {...query} />
+        )
+      }
       {...props}
-    >
-      <RecordForm isDeletable={isDeletable}>{children}</RecordForm>
-    </Edit>
+    />
   );
 }
 
@@ -83,6 +97,7 @@ export function EditPage({
 export function ShowPage({
   children,
   actions,
+  queryOptions,
   ...props
 }: PageProps<ShowProps>): ReactNode {
   return (
@@ -92,9 +107,15 @@ export function ShowPage({
       actions={
         actions ? <TopToolbar sx={{ mb: 1 }}>{actions}</TopToolbar> : false
       }
+      queryOptions={{ onError: useQueryErrorHandler(), ...queryOptions }}
+      render={query =>
+        query.record ? (
+          <Stack spacing={2.5}>{children}</Stack>
+        ) : (
+          <LoadFailure {...query} />
+        )
+      }
       {...props}
-    >
-      <Stack spacing={2.5}>{children}</Stack>
-    </Show>
+    />
   );
 }

@@ -1,3 +1,4 @@
+import type { DrawerProps } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import { BRAND } from '../brand';
 
@@ -8,10 +9,10 @@ const INPUT_PROPS = {
   fullWidth: true,
 } as const;
 
-const TRANSPARENT_TOOLBAR = {
-  styleOverrides: {
-    root: { '&&': { background: 'none' }, '&:empty': { display: 'none' } },
-  },
+const PHONE_MEDIA_QUERY = '@media (width < 600px)';
+const TOOLBAR_STYLE = {
+  '&&': { background: 'none' },
+  '&:empty': { display: 'none' },
 };
 
 export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
@@ -28,6 +29,8 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
       background: { default: colors.page, paper: colors.card },
       text: { primary: colors.text, secondary: colors.muted },
       divider: colors.border,
+      // The default darkens a hovered button below a contrast of 4.5.
+      tonalOffset: { light: 0.2, dark: 0.2 },
     },
     shape: { borderRadius: 12 },
     typography: {
@@ -42,7 +45,19 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
       MuiTextField: { defaultProps: INPUT_PROPS },
       MuiFormControl: { defaultProps: INPUT_PROPS },
       MuiAutocomplete: { defaultProps: { fullWidth: true } },
+      // Keeps a hint clear of the next input's floating label.
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6 } } },
       MuiButton: { defaultProps: { disableElevation: true } },
+      // react-admin gives neither of these an accessible name.
+      MuiCircularProgress: { defaultProps: { 'aria-hidden': true } },
+      MuiDrawer: {
+        defaultProps: {
+          slotProps: {
+            paper: ({ variant }: DrawerProps) =>
+              variant === 'temporary' ? { 'aria-label': BRAND.name } : {},
+          },
+        },
+      },
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiAppBar: {
         defaultProps: { elevation: 0 },
@@ -55,7 +70,12 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
       },
       MuiTableCell: {
         styleOverrides: {
-          root: { borderColor: colors.border, height: 48, paddingInline: 12 },
+          root: {
+            borderColor: colors.border,
+            height: 48,
+            paddingInline: 12,
+            '.RaDataTable-expandRow > &': { height: 'auto' },
+          },
           head: { color: colors.muted, fontWeight: 600 },
         },
       },
@@ -74,8 +94,15 @@ export function createConsoleTheme(mode: 'light' | 'dark'): RaThemeOptions {
       RaShow: {
         styleOverrides: { root: { '& .RaShow-card': { minWidth: 0 } } },
       },
-      RaListToolbar: TRANSPARENT_TOOLBAR,
-      RaTopToolbar: TRANSPARENT_TOOLBAR,
+      RaListToolbar: { styleOverrides: { root: TOOLBAR_STYLE } },
+      RaTopToolbar: {
+        styleOverrides: {
+          root: {
+            ...TOOLBAR_STYLE,
+            [PHONE_MEDIA_QUERY]: { flexWrap: 'wrap', minHeight: 0 },
+          },
+        },
+      },
       RaToolbar: { styleOverrides: { root: { background: colors.card } } },
       RaMenuItemLink: {
         styleOverrides: {

@@ -62,7 +62,6 @@ function BuildingInputs(): ReactNode {
       <BooleanInput
         source="isConnected"
         helperText="addresses.connectionHint"
-        sx={{ mt: 1 }}
       />
     </>
   );

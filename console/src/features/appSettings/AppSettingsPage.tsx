@@ -7,11 +7,7 @@ import { SettingsPage } from '../../components/SettingsPage';
 export function AppSettingsPage(): ReactNode {
   return (
     <SettingsPage>
-      <TextInput
-        source="minimumVersion"
-        helperText="appSettings.versionHint"
-        sx={{ mb: 2 }}
-      />
+      <TextInput source="minimumVersion" helperText="appSettings.versionHint" />
       <TextInput source="androidStoreUrl" placeholder="https://" />
       <TextInput source="iosStoreUrl" placeholder="https://" />
       <EnumGroupInput

@@ -124,7 +124,7 @@ export function GuardPage(): ReactNode {
       key="q"
       source="q"
       placeholder={translate('doors.searchHint')}
-      sx={{ minWidth: 300 }}
+      sx={{ minWidth: { sm: 300 } }}
       autoFocus
       alwaysOn
     />
@@ -164,6 +164,7 @@ export function GuardPage(): ReactNode {
       />
       <Column<PassRecord>
         label="doors.entry"
+        sx={{ minWidth: 260 }}
         render={pass => pass.validity === 'valid' && <EntryButtons {...pass} />}
       />
     </ListPage>

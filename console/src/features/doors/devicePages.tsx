@@ -124,7 +124,7 @@ function DeviceList({ addressFields, children }: DeviceListProps): ReactNode {
       <Column
         source="url"
         label="doors.url"
-        sx={{ overflowWrap: 'anywhere' }}
+        sx={{ minWidth: 200, overflowWrap: 'anywhere' }}
       />
       {children}
     </ListPage>

@@ -105,7 +105,6 @@ export function PrivacyPolicyPage(): ReactNode {
         minRows={8}
         maxRows={16}
         helperText="help.policyHint"
-        sx={{ mb: 2 }}
       />
     </SettingsPage>
   );

@@ -71,7 +71,6 @@ function OfferInputs(): ReactNode {
         {...SERVICE_PROPS}
         values={SERVICE_KINDS}
         helperText="offers.serviceHint"
-        sx={{ mb: 2 }}
       />
       <InstantInput source="startsAt" isRequired />
       <InstantInput source="endsAt" isRequired />

@@ -3,7 +3,7 @@ import {
   REQUEST_TRANSITIONS,
   type RequestThread,
 } from '@domivo/domain';
-import { Alert, LinearProgress, Stack } from '@mui/material';
+import { LinearProgress, Stack } from '@mui/material';
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   RecordContextProvider,
@@ -22,6 +22,7 @@ import {
   PhoneField,
   TimeField,
 } from '../../components/fields';
+import { LoadFailure } from '../../components/LoadFailure';
 import { ShowPage } from '../../components/pages';
 import { DetailGrid, SectionCard } from '../../components/SectionCard';
 import { Conversation } from './Conversation';
@@ -107,16 +108,20 @@ function RequestDetails({ request }: RequestProps): ReactNode {
 
 function ThreadSections({ request }: RequestProps): ReactNode {
   const translate = useTranslate();
-  const { data: thread, error } = useGetOne<RequestThread & { id: string }>(
+  const {
+    data: thread,
+    error,
+    refetch,
+  } = useGetOne<RequestThread & { id: string }>(
     `${useResourceContext()}/${request.id}`,
     { id: 'thread' },
     POLLING_OPTIONS,
   );
   if (!thread) {
     return error ? (
-      <Alert severity="error">{translate(error.message)}</Alert>
+      <LoadFailure error={error} refetch={refetch} />
     ) : (
-      <LinearProgress />
+      <LinearProgress aria-label={translate('ra.page.loading')} />
     );
   }
   const isTicket = request.type === 'ticket';
@@ -139,7 +144,10 @@ function ThreadSections({ request }: RequestProps): ReactNode {
               key={index}
               value={{ ...request, ...change }}
             >
-              <Stack direction="row" sx={{ alignItems: 'baseline', gap: 2 }}>
+              <Stack
+                direction="row"
+                sx={{ flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 }}
+              >
                 <TimeField source="at" />
                 <RequestStatusField />
                 {change.reason}
@@ -155,11 +163,7 @@ function ThreadSections({ request }: RequestProps): ReactNode {
 /** The page of a record of registerRequestQueue. Children precede its sections. */
 export function RequestPage({ children }: PropsWithChildren): ReactNode {
   return (
-    <ShowPage
-      actions={<StatusButtons />}
-      queryOptions={POLLING_OPTIONS}
-      redirectOnError={false}
-    >
+    <ShowPage actions={<StatusButtons />} queryOptions={POLLING_OPTIONS}>
       {children}
       <WithRecord<QueuedRequest>
         render={request => (

@@ -66,6 +66,7 @@ export function SummaryField(): ReactNode {
           display: '-webkit-box',
           WebkitBoxOrient: 'vertical',
           WebkitLineClamp: 1,
+          minWidth: 160,
           overflow: 'hidden',
           overflowWrap: 'anywhere',
           color: 'text.secondary',

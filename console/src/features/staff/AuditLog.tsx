@@ -35,16 +35,20 @@ function DetailsPanel(): ReactNode {
   const { resourceName, recordId, details } = useRecordContext() as AuditEntry;
   return (
     <Box sx={{ py: 1, overflowWrap: 'anywhere' }}>
-      {Object.entries({ ID: recordId, ...details }).map(([name, value]) => (
-        <div key={name}>
-          <Box component="span" sx={{ color: 'text.secondary', mr: 1 }}>
-            {translate(`resources.${resourceName}.fields.${name}`, { _: name })}
-          </Box>
-          {value && typeof value === 'object'
-            ? JSON.stringify(value)
-            : String(value ?? EMPTY_VALUE)}
-        </div>
-      ))}
+      {Object.entries({ ...(recordId && { ID: recordId }), ...details }).map(
+        ([name, value]) => (
+          <div key={name}>
+            <Box component="span" sx={{ color: 'text.secondary', mr: 1 }}>
+              {translate(`resources.${resourceName}.fields.${name}`, {
+                _: name,
+              })}
+            </Box>
+            {value && typeof value === 'object'
+              ? JSON.stringify(value)
+              : String(value ?? EMPTY_VALUE)}
+          </div>
+        ),
+      )}
     </Box>
   );
 }

@@ -51,7 +51,7 @@ function TariffInputs(): ReactNode {
       <TextInput
         source="name"
         helperText="tariffs.nameHint"
-        sx={{ mb: 2 }}
+
         isRequired
       />
       <AmountInput
