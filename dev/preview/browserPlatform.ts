@@ -6,6 +6,7 @@ import type {
 import { createSocketPushGateway } from '../../src/platform/socketPushGateway';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { callAudio, webRtc } from './browserCalls';
+import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDeviceAuthenticator } from './browserDeviceAuthenticator';
 import { browserDownloads } from './browserDownloads';
@@ -43,18 +44,7 @@ export const browserPlatform: PlatformServices = {
     setSecret: (key, value) => keyValueStorage.setItem(`secret:${key}`, value),
     removeSecret: key => keyValueStorage.removeItem(`secret:${key}`),
   },
-  connectivity: {
-    subscribe(listener) {
-      const reportStatus = (): void => listener(navigator.onLine);
-      window.addEventListener('online', reportStatus);
-      window.addEventListener('offline', reportStatus);
-      reportStatus();
-      return () => {
-        window.removeEventListener('online', reportStatus);
-        window.removeEventListener('offline', reportStatus);
-      };
-    },
-  },
+  connectivity: browserConnectivity,
   dateTimePicker: { isModal: false, Picker: BrowserDateTimePicker },
   createPushGateway: createSocketPushGateway,
   deviceAuthenticator: browserDeviceAuthenticator,
