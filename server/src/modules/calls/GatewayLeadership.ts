@@ -73,7 +73,11 @@ export class GatewayLeadership {
       options: KEEPALIVE_OPTIONS,
     });
     client.on('error', () => {
-      this.isClientLost ||= client === this.client;
+      if (client === this.client) {
+        this.isClientLost = true;
+        // A refresh of this session's registration would replace the next leader's.
+        void this.relay?.close();
+      }
     });
     client.on('notification', ({ payload = '' }) =>
       this.relay?.scheduleReconciliation(payload),
