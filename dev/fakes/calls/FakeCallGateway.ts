@@ -46,6 +46,10 @@ export class FakeCallGateway implements CallGateway {
     };
   }
 
+  isConnected(): boolean {
+    return this.listener !== undefined;
+  }
+
   async createPreviewConnection(
     { id }: Pick<PanelCall, 'id'>,
     offerSdp: string,

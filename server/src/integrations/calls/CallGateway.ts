@@ -39,6 +39,8 @@ export interface CallConnection {
 export interface CallGateway {
   /** Starts to receive calls. Only one server process at a time is connected. */
   connect(listener: CallListener): Promise<CallConnection>;
+  /** Whether this server process receives calls now. */
+  isConnected(): boolean;
   /**
    * Answers a receive-only offer with the panel's video, for as long as a call
    * can ring. It works in any server process, connected or not.

@@ -47,6 +47,7 @@ interface HandleCall {
 
 /** A SIP handle carries one call at a time, so the master handle has helpers. */
 class JanusConnection implements CallConnection {
+  isRegistered = false;
   private readonly session: JanusSession;
   private readonly callsByHandle = new Map<number, HandleCall>();
   private registration?: {
@@ -62,6 +63,7 @@ class JanusConnection implements CallConnection {
     this.session = new JanusSession(url, config.JANUS_API_SECRET, {
       onMessage: message => this.handleMessage(message),
       onClose: () => {
+        this.isRegistered = false;
         this.registration?.reject(
           new IntegrationError('Janus did not register with Kamailio'),
         );
@@ -156,6 +158,7 @@ class JanusConnection implements CallConnection {
     const result = plugindata?.data.result;
     const call = this.callsByHandle.get(handleId);
     if (result?.event === 'registered') {
+      this.isRegistered = true;
       this.registration?.resolve(result.master_id);
     } else if (result?.event === 'registration_failed') {
       this.registration?.reject(
@@ -214,9 +217,11 @@ export function createJanusGateway(config: CallConfig): CallGateway | null {
   if (!url) {
     return null;
   }
+  let latestConnection: JanusConnection | undefined;
   return {
     async connect(listener) {
       const connection = new JanusConnection(url, config, listener);
+      latestConnection = connection;
       try {
         await connection.open();
         return connection;
@@ -225,6 +230,7 @@ export function createJanusGateway(config: CallConfig): CallGateway | null {
         throw error;
       }
     },
+    isConnected: () => latestConnection?.isRegistered ?? false,
     createPreviewConnection: (call, offerSdp) =>
       createWhepSession(config, call, offerSdp),
   };

@@ -8,7 +8,7 @@ const DURATION_BUCKETS_SECONDS = [0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
 
 function createProcessRegistry(
   app: HttpApp,
-  { database }: ServerContext,
+  { callGateway, database }: ServerContext,
 ): Registry {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
@@ -36,6 +36,13 @@ function createProcessRegistry(
     'Statements that wait for a pool connection',
     () => database.$client.waitingCount,
   );
+  if (callGateway) {
+    addGauge(
+      'domivo_call_gateway_connected',
+      'Whether this process receives the calls of the gateway',
+      () => Number(callGateway.isConnected()),
+    );
+  }
 
   const requestDurations = new Histogram({
     name: 'domivo_http_request_duration_seconds',
