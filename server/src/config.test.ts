@@ -41,6 +41,8 @@ test.each(Object.keys(ENVIRONMENT))('%s has no default', name => {
 test.each([
   ['SECRET_KEY', 'short-secret'],
   ['PUBLIC_URL', 'http://api.example'],
+  ['MEDIA_URL', 'http://video.example'],
+  ['MEDIA_URL', 'http://127.0.0.1.example'],
   ['OPERATOR_TIME_ZONE', 'Mars/Olympus'],
   ['OPERATOR_COUNTRY', 'XX'],
   ['BILLING_SYNC_SCHEDULE', 'hourly'],

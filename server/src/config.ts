@@ -102,6 +102,13 @@ export const productionConfigSchema = configSchema.extend({
     url => url.startsWith('https://'),
     'expected an https URL',
   ),
+  // Phones send their stream tokens there. Loopback traffic stays on its host.
+  MEDIA_URL: baseUrlSchema
+    .refine(
+      url => /^https:|^http:\/\/127\.0\.0\.1(?:[:/]|$)/.test(url),
+      'expected an https URL',
+    )
+    .optional(),
 });
 
 export class ConfigError extends Error {}
