@@ -48,6 +48,35 @@ it.each(libraryNames)('%s has an Android namespace', name => {
   ).toBe(true);
 });
 
+it.each(['minSdkVersion', 'compileSdkVersion'])(
+  'no library declares a higher %s than the app',
+  property => {
+    const pattern = new RegExp(`${property}\\W+(\\d+)`, 'g');
+    const [appVersion] = findCaptures(
+      readProjectFile('android/build.gradle'),
+      pattern,
+    );
+    const declarations = libraryNames.flatMap(name => {
+      const { sourceDir } = linkedLibraries[name].platforms.android;
+      return readdirSync(sourceDir)
+        .filter(fileName =>
+          /^(build\.gradle|gradle\.properties)$/.test(fileName),
+        )
+        .flatMap(fileName =>
+          findCaptures(readProjectFile(`${sourceDir}/${fileName}`), pattern),
+        )
+        .map(version => ({ name, version: Number(version) }));
+    });
+
+    expect(declarations.map(({ name }) => name)).toContain(
+      'react-native-vision-camera',
+    );
+    for (const { name, version } of declarations) {
+      expect(version, name).toBeLessThanOrEqual(Number(appVersion));
+    }
+  },
+);
+
 it.each(libraryNames)('%s supports the iOS deployment target', name => {
   const [deploymentTarget] = findCaptures(
     readProjectFile('ios/Domivo.xcodeproj/project.pbxproj'),
