@@ -1,10 +1,13 @@
 import { writeFile } from 'node:fs/promises';
-import { STAFF_COOKIE_NAME, STAFF_CSRF_HEADER } from '@domivo/domain';
+import { createApiClient } from '../../dev/testing/apiClient';
+import { createStaffHeaders } from '../../dev/testing/staffClient';
 import { CALL_TEST_OPTIONS, CallDevice } from '../support/CallDevice';
 import { test as browserTest, expect } from '../support/fixtures';
 import { CALLER_NUMBER, CallStack, MAX_CALL_COUNT } from './support/CallStack';
 
 const FLAT_NUMBER = '12';
+const ANSWER_COUNT_SERIES =
+  'domivo_http_request_duration_seconds_count{method="POST",route="/calls/:id/answer",status="204"}';
 
 const test = browserTest.extend({
   stack: [
@@ -25,28 +28,26 @@ const test = browserTest.extend({
   ],
   subscriber: async ({ control }, provide) =>
     provide(await control.createSubscriber()),
-  /** The SIP credentials of the subscriber's panel, issued by an admin. */
-  credentials: async (
-    { control, request, stack, subscriber },
-    provide,
-    testInfo,
-  ) => {
-    const { sessionToken } = await control.createStaff('admin');
-    const intercoms = await request.get('/api/intercoms', {
-      headers: { authorization: `Bearer ${subscriber.accessToken}` },
-    });
-    const [{ id }] = (await intercoms.json()).items;
-    const response = await request.post(
-      `/api/staff/sip-accounts/${id}/issue-credentials`,
-      {
-        headers: {
-          cookie: `${STAFF_COOKIE_NAME}=${sessionToken}`,
-          [STAFF_CSRF_HEADER]: '1',
-        },
-        failOnStatusCode: true,
-      },
+  /** An admin enters the camera of the subscriber's panel, and issues these. */
+  credentials: async ({ control, stack, subscriber }, provide, testInfo) => {
+    const apiUrl = `${stack.environment.previewUrl}/api`;
+    const api = createApiClient(apiUrl, subscriber.accessToken);
+    const staffApi = createApiClient(
+      `${apiUrl}/staff`,
+      undefined,
+      createStaffHeaders(await control.createStaff('admin')),
     );
-    await provide(await response.json());
+    const [{ id }] = (await api.get('/intercoms')).body.items;
+    const { body: intercom } = await staffApi.get(`/intercoms/${id}`);
+    const responses = [
+      await staffApi.put(`/intercoms/${id}`, {
+        ...intercom,
+        sourceUrl: stack.sourceUrl,
+      }),
+      await staffApi.post(`/sip-accounts/${id}/issue-credentials`),
+    ];
+    expect(responses).toMatchObject([{ status: 200 }, { status: 200 }]);
+    await provide(responses[1].body);
     await stack.stopSipClients();
     if (testInfo.status !== 'passed') {
       await writeFile(testInfo.outputPath('programs.log'), stack.getOutput());
@@ -83,13 +84,71 @@ test('a panel dials a flat, which previews, answers, talks and opens the door', 
   await panel.waitForOutput(/^BYE /m);
 });
 
-test('a phone without UDP talks through coturn, until the panel hangs up', async ({
+test('after a MediaMTX restart, two devices share a preview that only the server can open', async ({
+  context,
+  credentials,
+  device,
+  stack,
+  subscriber,
+}) => {
+  await stack.restartMediaMtx();
+  await stack.dialNumber(credentials, FLAT_NUMBER);
+  await device.expectVideo();
+
+  const secondDevice = new CallDevice(await context.newPage());
+  await secondDevice.openSignedIn(subscriber);
+  await secondDevice.expectVideo();
+
+  const paths = await stack.listPreviewPaths();
+  expect(paths).toMatchObject([{ readers: [{}, {}] }]);
+  const { CALL_PREVIEW_URL, CALL_PREVIEW_API_URL } = stack.variables;
+  const responses = await Promise.all([
+    fetch(`${CALL_PREVIEW_API_URL}/v3/config/paths/list`),
+    fetch(`${CALL_PREVIEW_URL}/${paths[0].name}/whep`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/sdp' },
+    }),
+  ]);
+  expect(responses.map(response => response.status)).toEqual([401, 401]);
+});
+
+for (const isLeader of [true, false]) {
+  test(`a call is answered through the process ${isLeader ? 'with' : 'without'} the Janus session`, async ({
+    credentials,
+    page,
+    stack,
+    subscriber,
+  }) => {
+    const server = await stack.findServer({ isLeader });
+    const getAnswerCount = async () =>
+      (await server.scrapeMetrics())[ANSWER_COUNT_SERIES] ?? 0;
+    const expectedAnswerCount = (await getAnswerCount()) + 1;
+    const { nginx, servers } = stack.environment;
+    await nginx.setServerUrls([server.url, server.url]);
+    const device = new CallDevice(page);
+    await device.openSignedIn(subscriber);
+
+    const panel = await stack.dialNumber(credentials, FLAT_NUMBER);
+    await device.answerCall();
+    await device.expectAudio();
+    await panel.waitForOutput(/incoming rtp for 'audio' established/);
+    await device.getButton('Hang up').click();
+    await panel.waitForOutput(/^BYE /m);
+
+    expect(await getAnswerCount()).toBe(expectedAnswerCount);
+    expect(await stack.findServer({ isLeader })).toBe(server);
+    await nginx.setServerUrls(servers.map(({ url }) => url));
+  });
+}
+
+test('a phone without UDP previews and talks through coturn, until the panel hangs up', async ({
   credentials,
   device,
   stack,
 }) => {
   await device.requireRelay();
   const panel = await stack.dialNumber(credentials, FLAT_NUMBER);
+  await device.expectVideo();
 
   await device.answerCall();
   await device.expectVideo();
@@ -127,22 +186,29 @@ test('the panel is told about a decline and about an unknown flat', async ({
   ).waitForOutput(/^SIP\/2.0 404/m);
 });
 
-test('simultaneous calls ring until their timeout', async ({
+test('simultaneous calls ring until their timeout, which also ends their previews', async ({
   credentials,
   device,
   stack,
 }) => {
   await device.openDoorLog();
+  // This drops the paths of earlier tests.
+  await stack.restartMediaMtx();
   const panels = await Promise.all(
     Array.from({ length: MAX_CALL_COUNT }, () =>
       stack.dialNumber(credentials, FLAT_NUMBER),
     ),
   );
+  await device.expectVideo();
+  const [{ name: pathName }] = await stack.listPreviewPaths();
 
   await Promise.all(
     panels.map(panel => panel.waitForOutput(/^SIP\/2.0 480/m, 60_000)),
   );
   await expect(device.getText('Missed')).toHaveCount(MAX_CALL_COUNT);
+  await expect
+    .poll(async () => (await stack.listPreviewPaths()).map(({ name }) => name))
+    .not.toContain(pathName);
 });
 
 test('a panel with a wrong password rings nobody', async ({
@@ -230,6 +296,37 @@ test('a failover of our server releases the panels, and later calls work', async
   await stack.restartLeadership();
   await Promise.all(panels.map(panel => panel.waitForOutput(/session closed/)));
   await expect(device.getText('Missed')).toBeVisible();
+
+  await stack.dialNumber(credentials, FLAT_NUMBER);
+  await device.answerCall();
+  await device.expectAudio();
+});
+
+test("an old session's late unregistration leaves its successor registered", async ({
+  credentials,
+  device,
+  stack,
+}) => {
+  await stack.killJanus();
+  const oldSession = await stack.registerGatewayClient();
+  await stack.startJanus();
+
+  await oldSession.waitForNewOutput(/;expires=0.*^SIP\/2.0 200/ms, () =>
+    oldSession.stop(),
+  );
+
+  await stack.dialNumber(credentials, FLAT_NUMBER);
+  await expect(device.getButton('Answer')).toBeVisible();
+});
+
+// This test is the last, because it leaves one server process.
+test('after a crash of the process with the Janus session, the other takes the calls', async ({
+  credentials,
+  device,
+  stack,
+}) => {
+  const leader = await stack.findServer({ isLeader: true });
+  await stack.waitForRegistration(() => leader.stop('SIGKILL'));
 
   await stack.dialNumber(credentials, FLAT_NUMBER);
   await device.answerCall();

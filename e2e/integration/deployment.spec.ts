@@ -1,22 +1,19 @@
 // Runs two processes of build/release, outside the checkout, behind nginx.
 import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cp, readdir, readFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createServer, type ServerResponse } from 'node:http';
 import path from 'node:path';
 import { MAX_PHOTO_BYTES, STAFF_CSRF_HEADER } from '@domivo/domain';
 import { type APIRequestContext, expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
-import { DEV_ENVIRONMENT, UNMATCHED_SCHEDULE } from '../../dev/environment';
+import { DEV_ENVIRONMENT } from '../../dev/environment';
 import { startFakes } from '../../dev/fakes/startFakes';
-import { findFreePort } from '../../dev/freePort';
 import { waitForJobs } from '../../dev/jobQueue';
 import type { Subscriber } from '../../dev/seed/subscribers';
-import { startServerProcess } from '../../dev/serverProcess';
 import { startBackend } from '../../dev/startBackend';
 import { createApiClient } from '../../dev/testing/apiClient';
-import { scrapeMetrics } from '../../dev/testing/metrics';
 import { createTestDatabase } from '../../dev/testing/testDatabase';
 import {
   createDatabase,
@@ -30,7 +27,12 @@ import { deleteFileJob } from '../../server/src/modules/files/deletion';
 import { createSignedFileUrl } from '../../server/src/modules/files/signedUrls';
 import { notifyUsers } from '../../server/src/modules/notifications/service';
 import { createCleanupStack } from './support/cleanup';
+import {
+  type ReleaseProcess,
+  startReleaseProcess,
+} from './support/clusterEnvironment';
 import { startNginx } from './support/nginx';
+import { assertInstalled } from './support/programs';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const SETUP_TIMEOUT_MS = 180_000;
@@ -40,7 +42,7 @@ const { addCleanup, createTemporaryDirectory } = createCleanupStack();
 let releaseDirectory: string;
 let databaseUrl: string;
 let database: Database;
-let servers: Awaited<ReturnType<typeof startReleaseProcess>>[];
+let servers: ReleaseProcess[];
 let nginx: Awaited<ReturnType<typeof startNginx>>;
 let client: APIRequestContext;
 let subscriber: Subscriber;
@@ -74,25 +76,17 @@ async function readJson(...pathSegments: string[]) {
   return JSON.parse(await readFile(path.join(...pathSegments), 'utf8'));
 }
 
-async function startReleaseProcess(environment, serverIndex: number) {
-  const metricsPort = await findFreePort();
-  const server = await startServerProcess(
-    path.join(releaseDirectory, 'dist/main.js'),
-    {
-      ...DEV_ENVIRONMENT,
-      ...environment,
-      DATABASE_URL: databaseUrl,
-      PUBLIC_URL: 'https://api.domivo.example',
-      BILLING_SYNC_SCHEDULE: UNMATCHED_SCHEDULE,
-      METRICS_PORT: String(metricsPort),
-      SHUTDOWN_DELAY_MS: '2000',
-      S3_BUCKET_URL: `http://127.0.0.1:${storage.server.address().port}/${serverIndex}`,
-      S3_ACCESS_KEY_ID: 'domivo',
-      S3_SECRET_ACCESS_KEY: 'secret',
-    },
-  );
+async function startServer(environment, serverIndex: number) {
+  const server = await startReleaseProcess(releaseDirectory, {
+    ...environment,
+    DATABASE_URL: databaseUrl,
+    SHUTDOWN_DELAY_MS: '2000',
+    S3_BUCKET_URL: `http://127.0.0.1:${storage.server.address().port}/${serverIndex}`,
+    S3_ACCESS_KEY_ID: 'domivo',
+    S3_SECRET_ACCESS_KEY: 'secret',
+  });
   addCleanup(() => server.stop('SIGKILL'));
-  return { ...server, metricsPort };
+  return server;
 }
 
 async function seedSubscriber() {
@@ -120,8 +114,7 @@ async function openSocket() {
 function listSocketCounts() {
   return Promise.all(
     servers.map(
-      async ({ metricsPort }) =>
-        (await scrapeMetrics(metricsPort)).domivo_event_sockets,
+      async server => (await server.scrapeMetrics()).domivo_event_sockets,
     ),
   );
 }
@@ -155,7 +148,7 @@ test.beforeAll(async ({ playwright }) => {
   addCleanup(() => storage.server.close());
   // Both processes migrate the empty database at the same time.
   servers = await Promise.all(
-    [0, 1].map(index => startReleaseProcess(fakes.environment, index)),
+    [0, 1].map(index => startServer(fakes.environment, index)),
   );
   nginx = await startNginx(
     await createTemporaryDirectory(),
@@ -216,6 +209,29 @@ test('the example environment file leaves every required variable to the operato
   expect(stderr.match(/\w+(?=: is not set)/g).sort()).toEqual(
     text.match(/^\w+(?==$)/gm).sort(),
   );
+});
+
+test('systemd accepts the unit without a warning', async () => {
+  assertInstalled('systemd-analyze');
+  const text = await readFile(
+    path.join(releaseDirectory, 'deploy/systemd/domivo@.service'),
+    'utf8',
+  );
+  const unitPath = path.join(
+    await createTemporaryDirectory(),
+    'domivo@4101.service',
+  );
+  // The verification needs an existing executable.
+  await writeFile(unitPath, text.replace('/usr/bin/node', process.execPath));
+
+  // Without --recursive-errors, an unknown directive leaves the status at 0.
+  const { status, stderr } = spawnSync(
+    'systemd-analyze',
+    ['verify', '--recursive-errors=no', unitPath],
+    { encoding: 'utf8' },
+  );
+
+  expect(status, stderr).toBe(0);
 });
 
 test('the first admin signs in to the console over TLS', async () => {

@@ -1,8 +1,14 @@
-import { intersectRanges, LIVE_EDGE_MS, toTimeRange } from '@domivo/domain';
+import {
+  HOUR_MS,
+  intersectRanges,
+  LIVE_EDGE_MS,
+  toTimeRange,
+} from '@domivo/domain';
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import sharp from 'sharp';
 import { KEYFRAME_INTERVAL_SECONDS } from '../../dev/fakes/media/loopFormat';
 import { getStreamName } from '../../server/src/modules/cameras/streams';
+import { getChannelArchive } from '../../server/src/modules/tv/streams';
 import { pickDateTime } from '../support/dateTimePicker';
 import { expect } from '../support/fixtures';
 import { expectDecodedFrames, getDownloadedSeconds } from '../support/video';
@@ -98,6 +104,45 @@ for (const adapterName of ['flussonic', 'mediamtx']) {
     });
 
     if (adapterName === 'mediamtx') {
+      test('plays a TV channel live, and from a time on its timeline', async ({
+        app,
+        household: { channel, subscriber },
+        mediaMtx,
+        page,
+      }) => {
+        await expect
+          .poll(() => getStatus(channel.streamUrl), RECORDING_TIMEOUT)
+          .toBe(200);
+        const middleTimeMs =
+          Math.floor(
+            (Date.now() - (channel.archiveHours * HOUR_MS) / 2) / 1000,
+          ) * 1000;
+        const { streamName } = getChannelArchive(channel.id);
+        await mediaMtx.copyRecording(streamName, [
+          new Date(middleTimeMs).toISOString(),
+        ]);
+        await app.openSignedIn(subscriber);
+        await app.openTab('TV');
+        await app.getButton(/^1\s*City TV/).click();
+        await expectDecodedFrames(page);
+        await expect(app.getText('Live')).toBeVisible();
+
+        const timeline = page.getByRole('slider', { name: 'Timeline' });
+        const { width } = await timeline.boundingBox();
+        const playlist = page.waitForResponse(
+          new RegExp(`${streamName}/archive-.*m3u8`),
+        );
+        // A pixel is about 12 minutes, and a time in a gap moves to the next recording.
+        await timeline.click({ position: { x: width / 2 - 2, y: 20 } });
+
+        const [, startSeconds] = (await playlist).url().match(/archive-(\d+)/);
+        expect(Math.abs(startSeconds * 1000 - middleTimeMs)).toBeLessThan(
+          HOUR_MS,
+        );
+        await expectDecodedFrames(page);
+        await expect(app.getButton('Back to live')).toBeVisible();
+      });
+
       test('recovers live video and keeps the archive after a crash', async ({
         app,
         environment,
@@ -117,9 +162,12 @@ for (const adapterName of ['flussonic', 'mediamtx']) {
 
         await startMediaMtx(mediaMtx, environment);
         await expectDecodedFrames(page);
-        await expect
-          .poll(() => getStatus(household.camera.liveUrl), RECORDING_TIMEOUT)
-          .toBe(200);
+        for (const url of [
+          household.camera.liveUrl,
+          household.channel.streamUrl,
+        ]) {
+          await expect.poll(() => getStatus(url), RECORDING_TIMEOUT).toBe(200);
+        }
         const livePlaylist = page.waitForResponse(/index\.m3u8/);
         await app.getButton('Back to live').click();
         await livePlaylist;

@@ -1,9 +1,29 @@
+import type { Agent } from 'node:http';
 import { mergeConfig, preview } from 'vite';
 import { UNMATCHED_SCHEDULE } from '../../dev/environment';
 import { findFreePort } from '../../dev/freePort';
-import { createServerConfig } from '../../dev/preview/viteConfig';
+import { API_PATH } from '../../dev/preview/paths';
+import {
+  createServerConfig,
+  type PreviewServerOptions,
+} from '../../dev/preview/viteConfig';
 import { startBackend } from '../../dev/startBackend';
 import { createTestDatabase } from '../../dev/testing/testDatabase';
+
+/** Serves the built preview. Its proxy connects to the API through `agent`. */
+export function startPreviewServer(
+  options: PreviewServerOptions,
+  agent?: Agent,
+) {
+  return preview(
+    mergeConfig(createServerConfig(options), {
+      build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
+      server: { proxy: { [`${API_PATH}/`]: { agent } } },
+      // The proxy reports each socket that a closing page resets.
+      logLevel: 'silent',
+    }),
+  );
+}
 
 /** Starts a database, the server with its fakes, and the built preview. */
 export async function startEnvironment(variables?: Record<string, string>) {
@@ -20,13 +40,10 @@ export async function startEnvironment(variables?: Record<string, string>) {
     },
     previewUrl,
   });
-  const previewServer = await preview(
-    mergeConfig(createServerConfig({ port, apiUrl: backend.apiUrl }), {
-      build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
-      // The proxy reports each socket that a closing page resets.
-      logLevel: 'silent',
-    }),
-  );
+  const previewServer = await startPreviewServer({
+    port,
+    apiUrl: backend.apiUrl,
+  });
 
   return {
     previewUrl,

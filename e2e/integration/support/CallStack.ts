@@ -3,37 +3,50 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { SipCredentials } from '@domivo/domain';
+import { expect } from '@playwright/test';
 import pg from 'pg';
 import { TERMINATE_LEADER_SQL } from '../../../dev/testing/calls';
-import { startEnvironment } from '../../support/environment';
+import { startClusterEnvironment } from './clusterEnvironment';
 import { createNetworkNamespace, forwardDatabase } from './networkNamespace';
 import { type Program, renderDeployFile, startProgram } from './programs';
+import { startRtspCamera } from './rtspCamera';
 import { writeBaresipConfig } from './sipClient';
-import { startWhepServer } from './whepServer';
 
 export const MAX_CALL_COUNT = 3;
 export const CALLER_NUMBER = '+74950000000';
 
 const TRUNK_PORT = 5080;
-const REGISTRATION_LINE = 'gateway registered';
+const SECRET_NAMES = [
+  'JANUS_API_SECRET',
+  'JANUS_SIP_PASSWORD',
+  'PREVIEW_PASSWORD',
+  'TURN_SECRET',
+];
 const DEPLOY_FILES = [
   'kamailio/kamailio.cfg',
   'janus/janus.jcfg',
   'janus/janus.plugin.sip.jcfg',
   'janus/janus.transport.websockets.jcfg',
   'coturn/turnserver.conf',
+  'mediamtx/preview.yml',
 ];
 
 /**
- * Our server with Kamailio, Janus and coturn, configured from deploy/. They run
- * in a network namespace, because Janus ignores loopback for ICE.
+ * Two server processes behind nginx, and the call gateway's host: Kamailio, Janus,
+ * coturn and MediaMTX, configured from deploy/. That host is a network namespace,
+ * because Janus ignores loopback for ICE.
  */
 export class CallStack {
-  environment: Awaited<ReturnType<typeof startEnvironment>>;
+  environment: Awaited<ReturnType<typeof startClusterEnvironment>>;
+  /** The server's variables for calls. */
+  variables: Record<string, string>;
+  /** The URL of every panel's camera. */
+  sourceUrl: string;
   private namespace: ReturnType<typeof createNetworkNamespace>;
   private directory: string;
   private kamailio: Program;
   private janus: Program;
+  private mediaMtx: Program;
   private readonly programs: Program[] = [];
   private readonly cleanupSteps: (() => unknown)[] = [];
 
@@ -42,24 +55,25 @@ export class CallStack {
     this.cleanupSteps.push(() => rm(this.directory, { recursive: true }));
     this.namespace = createNetworkNamespace();
     this.cleanupSteps.push(this.namespace.remove);
-    const whepServer = await startWhepServer();
-    this.cleanupSteps.push(() => whepServer.close());
 
     const { address, hostAddress } = this.namespace;
     const secrets = Object.fromEntries(
-      ['JANUS_API_SECRET', 'JANUS_SIP_PASSWORD', 'TURN_SECRET'].map(name => [
-        name,
-        randomBytes(16).toString('hex'),
-      ]),
+      SECRET_NAMES.map(name => [name, randomBytes(16).toString('hex')]),
     );
-    this.environment = await startEnvironment({
+    this.variables = {
       ...secrets,
       JANUS_URL: `ws://${address}:8188`,
       JANUS_MAX_CALLS: String(MAX_CALL_COUNT),
       TURN_URLS: `turn:${address}?transport=tcp`,
-      CALL_PREVIEW_URL: whepServer.listeningOrigin,
-    });
-    this.cleanupSteps.push(this.environment.close);
+      CALL_PREVIEW_URL: `http://${address}:8889`,
+      CALL_PREVIEW_API_URL: `http://${address}:8890`,
+      CALL_PREVIEW_AUTHORIZATION: `Bearer domivo:${secrets.PREVIEW_PASSWORD}`,
+    };
+    this.environment = await startClusterEnvironment(
+      this.directory,
+      this.variables,
+      step => this.cleanupSteps.push(step),
+    );
     const database = await forwardDatabase(
       this.environment.databaseUrl,
       hostAddress,
@@ -87,6 +101,12 @@ export class CallStack {
       '-c coturn/turnserver.conf --pidfile turn.pid --db turn.db'.split(' '),
     ).waitForOutput(/Total General servers/);
     await this.startJanus();
+    await this.restartMediaMtx();
+    this.sourceUrl = await startRtspCamera(
+      this.directory,
+      `${address}:554`,
+      this.runProgram.bind(this),
+    );
   }
 
   async stop() {
@@ -111,6 +131,33 @@ export class CallStack {
     });
   }
 
+  async restartMediaMtx() {
+    await this.mediaMtx?.stop('SIGKILL');
+    this.mediaMtx = this.runProgram('mediamtx', ['mediamtx/preview.yml']);
+    await this.mediaMtx.waitForOutput(/\[API\] listener opened/);
+  }
+
+  async listPreviewPaths() {
+    const { CALL_PREVIEW_API_URL, CALL_PREVIEW_AUTHORIZATION } = this.variables;
+    const response = await fetch(`${CALL_PREVIEW_API_URL}/v3/paths/list`, {
+      headers: { authorization: CALL_PREVIEW_AUTHORIZATION },
+    });
+    return (await response.json()).items;
+  }
+
+  /** Returns the server process that holds the Janus session, or the other one. */
+  async findServer({ isLeader }: { isLeader: boolean }) {
+    const { servers } = this.environment;
+    const gaugeValues = await Promise.all(
+      servers.map(
+        async server =>
+          (await server.scrapeMetrics()).domivo_call_gateway_connected,
+      ),
+    );
+    expect(gaugeValues.toSorted()).toEqual([0, 1]);
+    return servers[gaugeValues.indexOf(Number(isLeader))];
+  }
+
   killJanus() {
     return this.janus.stop('SIGKILL');
   }
@@ -118,7 +165,7 @@ export class CallStack {
   /** Starts a panel that registers and dials `number`. */
   dialNumber({ username, password }: SipCredentials, number: string) {
     return this.startSipClient(
-      0,
+      `${this.namespace.address}:0`,
       `<sip:${username}@${this.namespace.address}>;auth_pass=${password}`,
       ['-e', `/dial ${number}`],
     );
@@ -127,9 +174,21 @@ export class CallStack {
   /** Starts a trunk on which `phone` answers at once. */
   startTrunk(phone: string) {
     return this.startSipClient(
-      TRUNK_PORT,
+      `${this.namespace.address}:${TRUNK_PORT}`,
       `<sip:${phone}@${this.namespace.address}>;regint=0;answermode=auto`,
     );
+  }
+
+  /** Registers as a Janus session does. Stopping the client unregisters it. */
+  async registerGatewayClient() {
+    let client: Program;
+    await this.waitForRegistration(async () => {
+      client = await this.startSipClient(
+        '127.0.0.1:0',
+        `<sip:gateway@127.0.0.1>;auth_pass=${this.variables.JANUS_SIP_PASSWORD}`,
+      );
+    });
+    return client;
   }
 
   async stopSipClients() {
@@ -144,24 +203,18 @@ export class CallStack {
   }
 
   /** Runs `action`, and waits until our server registers a new Janus session. */
-  private async waitForRegistration(action: () => unknown) {
-    const expectedCount = this.kamailio
-      .getOutput()
-      .split(REGISTRATION_LINE).length;
-    await action();
-    await this.kamailio.waitForOutput(
-      new RegExp(`(${REGISTRATION_LINE}.*?){${expectedCount}}`, 's'),
-    );
+  waitForRegistration(action: () => unknown) {
+    return this.kamailio.waitForNewOutput(/gateway registered/, action);
   }
 
   private async startSipClient(
-    port: number,
+    listenAddress: string,
     account: string,
     clientArguments: string[] = [],
   ) {
     const directory = await writeBaresipConfig(
       this.directory,
-      `${this.namespace.address}:${port}`,
+      listenAddress,
       account,
     );
     // -s prints every SIP message.

@@ -2,51 +2,31 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { getLoopPath } from '../../../dev/fakes/media/loopFormat';
 import { findFreePort } from '../../../dev/freePort';
 import { type Program, renderDeployFile, startProgram } from './programs';
+import { startRtspCamera } from './rtspCamera';
 
 const ADDRESS_NAMES = ['api', 'playback', 'hls', 'camera'] as const;
 
 /** MediaMTX, configured from deploy/, and an RTSP camera. All listen on loopback. */
 export class MediaMtxStack {
+  sourceUrl: string;
   private readonly addresses: Record<string, string> = {};
   private readonly password = randomBytes(16).toString('hex');
   private readonly programs: Program[] = [];
   private directory: string;
   private recorder: Program;
 
-  /** ffmpeg cannot serve RTSP, so it publishes to a second MediaMTX. */
   async startCamera() {
     this.directory = await mkdtemp(path.join(tmpdir(), 'domivo-video-'));
     for (const name of ADDRESS_NAMES) {
       this.addresses[name] = `127.0.0.1:${await findFreePort()}`;
     }
-    await writeFile(
-      path.join(this.directory, 'camera.yml'),
-      JSON.stringify({
-        rtspAddress: this.addresses.camera,
-        rtspTransports: ['tcp'],
-        rtmp: false,
-        hls: false,
-        webrtc: false,
-        srt: false,
-        paths: { camera: {} },
-      }),
+    this.sourceUrl = await startRtspCamera(
+      this.directory,
+      this.addresses.camera,
+      this.runProgram.bind(this),
     );
-    const rtspServer = this.runProgram('mediamtx', ['camera.yml']);
-    await rtspServer.waitForOutput(/listener opened/);
-    this.runProgram('ffmpeg', [
-      ...'-v error -re -stream_loop -1 -i'.split(' '),
-      getLoopPath('courtyard', 'mp4'),
-      ...'-c copy -rtsp_transport tcp -f rtsp'.split(' '),
-      this.getSourceUrl(),
-    ]);
-    await rtspServer.waitForOutput(/is publishing/);
-  }
-
-  getSourceUrl() {
-    return `rtsp://${this.addresses.camera}/camera`;
   }
 
   getVariables() {

@@ -35,15 +35,17 @@ export async function startNginx(directory: string, serverUrls: string[]) {
   );
   const httpAddress = `127.0.0.1:${await findFreePort()}`;
   const httpsAddress = `127.0.0.1:${await findFreePort()}`;
-  await renderDeployFile('nginx/domivo.conf', directory, {
-    FIRST_SERVER_ADDRESS: new URL(serverUrls[0]).host,
-    SECOND_SERVER_ADDRESS: new URL(serverUrls[1]).host,
-    HTTP_ADDRESS: httpAddress,
-    HTTPS_ADDRESS: httpsAddress,
-    SERVER_NAME: '127.0.0.1',
-    CERTIFICATE_PATH: certificatePath,
-    PRIVATE_KEY_PATH: privateKeyPath,
-  });
+  const renderConfig = (urls: string[]) =>
+    renderDeployFile('nginx/domivo.conf', directory, {
+      FIRST_SERVER_ADDRESS: new URL(urls[0]).host,
+      SECOND_SERVER_ADDRESS: new URL(urls[1]).host,
+      HTTP_ADDRESS: httpAddress,
+      HTTPS_ADDRESS: httpsAddress,
+      SERVER_NAME: '127.0.0.1',
+      CERTIFICATE_PATH: certificatePath,
+      PRIVATE_KEY_PATH: privateKeyPath,
+    });
+  await renderConfig(serverUrls);
   await writeFile(path.join(directory, 'nginx.conf'), MAIN_CONFIG);
   // The unprivileged worker process buffers request bodies below `directory`.
   await chmod(directory, 0o711);
@@ -61,6 +63,13 @@ export async function startNginx(directory: string, serverUrls: string[]) {
     httpUrl: `http://${httpAddress}`,
     httpsUrl: `https://${httpsAddress}`,
     certificate: await readFile(certificatePath),
+    /** Reloads nginx, and resolves when only its new worker accepts connections. */
+    async setServerUrls(urls: string[]) {
+      await renderConfig(urls);
+      await program.waitForNewOutput(/gracefully shutting down/, () =>
+        program.sendSignal('SIGHUP'),
+      );
+    },
     stop: () => program.stop(),
   };
 }

@@ -48,25 +48,38 @@ export function startProgram(
     stream.setEncoding('utf8').on('data', text => (output += text));
   }
 
+  /** Fails with the program's output when it exits or `timeoutMs` passes. */
+  async function waitForOutput(
+    pattern: RegExp,
+    timeoutMs = OUTPUT_TIMEOUT_MS,
+    startIndex = 0,
+  ) {
+    const deadline = Date.now() + timeoutMs;
+    while (!pattern.test(output.slice(startIndex))) {
+      if (
+        (child.stdout.closed && child.stderr.closed) ||
+        Date.now() > deadline
+      ) {
+        throw new Error(
+          `program=${name} with exitCode=${child.exitCode} did not print ${pattern}:\n${output}`,
+        );
+      }
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+
   return {
     name,
     getOutput: () => output,
     writeInput: (text: string) => child.stdin.write(text),
-    /** Fails with the program's output when it exits or `timeoutMs` passes. */
-    async waitForOutput(pattern: RegExp, timeoutMs = OUTPUT_TIMEOUT_MS) {
-      const deadline = Date.now() + timeoutMs;
-      while (!pattern.test(output)) {
-        if (
-          (child.stdout.closed && child.stderr.closed) ||
-          Date.now() > deadline
-        ) {
-          throw new Error(
-            `program=${name} with exitCode=${child.exitCode} did not print ${pattern}:\n${output}`,
-          );
-        }
-        await sleep(POLL_INTERVAL_MS);
-      }
+    waitForOutput,
+    /** Runs `action`, and waits for `pattern` in the output that follows its start. */
+    async waitForNewOutput(pattern: RegExp, action: () => unknown) {
+      const startIndex = output.length;
+      await action();
+      await waitForOutput(pattern, OUTPUT_TIMEOUT_MS, startIndex);
     },
+    sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       const killTimer = setTimeout(
         () => child.kill('SIGKILL'),

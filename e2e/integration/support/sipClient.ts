@@ -13,7 +13,7 @@ export async function writeBaresipConfig(
   const directory = await mkdtemp(path.join(parentDirectory, 'baresip-'));
   const settings = [
     `sip_listen ${listenAddress}`,
-    'net_interface eth0',
+    `net_interface ${listenAddress.split(':')[0]}`,
     'audio_player aubridge,speaker',
     'audio_source ausine,440',
     'ausrc_srate 48000',

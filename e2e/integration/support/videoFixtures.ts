@@ -1,14 +1,14 @@
 import { writeFile } from 'node:fs/promises';
-import { STAFF_COOKIE_NAME, STAFF_CSRF_HEADER } from '@domivo/domain';
 import pg from 'pg';
 import { getSceneSourceUrl } from '../../../dev/fakes/media/loopFormat';
 import { createApiClient } from '../../../dev/testing/apiClient';
+import { createStaffHeaders } from '../../../dev/testing/staffClient';
 import { ControlClient } from '../../support/ControlClient';
 import { startEnvironment } from '../../support/environment';
 import { test as browserTest, expect } from '../../support/fixtures';
 import { MediaMtxStack } from './MediaMtxStack';
 
-/** Starts MediaMTX, and runs the job that would otherwise wait for the next minute. */
+/** Starts MediaMTX, and runs the jobs that would otherwise wait for the next minute. */
 export async function startMediaMtx(
   mediaMtx: MediaMtxStack,
   { apiUrl, databaseUrl },
@@ -17,12 +17,13 @@ export async function startMediaMtx(
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(
-    `select graphile_worker.add_job('restore_camera_streams')`,
+    `select graphile_worker.add_job('restore_camera_streams'),
+      graphile_worker.add_job('restore_channel_streams')`,
   );
   await client.end();
 }
 
-/** A worker has one server, whose MediaServer is `adapterName`, and one camera. */
+/** A worker has one server, whose MediaServer is `adapterName`, a camera and a channel. */
 export const test = browserTest.extend({
   adapterName: ['flussonic', { scope: 'worker', option: true }],
   /** Null for the Flussonic adapter, which uses the fake. */
@@ -52,23 +53,27 @@ export const test = browserTest.extend({
       const subscriber = await control.createSubscriber({
         timeZone: 'Europe/Moscow',
       });
-      const { sessionToken } = await control.createStaff('admin');
       const api = createApiClient(environment.apiUrl, subscriber.accessToken);
-      const staffApi = createApiClient(environment.apiUrl, undefined, {
-        cookie: `${STAFF_COOKIE_NAME}=${sessionToken}`,
-        [STAFF_CSRF_HEADER]: '1',
-      });
+      const staffApi = createApiClient(
+        environment.apiUrl,
+        undefined,
+        createStaffHeaders(await control.createStaff('admin')),
+      );
       const [device] = (await staffApi.get('/staff/cameras')).body.items;
       const devicePath = `/staff/cameras/${device.id}`;
+      const sourceUrl = mediaMtx?.sourceUrl ?? getSceneSourceUrl('courtyard');
       expect(
-        await staffApi.put(devicePath, {
-          ...device,
-          sourceUrl: mediaMtx?.getSourceUrl() ?? getSceneSourceUrl('courtyard'),
-        }),
+        await staffApi.put(devicePath, { ...device, sourceUrl }),
       ).toMatchObject({ status: 200 });
       if (mediaMtx) {
         await startMediaMtx(mediaMtx, environment);
       }
+      await staffApi.post('/staff/channels', {
+        number: 1,
+        name: 'City TV',
+        xmltvId: 'city.tv',
+        sourceUrl,
+      });
       const { body: camera } = await api.post('/cameras', {
         serial: device.serial,
         name: 'Yard',
@@ -77,6 +82,7 @@ export const test = browserTest.extend({
         subscriber,
         api,
         camera,
+        channel: (await api.get('/channels')).body.items[0],
         unassignCamera: () => staffApi.post(`${devicePath}/unassign`),
       });
     },
