@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import type { Transaction } from './connection';
+import { defineSqlStatement, type Placeholders } from './statements';
 
 type Operation = () => Promise<void>;
 
@@ -47,12 +48,15 @@ export function runUnlessLocked(
   return runWithLockQuery(pool, lockQuery, lockName, operation);
 }
 
+const selectTransactionLock = defineSqlStatement(
+  ({ lockName }: Placeholders<{ lockName: string }>) =>
+    sql`select pg_advisory_xact_lock(hashtext(${lockName}))`,
+);
+
 /** Waits for the lock `lockName`, and holds it until `transaction` ends. */
 export async function acquireTransactionLock(
   transaction: Transaction,
   lockName: string,
 ): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext(${lockName}))`,
-  );
+  await selectTransactionLock(transaction, { lockName });
 }

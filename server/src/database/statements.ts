@@ -18,6 +18,13 @@ interface BuiltQuery<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
+/**
+ * A statement that selects this commits without waiting for the disk, so a crash
+ * of PostgreSQL within the next second can lose it.
+ */
+export const ASYNCHRONOUS_COMMIT =
+  "set_config('synchronous_commit', 'off', true)";
+
 /** PreparingClient names a statement that has no name. */
 const NO_NAME = '';
 

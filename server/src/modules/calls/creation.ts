@@ -1,5 +1,6 @@
 import { parseFlatNumber, PERMITTED_ROLES } from '@domivo/domain';
 import { runTransaction } from '../../database/connection';
+import { ASYNCHRONOUS_COMMIT } from '../../database/statements';
 import type { PanelCall } from '../../integrations/calls/CallGateway';
 import type { ServerContext } from '../../ServerContext';
 import { EVENT_CHANNEL } from '../events/channel';
@@ -29,7 +30,7 @@ const CREATION_STATEMENT = {
       select id, $1 from recipient
       on conflict do nothing
     )
-    select set_config('synchronous_commit', 'off', true), (
+    select ${ASYNCHRONOUS_COMMIT}, (
       select count(pg_notify('${EVENT_CHANNEL}', json_build_object(
         'userId', user_id,
         'event', json_build_object('type', 'call.ringing', 'contractId', contract_id, 'callId', $1)

@@ -1,25 +1,36 @@
-import { eq } from 'drizzle-orm';
+import { eq, and } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import {
   type ContractUser,
-  listPermittedUsers,
   publishToRecipients,
+  matchPermittedLink,
 } from '../contracts/links';
+import { contractLinks } from '../contracts/tables';
 import { contractCalls } from './tables';
 
-export async function listCallRecipients(
+const selectRecipients = defineStatement(
+  (executor, { callId }: Placeholders<{ callId: string }>) =>
+    executor
+      .select({
+        userId: contractLinks.userId,
+        contractId: contractLinks.contractId,
+      })
+      .from(contractCalls)
+      .innerJoin(
+        contractLinks,
+        eq(contractLinks.contractId, contractCalls.contractId),
+      )
+      .where(
+        and(eq(contractCalls.callId, callId), matchPermittedLink('doors')),
+      ),
+);
+
+export function listCallRecipients(
   transaction: Transaction,
   callId: string,
 ): Promise<ContractUser[]> {
-  const rows = await transaction
-    .select({ contractId: contractCalls.contractId })
-    .from(contractCalls)
-    .where(eq(contractCalls.callId, callId));
-  return listPermittedUsers(
-    transaction,
-    rows.map(row => row.contractId),
-    'doors',
-  );
+  return selectRecipients(transaction, { callId });
 }
 
 export async function publishCallUpdate(

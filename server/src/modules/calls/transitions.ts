@@ -7,11 +7,13 @@ import {
 import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { NOW } from '../../database/columns';
+import { runTransaction, type Transaction } from '../../database/connection';
+import { updateRow } from '../../database/rows';
 import {
-  getOnlyRow,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+  defineStatement,
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { doorCommands, intercoms } from '../doors/tables';
 import { notifyUsers } from '../notifications/service';
@@ -49,17 +51,35 @@ const HAS_DOOR_OPENING = sql<boolean>`exists (
     and ${doorCommands.result} = 'opened'
 )`;
 
+type CallKey = Placeholders<{ callId: string }>;
+
+const selectLockedCall = defineStatement((executor, { callId }: CallKey) =>
+  executor
+    .select({
+      ...getTableColumns(calls),
+      intercomName: intercoms.name,
+      elapsedMs: CALL_ELAPSED_MS,
+      hasDoorOpening: HAS_DOOR_OPENING,
+    })
+    .from(calls)
+    .innerJoin(intercoms, eq(intercoms.id, calls.intercomId))
+    .where(eq(calls.id, callId))
+    .for('no key update', { of: calls }),
+);
+
+const notifyGateway = defineSqlStatement(
+  ({ callId }: CallKey) => sql`select pg_notify(${CALL_CHANNEL}, ${callId})`,
+);
+
 export async function saveCall(
   transaction: Transaction,
   call: LockedCall,
   changes: CallChanges,
 ): Promise<LockedCall> {
-  const rows = await transaction
-    .update(calls)
-    .set(changes)
-    .where(eq(calls.id, call.id))
-    .returning();
-  return { ...call, ...getOnlyRow(rows) };
+  return {
+    ...call,
+    ...(await updateRow(transaction, calls, call.id, changes)),
+  };
 }
 
 /** Applies `trigger` with `changes`, or neither if the state does not accept it. */
@@ -79,7 +99,7 @@ export async function applyTrigger(
     state,
   });
   await publishCallUpdate(transaction, call.id);
-  await transaction.execute(sql`select pg_notify(${CALL_CHANNEL}, ${call.id})`);
+  await notifyGateway(transaction, { callId: call.id });
   const title = getCallNotificationTitle(savedCall, call.intercomName);
   if (title) {
     await notifyUsers(
@@ -101,17 +121,7 @@ export async function lockCall(
   transaction: Transaction,
   callId: string,
 ): Promise<LockedCall | undefined> {
-  const [row] = await transaction
-    .select({
-      ...getTableColumns(calls),
-      intercomName: intercoms.name,
-      elapsedMs: CALL_ELAPSED_MS,
-      hasDoorOpening: HAS_DOOR_OPENING,
-    })
-    .from(calls)
-    .innerJoin(intercoms, eq(intercoms.id, calls.intercomId))
-    .where(eq(calls.id, callId))
-    .for('no key update', { of: calls });
+  const [row] = await selectLockedCall(transaction, { callId });
   if (!row || !isCallActive(row.state)) {
     return row;
   }

@@ -11,7 +11,7 @@ import {
   type Placeholders,
 } from '../../database/statements';
 import type { AccountChanges } from '../billing/hooks';
-import { selectContractPublication } from '../passes/publication';
+import { selectContractPublication } from '../contracts/publication';
 import { deleteCameraClips } from './clipDeletion';
 import { enqueueStreamSynchronization } from './streams';
 import { cameraDevices, cameras } from './tables';

@@ -3,6 +3,7 @@ import type { Config } from '../../config';
 import { NOW } from '../../database/columns';
 import { type Executor } from '../../database/connection';
 import { getRow } from '../../database/rows';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
 import { users } from '../users/tables';
@@ -38,7 +39,7 @@ export function getContract(
 
 /** Yields null unless exactly one open contract has `contractNumber`. */
 export function selectOpenContractId(
-  contractNumber: string,
+  contractNumber: string | SQL,
 ): SQL<string | null> {
   return sql`(
     select (array_agg(${contracts.id}))[1] from ${contracts}
@@ -47,16 +48,21 @@ export function selectOpenContractId(
   )`;
 }
 
+const lockContractByNumber = defineStatement(
+  (executor, { contractNumber }: Placeholders<{ contractNumber: string }>) =>
+    executor
+      .select()
+      .from(contracts)
+      .where(eq(contracts.id, selectOpenContractId(contractNumber)))
+      .for('share'),
+);
+
 /** In a transaction, this delays a concurrent closure or phone change. */
 export async function findOpenContract(
   executor: Executor,
   contractNumber: string,
 ): Promise<ContractRecord | null> {
-  const [contract] = await executor
-    .select()
-    .from(contracts)
-    .where(eq(contracts.id, selectOpenContractId(contractNumber)))
-    .for('share');
+  const [contract] = await lockContractByNumber(executor, { contractNumber });
   return contract && !contract.isClosed ? contract : null;
 }
 

@@ -11,11 +11,11 @@ import {
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
 import { type ContractUser, matchPermittedLink } from '../contracts/links';
-import { contractLinks } from '../contracts/tables';
 import {
   selectContractPublication,
   selectLinkPublication,
-} from '../passes/publication';
+} from '../contracts/publication';
+import { contractLinks } from '../contracts/tables';
 import { memberships } from './tables';
 
 export interface Member {

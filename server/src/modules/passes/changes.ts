@@ -22,8 +22,8 @@ import {
   type DeletedLink,
   matchPermittedUser,
 } from '../contracts/links';
+import { selectContractPublication } from '../contracts/publication';
 import { contracts } from '../contracts/tables';
-import { selectContractPublication } from './publication';
 import { IS_ACTIVE, PASS_FIELDS } from './queries';
 import { passes } from './tables';
 

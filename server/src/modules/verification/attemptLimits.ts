@@ -2,7 +2,11 @@ import type { ProblemCode } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import { getOnlyRow } from '../../database/connection';
-import { defineStatement, type Placeholders } from '../../database/statements';
+import {
+  defineStatement,
+  type Placeholders,
+  ASYNCHRONOUS_COMMIT,
+} from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
@@ -43,7 +47,8 @@ const countAttempt = defineStatement(
           expiresAt: sql`case when ${IS_WINDOW_OPEN} then ${expiresAt} else excluded.expires_at end`,
         },
         setWhere: sql`${expiresAt} <= now() or ${attemptCount} < ${values.maxAttempts}`,
-      }),
+      })
+      .returning({ commitMode: sql.raw(ASYNCHRONOUS_COMMIT) }),
 );
 
 /** Counts an attempt by `subject`, and throws a ProblemError past `limit`. */
@@ -53,8 +58,8 @@ export async function consumeAttempt(
   subject: string,
 ): Promise<void> {
   const key = computeCounterKey(context, limit, subject);
-  const { rowCount } = await countAttempt(context.database, { ...limit, key });
-  if (rowCount) {
+  const countedRows = await countAttempt(context.database, { ...limit, key });
+  if (countedRows.length > 0) {
     return;
   }
   const retryDelay = getOnlyRow(

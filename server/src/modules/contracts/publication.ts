@@ -1,9 +1,9 @@
 // Expressions that send a contract's event from the statement that causes it.
 import type { ContractPermission, ServerEvent } from '@domivo/domain';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { matchPermittedLink } from '../contracts/links';
-import { contractLinks } from '../contracts/tables';
 import { selectEventPublication } from '../events/channel';
+import { matchPermittedLink } from './links';
+import { contractLinks } from './tables';
 
 /** The types of the events that have no field besides `contractId`. */
 type ContractEventType<Event = ServerEvent> = Event extends {
