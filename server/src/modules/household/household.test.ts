@@ -115,6 +115,13 @@ test.each([
   },
 );
 
+test('Home reports an invitation that preceded the first sign-in', async () => {
+  const phone = '+79005559042';
+  await invitePhone(await backend.createSubscriber(), phone);
+  const { api } = await backend.createSubscriber({ phone });
+  expect((await api.get('/home')).body.hasInvitations).toBe(true);
+});
+
 test("a contract's password does not accept an invitation to billing's phone", async () => {
   const { phone, contractNumber, password } = await backend.createSubscriber();
   const { id } = await invitePhone(await backend.createSubscriber(), phone);

@@ -1,4 +1,5 @@
 import type { Language } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
 import { type Executor, getOnlyRow } from '../../database/connection';
 import { users } from './tables';
 
@@ -17,12 +18,15 @@ export async function upsertUser(
   identity: UserIdentity,
   language: Language,
 ): Promise<string> {
+  const phone = 'phone' in identity ? identity.phone : null;
   const rows = await executor
     .insert(users)
     .values({
       authSubject: getAuthSubject(identity),
-      phone: 'phone' in identity ? identity.phone : null,
+      phone,
       language,
+      // An invitation can precede its user. The household module maintains the flag.
+      hasInvitations: sql`exists (select from household_invitations where phone = ${phone})`,
     })
     .onConflictDoUpdate({ target: users.authSubject, set: { language } })
     .returning({ id: users.id });
