@@ -30,8 +30,21 @@ const setPanelModel = async (owner, model) =>
     model,
   ]);
 
+/** The job is enqueued only after the ring, so an empty queue proves nothing. */
+async function waitForSnapshot({ id }) {
+  const query = 'select from call_snapshots where call_id = $1';
+  await expect.poll(() => backend.runSql(query, [id])).not.toEqual([]);
+  await waitForJobs(database, snapshotJob);
+}
+
 async function captureCall(owner) {
-  await ringFlat(owner, backend);
+  await waitForSnapshot(await ringFlat(owner, backend));
+  return (await listEntries(owner))[0];
+}
+
+async function attemptCapture(owner) {
+  const { id: callId } = await ringFlat(owner, backend);
+  await captureSnapshot(context, { callId });
   await waitForJobs(database, snapshotJob);
   return (await listEntries(owner))[0];
 }
@@ -42,7 +55,7 @@ async function createHistory(owner) {
   const guard = await backend.createStaff('guard', owner);
   const call = await ringFlat(owner, backend);
   await member.api.post(`${call.path}/answer`, call.answer);
-  await waitForJobs(database, snapshotJob);
+  await waitForSnapshot(call);
   await openDoor(member);
   const { id: passId, plate } = await createTestPass(owner);
   await backend.control.post('/plates', {
@@ -134,7 +147,7 @@ test('neither a new resident nor a reopened contract inherits the log', async ()
 
   const sharedCall = await ringFlat(owner, backend);
   await owner.api.post(`${sharedCall.path}/answer`, sharedCall.answer);
-  await waitForJobs(database, snapshotJob);
+  await waitForSnapshot(sharedCall);
   await runTransaction(database, transaction =>
     context.runHook(transaction, contractsClosedHook, {
       contractIds: [owner.contractId],
@@ -167,7 +180,7 @@ test.each(['hikvision', 'dahua', 'beward', '2n'])(
 test('a panel without a camera uses the common camera of its name', async () => {
   const owner = await backend.createSubscriber();
   await setPanelModel(owner, 'shelly');
-  expect((await captureCall(owner)).snapshotUrl).toBeNull();
+  expect((await attemptCapture(owner)).snapshotUrl).toBeNull();
 
   await backend.runSql(
     `update cameras set contract_id = null, building_id = $2, name = 'Entrance 1' where contract_id = $1`,
@@ -180,7 +193,7 @@ test('a panel without a camera uses the common camera of its name', async () => 
 test('a call rings and is logged while its snapshot is pending, and when it fails', async () => {
   const owner = await backend.createSubscriber();
   backend.fakes.door.faultMode = 'error';
-  expect(await captureCall(owner)).toMatchObject({
+  expect(await attemptCapture(owner)).toMatchObject({
     kind: 'call',
     snapshotUrl: null,
   });
@@ -197,6 +210,7 @@ test('a call rings and is logged while its snapshot is pending, and when it fail
   };
   expect((await listEntries(owner))[0]).toMatchObject(expectedEntry);
 
+  await expect.poll(() => fetchSnapshot).toHaveBeenCalled();
   resolveImage(Buffer.from('<html>Sign in</html>'));
   await waitForJobs(database, snapshotJob);
   expect((await listEntries(owner))[0]).toMatchObject(expectedEntry);
