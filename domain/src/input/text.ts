@@ -47,6 +47,7 @@ export const INPUT_ERROR_CODES = [
   'clip_too_long',
   'version_format',
   'time_in_past',
+  'device_url_format',
 ] as const;
 
 export type InputErrorCode = (typeof INPUT_ERROR_CODES)[number];
