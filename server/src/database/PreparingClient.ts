@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 /** Each prepared statement holds memory in every connection that has run it. */
-const MAX_STATEMENT_COUNT = 600;
+const MAX_STATEMENT_COUNT = 1_000;
 const MAX_PARAMETER_COUNT = 24;
 const MAX_PARAMETER_TEXT_LENGTH = 4_000;
 

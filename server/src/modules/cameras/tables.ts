@@ -106,7 +106,7 @@ export const cameraFavourites = pgTable(
 
 export const clipStatusEnum = pgEnum('clip_status', CLIP_STATUSES);
 
-/** Delete rows only with deleteClips, which also deletes their files. */
+/** Delete rows only with defineClipDeletion, which also deletes their files. */
 export const clips = pgTable(
   'clips',
   {
