@@ -21,13 +21,13 @@ test('a reminder leads to a payment, which gets a receipt and enters the stateme
   await app.getButton(/Top up your balance/).click();
   await app.getButton(/^Pay 350/).click();
   await app.submitCard();
-  expect(await downloadText('Receipt (PDF)')).toMatch(/₽350\.00.*4242/);
+  expect(await downloadText('Receipt (PDF)')).toMatch(/350\.00 ₽.*4242/);
 
   await app.getButton('Back').click();
   await app.getButton('Charges').click();
   const paymentRow = app.getButton(/\+350\.00/);
   await expect(paymentRow).toBeVisible();
-  expect(await downloadText('Statement (PDF)')).toContain('Paid ₽350.00');
+  expect(await downloadText('Statement (PDF)')).toContain('Paid 350.00 ₽');
   await paymentRow.click();
   expect(await downloadText('Receipt (PDF)')).toContain(
     `Payment receipt Contract ${subscriber.contractNumber}`,

@@ -3,6 +3,7 @@ import {
   type LocalizedText,
   type ServiceKind,
   toDecimalAmount,
+  addAmountSigns,
 } from '@domivo/domain';
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
@@ -19,14 +20,11 @@ export function formatAmount(
   amountMinorUnits: number,
   currency: string,
   language: Language,
-  signDisplay: 'auto' | 'exceptZero' = 'auto',
+  hasPlusSign: boolean = false,
 ): string {
-  return toDecimalAmount(amountMinorUnits)
-    .toLocaleString(LOCALES[language], {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-      signDisplay,
-    })
-    .replace('-', '\u2212');
+  const amount = toDecimalAmount(amountMinorUnits);
+  const digits = Math.abs(amount).toLocaleString(LOCALES[language], {
+    minimumFractionDigits: 2,
+  });
+  return addAmountSigns(digits, amount, { currency, language, hasPlusSign });
 }

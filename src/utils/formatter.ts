@@ -1,20 +1,17 @@
 // All formatting is here, within the Intl subset that Hermes has on both
 // platforms: `format` of NumberFormat and DateTimeFormat, without signDisplay.
 import {
-  getCurrencySign,
   type Language,
   METER_VALUE_SCALE,
   MINUTE_MS,
   toDecimalAmount,
+  addAmountSigns,
 } from '@domivo/domain';
 import { type ContractZone, createOffsetResolver } from './timeZone';
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
-
-/** Signs that English writes before the number. */
-const PREFIX_CURRENCY_SIGNS = ['$', '£', '€'];
 
 /** An ISO 8601 instant, or Unix milliseconds on the server's clock. */
 export type Instant = string | number;
@@ -143,13 +140,11 @@ export function createFormatter(options: FormatterOptions): Formatter {
       toDecimalAmount(Math.abs(amountMinorUnits)),
     );
     const number = isCompact ? removeZeroDecimals(fullNumber) : fullNumber;
-    const plusSign = hasPlusSign && amountMinorUnits > 0 ? '+' : '';
-    const sign = amountMinorUnits < 0 ? MINUS_SIGN : plusSign;
-    const currencySign = getCurrencySign(currency);
-    return options.language === 'en' &&
-      PREFIX_CURRENCY_SIGNS.includes(currencySign)
-      ? sign + currencySign + number
-      : sign + number + NO_BREAK_SPACE + currencySign;
+    return addAmountSigns(number, amountMinorUnits, {
+      currency,
+      hasPlusSign,
+      language: options.language,
+    });
   }
 
   return {

@@ -1,5 +1,5 @@
 // Each field reads `source` of the enclosing record.
-import { getCurrencySign } from '@domivo/domain';
+import { addAmountSigns, type Language } from '@domivo/domain';
 import { formatPhone } from '@domivo/domain/phone';
 import { Box, Chip, useTheme } from '@mui/material';
 import type { MouseEvent, ReactNode } from 'react';
@@ -48,10 +48,13 @@ export function AmountField({ source }: FieldProps): ReactNode {
     <FormattedField<number>
       source={source}
       formatValue={(amount, locale) => {
-        const digits = amount.toLocaleString(locale, {
+        const digits = Math.abs(amount).toLocaleString(locale, {
           minimumFractionDigits: 2,
         });
-        return `${digits.replace('-', '−')} ${getCurrencySign(currency)}`;
+        return addAmountSigns(digits, amount, {
+          currency,
+          language: locale as Language,
+        });
       }}
     />
   );

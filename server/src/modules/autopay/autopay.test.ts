@@ -157,7 +157,7 @@ describe('execution', () => {
       status: 'succeeded',
     });
     expect(await listTitles(subscriber)).toEqual([
-      'Autopay topped up your balance by ₽500.00',
+      'Autopay topped up your balance by 500.00\u00a0₽',
     ]);
     expect(await listTitles(subscriber, { 'accept-language': 'ru' })).toEqual([
       'Автоплатёж пополнил баланс на 500,00\u00A0₽',

@@ -89,13 +89,16 @@ export class BillingDocument {
     return this.timeFormat.format(instant);
   }
 
-  formatAmount(amountMinorUnits: number, signDisplay?: 'exceptZero'): string {
+  formatAmount(
+    amountMinorUnits: number,
+    { hasPlusSign }: { hasPlusSign?: boolean } = {},
+  ): string {
     const { contract, language } = this.scope;
     return formatAmount(
       amountMinorUnits,
       contract.currency,
       language,
-      signDisplay,
+      hasPlusSign,
     );
   }
 

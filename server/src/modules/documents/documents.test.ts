@@ -44,9 +44,11 @@ test("a statement covers the month of the contract's zone, in either language", 
   expect(english).toContain(
     `Statement for March 2025 Contract ${owner.contractNumber}`,
   );
-  expect(english).toContain(`1 Mar 2025, 00:00 ${markup} −₽650.50`);
-  expect(english).toContain('31 Mar 2025, 23:59 Payment +₽1,500.00');
-  expect(english).toMatch(/Charged ₽600.50 Paid ₽1,500.00 Balance .* −₽350.00/);
+  expect(english).toContain(`1 Mar 2025, 00:00 ${markup} −650.50 ₽`);
+  expect(english).toContain('31 Mar 2025, 23:59 Payment +1,500.00 ₽');
+  expect(english).toMatch(
+    /Charged 600.50 ₽ Paid 1,500.00 ₽ Balance .* −350.00 ₽/,
+  );
   expect(english).not.toMatch(/Earlier|Later/);
 
   const [russian] = await downloadPages(owner, '/statements/2025-03', 'ru');
@@ -79,7 +81,7 @@ test('a long statement has every row once, and a header and a number on each pag
     expect(page).toContain(`${index + 1} / ${pages.length}`);
     expect(page.includes('Date Description')).toBe(page.includes('Row-'));
   }
-  expect(pages.join(' ')).toContain('Charged ₽1,520.00');
+  expect(pages.join(' ')).toContain('Charged 1,520.00 ₽');
 });
 
 test('a receipt exists for a succeeded payment and for a payment row only', async () => {
@@ -91,7 +93,7 @@ test('a receipt exists for a succeeded payment and for a payment row only', asyn
     owner,
     `/payments/${payment.id}/receipt`,
   );
-  expect(receipt).toContain('Amount ₽350.00');
+  expect(receipt).toContain('Amount 350.00 ₽');
   expect(receipt).toContain(payment.gatewayRef);
   const [rowReceipt] = await downloadPages(
     owner,

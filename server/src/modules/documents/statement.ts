@@ -45,7 +45,7 @@ export async function renderStatement(
       document.formatTime(postedAt),
       note || labels[type],
       serviceKind ? SERVICE_NAMES[serviceKind][language] : '',
-      document.formatAmount(-amount, 'exceptZero'),
+      document.formatAmount(-amount, { hasPlusSign: true }),
     ],
   );
   if (rows.length === 0) {
