@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper, type Column } from 'drizzle-orm';
 
 const MAX_BATCH_SIZE = 100;
 const COLLECTION_DELAY_MS = 1;
@@ -35,15 +35,11 @@ export function batchCalls<Input, Result>(
 }
 
 /**
- * Matches `column` against the placeholder `ids`, an array. The subquery hides
+ * Matches `column` against the parameter `ids`, an array. The subquery hides
  * the array's length, so PostgreSQL reuses one plan.
  */
-export function matchAnyId(
-  column: SQLWrapper,
-  ids: SQLWrapper,
-  idType: 'uuid' | 'bigint' | 'text' = 'uuid',
-): SQL {
-  const arrayType = sql.raw(`${idType}[]`);
+export function matchAnyId(column: Column, ids: SQLWrapper): SQL {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
   return sql`${column} = any((select ${ids}::${arrayType})::${arrayType})`;
 }
 

@@ -12,6 +12,7 @@ import type {
   BillSchedule,
   LedgerEntry,
 } from '../../integrations/billing/BillingGateway';
+import { contracts } from '../contracts/tables';
 
 /** The JSON text of a page from billing. */
 type PageValues = { items: string };
@@ -125,7 +126,7 @@ const MONTHLY_FEE = sql`(
 const writeMonthlyFees = defineSqlStatement(
   ({ accountIds }: Placeholders<{ accountIds: string[] }>) => sql`
     update contracts set monthly_fee = ${MONTHLY_FEE}
-    where ${matchAnyId(sql`billing_account_id`, accountIds, 'text')}
+    where ${matchAnyId(contracts.billingAccountId, accountIds)}
       and monthly_fee <> ${MONTHLY_FEE}`,
 );
 

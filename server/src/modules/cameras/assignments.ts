@@ -131,3 +131,8 @@ export function releaseCamerasOfClosedContracts(
 ): Promise<void> {
   return releaseCameras(transaction, inArray(cameras.contractId, contractIds));
 }
+
+export const selectAssignments = defineStatement(
+  (executor, { deviceId }: Placeholders<{ deviceId: string }>) =>
+    executor.select().from(cameras).where(eq(cameras.deviceId, deviceId)),
+);

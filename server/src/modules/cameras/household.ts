@@ -11,7 +11,11 @@ import {
   type AttemptLimit,
   consumeAttempt,
 } from '../verification/attemptLimits';
-import { assignDevice, CAMERA_PUBLICATION } from './assignments';
+import {
+  assignDevice,
+  CAMERA_PUBLICATION,
+  selectAssignments,
+} from './assignments';
 import { hashVerificationCode } from './secrets';
 import { cameraDevices, cameraFavourites, cameras } from './tables';
 
@@ -57,14 +61,6 @@ const lockVerifiedDevice = defineStatement(
         ),
       )
       .for('update'),
-);
-
-const selectAssignment = defineStatement(
-  (executor, device: Placeholders<{ id: string }>) =>
-    executor
-      .select({ id: cameras.id })
-      .from(cameras)
-      .where(eq(cameras.deviceId, device.id)),
 );
 
 const updateName = defineStatement(
@@ -150,7 +146,10 @@ async function claimUnassignedCamera(
       serial,
       codeHash,
     });
-    if (!device || (await selectAssignment(transaction, device)).length > 0) {
+    if (
+      !device ||
+      (await selectAssignments(transaction, { deviceId: device.id })).length > 0
+    ) {
       throw new ProblemError(
         'camera_not_found',
         'no camera available to the contract has this serial and verificationCode',

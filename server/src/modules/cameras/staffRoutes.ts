@@ -31,6 +31,7 @@ import {
   assignDevice,
   publishCameraChanges,
   releaseCameras,
+  selectAssignments,
 } from './assignments';
 import { createSourceUrlCipher, hashVerificationCode } from './secrets';
 import { enqueueStreamSynchronization } from './streams';
@@ -67,11 +68,6 @@ const searchFilter = defineFilter(
     (await textFilter.findCandidates(search, text))?.concat(
       listSerialMatches(text),
     ),
-);
-
-const selectAssignments = defineStatement(
-  (executor, { deviceId }: Placeholders<{ deviceId: string }>) =>
-    executor.select().from(cameras).where(eq(cameras.deviceId, deviceId)),
 );
 
 const renameCommonCamera = defineStatement(

@@ -66,14 +66,14 @@ export function matchLink({
   );
 }
 
+/** `roles` is an array parameter. */
+function matchActiveLink(roles: SQLWrapper): SQL {
+  return sql`(${contractLinks.role} = any(${roles}) and ${IS_LINK_ACTIVE})`;
+}
+
 /** Matches the links that grant `permission` now. */
-export function matchPermittedLink(
-  permission: ContractPermission,
-): SQL | undefined {
-  return and(
-    inArray(contractLinks.role, PERMITTED_ROLES[permission]),
-    IS_LINK_ACTIVE,
-  );
+export function matchPermittedLink(permission: ContractPermission): SQL {
+  return matchActiveLink(sql.param(PERMITTED_ROLES[permission]));
 }
 
 /** The ownership predicate of a query that selects an object by its id. */
@@ -110,8 +110,7 @@ const selectUsersByRole = defineStatement(
       .where(
         and(
           matchAnyId(contractLinks.contractId, values.contractIds),
-          sql`${contractLinks.role} = any(${values.roles})`,
-          IS_LINK_ACTIVE,
+          matchActiveLink(values.roles),
         ),
       ),
 );
@@ -157,7 +156,7 @@ const notifyUsersByRole = defineSqlStatement(
     select ${selectEventPublication(contractLinks.userId, sql`${values.event}::json`)}
     from ${contractLinks}
     where ${contractLinks.contractId} = ${values.contractId}
-      and ${contractLinks.role} = any(${values.roles}) and ${IS_LINK_ACTIVE}`,
+      and ${matchActiveLink(values.roles)}`,
 );
 
 /** Sends `event` to the users who have `permission` in the contract. */

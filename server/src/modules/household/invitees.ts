@@ -47,7 +47,7 @@ const lockInvitees = defineStatement(
     executor
       .select({ id: users.id })
       .from(users)
-      .where(matchAnyId(users.authSubject, authSubjects, 'text'))
+      .where(matchAnyId(users.authSubject, authSubjects))
       .orderBy(users.id)
       .for('no key update'),
 );

@@ -97,7 +97,7 @@ const selectStatusChanges = defineStatement(
     executor
       .select()
       .from(requestStatusChanges)
-      .where(matchAnyId(requestStatusChanges.requestId, requestIds, 'bigint'))
+      .where(matchAnyId(requestStatusChanges.requestId, requestIds))
       .orderBy(requestStatusChanges.id),
 );
 
@@ -105,7 +105,7 @@ const selectMessages = defineStatement((executor, { requestIds }: RequestIds) =>
   executor
     .select()
     .from(ticketMessages)
-    .where(matchAnyId(ticketMessages.requestId, requestIds, 'bigint'))
+    .where(matchAnyId(ticketMessages.requestId, requestIds))
     .orderBy(ticketMessages.id),
 );
 

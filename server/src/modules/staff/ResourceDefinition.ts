@@ -2,9 +2,10 @@ import type { StaffResourceName } from '@domivo/domain';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
+import type { TableWithId } from '../../database/rows';
 import type { ListFilter } from './filters';
 
-export type RecordTable = PgTable & { id: PgColumn };
+export type RecordTable = TableWithId;
 export type RecordJoin = [table: PgTable | SQL, condition: SQL | undefined];
 
 export interface ResourceDefinition<Table extends RecordTable, Item> {

@@ -16,6 +16,7 @@ export interface SearchContext {
 /** An optional query parameter of a staff list. */
 export interface ListFilter<Value = unknown> {
   schema: z.ZodType<Value>;
+  /** `page` is given only if no other filter applies. */
   match(value: Value, page?: PageQuery): SQL | undefined;
   /**
    * Returns conditions that indexes serve, of which each match meets at least
@@ -70,12 +71,6 @@ export function filterByIndexPrefix(
     match: value => sql`${column} = any(${sql.param([value])})`,
     indexPrefix: column,
   };
-}
-
-/** The subquery hides the number of `ids`, so PostgreSQL reuses one plan. */
-export function matchIds(column: PgColumn, ids: unknown[]): SQL {
-  const type = sql.raw(`${column.getSQLType()}[]`);
-  return sql`${column} = any((select ${sql.param(ids)}::${type})::${type})`;
 }
 
 export function splitWords(text: string): string[] {

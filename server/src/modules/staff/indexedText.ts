@@ -1,6 +1,7 @@
 // Text search in the lists that grow with the number of households.
 import { or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { matchAnyId } from '../../database/batchedCalls';
 import { getOnlyRow } from '../../database/connection';
 import {
   defineSqlStatement,
@@ -11,7 +12,6 @@ import { buildings, complexes } from '../addresses/tables';
 import {
   filterByText,
   type ListFilter,
-  matchIds,
   type SearchContext,
   splitWords,
 } from './filters';
@@ -98,7 +98,9 @@ export function filterByIndexedText(
       );
       if (isSelective && idCount < candidateCount) {
         candidates = sources.flatMap(({ id }, index) =>
-          idLists[index]?.length ? matchIds(id, idLists[index]) : [],
+          idLists[index]?.length
+            ? matchAnyId(id, sql.param(idLists[index]))
+            : [],
         );
         candidateCount = idCount;
       }

@@ -104,7 +104,9 @@ export function prepareRecordListing<Item>(
   ): Promise<SQL[]> {
     const isListed = matchAll([
       complexId && matchStaffComplex(staff, complexId),
-      ...filters.map(filter => filter.match(filter.value, page)),
+      ...filters.map(filter =>
+        filter.match(filter.value, filters.length === 1 ? page : undefined),
+      ),
     ]);
     const isAfterCursor = page.cursor ? matchRowsAfter(page.cursor) : sql`true`;
     let candidates: SQL[] | undefined;

@@ -8,7 +8,9 @@ import {
   pageQuerySchema,
   STAFF_ROLES,
 } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Transaction } from '../../database/connection';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -17,7 +19,7 @@ import {
   registerStaffChange,
   type StaffRequest,
 } from './changes';
-import { defineFilter, type ListFilter, matchIds } from './filters';
+import { defineFilter, type ListFilter } from './filters';
 import { prepareRecordListing } from './lists';
 import { createRecordQueries, type RecordQueries } from './records';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
@@ -62,7 +64,7 @@ export function registerStaffResource<Table extends RecordTable, Item>(
         .string()
         .transform(text => text.split(','))
         .pipe(z.array(recordIdSchema).max(MAX_PAGE_SIZE)),
-      ids => matchIds(table.id, ids),
+      ids => matchAnyId(table.id, sql.param(ids)),
     ),
     ...definition.filters,
   });

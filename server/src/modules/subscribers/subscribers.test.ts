@@ -188,3 +188,16 @@ describe('payments', () => {
     },
   );
 });
+
+test('a search with another filter finds a match beyond its first page', async () => {
+  const residents = await Promise.all(
+    [1, 2, 3].map(() => backend.createSubscriber()),
+  );
+  for (const resident of residents) {
+    const { flatId } = await backend.getAddress(resident);
+    const { body } = await api.get(
+      `/staff/subscribers?q=Volkova&flatId=${flatId}&limit=1`,
+    );
+    expect(body.items).toMatchObject([{ id: resident.contractId }]);
+  }
+});
