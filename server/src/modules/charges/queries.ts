@@ -6,7 +6,7 @@ import {
   type Page,
   SPENDING_MONTH_COUNT,
 } from '@domivo/domain';
-import { and, desc, eq, gte, lt, min, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, min, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
@@ -72,11 +72,16 @@ export function prepareChargeQueries(
     );
   }
 
+  /** With `=`, PostgreSQL reads an index page for each id instead of the contract's. */
+  function matchService(id: SQLWrapper): SQL {
+    return sql`${services.contractId} = ${contractId} and ${services.id} is not distinct from ${id}`;
+  }
+
   const pageQuery = database
     .select(CHARGE_COLUMNS)
     .from(requestedMonth)
     .innerJoin(charges, matchFilter(0))
-    .leftJoin(services, eq(services.id, charges.serviceId))
+    .leftJoin(services, matchService(charges.serviceId))
     .where(matchRowsAfterCursor(charges.postedAt, charges.id))
     .orderBy(desc(charges.postedAt), desc(charges.id))
     .limit(sql.placeholder('rowLimit'))
@@ -119,7 +124,7 @@ export function prepareChargeQueries(
     })
     .from(requestedMonth)
     .leftJoinLateral(totals, sql`true`)
-    .leftJoin(services, eq(services.id, totals.serviceId))
+    .leftJoin(services, matchService(totals.serviceId))
     .prepare('select_charge_totals');
 
   const detailQuery = database
