@@ -6,7 +6,17 @@ import {
   type Page,
   SPENDING_MONTH_COUNT,
 } from '@domivo/domain';
-import { and, desc, eq, gte, lt, min, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  lt,
+  min,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
