@@ -1,5 +1,5 @@
 // Each field reads `source` of the enclosing record.
-import { addAmountSigns, type Language } from '@domivo/domain';
+import { addAmountSigns, selectLanguage } from '@domivo/domain';
 import { formatPhone } from '@domivo/domain/phone';
 import { Box, Chip, useTheme } from '@mui/material';
 import type { MouseEvent, ReactNode } from 'react';
@@ -53,7 +53,7 @@ export function AmountField({ source }: FieldProps): ReactNode {
         });
         return addAmountSigns(digits, amount, {
           currency,
-          language: locale as Language,
+          language: selectLanguage([locale]),
         });
       }}
     />

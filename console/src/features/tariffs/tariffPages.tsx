@@ -48,12 +48,7 @@ function TariffInputs(): ReactNode {
   return (
     <>
       <EnumInput {...KIND_PROPS} values={SERVICE_KINDS} isRequired />
-      <TextInput
-        source="name"
-        helperText="tariffs.nameHint"
-
-        isRequired
-      />
+      <TextInput source="name" helperText="tariffs.nameHint" isRequired />
       <AmountInput
         source="monthlyPrice"
         range={TARIFF_PRICE_RANGE}
