@@ -2,7 +2,7 @@ import type { Language, LocalizedText } from '@domivo/domain';
 import { sendSmsAtMostOnce } from '../../integrations/sms/failures';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
-import { prepareHouseholdQueries } from './queries';
+import { selectInvitationPhones } from './queries';
 
 interface InvitationSms {
   invitationId: string;
@@ -30,8 +30,9 @@ export async function sendInvitationSms(
   context: ServerContext,
   { invitationId, language }: InvitationSms,
 ): Promise<void> {
-  const invitation =
-    await prepareHouseholdQueries(context).findPendingInvitation(invitationId);
+  const [invitation] = await selectInvitationPhones(context.database, {
+    invitationId,
+  });
   if (invitation) {
     const { phone, inviterPhone } = invitation;
     const text = createSmsText(context.config.OPERATOR_NAME, inviterPhone);

@@ -19,12 +19,9 @@ import { householdInvitations as invitations } from './tables';
 export const IS_PENDING = gt(invitations.expiresAt, NOW);
 export const IS_INVITED_LINK = ne(contractLinks.role, 'owner');
 
-type PendingInvitation = ReceivedInvitation & { phone: string };
-
 export interface HouseholdQueries {
   getHousehold(contractId: string): Promise<Household>;
-  listReceivedInvitations(userId: string): Promise<PendingInvitation[]>;
-  findPendingInvitation(id: string): Promise<PendingInvitation | undefined>;
+  listReceivedInvitations(userId: string): Promise<ReceivedInvitation[]>;
 }
 
 export function matchMembers(contractId: SQLWrapper): SQL | undefined {
@@ -96,30 +93,22 @@ export function prepareHouseholdQueries({
       ).orderBy(sql`created_at`),
   );
 
-  /** Selects pending invitations with their contract and their sender's phone. */
-  function definePendingList(
-    matchInvitations: (id: SQLWrapper) => SQL,
-  ): (id: string) => Promise<PendingInvitation[]> {
-    const selectInvitations = defineStatement(
-      (executor, { id }: Placeholders<{ id: string }>) =>
-        executor
-          .select({
-            id: invitations.id,
-            phone: invitations.phone,
-            address: contracts.address,
-            inviterPhone: VERIFIED_PHONE,
-            role: invitations.role,
-            endDate: invitationFields.endDate,
-          })
-          .from(invitations)
-          .innerJoin(contracts, eq(contracts.id, invitations.contractId))
-          .innerJoin(users, eq(users.id, invitations.inviterId))
-          .where(and(matchInvitations(id), IS_PENDING))
-          .orderBy(invitations.createdAt),
-    );
-    return id => selectInvitations(database, { id });
-  }
-  const listById = definePendingList(id => eq(invitations.id, id));
+  const selectReceivedInvitations = defineStatement(
+    (executor, { userId }: Placeholders<{ userId: string }>) =>
+      executor
+        .select({
+          id: invitations.id,
+          address: contracts.address,
+          inviterPhone: VERIFIED_PHONE,
+          role: invitations.role,
+          endDate: invitationFields.endDate,
+        })
+        .from(invitations)
+        .innerJoin(contracts, eq(contracts.id, invitations.contractId))
+        .innerJoin(users, eq(users.id, invitations.inviterId))
+        .where(and(matchInvitee(userId), IS_PENDING))
+        .orderBy(invitations.createdAt),
+  );
 
   return {
     async getHousehold(contractId) {
@@ -129,7 +118,18 @@ export function prepareHouseholdQueries({
         invitations: rows.filter(row => row.expiresAt),
       };
     },
-    listReceivedInvitations: definePendingList(matchInvitee),
-    findPendingInvitation: async id => (await listById(id))[0],
+    listReceivedInvitations: userId =>
+      selectReceivedInvitations(database, { userId }),
   };
 }
+
+/** Returns no row unless the invitation is pending. */
+export const selectInvitationPhones = defineStatement(
+  (executor, { invitationId }: Placeholders<{ invitationId: string }>) =>
+    executor
+      .select({ phone: invitations.phone, inviterPhone: VERIFIED_PHONE })
+      .from(invitations)
+      .innerJoin(contracts, eq(contracts.id, invitations.contractId))
+      .innerJoin(users, eq(users.id, invitations.inviterId))
+      .where(and(eq(invitations.id, invitationId), IS_PENDING)),
+);

@@ -124,7 +124,7 @@ const publishToComplexMembers = definePublication<{ complexId: string }>(
     matchMemberLinks(eq(members.complexId, sql`(select ${complexId}::uuid)`)),
 );
 
-/** Does what publishToMembers does, in a select list or a RETURNING list. */
+/** Sends `complex.updated` to the matching `members`, from a RETURNING list. */
 export function selectMemberPublication(condition: SQL): SQL {
   const publication = selectContractPublication(
     members.contractId,
@@ -143,15 +143,12 @@ export function publishComplexUpdates(
   return publishToContracts(executor, { contractIds });
 }
 
-/** As publishComplexUpdates, for the `members` that match `condition`. */
-export function publishToMembers(
-  executor: Executor,
-  condition: SQL,
-): Promise<ContractUser[]> {
-  return definePublication(() => matchMemberLinks(condition))(executor, {});
-}
+/** As publishComplexUpdates, for the members in the flats. */
+export const publishToFlatMembers = definePublication<{ flatIds: string[] }>(
+  ({ flatIds }) => matchMemberLinks(matchAnyId(members.flatId, flatIds)),
+);
 
-/** As publishToMembers, for the complex of a record before and after a change. */
+/** As publishComplexUpdates, for the complex of a record before and after a change. */
 export async function publishComplexRecordChange(
   executor: Executor,
   versions: ({ complexId: string } | undefined)[],

@@ -19,7 +19,7 @@ import {
   FLAT_ADDRESS_JOINS,
   FLAT_ORDER,
 } from '../memberships/flatAddress';
-import { members, publishToMembers } from '../memberships/members';
+import { publishToFlatMembers } from '../memberships/members';
 import { registerStaffChange } from '../staff/changes';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
@@ -83,7 +83,7 @@ export function registerMeterStaffRoutes(
     updateSchema: meterUpdateSchema,
     async onChange({ transaction, current }) {
       if (current) {
-        await publishToMembers(transaction, eq(members.flatId, current.flatId));
+        await publishToFlatMembers(transaction, { flatIds: [current.flatId] });
       }
     },
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { METER_KINDS, meterCreationSchema } from '@domivo/domain';
 import { z } from 'zod';
-import { members, publishToMembers } from '../../memberships/members';
+import { publishToFlatMembers } from '../../memberships/members';
 import { KIND_CELLS } from '../../meters/export';
 import { meterReadings, meters } from '../../meters/tables';
 import { booleanCell, createChoiceCell, FLAT_CELLS } from '../cells';
@@ -102,13 +102,9 @@ export const meterImport: ImportDefinition<
             value === undefined ? [] : { meterId: current.id, value },
           ),
         );
-        await publishToMembers(
-          transaction,
-          matchAny(
-            members.flatId,
-            plans.map(plan => plan.current.flatId),
-          ),
-        );
+        await publishToFlatMembers(transaction, {
+          flatIds: plans.map(plan => plan.current.flatId),
+        });
       },
     };
   },
