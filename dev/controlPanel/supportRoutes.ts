@@ -9,8 +9,8 @@ import type { HttpApp } from '../../server/src/http/app';
 import { requireFound } from '../../server/src/http/problems';
 import { notifyRequestAudience } from '../../server/src/modules/requests/audience';
 import {
+  defineRequestLock,
   IS_UNFINISHED,
-  lockRequests,
 } from '../../server/src/modules/requests/queries';
 import { changeRequestStatus } from '../../server/src/modules/requests/service';
 import {
@@ -35,19 +35,20 @@ export function registerSupportControlRoutes(
       record: RequestRecord,
     ) => Promise<void>,
   ): void {
+    const lockRequests = defineRequestLock<{ contractId: string }>(
+      ({ contractId }) =>
+        and(
+          eq(requests.contractId, contractId),
+          eq(requests.type, type),
+          IS_UNFINISHED,
+        ),
+    );
     app.post(
       path,
       { schema: { body: z.object({ contractId: idSchema }) } },
       ({ body: { contractId } }) =>
         runTransaction(context.database, async transaction => {
-          const records = await lockRequests(
-            transaction,
-            and(
-              eq(requests.contractId, contractId),
-              eq(requests.type, type),
-              IS_UNFINISHED,
-            ),
-          );
+          const records = await lockRequests(transaction, { contractId });
           requireFound(
             records[0],
             `an unfinished request of type=${type} of contract`,

@@ -41,7 +41,6 @@ import { metersModule } from './modules/meters/module';
 import { enableMetrics } from './modules/metrics/listener';
 import { noticesModule } from './modules/notices/module';
 import { notificationsModule } from './modules/notifications/module';
-import { createSocketPushSender } from './modules/notifications/push';
 import { offersModule } from './modules/offers/module';
 import { outagesModule } from './modules/outages/module';
 import { pagesModule } from './modules/pages/module';
@@ -136,7 +135,6 @@ export async function createServer(
     config,
     logger,
     database,
-    pushSender: createSocketPushSender(database),
     runHook: createHookRunner(MODULES.flatMap(module => module.hooks ?? [])),
     isReady: () => isReady,
   };

@@ -79,9 +79,10 @@ test.each([
 });
 
 test('a process with JOB_CONCURRENCY=0 leaves its jobs in the queue', async () => {
+  await owner.api.post('/contracts/link/code', { contractNumber: '0000001' });
   expect(
     await backend.runSql(
-      "select attempts from graphile_worker.jobs where task_identifier = 'send_push'",
+      "select attempts from graphile_worker.jobs where task_identifier = 'send_contract_code'",
     ),
   ).toContainEqual({ attempts: 0 });
 });

@@ -34,6 +34,12 @@ export class PreparingClient extends pg.Client {
       text && !name && Array.isArray(values)
         ? { ...(config as object), name: getStatementName(text, values) }
         : config;
+    // The statements that one tick pipelines share one write.
+    const { stream } = this.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
     return Reflect.apply(super.query, this, [
       namedConfig,
       values,

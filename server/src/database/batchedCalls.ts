@@ -43,6 +43,16 @@ export function matchAnyId(column: Column, ids: SQLWrapper): SQL {
   return sql`${column} = any((select ${ids}::${arrayType})::${arrayType})`;
 }
 
+/** Batches a `query` that matches and selects `id`. Each call gets the rows of its id. */
+export function batchQueryById<Row extends { id: string }>(query: {
+  execute(parameters: { ids: readonly string[] }): Promise<Row[]>;
+}): (id: string) => Promise<Row[]> {
+  return batchCalls(async ids => {
+    const rows = await query.execute({ ids });
+    return ids.map(id => rows.filter(row => row.id === id));
+  });
+}
+
 /** The call that a row of a query over defineInputTable belongs to. */
 export const INPUT_INDEX = sql<number>`input."inputIndex"`;
 

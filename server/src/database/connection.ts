@@ -5,9 +5,7 @@ import { PreparingClient } from './PreparingClient';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-export type Transaction = Parameters<
-  Parameters<NodePgDatabase['transaction']>[0]
->[0];
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 
 /** Runs a statement on the pool or inside a transaction. */
 export type Executor = Database | Transaction;
@@ -35,6 +33,7 @@ export function createPool(
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
     Client: PreparingClient,
+    pipeline: true,
     connectionString: databaseUrl,
     max: poolSize,
     // A connection holds the plans of the prepared statements, so it stays open.
@@ -54,7 +53,10 @@ export function createDatabase(pool: pg.Pool): Database {
 }
 
 /** defineStatement keeps its queries for as long as their Drizzle session lives. */
-const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+const clientTransactions = new WeakMap<pg.PoolClient, Transaction>();
+
+/** The statements of each open transaction that no caller waits for. */
+const pipelines = new WeakMap<Executor, Promise<unknown>[]>();
 
 /**
  * Use this instead of `database.transaction`, which does not release its pool
@@ -66,14 +68,45 @@ export async function runTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
+  const transaction =
+    clientTransactions.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  const pipeline: Promise<unknown>[] = [];
+  clientTransactions.set(client, transaction);
+  pipelines.set(transaction, pipeline);
   try {
-    const clientDatabase =
-      clientDatabases.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
-    clientDatabases.set(client, clientDatabase);
-    return await clientDatabase.transaction(operation);
+    await client.query('begin');
+    const result = await operation(transaction);
+    await Promise.all(pipeline);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    const outcomes = await Promise.allSettled(pipeline);
+    await client.query('rollback');
+    // After a failed statement, later ones report only the aborted transaction.
+    throw outcomes.find(item => item.status === 'rejected')?.reason ?? error;
   } finally {
+    pipelines.delete(transaction);
     client.release();
   }
+}
+
+/**
+ * In a transaction, resolves without waiting for `statement`, which has been sent
+ * and so runs before any later one. Its failure rejects runTransaction. On the
+ * pool, waits for `statement`.
+ */
+export async function pipelineStatement(
+  executor: Executor,
+  statement: Promise<unknown>,
+): Promise<void> {
+  const pipeline = pipelines.get(executor);
+  if (!pipeline) {
+    await statement;
+    return;
+  }
+  pipeline.push(statement);
+  // The rejection can precede runTransaction's handler.
+  statement.catch(() => undefined);
 }
 
 /** Returns the row of a statement that always produces one. */

@@ -1,7 +1,7 @@
 // Advisory locks that every server process shares. A crash releases them.
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
-import type { Transaction } from './connection';
+import { pipelineStatement, type Transaction } from './connection';
 import { defineSqlStatement, type Placeholders } from './statements';
 
 type Operation = () => Promise<void>;
@@ -53,10 +53,13 @@ const selectTransactionLock = defineSqlStatement(
     sql`select pg_advisory_xact_lock(hashtext(${lockName}))`,
 );
 
-/** Waits for the lock `lockName`, and holds it until `transaction` ends. */
+/** The later statements of `transaction` run under the lock `lockName`. */
 export async function acquireTransactionLock(
   transaction: Transaction,
   lockName: string,
 ): Promise<void> {
-  await selectTransactionLock(transaction, { lockName });
+  await pipelineStatement(
+    transaction,
+    selectTransactionLock(transaction, { lockName }),
+  );
 }

@@ -7,7 +7,7 @@ import type {
   PgUpdateSetSource,
 } from 'drizzle-orm/pg-core';
 import { NOW } from './columns';
-import { type Executor, getOnlyRow } from './connection';
+import { type Executor, getOnlyRow, pipelineStatement } from './connection';
 import { defineStatement, type Statement } from './statements';
 
 export type TableWithId = PgTable & { id: PgColumn };
@@ -21,19 +21,29 @@ const QUERY_BUILDERS = {
     executor.insert(table).values(values).onConflictDoNothing().returning(),
   update: (executor: Executor, table: PgTable, values: Row, isRow: SQL) =>
     executor.update(table).set(values).where(isRow).returning(),
+  insertWithoutResult: (executor: Executor, table: PgTable, values: Row) =>
+    executor.insert(table).values(values),
+  updateWithoutResult: (
+    executor: Executor,
+    table: PgTable,
+    values: Row,
+    isRow: SQL,
+  ) => executor.update(table).set(values).where(isRow),
+  delete: (executor: Executor, table: PgTable, _values: Row, isRow: SQL) =>
+    executor.delete(table).where(isRow),
   select: (executor: Executor, table: PgTable, _values: Row, isRow: SQL) =>
     executor.select().from(table).where(isRow),
 };
 
-const statements = new Map<string, Statement<Row, Row[]>>();
+const statements = new Map<string, Statement<Row, unknown>>();
 
 /** A column without an expression gets a placeholder. */
 function defineRowStatement(
   kind: keyof typeof QUERY_BUILDERS,
   table: PgTable,
   expressions: [columnName: string, expression?: SQL][],
-): Statement<Row, Row[]> {
-  return defineStatement<Row, Row[]>((executor, placeholders) =>
+): Statement<Row, unknown> {
+  return defineStatement<Row, unknown>((executor, placeholders) =>
     QUERY_BUILDERS[kind](
       executor,
       table,
@@ -81,7 +91,7 @@ function runRowStatement(
       parameters[name] = columns[name]?.mapToDriverValue(value);
     }
   }
-  return statement(executor, parameters);
+  return statement(executor, parameters) as Promise<Row[]>;
 }
 
 /** Returns the stored row. */
@@ -111,6 +121,43 @@ export async function updateRow<Table extends TableWithId>(
 ): Promise<Table['$inferSelect']> {
   return getOnlyRow(
     await runRowStatement('update', executor, table, values, id),
+  );
+}
+
+/** As insertRow, through pipelineStatement. */
+export function pipelineInsert<Table extends PgTable>(
+  executor: Executor,
+  table: Table,
+  values: PgInsertValue<Table>,
+): Promise<void> {
+  return pipelineStatement(
+    executor,
+    runRowStatement('insertWithoutResult', executor, table, values),
+  );
+}
+
+/** As updateRow, through pipelineStatement. A missing row is no error. */
+export function pipelineUpdate<Table extends TableWithId>(
+  executor: Executor,
+  table: Table,
+  id: string | number,
+  values: PgUpdateSetSource<Table>,
+): Promise<void> {
+  return pipelineStatement(
+    executor,
+    runRowStatement('updateWithoutResult', executor, table, values, id),
+  );
+}
+
+/** Deletes the row through pipelineStatement. */
+export function pipelineDelete(
+  executor: Executor,
+  table: TableWithId,
+  id: string | number,
+): Promise<void> {
+  return pipelineStatement(
+    executor,
+    runRowStatement('delete', executor, table, {}, id),
   );
 }
 

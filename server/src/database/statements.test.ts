@@ -4,9 +4,20 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { createTestDatabase } from '../../../dev/testing/testDatabase';
 import { createLogger } from '../logger';
 import { defineInstantColumn, NOW } from './columns';
-import { createDatabase, createPool, runTransaction } from './connection';
-import { getRow, insertRow, updateRow } from './rows';
-import { defineStatement } from './statements';
+import {
+  createDatabase,
+  createPool,
+  pipelineStatement,
+  runTransaction,
+} from './connection';
+import {
+  getRow,
+  insertRow,
+  pipelineDelete,
+  pipelineUpdate,
+  updateRow,
+} from './rows';
+import { defineSqlStatement, defineStatement } from './statements';
 
 const testDatabase = await createTestDatabase();
 const pool = createPool(testDatabase.url, 2, createLogger('silent'));
@@ -94,3 +105,47 @@ test('a connection prepares a small statement and no bulk one', async () => {
     expect(rows).toEqual([{ parameterCount: 1 }]);
   });
 });
+
+test('pipelined statements run in order and commit together', async () => {
+  const { id } = await insertRow(database, items, { name: 'First' });
+  await runTransaction(database, async transaction => {
+    await pipelineUpdate(transaction, items, id, { name: 'Second' });
+    await pipelineUpdate(transaction, items, id, { name: sql`upper(name)` });
+    expect((await getRow(transaction, items, id)).name).toBe('SECOND');
+    expect((await getRow(database, items, id)).name).toBe('First');
+    await pipelineDelete(transaction, items, id);
+  });
+  expect(await database.$count(items, eq(items.id, id))).toBe(0);
+});
+
+const selectQuotient = defineSqlStatement(
+  ({ divisor }) => sql`select 1 / ${divisor}::int`,
+);
+
+test('outside a transaction, pipelineStatement waits for the statement', async () => {
+  await expect(
+    pipelineStatement(database, selectQuotient(database, { divisor: 0 })),
+  ).rejects.toMatchObject({ cause: { code: '22012' } });
+});
+
+test.each([
+  ['in PostgreSQL', 0, /division by zero/],
+  ['before it is sent', { value: 1n }, /serialize a BigInt/],
+])(
+  'a pipelined statement that fails %s rolls its transaction back',
+  async (_location, divisor, expectedMessage) => {
+    const { id } = await insertRow(database, items, { name: 'First' });
+    for (const hasLaterRead of [false, true]) {
+      const error = await runTransaction(database, async transaction => {
+        await pipelineUpdate(transaction, items, id, { name: 'Second' });
+        await pipelineStatement(
+          transaction,
+          selectQuotient(transaction, { divisor }),
+        );
+        return hasLaterRead && getRow(transaction, items, id);
+      }).catch(reason => reason);
+      expect(error.cause.message).toMatch(expectedMessage);
+      expect((await getRow(database, items, id)).name).toBe('First');
+    }
+  },
+);

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import { addSecondsToNow } from '../database/columns';
-import type { Executor } from '../database/connection';
+import { type Executor, pipelineStatement } from '../database/connection';
 import { defineSqlStatement, type Placeholders } from '../database/statements';
 import type { ServerContext } from '../ServerContext';
 
@@ -100,10 +100,13 @@ export async function enqueueJobs<Payload>(
     payload,
     key: job.getKey && `${job.name}:${job.getKey(payload)}`,
   }));
-  await addJobs(executor, {
-    ...job,
-    priority: JOB_PRIORITIES[job.priority],
-    delaySeconds,
-    items: JSON.stringify(items),
-  });
+  await pipelineStatement(
+    executor,
+    addJobs(executor, {
+      ...job,
+      priority: JOB_PRIORITIES[job.priority],
+      delaySeconds,
+      items: JSON.stringify(items),
+    }),
+  );
 }

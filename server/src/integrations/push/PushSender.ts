@@ -1,4 +1,5 @@
 import type { Notification } from '@domivo/domain';
+import type { Transaction } from '../../database/connection';
 
 export interface PushDelivery {
   /** Its title is in the language of the user's latest sign-in. */
@@ -8,6 +9,12 @@ export interface PushDelivery {
 }
 
 export interface PushSender {
-  /** A call that rejects is repeated, so a device can get a delivery twice. */
-  sendDeliveries(deliveries: PushDelivery[]): Promise<void>;
+  /**
+   * `transaction` creates the notifications, so nothing may reach a device before
+   * it commits. A sender that calls a vendor enqueues a job in it.
+   */
+  sendDeliveries(
+    transaction: Transaction,
+    deliveries: PushDelivery[],
+  ): Promise<void>;
 }

@@ -15,6 +15,7 @@ import { appendRouteHook } from '../../http/routeConfig';
 import type { ServerContext } from '../../ServerContext';
 import { createAccessTokenVerifier, type Principal } from '../sessions/tokens';
 import { protectStaffRoute } from '../staff/authorization';
+import { prepareStaffIdentityLookup } from '../staff/sessions';
 import { type ContractAccess, prepareAccessQueries } from './queries';
 
 declare module 'fastify' {
@@ -65,6 +66,7 @@ export function enforceAccessRules(app: HttpApp, context: ServerContext): void {
   const { database, config } = context;
   const verifyAccessToken = createAccessTokenVerifier(config.SECRET_KEY);
   const queries = prepareAccessQueries(database);
+  const findStaffIdentity = prepareStaffIdentityLookup(context);
 
   async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const { authorization = '' } = request.headers;
@@ -117,7 +119,7 @@ export function enforceAccessRules(app: HttpApp, context: ServerContext): void {
       return;
     }
     if (access === 'staff') {
-      protectStaffRoute(route, context);
+      protectStaffRoute(route, findStaffIdentity);
       return;
     }
     appendRouteHook(route, 'onRequest', authenticateRequest);

@@ -1,6 +1,6 @@
 import type { ContractRole } from '@domivo/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import { batchCalls, matchAnyId } from '../../database/batchedCalls';
+import { batchQueryById, matchAnyId } from '../../database/batchedCalls';
 import type { Database } from '../../database/connection';
 import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
@@ -18,35 +18,23 @@ export interface AccessQueries {
   listSessionLinks(sessionId: string): Promise<ContractAccess[] | null>;
 }
 
-/**
- * Answers the requests of one event loop iteration with one statement. Nothing
- * is cached, so a revocation applies at the next request.
- */
-function batchBySession<Row extends { sessionId: string }>(query: {
-  execute(parameters: { sessionIds: readonly string[] }): Promise<Row[]>;
-}): (sessionId: string) => Promise<Row[]> {
-  return batchCalls(async sessionIds => {
-    const rows = await query.execute({ sessionIds });
-    return sessionIds.map(id => rows.filter(row => row.sessionId === id));
-  });
-}
-
+/** Nothing is cached, so a revocation applies at the next request. */
 export function prepareAccessQueries(database: Database): AccessQueries {
   const isLive = and(
-    matchAnyId(authSessions.id, sql.placeholder('sessionIds')),
+    matchAnyId(authSessions.id, sql.placeholder('ids')),
     IS_SESSION_LIVE,
   );
-  const loadSessionRows = batchBySession(
+  const loadSessionRows = batchQueryById(
     database
-      .select({ sessionId: authSessions.id })
+      .select({ id: authSessions.id })
       .from(authSessions)
       .where(isLive)
       .prepare('select_live_sessions'),
   );
-  const loadLinkRows = batchBySession(
+  const loadLinkRows = batchQueryById(
     database
       .select({
-        sessionId: authSessions.id,
+        id: authSessions.id,
         link: {
           contractId: contractLinks.contractId,
           role: contractLinks.role,

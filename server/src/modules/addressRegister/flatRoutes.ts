@@ -130,7 +130,7 @@ export function registerEntranceRoutes(
     summary: 'Add the flats of a range of numbers that the building lacks',
     body: flatRangeSchema,
     auditedFields: ['firstNumber', 'lastNumber'],
-    async apply(transaction, { record: { id, buildingId }, body }) {
+    async apply(transaction, { row: { id, buildingId }, body }) {
       await insertFlatRange(transaction, {
         ...body,
         buildingId,

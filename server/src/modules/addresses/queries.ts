@@ -1,12 +1,14 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Config } from '../../config';
 import type { Executor } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { createFieldProblem } from '../../http/problems';
 import { buildings, entrances } from './tables';
 
 /** The zone of the query's `buildings` row; the operator's if the row is null. */
-export function selectBuildingTimeZone(config: Config): SQL<string> {
+/** The configuration, or a placeholder for its zone. */
+export type TimeZoneConfig = Record<'OPERATOR_TIME_ZONE', string | SQLWrapper>;
+
+export function selectBuildingTimeZone(config: TimeZoneConfig): SQL<string> {
   return sql`coalesce(${buildings.timeZone}, ${config.OPERATOR_TIME_ZONE})`;
 }
 

@@ -5,6 +5,7 @@ import { ProblemError } from '../../http/problems';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { lookUpOpenContract } from '../billing/accounts';
+import { refreshContract } from '../billing/contractSynchronization';
 import { findOpenContract } from '../contracts/queries';
 import {
   type AttemptLimit,
@@ -71,6 +72,11 @@ export async function sendContractCode(
       { contractId: contract.id, problemCode: error.problemCode },
       'contract code was not sent',
     );
+    return;
+  }
+  if (scope.purpose === 'contract_link') {
+    // This runs while the user types the code, so linking does not wait for billing.
+    await refreshContract(context, contract.id);
   }
 }
 

@@ -4,9 +4,9 @@ import {
   type LinkConfirmation,
 } from '@domivo/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
-import { refreshContract } from '../billing/contractSynchronization';
 import { linkOwner } from '../contracts/links';
 import { users } from '../users/tables';
 import {
@@ -22,17 +22,22 @@ const USER_DAILY_LIMIT: AttemptLimit = {
   windowSeconds: DAY_SECONDS,
 };
 
+const selectPhoneUser = defineStatement(
+  (executor, { userId }: Placeholders<{ userId: string }>) =>
+    executor
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, userId), isNotNull(users.phone))),
+);
+
 /** A contract linked to a password user would open with another's password. */
 async function getLinkScope(
   { database }: ServerContext,
   userId: string,
   contractNumber: string,
 ): Promise<CodeScope> {
-  const phoneUserCount = await database.$count(
-    users,
-    and(eq(users.id, userId), isNotNull(users.phone)),
-  );
-  if (phoneUserCount === 0) {
+  const phoneUsers = await selectPhoneUser(database, { userId });
+  if (phoneUsers.length === 0) {
     throw new ProblemError(
       'phone_sign_in_required',
       'a user who signed in with a password cannot link contracts',
@@ -59,7 +64,7 @@ export async function linkContract(
   userId: string,
   confirmation: LinkConfirmation,
 ): Promise<string> {
-  const linkedContractId = await redeemContractCode(
+  return redeemContractCode(
     context,
     await getLinkScope(context, userId, confirmation.contractNumber),
     confirmation,
@@ -68,6 +73,4 @@ export async function linkContract(
       return contractId;
     },
   );
-  await refreshContract(context, linkedContractId);
-  return linkedContractId;
 }

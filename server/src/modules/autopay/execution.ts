@@ -17,7 +17,11 @@ import { notifyContractUsers } from '../notifications/service';
 import { applyGatewayPayment } from '../payments/completion';
 import { insertPayment } from '../payments/creation';
 import type { PaymentCompletion } from '../payments/hooks';
-import { IS_CREDITING, selectPaymentTotal } from '../payments/queries';
+import {
+  getPaymentRecord,
+  IS_CREDITING,
+  selectPaymentTotal,
+} from '../payments/queries';
 import { payments } from '../payments/tables';
 import { publishAutopayUpdate } from './cards';
 import { type AttemptOutcome, getAttemptTitle } from './messages';
@@ -139,8 +143,9 @@ export async function attemptAutopay(
       };
     });
     if (attempt) {
-      const { payment, order, cardToken } = attempt;
+      const { paymentId, order, cardToken } = attempt;
       const result = await paymentGateway.chargeSavedCard(order, cardToken);
+      const payment = await getPaymentRecord(database, paymentId);
       await applyGatewayPayment(context, payment, result);
     }
   });

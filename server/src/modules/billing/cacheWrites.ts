@@ -115,10 +115,11 @@ export const upsertProducts = definePageWrite<BillingProduct>(
       tariff_name = excluded.tariff_name,
       monthly_price = excluded.monthly_price,
       status = excluded.status
-    where to_jsonb(services) - 'id' <> to_jsonb(excluded) - 'id'`,
+    where (services.kind, services.tariff_name, services.monthly_price, services.status)
+      is distinct from (excluded.kind, excluded.tariff_name, excluded.monthly_price, excluded.status)`,
 );
 
-const MONTHLY_FEE = sql`(
+export const MONTHLY_FEE = sql`(
   select coalesce(sum(monthly_price), 0) from services
   where contract_id = contracts.id and status = 'active'
 )`;
@@ -154,11 +155,13 @@ export const upsertLedgerEntries = definePageWrite<LedgerEntry>(
       amount = excluded.amount,
       posted_at = excluded.posted_at,
       note = excluded.note
-    where to_jsonb(charges) - 'id' <> to_jsonb(excluded) - 'id'`,
+    where (charges.service_id, charges.amount, charges.posted_at, charges.note)
+      is distinct from (excluded.service_id, excluded.amount, excluded.posted_at, excluded.note)`,
 );
 
-function updateNextChargeTimes(items: SQL, comparison: '<' | '<>'): SQL {
-  return sql`
+/** Keeps the latest date, since an account's bills can span several pages. */
+export const upsertBillSchedules = definePageWrite<BillSchedule>(
+  items => sql`
     update contracts set next_charge_at = latest.next_charge_at
     from (
       select "accountId", max("nextChargeAt") as next_charge_at
@@ -166,18 +169,7 @@ function updateNextChargeTimes(items: SQL, comparison: '<' | '<>'): SQL {
       group by 1
     ) as latest
     where contracts.billing_account_id = latest."accountId"
-      and (contracts.next_charge_at ${sql.raw(comparison)} latest.next_charge_at)
-        is not false`;
-}
-
-/** Keeps the latest date, since an account's bills can span several pages. */
-export const upsertBillSchedules = definePageWrite<BillSchedule>(items =>
-  updateNextChargeTimes(items, '<'),
-);
-
-/** The page holds every recent bill of the account, so the date can move back. */
-export const replaceBillSchedule = definePageWrite<BillSchedule>(items =>
-  updateNextChargeTimes(items, '<>'),
+      and (contracts.next_charge_at < latest.next_charge_at) is not false`,
 );
 
 const terminateServices = defineSqlStatement(

@@ -1,6 +1,11 @@
 import { DAY_MS } from '@domivo/domain';
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
-import { runTransaction, type Transaction } from '../../database/connection';
+import { eq, sql } from 'drizzle-orm';
+import {
+  getOnlyRow,
+  pipelineStatement,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { attemptIntegration } from '../../integrations/attempt';
 import type {
@@ -11,21 +16,16 @@ import type {
 import { collectPages } from '../../integrations/billing/collectPages';
 import { defineJob } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
-import { getContract } from '../contracts/queries';
+import { publishContractEvent } from '../contracts/links';
 import { contracts } from '../contracts/tables';
-import {
-  INTERACTIVE_TIMEOUT_MS,
-  publishBillingChanges,
-  storeAccounts,
-} from './accounts';
+import { INTERACTIVE_TIMEOUT_MS, storeAccounts } from './accounts';
 import {
   deleteUnlistedCharges,
+  type LedgerPeriod,
+  MONTHLY_FEE,
   terminateUnlistedServices,
-  replaceBillSchedule,
-  updateMonthlyFees,
   upsertLedgerEntries,
   upsertProducts,
-  type LedgerPeriod,
 } from './cacheWrites';
 import { contractSynchronizedHook } from './hooks';
 import { charges } from './tables';
@@ -63,55 +63,79 @@ interface LedgerSnapshot {
   period: LedgerPeriod;
 }
 
-const advanceLedgerTime = defineStatement(
-  (
-    executor,
-    { contractId, until }: Placeholders<{ contractId: string; until: Date }>,
-  ) =>
-    executor
-      .update(contracts)
-      .set({ ledgerSynchronizedAt: until })
-      .where(
-        and(
-          eq(contracts.id, contractId),
-          or(
-            isNull(contracts.ledgerSynchronizedAt),
-            lte(contracts.ledgerSynchronizedAt, until),
-          ),
-        ),
-      ),
-);
-
-const updateOpeningBalance = defineStatement(
+const selectLedgerState = defineStatement(
   (executor, { contractId }: Placeholders<{ contractId: string }>) =>
     executor
-      .update(contracts)
-      .set({ openingBalance: OPENING_BALANCE })
+      .select({
+        accountId: contracts.billingAccountId,
+        ledgerSynchronizedAt: contracts.ledgerSynchronizedAt,
+        nextChargeAt: contracts.nextChargeAt,
+      })
+      .from(contracts)
       .where(eq(contracts.id, contractId)),
 );
 
+const updateLedgerState = defineStatement(
+  (
+    executor,
+    values: Placeholders<{
+      contractId: string;
+      until: Date;
+      nextChargeAt: Date | null;
+    }>,
+  ) =>
+    executor
+      .update(contracts)
+      .set({
+        ledgerSynchronizedAt: values.until,
+        nextChargeAt: values.nextChargeAt,
+        openingBalance: OPENING_BALANCE,
+        monthlyFee: MONTHLY_FEE,
+      })
+      .where(eq(contracts.id, values.contractId)),
+);
+
+/** The caller holds the lock of the contract's row. */
 async function storeLedgerSnapshot(
   transaction: Transaction,
   contractId: string,
   { products, entries, schedules, period }: LedgerSnapshot,
 ): Promise<void> {
-  const { rowCount } = await advanceLedgerTime(transaction, {
-    contractId,
-    until: period.until,
-  });
-  if (rowCount === 0) {
+  const { until } = period;
+  const state = getOnlyRow(
+    await selectLedgerState(transaction, { contractId }),
+  );
+  if (state.ledgerSynchronizedAt && state.ledgerSynchronizedAt > until) {
     // A concurrent synchronization has stored a newer snapshot.
     return;
   }
-  const changedRowCount =
-    (await upsertProducts(transaction, products)) +
-    (await terminateUnlistedServices(transaction, contractId, products)) +
-    (await upsertLedgerEntries(transaction, entries)) +
-    (await deleteUnlistedCharges(transaction, contractId, entries, period)) +
-    (await replaceBillSchedule(transaction, schedules));
-  await updateOpeningBalance(transaction, { contractId });
-  if (changedRowCount > 0) {
-    await publishBillingChanges(transaction, [contractId]);
+  // `schedules` holds every recent bill of the account, so the date can move back.
+  const nextChargeAt =
+    schedules.length > 0
+      ? new Date(
+          Math.max(
+            ...schedules.map(schedule => schedule.nextChargeAt.getTime()),
+          ),
+        )
+      : state.nextChargeAt;
+  const rowCounts = await Promise.all([
+    upsertProducts(transaction, products),
+    terminateUnlistedServices(transaction, contractId, products),
+    upsertLedgerEntries(transaction, entries),
+    deleteUnlistedCharges(transaction, contractId, entries, period),
+  ]);
+  await pipelineStatement(
+    transaction,
+    updateLedgerState(transaction, { contractId, until, nextChargeAt }),
+  );
+  if (
+    rowCounts.some(Boolean) ||
+    nextChargeAt?.getTime() !== state.nextChargeAt?.getTime()
+  ) {
+    await publishContractEvent(transaction, 'billing', {
+      type: 'contract.updated',
+      contractId,
+    });
   }
 }
 
@@ -126,8 +150,9 @@ export async function synchronizeContract(
   }: SynchronizationOptions = {},
 ): Promise<void> {
   const { billingGateway, database } = context;
-  const { billingAccountId: accountId, ledgerSynchronizedAt } =
-    await getContract(database, contractId);
+  const { accountId, ledgerSynchronizedAt } = getOnlyRow(
+    await selectLedgerState(database, { contractId }),
+  );
   // The first synchronization reads the whole ledger.
   const since = ledgerSynchronizedAt
     ? new Date(
@@ -157,7 +182,6 @@ export async function synchronizeContract(
       schedules,
       period,
     });
-    await updateMonthlyFees(transaction, [accountId]);
     await context.runHook(transaction, contractSynchronizedHook, {
       contractId,
       creditedPaymentIds: entries

@@ -1,12 +1,9 @@
 // The caller has checked that the principal is a recipient of the call.
-import { and, inArray, notInArray } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problems';
-import { IS_SESSION_LIVE } from '../sessions/service';
-import { authSessions } from '../sessions/tables';
 import type { Principal } from '../sessions/tokens';
-import { listCallRecipients, publishCallUpdate } from './recipients';
+import { hasRingingSession, publishCallUpdate } from './recipients';
 import type { CallRecord } from './tables';
 import { applyTrigger, type LockedCall, saveCall } from './transitions';
 
@@ -50,23 +47,11 @@ export async function declineCall(
     return;
   }
   const declinedUserIds = [...call.declinedUserIds, userId];
-  const recipients = await listCallRecipients(transaction, call.id);
-  const ringingSessionCount = await transaction.$count(
-    authSessions,
-    and(
-      inArray(
-        authSessions.userId,
-        recipients.map(recipient => recipient.userId),
-      ),
-      notInArray(authSessions.userId, declinedUserIds),
-      IS_SESSION_LIVE,
-    ),
-  );
-  if (ringingSessionCount === 0) {
-    await applyTrigger(transaction, call, 'decline');
-  } else {
+  if (await hasRingingSession(transaction, call.id, declinedUserIds)) {
     await saveCall(transaction, call, { declinedUserIds, isPresented: true });
     await publishCallUpdate(transaction, call.id);
+  } else {
+    await applyTrigger(transaction, call, 'decline');
   }
 }
 

@@ -50,14 +50,14 @@ export function registerSipAccountRoutes(
     action: 'issue-credentials',
     summary: "Replace a panel's SIP credentials, and return them once",
     response: sipCredentialsSchema,
-    async apply(transaction, { record }) {
+    async apply(transaction, { row }) {
       const username = randomBytes(USERNAME_BYTES).toString('hex');
       const password = randomBytes(PASSWORD_BYTES).toString('base64url');
       const ha1 = hash('md5', `${username}:${SIP_REALM}:${password}`);
       const values = { username, ha1, issuedAt: NOW };
       await transaction
         .insert(sipAccounts)
-        .values({ ...values, intercomId: record.id })
+        .values({ ...values, intercomId: row.id })
         .onConflictDoUpdate({ target: sipAccounts.intercomId, set: values });
       return { username, password };
     },

@@ -7,7 +7,11 @@ import {
 import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { NOW } from '../../database/columns';
-import { runTransaction, type Transaction } from '../../database/connection';
+import {
+  pipelineStatement,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
 import { updateRow } from '../../database/rows';
 import {
   defineStatement,
@@ -99,7 +103,10 @@ export async function applyTrigger(
     state,
   });
   await publishCallUpdate(transaction, call.id);
-  await notifyGateway(transaction, { callId: call.id });
+  await pipelineStatement(
+    transaction,
+    notifyGateway(transaction, { callId: call.id }),
+  );
   const title = getCallNotificationTitle(savedCall, call.intercomName);
   if (title) {
     await notifyUsers(

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
 import {
   type Executor,
-  getOnlyRow,
+  pipelineStatement,
   type Transaction,
 } from '../../database/connection';
 import {
@@ -41,9 +42,12 @@ export async function publishCameraChanges(
 ): Promise<void> {
   const contractIds = changedCameras.flatMap(row => row.contractId ?? []);
   if (contractIds.length > 0) {
-    await notifyContracts(executor, {
-      contractIds: JSON.stringify(contractIds),
-    });
+    await pipelineStatement(
+      executor,
+      notifyContracts(executor, {
+        contractIds: JSON.stringify(contractIds),
+      }),
+    );
   }
 }
 
@@ -52,6 +56,7 @@ const insertCamera = defineStatement(
     executor
       .insert(cameras)
       .values({
+        id: values.id,
         deviceId: values.deviceId,
         serial: values.serial,
         retentionDays: values.retentionDays,
@@ -59,7 +64,7 @@ const insertCamera = defineStatement(
         buildingId: values.buildingId,
         name: values.name,
       })
-      .returning({ id: cameras.id, publication: CAMERA_PUBLICATION }),
+      .returning({ publication: CAMERA_PUBLICATION }),
 );
 
 /** Starts a new stream for the locked `device`, and returns the camera's id. */
@@ -69,14 +74,16 @@ export async function assignDevice(
   assignment: Assignment,
 ): Promise<string> {
   const { id: deviceId, serial, retentionDays } = device;
-  const rows = await insertCamera(transaction, {
+  const camera = {
     ...assignment,
+    id: randomUUID(),
     deviceId,
     serial,
     retentionDays,
-  });
-  await enqueueStreamSynchronization(transaction, rows);
-  return getOnlyRow(rows).id;
+  };
+  await pipelineStatement(transaction, insertCamera(transaction, camera));
+  await enqueueStreamSynchronization(transaction, [camera]);
+  return camera.id;
 }
 
 const deleteCameras = defineStatement(

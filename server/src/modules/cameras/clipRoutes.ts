@@ -11,11 +11,7 @@ import {
 import { and, count, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
-import {
-  getOnlyRow,
-  runTransaction,
-  type Transaction,
-} from '../../database/connection';
+import { getOnlyRow, runTransaction } from '../../database/connection';
 import { acquireTransactionLock } from '../../database/locks';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import type { HttpApp } from '../../http/app';
@@ -65,13 +61,6 @@ const selectUsableClips = defineStatement(
       .where(and(eq(clips.userId, userId), IS_CLIP_USABLE)),
 );
 
-const countQueuedClips = defineStatement(executor =>
-  executor
-    .select({ queuedClipCount: count() })
-    .from(clips)
-    .where(IS_CLIP_QUEUED),
-);
-
 const insertClip = defineStatement(
   (
     executor,
@@ -93,16 +82,16 @@ const insertClip = defineStatement(
         durationSeconds,
         expiresAt: addSecondsToNow(CLIP_TTL_SECONDS),
       })
-      .returning(CLIP_COLUMNS),
+      .returning({
+        ...CLIP_COLUMNS,
+        otherQueuedClipCount: executor.$count(clips, IS_CLIP_QUEUED),
+      }),
 );
 
-async function assertQueueCapacity(
-  transaction: Transaction,
+function assertQueueCapacity(
   userClips: ClipRow[],
-): Promise<void> {
-  const { queuedClipCount } = getOnlyRow(
-    await countQueuedClips(transaction, {}),
-  );
+  queuedClipCount: number,
+): void {
   const queuedUserClips = userClips.filter(clip => clip.isQueued);
   const limits = [
     ['clip_limit_reached', MAX_CLIPS_PER_USER, userClips.length],
@@ -150,7 +139,6 @@ async function requestClip(
     if (existingClip) {
       return existingClip;
     }
-    await assertQueueCapacity(transaction, userClips);
     const clip = getOnlyRow(
       await insertClip(transaction, {
         userId,
@@ -160,6 +148,7 @@ async function requestClip(
         durationSeconds,
       }),
     );
+    assertQueueCapacity(userClips, clip.otherQueuedClipCount);
     await enqueueJobs(transaction, exportClipJob, [{ clipId: clip.id }]);
     return clip;
   });

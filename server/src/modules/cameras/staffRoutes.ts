@@ -150,14 +150,14 @@ export function registerCameraStaffRoutes(
     summary: 'Assign an unassigned camera to a contract and start recording',
     body: cameraAssignmentSchema,
     auditedFields: ['contractNumber'],
-    async apply(transaction, { record, body }) {
+    async apply(transaction, { row, body }) {
       const contract = await findOpenContract(transaction, body.contractNumber);
       if (!contract) {
         throw createFieldProblem([
           { field: 'contractNumber', code: 'contract_not_found' },
         ]);
       }
-      await assignDevice(transaction, record, { contractId: contract.id });
+      await assignDevice(transaction, row, { contractId: contract.id });
     },
   });
 
@@ -167,13 +167,13 @@ export function registerCameraStaffRoutes(
       "Make an unassigned camera common to a building's residents, or rename it",
     body: commonCameraSchema,
     auditedFields: ['buildingId', 'name'],
-    async apply(transaction, { record, body }) {
+    async apply(transaction, { row, body }) {
       const { rowCount } = await renameCommonCamera(transaction, {
         ...body,
-        deviceId: record.id,
+        deviceId: row.id,
       });
       if (!rowCount) {
-        await assignDevice(transaction, record, body);
+        await assignDevice(transaction, row, body);
       }
     },
   });
@@ -181,7 +181,7 @@ export function registerCameraStaffRoutes(
   registerStaffAction(inventory, {
     action: 'unassign',
     summary: 'End the assignment of a camera, and delete its stream and clips',
-    apply: (transaction, { record }) =>
-      releaseCameras(transaction, eq(cameras.deviceId, record.id)),
+    apply: (transaction, { row }) =>
+      releaseCameras(transaction, eq(cameras.deviceId, row.id)),
   });
 }

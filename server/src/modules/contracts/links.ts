@@ -17,7 +17,11 @@ import {
 } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { matchAnyId } from '../../database/batchedCalls';
-import type { Executor, Transaction } from '../../database/connection';
+import {
+  type Executor,
+  pipelineStatement,
+  type Transaction,
+} from '../../database/connection';
 import { defineHook } from '../../database/hooks';
 import {
   defineStatement,
@@ -145,18 +149,23 @@ export function publishToRecipients(
   );
 }
 
+export interface ContractRoles {
+  contractId: string;
+  roles: readonly ContractRole[];
+}
+
+/** Matches the contract's active links that have one of `roles`. */
+export function matchContractRoles({
+  contractId,
+  roles,
+}: Placeholders<ContractRoles>): SQL {
+  return sql`${contractLinks.contractId} = ${contractId} and ${matchActiveLink(roles)}`;
+}
+
 const notifyUsersByRole = defineSqlStatement(
-  (
-    values: Placeholders<{
-      contractId: string;
-      roles: readonly ContractRole[];
-      event: ServerEvent;
-    }>,
-  ) => sql`
+  (values: Placeholders<ContractRoles & { event: ServerEvent }>) => sql`
     select ${selectEventPublication(contractLinks.userId, sql`${values.event}::json`)}
-    from ${contractLinks}
-    where ${contractLinks.contractId} = ${values.contractId}
-      and ${matchActiveLink(values.roles)}`,
+    from ${contractLinks} where ${matchContractRoles(values)}`,
 );
 
 /** Sends `event` to the users who have `permission` in the contract. */
@@ -167,7 +176,10 @@ export async function publishToContract(
   event: ServerEvent,
 ): Promise<void> {
   const roles = PERMITTED_ROLES[permission];
-  await notifyUsersByRole(executor, { contractId, roles, event });
+  await pipelineStatement(
+    executor,
+    notifyUsersByRole(executor, { contractId, roles, event }),
+  );
 }
 
 /** As publishToContract, for an event that names its contract. */
@@ -188,24 +200,40 @@ export function publishContractUpdates(
   });
 }
 
+const upsertOwnerLink = defineStatement(
+  (
+    executor,
+    {
+      userId,
+      contractId,
+      confirmedPhone,
+    }: Placeholders<ContractUser & { confirmedPhone: string | null }>,
+  ) => {
+    const values = {
+      role: 'owner' as const,
+      confirmedPhone,
+      memberName: null,
+      endsAt: null,
+    };
+    return executor
+      .insert(contractLinks)
+      .values({ userId, contractId, ...values })
+      .onConflictDoUpdate({
+        target: [contractLinks.userId, contractLinks.contractId],
+        set: values,
+      });
+  },
+);
+
 export async function linkOwner(
   transaction: Transaction,
   contractUser: ContractUser,
   confirmedPhone: string | null,
 ): Promise<void> {
-  const values = {
-    role: 'owner' as const,
-    confirmedPhone,
-    memberName: null,
-    endsAt: null,
-  };
-  await transaction
-    .insert(contractLinks)
-    .values({ ...contractUser, ...values })
-    .onConflictDoUpdate({
-      target: [contractLinks.userId, contractLinks.contractId],
-      set: values,
-    });
+  await pipelineStatement(
+    transaction,
+    upsertOwnerLink(transaction, { ...contractUser, confirmedPhone }),
+  );
   await publishContractUpdates(transaction, [contractUser]);
 }
 

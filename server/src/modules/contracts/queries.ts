@@ -1,10 +1,12 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Config } from '../../config';
 import { NOW } from '../../database/columns';
-import { type Executor } from '../../database/connection';
+import { type Executor, getOnlyRow } from '../../database/connection';
 import { getRow } from '../../database/rows';
 import { defineStatement, type Placeholders } from '../../database/statements';
-import { selectBuildingTimeZone } from '../addresses/queries';
+import {
+  selectBuildingTimeZone,
+  type TimeZoneConfig,
+} from '../addresses/queries';
 import { buildings, flats } from '../addresses/tables';
 import { users } from '../users/tables';
 import { contracts } from './tables';
@@ -20,7 +22,7 @@ export const VERIFIED_PHONE = sql<
 >`coalesce(${users.phone}, ${contracts.phone})`;
 
 export function selectContractTimeZone(
-  config: Config,
+  config: TimeZoneConfig,
   contractId: string | SQLWrapper,
 ): SQL<string> {
   return sql`(
@@ -35,6 +37,28 @@ export function getContract(
   contractId: string,
 ): Promise<ContractRecord> {
   return getRow(executor, contracts, contractId);
+}
+
+type BillingIdentity = Pick<
+  ContractRecord,
+  'billingAccountId' | 'number' | 'currency'
+>;
+
+const selectBillingIdentity = defineStatement(
+  (executor, { contractId }: Placeholders<{ contractId: string }>) => {
+    const { id, billingAccountId, number, currency } = contracts;
+    return executor
+      .select({ billingAccountId, number, currency })
+      .from(contracts)
+      .where(eq(id, contractId));
+  },
+);
+
+export async function getBillingIdentity(
+  executor: Executor,
+  contractId: string,
+): Promise<BillingIdentity> {
+  return getOnlyRow(await selectBillingIdentity(executor, { contractId }));
 }
 
 /** Yields null unless exactly one open contract has `contractNumber`. */

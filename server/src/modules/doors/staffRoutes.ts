@@ -26,7 +26,6 @@ import {
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { createDevicePasswordCipher, prepareDoorCommands } from './commands';
 import { createIntercomSourceCipher } from './panelCamera';
-import { getBarrierDoor } from './queries';
 import { barriers, intercoms } from './tables';
 
 /** Returns undefined when the stored password stays. */
@@ -91,11 +90,11 @@ export function registerDeviceRoutes(
   registerStaffAction(intercomResource, {
     action: 'remove-camera',
     summary: "Delete the address of a panel's camera",
-    async apply(transaction, { record }) {
+    async apply(transaction, { row }) {
       await transaction
         .update(intercoms)
         .set({ encryptedSourceUrl: null })
-        .where(eq(intercoms.id, record.id));
+        .where(eq(intercoms.id, row.id));
     },
   });
 
@@ -142,7 +141,7 @@ export function registerGuardBarrierRoutes(
     action: 'open',
     summary: 'Open a barrier without a pass',
     response: doorCommandResultSchema,
-    apply: (transaction, { record }) => getBarrierDoor(transaction, record),
+    apply: async (_transaction, { row }) => row,
     complete: async (door, { staff, reply }) => ({
       result: await commands.sendCommand(
         'barrier',

@@ -1,6 +1,6 @@
 import type { ServerEvent } from '@domivo/domain';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
+import { type Executor, pipelineStatement } from '../../database/connection';
 import {
   defineSqlStatement,
   type Placeholders,
@@ -25,7 +25,10 @@ export async function publishMessages(
   messages: ChannelMessage[],
 ): Promise<void> {
   if (messages.length > 0) {
-    await notifyChannel(executor, { messages: JSON.stringify(messages) });
+    await pipelineStatement(
+      executor,
+      notifyChannel(executor, { messages: JSON.stringify(messages) }),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
 import type { Transaction } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
@@ -9,19 +9,22 @@ import type { DeletedLink } from '../contracts/links';
 import { publishMessages } from '../events/channel';
 import { authSessions } from '../sessions/tables';
 
+/** With a join, PostgreSQL would read the active calls of every contract. */
 const selectActiveCalls = defineStatement(
   (executor, { contractIds }: Placeholders<{ contractIds: string[] }>) =>
     executor
-      .select({ callId: calls.id, contractId: contractCalls.contractId })
-      .from(calls)
-      .innerJoin(contractCalls, eq(contractCalls.callId, calls.id))
+      .select({
+        callId: contractCalls.callId,
+        contractId: contractCalls.contractId,
+      })
+      .from(contractCalls)
       .where(
-        and(
-          isNull(calls.endedAt),
-          matchAnyId(contractCalls.contractId, contractIds),
-        ),
+        sql`${matchAnyId(contractCalls.contractId, contractIds)}
+          and ${contractCalls.startedAt} >= (
+            select min(${calls.startedAt}) from ${calls} where ${calls.endedAt} is null)
+          and (select ${calls.endedAt} is null from ${calls} where ${calls.id} = ${contractCalls.callId})`,
       )
-      .orderBy(calls.id),
+      .orderBy(contractCalls.callId),
 );
 
 /** Stops the ring on the unlinked users' devices, and ends a call that one answered. */

@@ -11,6 +11,7 @@ import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import {
   getOnlyRow,
+  pipelineStatement,
   runTransaction,
   type Transaction,
 } from '../../database/connection';
@@ -34,7 +35,10 @@ import {
 import { selectContractTimeZone } from '../contracts/queries';
 import { contractLinks, contracts } from '../contracts/tables';
 import { users } from '../users/tables';
-import { runWithinLimit } from '../verification/attemptLimits';
+import {
+  type AttemptLimit,
+  consumeAttempts,
+} from '../verification/attemptLimits';
 import { parseSmsPhone } from '../verification/phones';
 import { sendInvitationSmsJob } from './invitationSms';
 import { propagateInvitationChanges } from './invitees';
@@ -143,7 +147,7 @@ async function storeInvitation(
   upsertInvitation: InvitationUpsert,
   values: InvitationValues,
 ): Promise<SentInvitation> {
-  await lockContract(transaction, values);
+  await pipelineStatement(transaction, lockContract(transaction, values));
   const [preconditions] = await selectPreconditions(transaction, values);
   const { confirmedPhone, isPhoneLinked, memberCount, otherInvitationCount } =
     requireFound(preconditions, 'contract', values.contractId);
@@ -168,6 +172,10 @@ async function storeInvitation(
   return invitation;
 }
 
+function createDailyLimit(maxAttempts: number): AttemptLimit {
+  return { name: 'invitations', maxAttempts, windowSeconds: DAY_SECONDS };
+}
+
 /** The function stores an invitation and enqueues its SMS, within the daily limits. */
 export function prepareInvitationCreation(
   context: ServerContext,
@@ -178,47 +186,31 @@ export function prepareInvitationCreation(
 ) => Promise<SentInvitation> {
   const { config, database } = context;
   const upsertInvitation = defineInvitationUpsert(config);
-  const runWithinDailyLimit = (
-    subject: string,
-    maxAttempts: number,
-    operation: () => Promise<SentInvitation>,
-  ): Promise<SentInvitation> =>
-    runWithinLimit(
-      context,
-      { name: 'invitations', maxAttempts, windowSeconds: DAY_SECONDS },
-      subject,
-      operation,
-    );
 
   return async (owner, request, language) => {
     const phone = parseSmsPhone(config, request.phone);
-    const sendInvitation = (): Promise<SentInvitation> =>
-      runTransaction(database, async transaction => {
-        const invitation = await storeInvitation(
-          transaction,
-          upsertInvitation,
-          { ...request, ...owner, phone },
-        );
-        await enqueueJobs(transaction, sendInvitationSmsJob, [
-          { invitationId: invitation.id, language },
-        ]);
-        return invitation;
+    return runTransaction(database, async transaction => {
+      const invitation = await storeInvitation(transaction, upsertInvitation, {
+        ...request,
+        ...owner,
+        phone,
       });
-
-    return runWithinDailyLimit(
-      `${owner.contractId}:${phone}`,
-      MAX_DAILY_INVITATIONS_PER_RECIPIENT,
-      () =>
-        runWithinDailyLimit(
+      await enqueueJobs(transaction, sendInvitationSmsJob, [
+        { invitationId: invitation.id, language },
+      ]);
+      // This comes last, because it locks a counter that all contracts share.
+      await consumeAttempts(context, transaction, [
+        [
+          createDailyLimit(MAX_DAILY_INVITATIONS_PER_RECIPIENT),
+          `${owner.contractId}:${phone}`,
+        ],
+        [
+          createDailyLimit(MAX_DAILY_INVITATIONS_PER_CONTRACT),
           owner.contractId,
-          MAX_DAILY_INVITATIONS_PER_CONTRACT,
-          () =>
-            runWithinDailyLimit(
-              '',
-              config.SMS_DAILY_CODE_LIMIT,
-              sendInvitation,
-            ),
-        ),
-    );
+        ],
+        [createDailyLimit(config.SMS_DAILY_CODE_LIMIT), ''],
+      ]);
+      return invitation;
+    });
   };
 }

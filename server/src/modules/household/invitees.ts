@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@domivo/domain';
 import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
-import type { Transaction } from '../../database/connection';
+import { pipelineStatement, type Transaction } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { matchPermittedLink } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
@@ -37,9 +37,12 @@ export async function publishHouseholdUpdates(
   transaction: Transaction,
   changes: { contractId: string }[],
 ): Promise<void> {
-  await notifyOwners(transaction, {
-    contractIds: changes.map(change => change.contractId),
-  });
+  await pipelineStatement(
+    transaction,
+    notifyOwners(transaction, {
+      contractIds: changes.map(change => change.contractId),
+    }),
+  );
 }
 
 const lockInvitees = defineStatement(
@@ -79,9 +82,12 @@ export async function propagateInvitationChanges(
     authSubjects: invitations.map(({ phone }) => getAuthSubject({ phone })),
   });
   if (invitees.length > 0) {
-    await updateInvitees(transaction, {
-      userIds: invitees.map(({ id }) => id),
-    });
+    await pipelineStatement(
+      transaction,
+      updateInvitees(transaction, {
+        userIds: invitees.map(({ id }) => id),
+      }),
+    );
   }
   await publishHouseholdUpdates(transaction, invitations);
 }

@@ -4,7 +4,7 @@ import { and, eq, exists, gt, sql } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
 import type { Database, Transaction } from '../../database/connection';
 import { acquireTransactionLock } from '../../database/locks';
-import { insertRow } from '../../database/rows';
+import { pipelineInsert } from '../../database/rows';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import {
   createFieldProblem,
@@ -71,7 +71,8 @@ const selectRecentDuplicates = defineStatement(
       .from(importantMessages)
       .where(
         and(
-          eq(importantMessages.title, values.title),
+          // The subquery hides the title, so PostgreSQL reuses one plan.
+          eq(importantMessages.title, sql`(select ${values.title}::text)`),
           eq(importantMessages.body, values.body),
           sql`${importantMessages.audienceName} is not distinct from ${values.audienceName}`,
           gt(
@@ -121,7 +122,7 @@ export async function sendImportantMessage(
     title: { en: title, ru: title },
     smsText: smsText ?? undefined,
   });
-  await insertRow(transaction, importantMessages, {
+  await pipelineInsert(transaction, importantMessages, {
     id,
     title,
     body,

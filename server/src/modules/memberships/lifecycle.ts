@@ -1,8 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
 import type { Transaction } from '../../database/connection';
 import type { AccountChanges } from '../billing/hooks';
 import type { FlatAssignments } from '../contracts/flatHooks';
-import { lockRequests } from '../requests/queries';
+import { defineRequestLock } from '../requests/queries';
 import { withdrawRequest } from '../requests/service';
 import { requests } from '../requests/tables';
 import { IS_REQUEST_OPEN } from './queries';
@@ -17,6 +18,15 @@ export async function endMembershipsOfClosedContracts(
     .where(inArray(memberships.contractId, contractIds));
 }
 
+const lockOpenRequests = defineRequestLock<{ contractIds: string[] }>(
+  ({ contractIds }) =>
+    and(
+      matchAnyId(requests.contractId, contractIds),
+      eq(requests.type, 'management'),
+      IS_REQUEST_OPEN,
+    ),
+);
+
 /** Also cancels the open requests about the previous flat. */
 export async function endMembershipsOfMovedContracts(
   transaction: Transaction,
@@ -25,14 +35,7 @@ export async function endMembershipsOfMovedContracts(
   await transaction
     .delete(memberships)
     .where(inArray(memberships.contractId, contractIds));
-  const openRequests = await lockRequests(
-    transaction,
-    and(
-      inArray(requests.contractId, contractIds),
-      eq(requests.type, 'management'),
-      IS_REQUEST_OPEN,
-    ),
-  );
+  const openRequests = await lockOpenRequests(transaction, { contractIds });
   for (const request of openRequests) {
     await withdrawRequest(transaction, request);
   }

@@ -10,7 +10,11 @@ import {
 } from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
-import { type ContractUser, matchPermittedLink } from '../contracts/links';
+import {
+  type ContractUser,
+  matchPermittedLink,
+  publishContractEvent,
+} from '../contracts/links';
 import {
   selectContractPublication,
   selectLinkPublication,
@@ -114,10 +118,6 @@ function matchMemberLinks(condition: SQL): SQL {
   ))`;
 }
 
-const publishToContracts = definePublication<{ contractIds: string[] }>(
-  ({ contractIds }) => matchAnyId(contractLinks.contractId, contractIds),
-);
-
 const publishToComplexMembers = definePublication<{ complexId: string }>(
   // The subquery hides the complex's size, so PostgreSQL reuses one plan.
   ({ complexId }) =>
@@ -134,21 +134,23 @@ export function selectMemberPublication(condition: SQL): SQL {
   return sql`(select count(${publication}) from ${members} where ${condition})`;
 }
 
-/** Refreshes the open My Complex screens of the contracts' users, and returns them. */
-export function publishComplexUpdates(
+/** Refreshes the open My Complex screens of the contract's users. */
+export function publishComplexUpdate(
   executor: Executor,
-  changedRows: { contractId: string }[],
-): Promise<ContractUser[]> {
-  const contractIds = changedRows.map(row => row.contractId);
-  return publishToContracts(executor, { contractIds });
+  contractId: string,
+): Promise<void> {
+  return publishContractEvent(executor, 'complex', {
+    type: 'complex.updated',
+    contractId,
+  });
 }
 
-/** As publishComplexUpdates, for the members in the flats. */
+/** As publishComplexUpdate, for the members in the flats. Returns their users. */
 export const publishToFlatMembers = definePublication<{ flatIds: string[] }>(
   ({ flatIds }) => matchMemberLinks(matchAnyId(members.flatId, flatIds)),
 );
 
-/** As publishComplexUpdates, for the complex of a record before and after a change. */
+/** As publishToFlatMembers, for the complex of a record before and after a change. */
 export async function publishComplexRecordChange(
   executor: Executor,
   versions: ({ complexId: string } | undefined)[],

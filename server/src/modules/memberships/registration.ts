@@ -17,7 +17,7 @@ import {
   redeemCode,
   storeCode,
 } from '../verification/codes';
-import { publishComplexUpdates } from './members';
+import { publishComplexUpdate } from './members';
 import { memberships } from './tables';
 
 function getCodeScope(flatId: string): CodeScope<string> {
@@ -116,6 +116,6 @@ export async function registerMembership(
     }
     const status = code ? 'confirmed' : 'pending';
     await upsertMembership(transaction, { contractId, flatId, status });
-    await publishComplexUpdates(transaction, [{ contractId }]);
+    await publishComplexUpdate(transaction, contractId);
   });
 }

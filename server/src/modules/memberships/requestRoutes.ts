@@ -12,7 +12,7 @@ import {
   matchRowsAfterCursor,
 } from '../../http/paging';
 import type { ServerContext } from '../../ServerContext';
-import { loadRequestView } from '../requests/queries';
+import { createRequestView } from '../requests/queries';
 import { registerRequestQueue } from '../requests/queues';
 import { createRequest, runSubmission } from '../requests/service';
 import { requests } from '../requests/tables';
@@ -22,7 +22,7 @@ export function registerManagementRequestRoutes(
   app: HttpApp,
   context: ServerContext,
 ): void {
-  const { database } = context;
+  const { config, database } = context;
   const pageQuery = database
     .select()
     .from(requests)
@@ -88,7 +88,7 @@ export function registerManagementRequestRoutes(
           complexId,
         });
       });
-      return reply.code(201).send(await loadRequestView(context, record));
+      return reply.code(201).send(createRequestView(config, record));
     },
   );
 

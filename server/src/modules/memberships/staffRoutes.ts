@@ -11,12 +11,12 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../../database/connection';
-import { updateRow } from '../../database/rows';
+import { pipelineDelete, pipelineUpdate } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { buildings, complexes, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
-import { notifyUsers } from '../notifications/service';
+import { notifyContractUsers } from '../notifications/service';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
 import {
@@ -32,7 +32,7 @@ import {
   FLAT_ADDRESS_JOINS,
   FLAT_ORDER,
 } from './flatAddress';
-import { publishComplexRecordChange, publishComplexUpdates } from './members';
+import { publishComplexRecordChange, publishComplexUpdate } from './members';
 import { issueFlatCode } from './registration';
 import { managementContacts, memberships } from './tables';
 
@@ -59,14 +59,15 @@ const DECISION_TITLES = {
 
 async function announceDecision(
   transaction: Transaction,
-  membership: MembershipRecord,
+  { id, contractId }: Pick<MembershipRecord, 'id' | 'contractId'>,
   decision: keyof typeof DECISION_TITLES,
 ): Promise<void> {
-  const recipients = await publishComplexUpdates(transaction, [membership]);
-  await notifyUsers(transaction, recipients, {
+  await publishComplexUpdate(transaction, contractId);
+  await notifyContractUsers(transaction, 'complex', {
+    contractId,
     kind: 'request_status',
     refType: 'membership',
-    refId: membership.id,
+    refId: id,
     title: DECISION_TITLES[decision],
   });
 }
@@ -101,12 +102,12 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
   registerStaffAction(resource, {
     action: 'approve',
     summary: 'Confirm a pending membership',
-    async apply(transaction, { record }) {
-      if (record.status === 'pending') {
-        await updateRow(transaction, memberships, record.id, {
+    async apply(transaction, { row }) {
+      if (row.status === 'pending') {
+        await pipelineUpdate(transaction, memberships, row.id, {
           status: 'confirmed',
         });
-        await announceDecision(transaction, record, 'approved');
+        await announceDecision(transaction, row, 'approved');
       }
     },
   });
@@ -115,12 +116,11 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     action: 'end',
     summary: 'Decline a pending membership, or end a confirmed one',
     response: membershipRecordSchema,
-    async apply(transaction, { record }) {
-      await transaction
-        .delete(memberships)
-        .where(eq(memberships.id, record.id));
-      const decision = record.status === 'pending' ? 'declined' : 'ended';
-      await announceDecision(transaction, record, decision);
+    async apply(transaction, { row, staff }) {
+      const record = await resource.getRecord(transaction, staff, row.id);
+      await pipelineDelete(transaction, memberships, row.id);
+      const decision = row.status === 'pending' ? 'declined' : 'ended';
+      await announceDecision(transaction, row, decision);
       return record;
     },
   });
@@ -149,8 +149,8 @@ function registerFlatCodes(app: HttpApp, context: ServerContext): void {
     action: 'issue',
     summary: "Issue a flat's confirmation code, which is shown only once",
     response: issuedFlatCodeSchema,
-    apply: async (transaction, { record }) => ({
-      code: await issueFlatCode(context, transaction, record.id),
+    apply: async (transaction, { row }) => ({
+      code: await issueFlatCode(context, transaction, row.id),
     }),
   });
 }

@@ -93,8 +93,8 @@ export function registerMeterStaffRoutes(
     summary: 'Add a reading, or correct the latest one',
     body: staffReadingSchema,
     auditedFields: ['correctedReadingId'],
-    apply: (transaction, { record, body }) =>
-      saveReading(transaction, record.id, null, body),
+    apply: (transaction, { row, body }) =>
+      saveReading(transaction, row.id, null, body),
   });
 
   app.get(

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { type ContractPermission, PERMITTED_ROLES } from '@domivo/domain';
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
 import { runTransaction, type Transaction } from '../../database/connection';
-import { insertRow } from '../../database/rows';
+import { pipelineInsert } from '../../database/rows';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { buildings } from '../addresses/tables';
@@ -41,7 +42,9 @@ export async function notifyAudience(
   { complexId, buildingId, permission }: Audience,
   content: NotificationContent & { smsText?: string },
 ): Promise<string> {
-  const { id: broadcastId } = await insertRow(transaction, broadcasts, {
+  const broadcastId = randomUUID();
+  await pipelineInsert(transaction, broadcasts, {
+    id: broadcastId,
     complexId,
     buildingId,
     permission,

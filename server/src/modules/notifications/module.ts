@@ -6,12 +6,10 @@ import {
   resumeBroadcasts,
 } from './broadcasts';
 import { sendBroadcastSms, sendBroadcastSmsJob } from './broadcastSms';
-import { sendPush, sendPushJob } from './push';
 import { registerNotificationRoutes } from './routes';
 
 export const notificationsModule: ServerModule = {
   jobs: [
-    handleJob(sendPushJob, sendPush),
     handleJob(continueBroadcastJob, continueBroadcast),
     handleJob(sendBroadcastSmsJob, sendBroadcastSms),
     scheduleJob('resume_broadcasts', '*/2 * * * *', resumeBroadcasts),

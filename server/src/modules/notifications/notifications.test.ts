@@ -9,6 +9,7 @@ import {
 import { startTestBackend } from '../../../../dev/testing/testBackend';
 import { runTransaction } from '../../database/connection';
 import { deleteInvalidLinks } from '../contracts/links';
+import { pushSender } from './push';
 import { notifyUsers } from './service';
 
 const backend = await startTestBackend();
@@ -153,10 +154,10 @@ test('a push goes to the socket and carries the tokens of signed-in devices', as
   await formerUser.api.put('/notifications/device', { token });
   await user.api.put('/notifications/device', { token });
   const { events } = await openEventSocket(backend.apiUrl, user.accessToken);
-  using senderSpy = vi.spyOn(backend.context.pushSender, 'sendDeliveries');
+  using senderSpy = vi.spyOn(pushSender, 'sendDeliveries');
   const listTokens = ({ userId }) =>
     senderSpy.mock.calls
-      .flat(2)
+      .flatMap(([, deliveries]) => deliveries)
       .filter(({ notification }) => notification.userId === userId)
       .map(delivery => delivery.deviceTokens);
 

@@ -1,64 +1,29 @@
-import { eq, inArray, or, sql } from 'drizzle-orm';
+import { eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/connection';
 import type { PushSender } from '../../integrations/push/PushSender';
-import { defineJob } from '../../jobs/definitions';
-import type { ServerContext } from '../../ServerContext';
 import { publishMessages } from '../events/channel';
 import { matchLiveSession } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
-import { users } from '../users/tables';
-import { selectNotification } from './queries';
-import { deviceTokens, notifications } from './tables';
-
-interface PushBatch {
-  notificationIds: number[];
-}
-
-export const sendPushJob = defineJob<PushBatch>('send_push', {
-  priority: 'interactive',
-  maxAttempts: 5,
-});
+import { deviceTokens } from './tables';
 
 /** Delivers over the event sockets, which are addressed by their user. */
-export function createSocketPushSender(database: Database): PushSender {
-  return {
-    sendDeliveries: deliveries =>
-      publishMessages(
-        database,
-        deliveries.map(
-          ({ notification: { userId, contractId, sequence } }) => ({
-            userId,
-            event: { type: 'notification.created', contractId, sequence },
-          }),
-        ),
-      ),
-  };
-}
+export const pushSender: PushSender = {
+  sendDeliveries: (transaction, deliveries) =>
+    publishMessages(
+      transaction,
+      deliveries.map(({ notification: { userId, contractId, sequence } }) => ({
+        userId,
+        event: { type: 'notification.created', contractId, sequence },
+      })),
+    ),
+};
 
-export async function sendPush(
-  { database, pushSender }: ServerContext,
-  { notificationIds }: PushBatch,
-): Promise<void> {
-  const tokenQuery = database
-    .select({ token: deviceTokens.token })
-    .from(deviceTokens)
-    .innerJoin(authSessions, matchLiveSession(deviceTokens.sessionId))
-    .where(eq(authSessions.userId, users.id));
-  const rows = await database
-    .select({
-      ...selectNotification(users.language),
-      userId: users.id,
-      tokens: sql<string[]>`array${tokenQuery}`,
-    })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .where(inArray(notifications.id, notificationIds));
-  await pushSender.sendDeliveries(
-    rows.map(({ tokens, ...notification }) => ({
-      notification,
-      deviceTokens: tokens,
-    })),
-  );
+/** The array of tokens that the user's signed-in devices have registered. */
+export function selectDeviceTokens(userId: SQLWrapper): SQL {
+  return sql`array(
+    select ${deviceTokens.token} from ${deviceTokens}
+    join ${authSessions} on ${matchLiveSession(deviceTokens.sessionId)}
+    where ${authSessions.userId} = ${userId})`;
 }
 
 /** A token that another session holds moves, since its device has moved. */

@@ -1,19 +1,24 @@
-import type { ContractPermission } from '@domivo/domain';
-import { sql } from 'drizzle-orm';
+import {
+  type ContractPermission,
+  type Language,
+  type Notification,
+  PERMITTED_ROLES,
+} from '@domivo/domain';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import {
   defineSqlStatement,
   type Placeholders,
 } from '../../database/statements';
-import { enqueueJobs } from '../../jobs/definitions';
 import {
+  type ContractRoles,
   type ContractUser,
-  listPermittedUsers,
   IS_LINK_ACTIVE,
+  matchContractRoles,
 } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { users } from '../users/tables';
-import { sendPushJob } from './push';
+import { pushSender, selectDeviceTokens } from './push';
 import { notifications } from './tables';
 
 /**
@@ -25,42 +30,86 @@ export type NotificationContent = Pick<
   'kind' | 'refType' | 'refId' | 'title'
 >;
 
-/** The lock on a user's row lasts until the commit, which orders the sequence. */
-const insertNotifications = defineSqlStatement(
-  (values: Placeholders<NotificationContent & { recipients: string }>) => sql<{
-    id: string;
-  }>`
+type NotificationRow = Pick<
+  Notification,
+  'id' | 'userId' | 'contractId' | 'sequence' | 'at'
+> & { language: Language; deviceTokens: string[] };
+
+/** `isRequestedLink` matches at most one link of each user. */
+function buildInsertion(
+  isRequestedLink: SQL,
+  content: Placeholders<NotificationContent>,
+): SQL<NotificationRow> {
+  // The lock on a user's row lasts until the commit, which orders the sequence.
+  return sql`
     with recipient as (
       select ${contractLinks.userId}, ${contractLinks.contractId}
-      from (
-        select distinct on ("userId") *
-        from json_to_recordset(${values.recipients})
-          as item("userId" uuid, "contractId" uuid)
-      ) as requested
-      join ${users} on ${users.id} = requested."userId"
-      join ${contractLinks} on ${contractLinks.userId} = requested."userId"
-        and ${contractLinks.contractId} = requested."contractId"
-      where ${IS_LINK_ACTIVE}
-        and ${values.kind} <> all(${users.mutedNotificationTopics})
+      from ${contractLinks} join ${users} on ${users.id} = ${contractLinks.userId}
+      where ${isRequestedLink} and ${IS_LINK_ACTIVE}
+        and ${content.kind} <> all(${users.mutedNotificationTopics})
       order by ${users.id}
       for no key update of ${users}, ${contractLinks}
     ), inbox as (
       update ${users} set notification_sequence = notification_sequence + 1
       from recipient where ${users.id} = recipient.user_id
-      returning recipient.*, notification_sequence
+      returning recipient.*, notification_sequence, language
     ), link as (
       update ${contractLinks}
       set unread_notification_count = unread_notification_count + 1
       from recipient
       where ${contractLinks.userId} = recipient.user_id
         and ${contractLinks.contractId} = recipient.contract_id
+    ), stored as (
+      insert into ${notifications}
+        (user_id, contract_id, sequence, kind, ref_type, ref_id, title)
+      select user_id, contract_id, notification_sequence, ${content.kind},
+        ${content.refType}, ${content.refId}, ${content.title}
+      from inbox
+      returning id, user_id, created_at
     )
-    insert into ${notifications}
-      (user_id, contract_id, sequence, kind, ref_type, ref_id, title)
-    select *, ${values.kind}, ${values.refType},
-      ${values.refId}, ${values.title} from inbox
-    returning id`,
+    select id, user_id as "userId", contract_id as "contractId",
+      notification_sequence as sequence, created_at as at, language,
+      ${selectDeviceTokens(sql`inbox.user_id`)} as "deviceTokens"
+    from stored join inbox using (user_id)`;
+}
+
+const insertForUsers = defineSqlStatement(
+  (values: Placeholders<NotificationContent & { recipients: string }>) =>
+    buildInsertion(
+      sql`(${contractLinks.userId}, ${contractLinks.contractId}) in (
+        select distinct on ("userId") *
+        from json_to_recordset(${values.recipients})
+          as item("userId" uuid, "contractId" uuid))`,
+      values,
+    ),
 );
+
+const insertForContract = defineSqlStatement(
+  (values: Placeholders<NotificationContent & ContractRoles>) =>
+    buildInsertion(matchContractRoles(values), values),
+);
+
+function pushNotifications(
+  transaction: Transaction,
+  rows: NotificationRow[],
+  { kind, refType, refId, title }: NotificationContent,
+): Promise<void> {
+  return pushSender.sendDeliveries(
+    transaction,
+    rows.map(({ language, deviceTokens, ...row }) => ({
+      notification: {
+        ...row,
+        kind,
+        refType,
+        refId,
+        title: title[language],
+        read: false,
+        at: new Date(row.at).toISOString(),
+      },
+      deviceTokens,
+    })),
+  );
+}
 
 /**
  * Notifies each user of `recipients` once, unless the user has turned the kind
@@ -74,15 +123,11 @@ export async function notifyUsers(
   if (recipients.length === 0) {
     return 0;
   }
-  const { rows } = await insertNotifications(transaction, {
+  const { rows } = await insertForUsers(transaction, {
     ...content,
     recipients: JSON.stringify(recipients),
   });
-  if (rows.length > 0) {
-    await enqueueJobs(transaction, sendPushJob, [
-      { notificationIds: rows.map(row => Number(row.id)) },
-    ]);
-  }
+  await pushNotifications(transaction, rows, content);
   return rows.length;
 }
 
@@ -90,11 +135,9 @@ export async function notifyUsers(
 export async function notifyContractUsers(
   transaction: Transaction,
   permission: ContractPermission,
-  { contractId, ...content }: NotificationContent & { contractId: string },
+  content: NotificationContent & { contractId: string },
 ): Promise<void> {
-  await notifyUsers(
-    transaction,
-    await listPermittedUsers(transaction, [contractId], permission),
-    content,
-  );
+  const roles = PERMITTED_ROLES[permission];
+  const { rows } = await insertForContract(transaction, { ...content, roles });
+  await pushNotifications(transaction, rows, content);
 }

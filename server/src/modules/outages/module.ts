@@ -78,14 +78,14 @@ export const outagesModule: ServerModule = {
       summary: "Replace an active outage's expected end and note",
       body: outageUpdateSchema,
       auditedFields: ['expectedEndAt'],
-      apply: (transaction, { record, body }) =>
-        updateOutage(transaction, record, body),
+      apply: (transaction, { row, body }) =>
+        updateOutage(transaction, row, body),
     });
 
     registerStaffAction(resource, {
       action: 'end',
       summary: 'End an outage and notify the affected subscribers',
-      apply: (transaction, { record }) => endOutage(transaction, record),
+      apply: (transaction, { row }) => endOutage(transaction, row),
     });
   },
 };

@@ -1,6 +1,5 @@
 import {
   type OutageCreation,
-  type OutageStatus,
   type OutageUpdate,
   SERVICE_KINDS,
 } from '@domivo/domain';
@@ -8,8 +7,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { matchAnyId } from '../../database/batchedCalls';
 import { NOW } from '../../database/columns';
-import type { Transaction } from '../../database/connection';
-import { insertRow, updateRow } from '../../database/rows';
+import { pipelineStatement, type Transaction } from '../../database/connection';
+import { insertRow, pipelineUpdate } from '../../database/rows';
 import {
   defineSqlStatement,
   defineStatement,
@@ -23,10 +22,7 @@ import { BUILDING_CACHE_TTL_SECONDS } from './queries';
 import { outageBuildings, outages } from './tables';
 
 /** An outage whose row lock the transaction holds. */
-interface LockedOutage {
-  id: string;
-  status: OutageStatus;
-}
+type LockedOutage = typeof outages.$inferSelect;
 
 function getEstimateValues({ note, expectedEndAt }: OutageUpdate): {
   note: string | null;
@@ -83,7 +79,10 @@ export async function createOutage(
     serviceKinds,
   });
   const targets = buildingIds.map(buildingId => ({ outageId, buildingId }));
-  await insertTargets(transaction, { outageId, buildingIds });
+  await pipelineStatement(
+    transaction,
+    insertTargets(transaction, { outageId, buildingIds }),
+  );
   // A notified app reads Home, so every process must know the buildings by then.
   await enqueueJobs(
     transaction,
@@ -96,13 +95,13 @@ export async function createOutage(
 
 async function changeActiveOutage(
   transaction: Transaction,
-  { id: outageId, status }: LockedOutage,
+  { id: outageId, endedAt }: LockedOutage,
   values: PgUpdateSetSource<typeof outages>,
 ): Promise<void> {
-  if (status !== 'active') {
+  if (endedAt) {
     throw new ProblemError('outage_ended', `outage id=${outageId} has ended`);
   }
-  await updateRow(transaction, outages, outageId, values);
+  await pipelineUpdate(transaction, outages, outageId, values);
   const targets = await selectTargets(transaction, { outageId });
   await enqueueJobs(transaction, announceOutageJob, targets);
 }

@@ -6,6 +6,7 @@ import {
   type Database,
   type Executor,
   getOnlyRow,
+  pipelineStatement,
   type Transaction,
 } from '../../database/connection';
 import {
@@ -105,7 +106,7 @@ export async function revokePassesOfFormerMembers(
 ): Promise<void> {
   for (const link of links) {
     if (link.role !== 'owner') {
-      await revokeUserPasses(transaction, link);
+      await pipelineStatement(transaction, revokeUserPasses(transaction, link));
     }
   }
 }

@@ -5,7 +5,7 @@ import {
   passRecordSchema,
 } from '@domivo/domain';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
-import { insertRow } from '../../database/rows';
+import { pipelineInsert } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import { getRequestTimeMs } from '../../http/requestTime';
@@ -114,8 +114,11 @@ export function registerGuardRoutes(
     body: passEntrySchema,
     auditedFields: ['barrierId'],
     response: passEntryResultSchema,
-    async apply(transaction, { record, body: { barrierId } }) {
-      const { id, complexId, validity } = record;
+    async apply(
+      transaction,
+      { row: { id, complexId }, staff, body: { barrierId } },
+    ) {
+      const { validity } = await resource.getRecord(transaction, staff, id);
       if (validity !== 'valid') {
         throw new ProblemError(
           'pass_not_valid',
@@ -124,7 +127,7 @@ export function registerGuardRoutes(
       }
       const entry = await recordEntry(transaction, id);
       if (!barrierId) {
-        await insertRow(transaction, guardEntries, entry);
+        await pipelineInsert(transaction, guardEntries, entry);
       }
       return {
         door: barrierId

@@ -6,7 +6,7 @@ import {
   plateCameraUrlSchema,
 } from '@domivo/domain';
 import { eq, isNotNull } from 'drizzle-orm';
-import { updateRow } from '../../database/rows';
+import { pipelineUpdate } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { complexes } from '../addresses/tables';
@@ -61,9 +61,9 @@ export function registerPlateCameraRoutes(
     action: 'issue-url',
     summary: "Issue a camera's event URL, which voids its previous one",
     response: plateCameraUrlSchema,
-    async apply(transaction, { record }): Promise<PlateCameraUrl> {
+    async apply(transaction, { row }): Promise<PlateCameraUrl> {
       const token = randomBytes(TOKEN_BYTES).toString('hex');
-      await updateRow(transaction, plateCameras, record.id, {
+      await pipelineUpdate(transaction, plateCameras, row.id, {
         tokenHash: hashCameraToken(token),
       });
       return {

@@ -1,7 +1,10 @@
 import type { PlateEventOutcome } from '@domivo/domain';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
-import { defineStatement, type Placeholders } from '../../database/statements';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { PlateEvent } from '../../integrations/plateCameras/messages';
 import type { DoorCommands } from '../doors/commands';
 import type { barriers } from '../doors/tables';
@@ -14,48 +17,41 @@ import { passes, plateCaptures } from './tables';
 const MAX_EVENT_AGE_MS = 30_000;
 const REPEAT_INTERVAL_SECONDS = 10;
 
-const selectValidPass = defineStatement(
-  (executor, values: Placeholders<Record<'complexId' | 'plate', string>>) =>
-    executor
-      .select({ passId: passes.id, contractId: passes.contractId })
-      .from(passes)
-      .where(
-        and(
-          // The subquery hides the complex's size, so PostgreSQL reuses one plan.
-          eq(passes.complexId, sql`(select ${values.complexId}::uuid)`),
-          IS_ACTIVE,
-          eq(PASS_VALIDITY, 'valid'),
-          eq(
-            selectComparablePlate(passes.plate),
-            selectComparablePlate(values.plate),
-          ),
-        ),
-      )
-      .orderBy(passes.sequenceNumber)
-      .limit(1),
-);
+type Capture = Record<'complexId' | 'barrierId' | 'plate', string> & {
+  capturedAt: Date;
+};
 
-/** Changes no row for a repeat. Of concurrent equal events, one changes a row. */
-const claimCapture = defineStatement(
-  (
-    executor,
-    {
-      passId,
-      barrierId,
-      capturedAt,
-    }: Placeholders<typeof plateCaptures.$inferInsert>,
-  ) =>
-    executor
-      .insert(plateCaptures)
-      .values({ passId, barrierId, capturedAt })
-      .onConflictDoUpdate({
-        target: [plateCaptures.passId, plateCaptures.barrierId],
-        set: { capturedAt },
-        setWhere: lt(
-          plateCaptures.capturedAt,
-          sql`excluded.captured_at - make_interval(secs => ${REPEAT_INTERVAL_SECONDS})`,
+/** Yields the plate's valid pass. Of concurrent equal events, one has `isClaimed`. */
+const claimCapture = defineSqlStatement(
+  (values: Placeholders<Capture>) => sql<{
+    passId: string;
+    contractId: string;
+    isClaimed: boolean;
+  }>`
+    with pass as (
+      select id, contract_id from ${passes}
+      where ${and(
+        // The subquery hides the complex's size, so PostgreSQL reuses one plan.
+        eq(passes.complexId, sql`(select ${values.complexId}::uuid)`),
+        IS_ACTIVE,
+        eq(PASS_VALIDITY, 'valid'),
+        eq(
+          selectComparablePlate(passes.plate),
+          selectComparablePlate(values.plate),
         ),
-      }),
+      )}
+      order by ${passes.sequenceNumber} limit 1
+    ), claim as (
+      insert into ${plateCaptures} (pass_id, barrier_id, captured_at)
+      select id, ${values.barrierId}, ${values.capturedAt} from pass
+      on conflict (pass_id, barrier_id) do update set captured_at = excluded.captured_at
+      where ${plateCaptures.capturedAt}
+        < excluded.captured_at - make_interval(secs => ${REPEAT_INTERVAL_SECONDS})
+      returning pass_id
+    )
+    select id as "passId", contract_id as "contractId",
+      exists (select from claim) as "isClaimed"
+    from pass`,
 );
 
 export async function openBarrierForPlate(
@@ -71,19 +67,17 @@ export async function openBarrierForPlate(
   ) {
     return 'stale';
   }
-  const [pass] = await selectValidPass(database, {
+  const { rows } = await claimCapture(database, {
     complexId: barrier.complexId,
-    plate,
-  });
-  if (!pass) {
-    return 'no_pass';
-  }
-  const { rowCount } = await claimCapture(database, {
-    passId: pass.passId,
     barrierId: barrier.id,
+    plate,
     capturedAt: new Date(capturedAtMs),
   });
-  if (!rowCount) {
+  if (!rows[0]) {
+    return 'no_pass';
+  }
+  const { isClaimed, ...pass } = rows[0];
+  if (!isClaimed) {
     return 'repeated';
   }
   const result = await commands.sendCommand(

@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_SECONDS, type Language } from '@domivo/domain';
 import type { Config } from '../../config';
 import { runTransaction, type Transaction } from '../../database/connection';
-import { insertRow, updateRow } from '../../database/rows';
+import { pipelineInsert, updateRow } from '../../database/rows';
 import { ProblemError } from '../../http/problems';
 import { attemptIntegration } from '../../integrations/attempt';
 import type { PaymentOrder } from '../../integrations/payments/PaymentGateway';
 import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
-import { getContract } from '../contracts/queries';
+import { getBillingIdentity } from '../contracts/queries';
 import {
   type AttemptLimit,
   consumeAttempt,
@@ -41,14 +42,16 @@ export async function insertPayment(
   transaction: Transaction,
   newPayment: NewPayment,
   source: PaymentRecord['source'],
-): Promise<{ payment: PaymentRecord; order: PaymentOrder }> {
-  const { currency, number } = await getContract(
+): Promise<{ paymentId: string; order: PaymentOrder }> {
+  const { currency, number } = await getBillingIdentity(
     transaction,
     newPayment.contractId,
   );
   const gatewayRef = paymentGateway.createReference();
-  const payment = await insertRow(transaction, payments, {
+  const paymentId = randomUUID();
+  await pipelineInsert(transaction, payments, {
     ...newPayment,
+    id: paymentId,
     source,
     currency,
     gatewayRef,
@@ -56,11 +59,11 @@ export async function insertPayment(
   await enqueueJobs(
     transaction,
     reconcilePaymentJob,
-    [{ paymentId: payment.id }],
+    [{ paymentId }],
     FIRST_CHECK_DELAY_SECONDS,
   );
   return {
-    payment,
+    paymentId,
     order: {
       reference: gatewayRef,
       customerId: newPayment.userId,
@@ -99,28 +102,28 @@ export async function createPayment(
 ): Promise<PaymentRecord> {
   const { config, database, logger, paymentGateway } = context;
   await consumeAttempt(context, PAYMENT_CREATION_LIMIT, newPayment.userId);
-  const { payment, order } = await runTransaction(database, transaction =>
+  const { paymentId, order } = await runTransaction(database, transaction =>
     insertPayment(context, transaction, newPayment, 'manual'),
   );
   let paymentWithPage: PaymentRecord | undefined;
   await attemptIntegration(logger, async () => {
     const paymentUrl = await paymentGateway.createPaymentPage({
       ...order,
-      returnUrl: buildReturnUrl(config, returnUri, payment.id, language),
-      shouldSaveCard: payment.shouldSaveCard,
+      returnUrl: buildReturnUrl(config, returnUri, paymentId, language),
+      shouldSaveCard: newPayment.shouldSaveCard,
       language,
       expiresInSeconds: PAYMENT_PAGE_TTL_SECONDS,
     });
-    paymentWithPage = await updateRow(database, payments, payment.id, {
+    paymentWithPage = await updateRow(database, payments, paymentId, {
       paymentUrl,
     });
   });
   if (!paymentWithPage) {
     // Nobody has the page's URL, so this payment cannot be paid.
-    await completePayment(context, payment.id, 'gateway_unavailable', null);
+    await completePayment(context, paymentId, 'gateway_unavailable', null);
     throw new ProblemError(
       'payment_gateway_unavailable',
-      `the gateway created no page for payment id=${payment.id}`,
+      `the gateway created no page for payment id=${paymentId}`,
     );
   }
   return paymentWithPage;

@@ -7,7 +7,7 @@ import type { PaymentCredit } from '../../integrations/billing/BillingGateway';
 import type { ServerContext } from '../../ServerContext';
 import { synchronizeContract } from '../billing/contractSynchronization';
 import type { ContractSynchronization } from '../billing/hooks';
-import { getContract } from '../contracts/queries';
+import { getBillingIdentity } from '../contracts/queries';
 import { publishPaymentUpdate } from './completion';
 import { IS_CREDITING } from './queries';
 import { type PaymentRecord, payments } from './tables';
@@ -17,7 +17,7 @@ const STATUS_WRITE_RETRY_COUNT = 6;
 const CREDIT_PROCESSING_MS = 10 * 60 * 1000;
 
 export function matchCreditStatus(
-  paymentId: string,
+  paymentId: string | SQL,
   creditStatus: NonNullable<PaymentRecord['creditStatus']>,
 ): SQL | undefined {
   return and(
@@ -27,7 +27,9 @@ export function matchCreditStatus(
 }
 
 /** Whether the latest credit request is older than CREDIT_PROCESSING_MS. */
-export function isCreditOverdue({ creditRequestedAt }: PaymentRecord): boolean {
+export function isCreditOverdue({
+  creditRequestedAt,
+}: Pick<PaymentRecord, 'creditRequestedAt'>): boolean {
   return (
     Date.now() - (creditRequestedAt?.getTime() ?? Infinity) >
     CREDIT_PROCESSING_MS
@@ -38,7 +40,10 @@ export async function createCredit(
   executor: Executor,
   payment: PaymentRecord,
 ): Promise<PaymentCredit> {
-  const { billingAccountId } = await getContract(executor, payment.contractId);
+  const { billingAccountId } = await getBillingIdentity(
+    executor,
+    payment.contractId,
+  );
   return {
     paymentId: payment.id,
     accountId: billingAccountId,

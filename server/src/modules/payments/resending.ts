@@ -1,14 +1,17 @@
 // A staff member's decision to send an unconfirmed credit again.
 import type { CreditResendResult } from '@domivo/domain';
 import { and, eq } from 'drizzle-orm';
+import { NOW } from '../../database/columns';
 import type { Transaction } from '../../database/connection';
-import { ProblemError } from '../../http/problems';
+import { defineStatement, type Placeholders } from '../../database/statements';
+import { ProblemError, requireFound } from '../../http/problems';
 import { IntegrationError } from '../../integrations/IntegrationError';
+import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
-import { createCredit, isCreditOverdue, matchCreditStatus } from './crediting';
-import { getPaymentRecord } from './queries';
-import { scheduleCheck } from './schedule';
-import { payments } from './tables';
+import { contracts } from '../contracts/tables';
+import { isCreditOverdue, matchCreditStatus } from './crediting';
+import { reconcilePaymentJob } from './schedule';
+import { type PaymentRecord, payments } from './tables';
 
 /** Billing's state of the credit request that began at `creditRequestedAt`. */
 interface CreditLookup {
@@ -24,19 +27,36 @@ function createNotResendableProblem(paymentId: string): ProblemError {
   );
 }
 
+const selectCreditRequest = defineStatement(
+  (executor, { paymentId }: Placeholders<{ paymentId: string }>) =>
+    executor
+      .select({
+        paymentId: payments.id,
+        accountId: contracts.billingAccountId,
+        amountMinorUnits: payments.amount,
+        currency: payments.currency,
+        creditStatus: payments.creditStatus,
+        creditRequestedAt: payments.creditRequestedAt,
+      })
+      .from(payments)
+      .innerJoin(contracts, eq(contracts.id, payments.contractId))
+      .where(eq(payments.id, paymentId)),
+);
+
 /** Throws unless the payment's latest credit request has certainly ended. */
 export async function lookUpUnconfirmedCredit(
   { database, billingGateway }: ServerContext,
   paymentId: string,
 ): Promise<CreditLookup> {
-  const payment = await getPaymentRecord(database, paymentId);
+  const [row] = await selectCreditRequest(database, { paymentId });
+  const payment = requireFound(row, 'payments', paymentId);
   const { creditStatus, creditRequestedAt } = payment;
   if (creditStatus !== 'unconfirmed' || !creditRequestedAt) {
     throw createNotResendableProblem(paymentId);
   }
   const wasOverdue = isCreditOverdue(payment);
   const creditState = await billingGateway
-    .lookUpCredit(await createCredit(database, payment))
+    .lookUpCredit(payment)
     .catch((error: unknown) => {
       throw error instanceof IntegrationError
         ? new ProblemError('service_unavailable', error.message)
@@ -55,23 +75,35 @@ export async function lookUpUnconfirmedCredit(
   };
 }
 
+const resolveCreditRequest = defineStatement(
+  (
+    executor,
+    values: Placeholders<CreditLookup & Pick<PaymentRecord, 'creditStatus'>>,
+  ) =>
+    executor
+      .update(payments)
+      .set({ creditStatus: values.creditStatus, nextCheckAt: NOW })
+      .where(
+        and(
+          matchCreditStatus(values.paymentId, 'unconfirmed'),
+          eq(payments.creditRequestedAt, values.creditRequestedAt),
+        ),
+      ),
+);
+
 /** The conditional update admits one of any number of concurrent resends. */
 export async function applyCreditLookup(
   transaction: Transaction,
-  { paymentId, creditRequestedAt, isCredited }: CreditLookup,
+  lookup: CreditLookup,
 ): Promise<CreditResendResult> {
-  const { rowCount } = await transaction
-    .update(payments)
-    .set({ creditStatus: isCredited ? 'credited' : 'queued' })
-    .where(
-      and(
-        matchCreditStatus(paymentId, 'unconfirmed'),
-        eq(payments.creditRequestedAt, creditRequestedAt),
-      ),
-    );
+  const { paymentId, isCredited } = lookup;
+  const { rowCount } = await resolveCreditRequest(transaction, {
+    ...lookup,
+    creditStatus: isCredited ? 'credited' : 'queued',
+  });
   if (rowCount === 0) {
     throw createNotResendableProblem(paymentId);
   }
-  await scheduleCheck(transaction, paymentId, 0);
+  await enqueueJobs(transaction, reconcilePaymentJob, [{ paymentId }]);
   return { isResent: !isCredited };
 }

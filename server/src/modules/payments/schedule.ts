@@ -1,7 +1,7 @@
 // When a payment expires and when it is next reconciled.
 import { eq, lt } from 'drizzle-orm';
 import { addSecondsToNow } from '../../database/columns';
-import type { Transaction } from '../../database/connection';
+import { pipelineStatement, type Transaction } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
@@ -62,7 +62,10 @@ export async function scheduleCheck(
   paymentId: string,
   delaySeconds: number,
 ): Promise<void> {
-  await setNextCheckTime(transaction, { paymentId, delaySeconds });
+  await pipelineStatement(
+    transaction,
+    setNextCheckTime(transaction, { paymentId, delaySeconds }),
+  );
   await enqueueJobs(
     transaction,
     reconcilePaymentJob,

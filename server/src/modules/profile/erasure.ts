@@ -1,10 +1,26 @@
-import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Transaction } from '../../database/connection';
+import { sql } from 'drizzle-orm';
+import { pipelineStatement, type Transaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { revokeUserSessions } from '../sessions/service';
-import { userErasureHook } from '../users/hooks';
+import { type UserErasure, userErasureHook } from '../users/hooks';
 import { users } from '../users/tables';
 import { verificationCodes } from '../verification/tables';
+
+/** This lock blocks new references to the user, which a handler would miss. */
+const lockUser = defineSqlStatement(
+  ({ userId }: Placeholders<UserErasure>) =>
+    sql`select from ${users} where id = ${userId} for update`,
+);
+
+const deleteUser = defineSqlStatement(
+  ({ userId }: Placeholders<UserErasure>) => sql`
+    with deleted as (delete from ${users} where id = ${userId} returning phone)
+    delete from ${verificationCodes} where phone = (select phone from deleted)`,
+);
 
 /** Deletes the user and, by cascade and by hook, everything that is theirs. */
 export async function eraseUser(
@@ -12,17 +28,8 @@ export async function eraseUser(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const isUser = eq(users.id, userId);
-  // This lock blocks new references to the user, which a handler would miss.
-  const { phone } = getOnlyRow(
-    await transaction.select().from(users).where(isUser).for('update'),
-  );
+  await pipelineStatement(transaction, lockUser(transaction, { userId }));
   await runHook(transaction, userErasureHook, { userId });
   await revokeUserSessions(transaction, [userId]);
-  if (phone) {
-    await transaction
-      .delete(verificationCodes)
-      .where(eq(verificationCodes.phone, phone));
-  }
-  await transaction.delete(users).where(isUser);
+  await pipelineStatement(transaction, deleteUser(transaction, { userId }));
 }

@@ -4,7 +4,7 @@ import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { contracts } from '../contracts/tables';
-import { requests } from '../requests/tables';
+import { IS_IN_DELETION_QUEUE, requests } from '../requests/tables';
 import { filterByValue } from '../staff/filters';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { users } from '../users/tables';
@@ -30,7 +30,7 @@ export function registerDeletionQueue(
       [contracts, eq(contracts.id, requests.contractId)],
       [users, eq(users.id, requests.userId)],
     ],
-    where: eq(requests.isPrivate, true),
+    where: IS_IN_DELETION_QUEUE,
     orderBy: [],
     filters: {
       status: filterByValue(STATUS, staffDeletionRequestSchema.shape.status),
@@ -40,11 +40,11 @@ export function registerDeletionQueue(
   registerStaffAction(queue, {
     action: 'erase',
     summary: "Erase the requesting user's data and close the ticket",
-    async apply(transaction, { record: { status, userId } }) {
-      if (status !== 'pending' || !userId) {
+    async apply(transaction, { row: { status, userId } }) {
+      if (status === 'closed' || !userId) {
         throw new ProblemError(
           'request_status_changed',
-          `a deletion with status=${status} cannot be carried out`,
+          'the deletion has been withdrawn or carried out',
         );
       }
       await eraseUser(context, transaction, userId);

@@ -2,16 +2,19 @@
 // until the contract closes.
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
+import { defineStatement, type Placeholders } from '../../database/statements';
 import {
-  type ContractUser,
-  listPermittedUsers,
-  matchPermittedUser,
   IS_LINK_ACTIVE,
-  publishToContract,
+  matchPermittedLink,
+  matchPermittedUser,
 } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
-import { publishMessages } from '../events/channel';
-import { notifyUsers } from '../notifications/service';
+import { selectEventPublication } from '../events/channel';
+import {
+  type NotificationContent,
+  notifyContractUsers,
+  notifyUsers,
+} from '../notifications/service';
 import { STATUS_TITLES } from './messages';
 import { type RequestRecord, requests } from './tables';
 
@@ -20,47 +23,55 @@ export function matchVisibleRequest(userId: string | SQL): SQL {
     else not ${requests.isArchived} and ${matchPermittedUser(userId, requests.contractId, 'support')} end`;
 }
 
-async function listRecipients(
-  transaction: Transaction,
-  { isArchived, isPrivate, userId, contractId }: RequestRecord,
-): Promise<ContractUser[]> {
-  if (isArchived) {
-    return [];
-  }
-  if (!isPrivate && contractId) {
-    return listPermittedUsers(transaction, [contractId], 'support');
-  }
-  return transaction
-    .select()
-    .from(contractLinks)
-    .where(sql`${contractLinks.userId} = ${userId} and ${IS_LINK_ACTIVE}`)
-    .orderBy(contractLinks.createdAt)
-    .limit(1);
-}
+const selectFirstLink = defineStatement(
+  (executor, { userId }: Placeholders<{ userId: string | null }>) =>
+    executor
+      .select({
+        userId: contractLinks.userId,
+        contractId: contractLinks.contractId,
+      })
+      .from(contractLinks)
+      .where(sql`${contractLinks.userId} = ${userId} and ${IS_LINK_ACTIVE}`)
+      .orderBy(contractLinks.createdAt)
+      .limit(1),
+);
 
-/** Makes the open screens that show `record` read it again. */
-export async function publishRequestUpdate(
-  transaction: Transaction,
-  record: RequestRecord,
-): Promise<void> {
-  const { id, isArchived, isPrivate, userId, contractId } = record;
-  const event = { type: 'request.updated', requestId: String(id) } as const;
-  if (isPrivate) {
-    await publishMessages(transaction, userId ? [{ userId, event }] : []);
-  } else if (contractId && !isArchived) {
-    await publishToContract(transaction, contractId, 'support', event);
-  }
-}
+const UPDATE_EVENT = sql`json_build_object('type', 'request.updated', 'requestId', ${requests.id}::text)`;
+
+/** Makes the open screens that show a statement's request read it again. */
+export const REQUEST_PUBLICATION = sql`(
+  select count(${selectEventPublication(sql`audience.user_id`, UPDATE_EVENT)})
+  from (
+    select ${requests.userId} where ${requests.isPrivate} and ${requests.userId} is not null
+    union all
+    select ${contractLinks.userId} from ${contractLinks}
+    where not ${requests.isPrivate} and not ${requests.isArchived}
+      and ${contractLinks.contractId} = ${requests.contractId}
+      and ${matchPermittedLink('support')}
+  ) as audience)`;
 
 /** Reports the status that staff have just given `record`. */
 export async function notifyRequestAudience(
   transaction: Transaction,
   record: RequestRecord,
 ): Promise<void> {
-  await notifyUsers(transaction, await listRecipients(transaction, record), {
-    kind: record.status === 'answered' ? 'ticket_reply' : 'request_status',
+  const { id, status, isArchived, isPrivate, userId, contractId } = record;
+  if (isArchived) {
+    return;
+  }
+  const content: NotificationContent = {
+    kind: status === 'answered' ? 'ticket_reply' : 'request_status',
     refType: record.type === 'ticket' ? 'ticket' : 'request',
-    refId: String(record.id),
-    title: STATUS_TITLES[record.status](record.id),
-  });
+    refId: String(id),
+    title: STATUS_TITLES[status](id),
+  };
+  if (!isPrivate && contractId) {
+    await notifyContractUsers(transaction, 'support', {
+      ...content,
+      contractId,
+    });
+  } else {
+    const recipients = await selectFirstLink(transaction, { userId });
+    await notifyUsers(transaction, recipients, content);
+  }
 }

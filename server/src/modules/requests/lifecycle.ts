@@ -1,25 +1,40 @@
 // Changes to requests at their contract's closure and their author's erasure.
-import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../../database/connection';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { matchAnyId } from '../../database/batchedCalls';
+import { pipelineStatement, type Transaction } from '../../database/connection';
+import {
+  defineSqlStatement,
+  defineStatement,
+  type Placeholders,
+} from '../../database/statements';
 import type { AccountChanges } from '../billing/hooks';
 import type { UserErasure } from '../users/hooks';
-import { publishRequestUpdate } from './audience';
-import { IS_UNFINISHED, lockRequests } from './queries';
+import { REQUEST_PUBLICATION } from './audience';
+import { defineRequestLock, IS_UNFINISHED } from './queries';
 import { withdrawRequest } from './service';
 import { requests, requestStatusChanges, ticketMessages } from './tables';
 
-async function withdrawUnfinishedRequests(
-  transaction: Transaction,
-  ...conditions: SQL[]
-): Promise<void> {
-  const records = await lockRequests(
-    transaction,
-    and(IS_UNFINISHED, ...conditions),
+function matchHouseholdRequests({
+  contractIds,
+}: Placeholders<AccountChanges>): SQL | undefined {
+  return and(
+    matchAnyId(requests.contractId, contractIds),
+    not(requests.isPrivate),
+    not(requests.isArchived),
   );
-  for (const record of records) {
-    await withdrawRequest(transaction, record);
-  }
 }
+
+const lockUnfinishedRequests = defineRequestLock<AccountChanges>(values =>
+  and(matchHouseholdRequests(values), IS_UNFINISHED),
+);
+
+const archiveRequests = defineStatement(
+  (executor, values: Placeholders<AccountChanges>) =>
+    executor
+      .update(requests)
+      .set({ isArchived: true })
+      .where(matchHouseholdRequests(values)),
+);
 
 /**
  * Billing can reopen a closed account for the next resident. A data deletion
@@ -27,19 +42,39 @@ async function withdrawUnfinishedRequests(
  */
 export async function archiveRequestsOfClosedContracts(
   transaction: Transaction,
-  { contractIds }: AccountChanges,
+  changes: AccountChanges,
 ): Promise<void> {
-  const conditions = [
-    inArray(requests.contractId, contractIds),
-    not(requests.isPrivate),
-    not(requests.isArchived),
-  ];
-  await withdrawUnfinishedRequests(transaction, ...conditions);
-  await transaction
-    .update(requests)
-    .set({ isArchived: true })
-    .where(and(...conditions));
+  for (const record of await lockUnfinishedRequests(transaction, changes)) {
+    await withdrawRequest(transaction, record);
+  }
+  await archiveRequests(transaction, changes);
 }
+
+const lockOpenDeletionTicket = defineRequestLock<UserErasure>(({ userId }) =>
+  and(
+    eq(requests.userId, userId),
+    requests.isPrivate,
+    ne(requests.status, 'closed'),
+  ),
+);
+
+/** A reason is erased too, since it can quote the request. */
+const eraseRequests = defineSqlStatement(
+  ({ userId }: Placeholders<UserErasure>) => sql`
+    with deleted as (
+      delete from ${requests}
+      where user_id = ${userId} and type = 'ticket' and not is_private
+      returning ${REQUEST_PUBLICATION}
+    ), kept as (
+      update ${requests} set text = '', photo_ids = '{}'
+      where user_id = ${userId} and (type <> 'ticket' or is_private)
+      returning id, ${REQUEST_PUBLICATION}
+    ), message as (
+      delete from ${ticketMessages} where request_id = any(array(select id from kept))
+    )
+    update ${requestStatusChanges} set reason = null
+    where request_id = any(array(select id from kept)) and reason is not null`,
+);
 
 /**
  * Deletes the user's tickets. The other requests belong to the contract, and
@@ -48,39 +83,10 @@ export async function archiveRequestsOfClosedContracts(
  */
 export async function eraseUserRequests(
   transaction: Transaction,
-  { userId }: UserErasure,
+  erasure: UserErasure,
 ): Promise<void> {
-  const isAuthored = eq(requests.userId, userId);
-  await withdrawUnfinishedRequests(
-    transaction,
-    isAuthored,
-    eq(requests.isPrivate, true),
-  );
-  const deletedRecords = await transaction
-    .delete(requests)
-    .where(
-      and(
-        isAuthored,
-        eq(requests.type, 'ticket'),
-        eq(requests.isPrivate, false),
-      ),
-    )
-    .returning();
-  const keptRecords = await transaction
-    .update(requests)
-    .set({ text: '', photoIds: [] })
-    .where(isAuthored)
-    .returning();
-  const keptIds = keptRecords.map(({ id }) => id);
-  await transaction
-    .delete(ticketMessages)
-    .where(inArray(ticketMessages.requestId, keptIds));
-  // A reason can quote the request.
-  await transaction
-    .update(requestStatusChanges)
-    .set({ reason: null })
-    .where(inArray(requestStatusChanges.requestId, keptIds));
-  for (const record of [...deletedRecords, ...keptRecords]) {
-    await publishRequestUpdate(transaction, record);
+  for (const ticket of await lockOpenDeletionTicket(transaction, erasure)) {
+    await withdrawRequest(transaction, ticket);
   }
+  await pipelineStatement(transaction, eraseRequests(transaction, erasure));
 }

@@ -4,10 +4,15 @@ import type {
   TicketMessage,
 } from '@domivo/domain';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Config } from '../../config';
 import { matchAnyId } from '../../database/batchedCalls';
-import type { Executor, Transaction } from '../../database/connection';
+import type { Executor } from '../../database/connection';
 import { getRow } from '../../database/rows';
-import { defineStatement, type Placeholders } from '../../database/statements';
+import {
+  defineStatement,
+  type Placeholders,
+  type Statement,
+} from '../../database/statements';
 import { requireFound } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { VERIFIED_PHONE } from '../contracts/queries';
@@ -25,6 +30,11 @@ import {
 export type RequestView = RequestDetail &
   RequestThread &
   Pick<RequestRecord, 'userId' | 'text' | 'replyChannel'>;
+
+type StatusChange = Pick<
+  typeof requestStatusChanges.$inferSelect,
+  'status' | 'reason' | 'createdAt'
+>;
 
 export const IS_UNFINISHED = inArray(requests.status, [
   'new',
@@ -70,15 +80,17 @@ export function defineRequestLookup(
   };
 }
 
-export function lockRequests(
-  transaction: Transaction,
-  condition: SQL | undefined,
-): Promise<RequestRecord[]> {
-  return transaction
-    .select()
-    .from(requests)
-    .where(condition)
-    .for('no key update');
+/** The statement locks and returns the matching requests. */
+export function defineRequestLock<Values extends object>(
+  matchRequests: (values: Placeholders<Values>) => SQL | undefined,
+): Statement<Values, RequestRecord[]> {
+  return defineStatement((executor, values: Placeholders<Values>) =>
+    executor
+      .select()
+      .from(requests)
+      .where(matchRequests(values))
+      .for('no key update'),
+  );
 }
 
 export function serializeMessage(message: MessageRecord): TicketMessage {
@@ -87,6 +99,29 @@ export function serializeMessage(message: MessageRecord): TicketMessage {
     id: String(message.id),
     from: message.sender,
     at: message.createdAt.toISOString(),
+  };
+}
+
+/** The defaults describe a request that has just been created. */
+export function createRequestView(
+  config: Config,
+  record: RequestRecord,
+  changes: StatusChange[] = [{ ...record, reason: null }],
+  messages: MessageRecord[] = [],
+): RequestView {
+  return {
+    ...record,
+    id: String(record.id),
+    comment: record.text,
+    createdAt: record.createdAt.toISOString(),
+    updatedAt: record.updatedAt.toISOString(),
+    photoUrls: createPhotoUrls(config, record.photoIds),
+    history: changes.map(({ status, reason, createdAt }) => ({
+      status,
+      reason,
+      at: createdAt.toISOString(),
+    })),
+    messages: messages.map(serializeMessage),
   };
 }
 
@@ -119,20 +154,13 @@ export async function loadThreads(
     selectStatusChanges(database, { requestIds }),
     selectMessages(database, { requestIds }),
   ]);
-  return record => ({
-    ...record,
-    id: String(record.id),
-    comment: record.text,
-    createdAt: record.createdAt.toISOString(),
-    updatedAt: record.updatedAt.toISOString(),
-    photoUrls: createPhotoUrls(config, record.photoIds),
-    history: changes
-      .filter(({ requestId }) => requestId === record.id)
-      .map(change => ({ ...change, at: change.createdAt.toISOString() })),
-    messages: messages
-      .filter(({ requestId }) => requestId === record.id)
-      .map(serializeMessage),
-  });
+  return record =>
+    createRequestView(
+      config,
+      record,
+      changes.filter(({ requestId }) => requestId === record.id),
+      messages.filter(({ requestId }) => requestId === record.id),
+    );
 }
 
 /** Call it after the transaction that wrote `record` has committed. */

@@ -157,15 +157,10 @@ export function registerRequestQueue(
     summary: 'Change the status and notify the subscriber',
     body: statusUpdateSchema,
     auditedFields: ['status'],
-    async apply(transaction, { record, body: { status, reason } }) {
+    async apply(transaction, { row, body: { status, reason } }) {
       await notifyRequestAudience(
         transaction,
-        await changeRequestStatus(
-          transaction,
-          { ...record, id: Number(record.id) },
-          status,
-          { reason },
-        ),
+        await changeRequestStatus(transaction, row, status, reason),
       );
     },
   });

@@ -14,7 +14,11 @@ import type { ServerContext } from '../../ServerContext';
 import { matchPermittedUser } from '../contracts/links';
 import { matchVisibleRequest } from './audience';
 import { prepareRequestListing } from './listing';
-import { loadRequestView, defineRequestLookup } from './queries';
+import {
+  createRequestView,
+  defineRequestLookup,
+  loadRequestView,
+} from './queries';
 import { runSubmission, withdrawRequest } from './service';
 import { createServiceRequest } from './serviceRequests';
 import { type RequestRecord, requests } from './tables';
@@ -99,7 +103,7 @@ export function registerRequestRoutes(
           contractId,
         }),
       );
-      return reply.code(201).send(await loadRequestView(context, record));
+      return reply.code(201).send(createRequestView(config, record));
     },
   );
 

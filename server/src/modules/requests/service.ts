@@ -3,9 +3,18 @@ import {
   REQUEST_TRANSITIONS,
   type RequestStatus,
 } from '@domivo/domain';
-import { NOW } from '../../database/columns';
-import { runTransaction, type Transaction } from '../../database/connection';
-import { insertRow, insertRowIfAbsent, updateRow } from '../../database/rows';
+import { sql } from 'drizzle-orm';
+import {
+  getOnlyRow,
+  pipelineStatement,
+  runTransaction,
+  type Transaction,
+} from '../../database/connection';
+import { insertRowIfAbsent } from '../../database/rows';
+import {
+  defineSqlStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { attachPhotos } from '../uploads/service';
@@ -13,7 +22,7 @@ import {
   type AttemptLimit,
   consumeAttempt,
 } from '../verification/attemptLimits';
-import { publishRequestUpdate } from './audience';
+import { REQUEST_PUBLICATION } from './audience';
 import { type RequestRecord, requests, requestStatusChanges } from './tables';
 
 const SUBMISSION_LIMIT: AttemptLimit = {
@@ -40,6 +49,14 @@ export async function runSubmission<Result>(
   return runTransaction(context.database, operation);
 }
 
+/** Starts the history of a new request, and publishes it. */
+const announceRequest = defineSqlStatement(
+  ({ id }: Placeholders<{ id: number }>) => sql`
+    insert into ${requestStatusChanges} (request_id, status)
+    select id, status from ${requests} where id = ${id}
+    returning (select ${REQUEST_PUBLICATION} from ${requests} where ${requests.id} = request_id)`,
+);
+
 /** Throws `already_requested` when a unique index of `requests` refuses the row. */
 export async function createRequest(
   transaction: Transaction,
@@ -58,33 +75,55 @@ export async function createRequest(
       `an equal request of type=${values.type} is open`,
     );
   }
-  await insertRow(transaction, requestStatusChanges, {
-    requestId: record.id,
-    status,
-  });
-  await publishRequestUpdate(transaction, record);
+  await pipelineStatement(
+    transaction,
+    announceRequest(transaction, { id: record.id }),
+  );
   return record;
 }
 
+type RequestUpdate = Pick<RequestRecord, 'id' | 'status' | 'isCancelled'> & {
+  reason?: string | null;
+};
+
+/** The insertion reads the status from before the update. */
+const writeRequest = defineSqlStatement(
+  ({ id, status, isCancelled, reason }: Placeholders<RequestUpdate>) => sql<{
+    updatedAt: string;
+  }>`
+    with status_change as (
+      insert into ${requestStatusChanges} (request_id, status, reason)
+      select id, ${status}, nullif(${reason}, '') from ${requests}
+      where id = ${id} and status <> ${status}
+    )
+    update ${requests}
+    set status = ${status}, is_cancelled = ${isCancelled}, updated_at = now()
+    where id = ${id}
+    returning updated_at as "updatedAt", ${REQUEST_PUBLICATION}`,
+);
+
+/** Stores the status of the locked `record`, with one statement. Returns the changed record. */
 export async function updateRequest(
   transaction: Transaction,
-  requestId: number,
-  values: Partial<RequestRecord> = {},
+  record: RequestRecord,
+  reason?: string | null,
 ): Promise<RequestRecord> {
-  const record = await updateRow(transaction, requests, requestId, {
-    ...values,
-    updatedAt: NOW,
+  const { id, status, isCancelled } = record;
+  const { rows } = await writeRequest(transaction, {
+    id,
+    status,
+    isCancelled,
+    reason,
   });
-  await publishRequestUpdate(transaction, record);
-  return record;
+  return { ...record, updatedAt: new Date(getOnlyRow(rows).updatedAt) };
 }
 
 /** The caller holds the lock of the row. Returns the changed record. */
 export async function changeRequestStatus(
   transaction: Transaction,
-  record: Pick<RequestRecord, 'id' | 'status'>,
+  record: RequestRecord,
   status: RequestStatus,
-  { reason, isCancelled }: { reason?: string | null; isCancelled?: true } = {},
+  reason?: string | null,
 ): Promise<RequestRecord> {
   if (!REQUEST_TRANSITIONS[record.status].includes(status)) {
     throw new ProblemError(
@@ -92,12 +131,7 @@ export async function changeRequestStatus(
       `status=${record.status} cannot become status=${status}`,
     );
   }
-  await insertRow(transaction, requestStatusChanges, {
-    requestId: record.id,
-    status,
-    reason: reason || null,
-  });
-  return updateRequest(transaction, record.id, { status, isCancelled });
+  return updateRequest(transaction, { ...record, status }, reason);
 }
 
 /** Ends a locked request without staff: closes a ticket, or cancels another type. */
@@ -107,7 +141,9 @@ export function withdrawRequest(
 ): Promise<RequestRecord> {
   return record.type === 'ticket'
     ? changeRequestStatus(transaction, record, 'closed')
-    : changeRequestStatus(transaction, record, 'rejected', {
-        isCancelled: true,
-      });
+    : changeRequestStatus(
+        transaction,
+        { ...record, isCancelled: true },
+        'rejected',
+      );
 }

@@ -2,7 +2,11 @@ import type { ServiceRequestCreation } from '@domivo/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { getOnlyRow, type Transaction } from '../../database/connection';
-import { defineStatement, type Placeholders } from '../../database/statements';
+import {
+  defineSqlStatement,
+  defineStatement,
+  type Placeholders,
+} from '../../database/statements';
 import { createFieldProblem, requireFound } from '../../http/problems';
 import { services } from '../billing/tables';
 import type { ContractUser } from '../contracts/links';
@@ -36,6 +40,18 @@ const selectContractService = defineStatement(
           ne(services.status, 'terminated'),
         ),
       ),
+);
+
+const selectLocalDate = defineSqlStatement(
+  (
+    values: Placeholders<{
+      contractId: string;
+      instant: Date;
+      OPERATOR_TIME_ZONE: string;
+    }>,
+  ) => sql<{ today: string }>`
+    select (${values.instant}::timestamptz
+      at time zone ${selectContractTimeZone(values, values.contractId)})::date as today`,
 );
 
 /** A request that names both a service and a tariff is a tariff change. */
@@ -75,10 +91,11 @@ export async function createServiceRequest(
   config: Config,
   values: ServiceRequestValues,
 ): Promise<RequestRecord> {
-  const timeZone = selectContractTimeZone(config, values.contractId);
-  const { rows } = await transaction.execute<{ today: string }>(
-    sql`select to_char(${new Date()}::timestamptz at time zone ${timeZone}, 'YYYY-MM-DD') as today`,
-  );
+  const { rows } = await selectLocalDate(transaction, {
+    contractId: values.contractId,
+    instant: new Date(),
+    OPERATOR_TIME_ZONE: config.OPERATOR_TIME_ZONE,
+  });
   if (values.desiredDate < getOnlyRow(rows).today) {
     throw createFieldProblem([
       { field: 'desiredDate', code: 'date_before_today' },

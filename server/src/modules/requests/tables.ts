@@ -31,6 +31,9 @@ export const requestStatusEnum = pgEnum('request_status', REQUEST_STATUSES);
 
 const IS_OPEN = sql`status in ('new', 'in_progress')`;
 
+/** The type keeps a lookup by the author from scanning the queue's index. */
+export const IS_IN_DELETION_QUEUE = sql`is_private and type = 'ticket'`;
+
 const QUEUE_CONDITIONS = {
   ticket: sql`type = 'ticket'`,
   service: sql`type in ('service', 'building_connection')`,
@@ -88,7 +91,7 @@ export const requests = pgTable(
     ]),
     index('requests_deletion_queue_index')
       .on(table.id)
-      .where(sql`${table.isPrivate}`),
+      .where(IS_IN_DELETION_QUEUE),
     index('requests_unfinished_index')
       .on(table.contractId)
       .where(sql`status in ('new', 'in_progress', 'open', 'answered')`),

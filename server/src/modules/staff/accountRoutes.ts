@@ -74,9 +74,9 @@ export function registerAccountRoutes(
     summary: "Set a staff member's password, and end that member's sessions",
     body: staffPasswordSchema,
     prepare: ({ body }) => hash(body.password),
-    async apply(transaction, { record, prepared: passwordHash }) {
-      await setStaffPassword(transaction, record.id, passwordHash);
-      return record.username;
+    async apply(transaction, { row, prepared: passwordHash }) {
+      await setStaffPassword(transaction, row.id, passwordHash);
+      return row.username;
     },
     complete: username => resetAttempts(context, STAFF_ATTEMPT_LIMIT, username),
   });

@@ -6,9 +6,8 @@ import {
 import type { FastifyRequest, RouteOptions } from 'fastify';
 import { ProblemError } from '../../http/problems';
 import { appendRouteHook } from '../../http/routeConfig';
-import type { ServerContext } from '../../ServerContext';
 import { getResourceName } from './resourceName';
-import { findStaffIdentity, readSessionToken } from './sessions';
+import { readSessionToken, type StaffIdentityLookup } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,7 +19,7 @@ declare module 'fastify' {
 /** Applies the `staff` rule, and throws for a change that would not be audited. */
 export function protectStaffRoute(
   route: RouteOptions,
-  context: ServerContext,
+  findStaffIdentity: StaffIdentityLookup,
 ): void {
   const { method, url } = route;
   const resourceName = getResourceName(url);
@@ -31,7 +30,7 @@ export function protectStaffRoute(
     );
   }
   appendRouteHook(route, 'onRequest', async (request: FastifyRequest) => {
-    const staff = await findStaffIdentity(context, readSessionToken(request));
+    const staff = await findStaffIdentity(readSessionToken(request));
     if (!staff) {
       throw new ProblemError(
         'unauthorized',

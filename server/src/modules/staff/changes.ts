@@ -2,7 +2,7 @@ import type { StaffIdentity } from '@domivo/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { runTransaction, type Transaction } from '../../database/connection';
-import { insertRow } from '../../database/rows';
+import { pipelineInsert } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
 import { getResourceName } from './resourceName';
@@ -99,7 +99,7 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
       database,
       async transaction => {
         const result = await change.apply(transaction, { ...input, prepared });
-        await insertRow(transaction, auditEntries, {
+        await pipelineInsert(transaction, auditEntries, {
           accountId: input.staff.id,
           resourceName,
           action,

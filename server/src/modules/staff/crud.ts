@@ -1,13 +1,8 @@
 import type { StaffIdentity } from '@domivo/domain';
-import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { Transaction } from '../../database/connection';
-import { insertRow, updateRow } from '../../database/rows';
-import {
-  defineSqlStatement,
-  type Placeholders,
-} from '../../database/statements';
+import { insertRow, pipelineDelete, pipelineUpdate } from '../../database/rows';
 import { pickFields, registerStaffChange } from './changes';
 import type { RecordTable } from './ResourceDefinition';
 import type { StaffResource } from './resources';
@@ -102,8 +97,13 @@ export function registerStaffCrud<
       response: itemSchema,
       async apply(transaction, { staff, params: { id }, body }) {
         const previous = await resource.lockRecord(transaction, staff, id);
-        return saveRecord(body, { transaction, staff, previous }, values =>
-          updateRow(transaction, table, id, values),
+        return saveRecord(
+          body,
+          { transaction, staff, previous },
+          async values => {
+            await pipelineUpdate(transaction, table, id, values);
+            return { id };
+          },
         );
       },
       getAuditDetails,
@@ -111,10 +111,6 @@ export function registerStaffCrud<
   }
 
   if (options.isDeletable) {
-    const deleteRecord = defineSqlStatement(
-      ({ id }: Placeholders<{ id: string }>) =>
-        sql`delete from ${table} where ${table.id} = ${id}`,
-    );
     registerStaffChange(app, context, {
       method: 'DELETE',
       url: `/staff/${name}/:id`,
@@ -123,7 +119,7 @@ export function registerStaffCrud<
       params: paramsSchema,
       async apply(transaction, { staff, params: { id } }) {
         const previous = await resource.lockRecord(transaction, staff, id);
-        await deleteRecord(transaction, { id });
+        await pipelineDelete(transaction, table, id);
         await onChange?.({ transaction, staff, previous });
         return previous;
       },

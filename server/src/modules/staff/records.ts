@@ -1,9 +1,14 @@
 // Reads of one record of a staff resource.
 import type { StaffIdentity } from '@domivo/domain';
-import { eq, sql } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../database/connection';
+import { sql, type SQL } from 'drizzle-orm';
+import {
+  type Executor,
+  pipelineStatement,
+  type Transaction,
+} from '../../database/connection';
 import {
   defineSqlStatement,
+  defineStatement,
   type Placeholders,
 } from '../../database/statements';
 import { requireFound } from '../../http/problems';
@@ -11,7 +16,7 @@ import { decodeRows, type RecordRow } from './recordRows';
 import { createRecordSql, matchAll } from './recordSql';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 
-export interface RecordQueries<Item> {
+export interface RecordQueries<Table extends RecordTable, Item> {
   /** Throws `not_found` also for a record of another complex. */
   getRecord(
     executor: Executor,
@@ -24,38 +29,62 @@ export interface RecordQueries<Item> {
     staff: StaffIdentity,
     id: string,
   ): Promise<Item>;
+  /** As lockRecord, and returns the table's own row. */
+  lockRow(
+    transaction: Transaction,
+    staff: StaffIdentity,
+    id: string,
+  ): Promise<Table['$inferSelect']>;
 }
 
-export function createRecordQueries<Item>(
-  definition: ResourceDefinition<RecordTable, Item>,
-): RecordQueries<Item> {
-  const { name, table, complexId } = definition;
+type RecordKey = Placeholders<{ id: string; staffComplexId: string | null }>;
+
+export function createRecordQueries<Table extends RecordTable, Item>(
+  definition: ResourceDefinition<Table, Item>,
+): RecordQueries<Table, Item> {
+  const { name, complexId } = definition;
+  const table: RecordTable = definition.table;
   const { selection, fieldList, joinList } = createRecordSql(definition);
+  const matchVisibleRow = ({ staffComplexId }: RecordKey): SQL =>
+    matchAll([
+      definition.where,
+      complexId &&
+        sql`${staffComplexId}::uuid is null or ${complexId} = ${staffComplexId}`,
+    ]);
   const selectRecord = defineSqlStatement(
-    (values: Placeholders<{ id: string; staffComplexId: string | null }>) =>
-      sql<RecordRow>`select ${fieldList} from ${table} ${joinList} where ${matchAll(
-        [
-          eq(table.id, values.id),
-          definition.where,
-          complexId &&
-            sql`${values.staffComplexId}::uuid is null or ${complexId} = ${values.staffComplexId}`,
-        ],
-      )}`,
+    (key: RecordKey) => sql<RecordRow>`
+      select ${fieldList} from ${table} ${joinList}
+      where ${table.id} = ${key.id} and ${matchVisibleRow(key)}`,
   );
-  const lockRow = defineSqlStatement(
+  // After waiting for the lock, PostgreSQL repeats the subquery for the changed row.
+  const selectLockedRow = defineStatement((executor, key: RecordKey) =>
+    executor
+      .select()
+      .from(table)
+      .where(
+        sql`${table.id} = ${key.id}
+          and (select ${matchVisibleRow(key)} from (select) as outer_row ${joinList})`,
+      )
+      .for('no key update'),
+  );
+  const selectRowLock = defineSqlStatement(
     ({ id }: Placeholders<{ id: string }>) =>
       sql`select from ${table} where ${table.id} = ${id} for no key update`,
   );
 
-  const queries: RecordQueries<Item> = {
+  const queries: RecordQueries<Table, Item> = {
     async getRecord(executor, { complexId: staffComplexId }, id) {
       const result = await selectRecord(executor, { id, staffComplexId });
       return requireFound(decodeRows<Item>(selection, result)[0], name, id);
     },
     async lockRecord(transaction, staff, id) {
       // A statement that waits for the lock would read stale joined rows.
-      await lockRow(transaction, { id });
+      await pipelineStatement(transaction, selectRowLock(transaction, { id }));
       return queries.getRecord(transaction, staff, id);
+    },
+    async lockRow(transaction, { complexId: staffComplexId }, id) {
+      const [row] = await selectLockedRow(transaction, { id, staffComplexId });
+      return requireFound(row, name, id);
     },
   };
   return queries;

@@ -31,7 +31,7 @@ export interface RecordParams {
 }
 
 export interface StaffResource<Table extends RecordTable, Item>
-  extends ResourceDefinition<Table, Item>, RecordQueries<Item> {
+  extends ResourceDefinition<Table, Item>, RecordQueries<Table, Item> {
   app: HttpApp;
   context: ServerContext;
   paramsSchema: z.ZodType<RecordParams>;
@@ -111,7 +111,7 @@ export function registerStaffResource<Table extends RecordTable, Item>(
   return { ...definition, ...queries, app, context, paramsSchema };
 }
 
-interface RecordAction<Item, Body, Prepared, Result> extends ChangeOptions<
+interface RecordAction<Row, Body, Prepared, Result> extends ChangeOptions<
   RecordParams,
   Body,
   Prepared
@@ -120,11 +120,11 @@ interface RecordAction<Item, Body, Prepared, Result> extends ChangeOptions<
   action: string;
   /** Describes the result. Without it, the route answers the changed record. */
   response?: z.ZodType;
-  /** `record` is locked, and within the complex of `staff`. */
+  /** `row` is locked, and within the complex of `staff`. */
   apply(
     transaction: Transaction,
     input: StaffRequest<RecordParams, Body> & {
-      record: Item;
+      row: Row;
       prepared: Prepared;
     },
   ): Promise<Result>;
@@ -134,13 +134,20 @@ interface RecordAction<Item, Body, Prepared, Result> extends ChangeOptions<
 }
 
 /** Registers POST /staff/NAME/:id/ACTION. */
-export function registerStaffAction<Item, Body, Prepared, Result>(
-  resource: StaffResource<RecordTable, Item>,
-  recordAction: RecordAction<Item, Body, Prepared, Result>,
+export function registerStaffAction<
+  Table extends RecordTable,
+  Item,
+  Body,
+  Prepared,
+  Result,
+>(
+  resource: StaffResource<Table, Item>,
+  recordAction: RecordAction<Table['$inferSelect'], Body, Prepared, Result>,
 ): void {
   const { app, context, name } = resource;
-  const { action, response, complete } = recordAction;
-  registerStaffChange<RecordParams, Body, Prepared, Result>(app, context, {
+  const { action, response, complete, getAuditDetails } = recordAction;
+  type Outcome = { result: Result; record?: Item };
+  registerStaffChange<RecordParams, Body, Prepared, Outcome>(app, context, {
     ...recordAction,
     method: 'POST',
     url: `/staff/${name}/:id/${action}`,
@@ -148,14 +155,19 @@ export function registerStaffAction<Item, Body, Prepared, Result>(
     response: response ?? resource.itemSchema,
     async apply(transaction, input) {
       const { staff, params } = input;
-      const record = await resource.lockRecord(transaction, staff, params.id);
-      return recordAction.apply(transaction, { ...input, record });
-    },
-    async complete(result, input) {
-      const payload = complete ? await complete(result, input) : result;
+      const row = await resource.lockRow(transaction, staff, params.id);
+      const result = await recordAction.apply(transaction, { ...input, row });
       return response
-        ? payload
-        : resource.getRecord(context.database, input.staff, input.params.id);
+        ? { result }
+        : {
+            result,
+            record: await resource.getRecord(transaction, staff, params.id),
+          };
+    },
+    getAuditDetails: ({ result }) => getAuditDetails?.(result) ?? {},
+    async complete({ result, record }, input) {
+      const payload = complete ? await complete(result, input) : result;
+      return record ?? payload;
     },
   });
 }

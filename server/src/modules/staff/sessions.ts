@@ -5,12 +5,12 @@ import {
   type StaffIdentity,
 } from '@domivo/domain';
 import { fastifyCookie } from '@fastify/cookie';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../../config';
+import { batchQueryById, matchAnyId } from '../../database/batchedCalls';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import type { Executor, Transaction } from '../../database/connection';
-import { defineStatement, type Placeholders } from '../../database/statements';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { complexes } from '../addresses/tables';
@@ -58,39 +58,42 @@ export async function createStaffSession(
   return token;
 }
 
-const selectIdentity = defineStatement(
-  (executor, { tokenHash }: Placeholders<{ tokenHash: string }>) => {
-    const { id, username, fullName, role, complexId, isActive } = staffAccounts;
-    return executor
+export type StaffIdentityLookup = (
+  token: string,
+) => Promise<StaffIdentity | undefined>;
+
+/** Nothing is cached, so a change of the account applies at its next request. */
+export function prepareStaffIdentityLookup({
+  database,
+  config,
+}: ServerContext): StaffIdentityLookup {
+  const { id, username, fullName, role, complexId, isActive } = staffAccounts;
+  const loadRows = batchQueryById(
+    database
       .select({
-        id,
-        username,
-        fullName,
-        role,
-        complexId,
-        complexName: complexes.name,
+        id: staffSessions.tokenHash,
+        identity: {
+          id,
+          username,
+          fullName,
+          role,
+          complexId,
+          complexName: complexes.name,
+        },
       })
       .from(staffSessions)
       .innerJoin(staffAccounts, eq(id, staffSessions.accountId))
       .leftJoin(complexes, eq(complexes.id, complexId))
       .where(
         and(
-          eq(staffSessions.tokenHash, tokenHash),
+          matchAnyId(staffSessions.tokenHash, sql.placeholder('ids')),
           gt(staffSessions.expiresAt, NOW),
           isActive,
         ),
-      );
-  },
-);
-
-/** Nothing is cached, so a change of the account applies at its next request. */
-export async function findStaffIdentity(
-  { database, config }: ServerContext,
-  token: string,
-): Promise<StaffIdentity | undefined> {
-  const tokenHash = hashToken(config, token);
-  const [identity] = await selectIdentity(database, { tokenHash });
-  return identity;
+      )
+      .prepare('select_staff_identities'),
+  );
+  return async token => (await loadRows(hashToken(config, token)))[0]?.identity;
 }
 
 export async function endStaffSession(

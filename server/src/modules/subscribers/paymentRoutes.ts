@@ -56,10 +56,7 @@ export function registerStaffPaymentRoutes(
     action: 'resend-credit',
     summary: 'Look an unconfirmed credit up, and resend it if billing lacks it',
     response: creditResendResultSchema,
-    async prepare({ staff, params }) {
-      await resource.getRecord(context.database, staff, params.id);
-      return lookUpUnconfirmedCredit(context, params.id);
-    },
+    prepare: ({ params }) => lookUpUnconfirmedCredit(context, params.id),
     apply: (transaction, { prepared }) =>
       applyCreditLookup(transaction, prepared),
     getAuditDetails: result => result,

@@ -70,9 +70,9 @@ export function registerSubscriberRoutes(
     action: 'reset-password',
     summary: "Set a contract's password, and sign its password user out",
     body: staffPasswordSchema,
-    async apply(transaction, { record, body, request }) {
-      const contractId = record.id;
-      if (record.isClosed) {
+    async apply(transaction, { row, body, request }) {
+      const contractId = row.id;
+      if (row.isClosed) {
         throw new ProblemError(
           'contract_closed',
           `contract id=${contractId} is closed`,
@@ -89,7 +89,7 @@ export function registerSubscriberRoutes(
         body.password,
         language,
       );
-      return record.contractNumber;
+      return row.number;
     },
     complete: contractNumber =>
       resetAttempts(context, PASSWORD_ATTEMPT_LIMIT, contractNumber),

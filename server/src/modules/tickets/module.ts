@@ -1,7 +1,6 @@
 import { ticketReplySchema } from '@domivo/domain';
 import { handleJob } from '../../jobs/definitions';
 import type { ServerModule } from '../../ServerModule';
-import { getRequest } from '../requests/queries';
 import { registerRequestQueue } from '../requests/queues';
 import { registerStaffAction } from '../staff/resources';
 import { sendAnswerSms, sendAnswerSmsJob } from './answerSms';
@@ -23,10 +22,8 @@ export const ticketsModule: ServerModule = {
       registerStaffAction(queue, {
         ...description,
         body: ticketReplySchema,
-        async apply(transaction, { record, body }) {
-          const ticket = await getRequest(transaction, record.id);
-          await addSupportAnswer(transaction, ticket, { ...body, isCall });
-        },
+        apply: (transaction, { row, body }) =>
+          addSupportAnswer(transaction, row, { ...body, isCall }),
       });
     }
   },

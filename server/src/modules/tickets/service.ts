@@ -5,7 +5,7 @@ import { insertRow } from '../../database/rows';
 import { createFieldProblem } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
 import { notifyRequestAudience } from '../requests/audience';
-import { lockRequests } from '../requests/queries';
+import { defineRequestLock } from '../requests/queries';
 import {
   changeRequestStatus,
   createRequest,
@@ -34,22 +34,23 @@ export function matchDeletionTicket(userId: string | SQL): SQL | undefined {
   return and(eq(requests.userId, userId), requests.isPrivate);
 }
 
+export const lockDeletionTicket = defineRequestLock<{ userId: string }>(
+  ({ userId }) => matchDeletionTicket(userId),
+);
+
 async function addMessage(
   transaction: Transaction,
   ticket: RequestRecord,
   values: Omit<typeof ticketMessages.$inferInsert, 'requestId'>,
 ): Promise<{ ticket: RequestRecord; message: MessageRecord }> {
-  const message = await insertRow(transaction, ticketMessages, {
-    ...values,
-    requestId: ticket.id,
-  });
   const status = values.sender === 'support' ? 'answered' : 'open';
-  return {
-    message,
-    ticket: await (ticket.status === status
-      ? updateRequest(transaction, ticket.id)
-      : changeRequestStatus(transaction, ticket, status)),
-  };
+  const [message, changedTicket] = await Promise.all([
+    insertRow(transaction, ticketMessages, { ...values, requestId: ticket.id }),
+    ticket.status === status
+      ? updateRequest(transaction, ticket)
+      : changeRequestStatus(transaction, ticket, status),
+  ]);
+  return { message, ticket: changedTicket };
 }
 
 /** Adds a subscriber's message to the locked `ticket`, which reopens it. */
@@ -87,23 +88,31 @@ export async function addSupportAnswer(
   }
 }
 
-/** A user's repeated data deletion becomes a reply in the first one's ticket. */
+/** A user's repeated data deletion becomes a reply in the first one's locked `ticket`. */
+export async function fileDeletionTicket(
+  transaction: Transaction,
+  ticket: RequestRecord | undefined,
+  values: TicketValues,
+): Promise<RequestRecord> {
+  return ticket
+    ? (await addSubscriberReply(transaction, ticket, values)).ticket
+    : createRequest(transaction, {
+        ...values,
+        type: 'ticket',
+        isPrivate: true,
+      });
+}
+
 export async function createTicket(
   transaction: Transaction,
   values: TicketValues,
 ): Promise<RequestRecord> {
-  const isPrivate = values.topic === DATA_DELETION_TOPIC;
-  if (isPrivate) {
-    if (values.photoUrls?.length) {
-      throw createFieldProblem([{ field: 'photoUrls', code: 'invalid_value' }]);
-    }
-    const [ticket] = await lockRequests(
-      transaction,
-      matchDeletionTicket(values.userId),
-    );
-    if (ticket) {
-      return (await addSubscriberReply(transaction, ticket, values)).ticket;
-    }
+  if (values.topic !== DATA_DELETION_TOPIC) {
+    return createRequest(transaction, { ...values, type: 'ticket' });
   }
-  return createRequest(transaction, { ...values, type: 'ticket', isPrivate });
+  if (values.photoUrls?.length) {
+    throw createFieldProblem([{ field: 'photoUrls', code: 'invalid_value' }]);
+  }
+  const [ticket] = await lockDeletionTicket(transaction, values);
+  return fileDeletionTicket(transaction, ticket, values);
 }

@@ -63,11 +63,11 @@ export function registerChannelStaffRoutes(
     summary: "Replace a channel's logo with the image in the body",
     prepare: ({ body }) =>
       encodeLogo(Buffer.isBuffer(body) ? body : Buffer.alloc(0)),
-    async apply(transaction, { record, prepared }) {
+    async apply(transaction, { row, prepared }) {
       await transaction
         .update(channels)
         .set(prepared)
-        .where(eq(channels.id, record.id));
+        .where(eq(channels.id, row.id));
     },
   });
 }
