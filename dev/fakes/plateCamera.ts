@@ -1,8 +1,11 @@
 // The events that plate cameras post.
 
+const PHOTO_BYTE_COUNT = 200_000;
+
 export function createHikvisionEvent(
   plate: string,
   capturedAt: Date = new Date(),
+  photoByteCount: number = PHOTO_BYTE_COUNT,
 ): FormData {
   const xml = `<?xml version="1.0" encoding="UTF-8"?>
 <EventNotificationAlert version="2.0" xmlns="http://www.isapi.org/ver20/XMLSchema">
@@ -15,7 +18,7 @@ export function createHikvisionEvent(
   body.append('anpr.xml', new Blob([xml], { type: 'text/xml' }), 'anpr.xml');
   body.append(
     'detectionPicture.jpg',
-    new Blob([new Uint8Array(200_000)], { type: 'image/jpeg' }),
+    new Blob([new Uint8Array(photoByteCount)], { type: 'image/jpeg' }),
     'detectionPicture.jpg',
   );
   return body;
@@ -31,10 +34,14 @@ export function sendHikvisionEvent(
 }
 
 /** `localTime` is "YYYY-MM-DD HH:mm:ss" on the camera's clock. */
-export function createDahuaEvent(plate: string, localTime: string): object {
+export function createDahuaEvent(
+  plate: string,
+  localTime: string,
+  photoByteCount: number = PHOTO_BYTE_COUNT,
+): object {
   return {
     Picture: {
-      NormalPic: { Content: 'A'.repeat(200_000), PicName: 'scene.jpg' },
+      NormalPic: { Content: 'A'.repeat(photoByteCount), PicName: 'scene.jpg' },
       Plate: { IsExist: true, PlateNumber: plate },
       SnapInfo: { SnapTime: localTime },
     },

@@ -23,7 +23,7 @@ const PLANNER_SETTINGS = [
   'random_page_cost=1.1',
 ];
 
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(
   databaseUrl: string,

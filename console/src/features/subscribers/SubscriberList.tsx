@@ -4,6 +4,8 @@ import { AmountField, PhoneField } from '../../components/fields';
 import { Column, ListPage } from '../../components/lists';
 import { ContractStatusField } from './ContractStatusField';
 
+const BRIEF_FILTER = { isBrief: true };
+
 export function SubscriberList(): ReactNode {
   const translate = useTranslate();
   const searchInput = (
@@ -17,7 +19,7 @@ export function SubscriberList(): ReactNode {
     />
   );
   return (
-    <ListPage filters={[searchInput]}>
+    <ListPage filters={[searchInput]} filter={BRIEF_FILTER}>
       <Column source="contractNumber" />
       <Column source="holderName" />
       <Column source="address" />

@@ -30,6 +30,9 @@ const FEATURE_SECTIONS = import.meta.glob<ComponentType>(
   },
 );
 
+/** With a cache key of its own, the page does not start from the list's brief record. */
+const QUERY_OPTIONS = { meta: { isBrief: false } };
+
 function ContractSection(): ReactNode {
   return (
     <SectionCard title="fields.contractId" actions={<ContractStatusField />}>
@@ -110,7 +113,7 @@ function UserSection(): ReactNode {
 
 export function SubscriberPage(): ReactNode {
   return (
-    <ShowPage>
+    <ShowPage queryOptions={QUERY_OPTIONS}>
       <ContractSection />
       <FlatSection />
       <ServiceSection />

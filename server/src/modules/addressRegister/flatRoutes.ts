@@ -8,20 +8,18 @@ import {
   idSchema,
   parseFlatNumber,
 } from '@domivo/domain';
-import { eq, like, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq, like, sql } from 'drizzle-orm';
 import {
   defineSqlStatement,
   type Placeholders,
 } from '../../database/statements';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
-import {
-  getEntranceBuildingId,
-  selectLeadingNumber,
-} from '../addresses/queries';
+import { selectLeadingNumber } from '../addresses/leadingNumber';
+import { getEntranceBuildingId } from '../addresses/queries';
 import { buildings, complexes, entrances, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
+import { listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffCrud } from '../staff/crud';
 import {
   defineFilter,
@@ -29,21 +27,13 @@ import {
   searchTextSchema,
 } from '../staff/filters';
 import {
-  BUILDING_TEXT,
   COMPLEX_TEXT,
+  defineOrderedBuildingText,
   defineTextSource,
   filterByIndexedText,
 } from '../staff/indexedText';
-import type { RecordJoin } from '../staff/ResourceDefinition';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { publishResidentUpdates } from './residents';
-
-function listBuildingJoins(buildingId: PgColumn): RecordJoin[] {
-  return [
-    [buildings, eq(buildings.id, buildingId)],
-    [complexes, eq(complexes.id, buildings.complexId)],
-  ];
-}
 
 const ENTRANCE_PARENT_FIELDS = {
   complexId: buildings.complexId,
@@ -51,14 +41,11 @@ const ENTRANCE_PARENT_FIELDS = {
   buildingAddress: buildings.address,
 };
 
-/** Orders by building, then by `label` with 9 before 10. */
-function listSortKeys(label: PgColumn): (SQL | PgColumn)[] {
-  return [complexes.name, buildings.address, selectLeadingNumber(label), label];
-}
+const BUILDING_ORDER = [complexes.name, buildings.address];
 
 const addressFilter = filterByIndexedText(
   COMPLEX_TEXT,
-  BUILDING_TEXT,
+  defineOrderedBuildingText(complexes.name),
   defineTextSource(flats.id, flats.number),
 );
 
@@ -110,11 +97,15 @@ export function registerEntranceRoutes(
     fields: ENTRANCE_PARENT_FIELDS,
     joins: listBuildingJoins(entrances.buildingId),
     complexId: buildings.complexId,
-    orderBy: listSortKeys(entrances.name),
+    orderBy: [
+      ...BUILDING_ORDER,
+      selectLeadingNumber(entrances.name),
+      entrances.name,
+    ],
     filters: {
       q: filterByIndexedText(
         COMPLEX_TEXT,
-        BUILDING_TEXT,
+        defineOrderedBuildingText(complexes.name),
         defineTextSource(entrances.id, entrances.name),
       ),
       buildingId: filterByValue(entrances.buildingId, idSchema),
@@ -151,7 +142,8 @@ export function registerFlatRoutes(app: HttpApp, context: ServerContext): void {
       ...listBuildingJoins(flats.buildingId),
     ],
     complexId: buildings.complexId,
-    orderBy: listSortKeys(flats.number),
+    orderBy: [...BUILDING_ORDER, flats.leadingNumber, flats.number],
+    scannedFields: ['complexId', 'complexName', 'buildingAddress'],
     filters: {
       q: flatSearchFilter,
       buildingId: filterByValue(flats.buildingId, idSchema),

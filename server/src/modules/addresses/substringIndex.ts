@@ -7,6 +7,8 @@ import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
 /** The minimum, because each search reads the whole list of unmerged entries. */
 const PENDING_LIST_KILOBYTES = 64;
 
+export const MAX_INDEXED_WORD_LENGTH = 16;
+
 function selectSuffixes(text: SQLWrapper): SQL {
   return sql`to_suffix_vector(${text})`;
 }
@@ -21,7 +23,7 @@ export function defineSubstringIndex(
     .with({ gin_pending_list_limit: PENDING_LIST_KILOBYTES });
 }
 
-/** Ignores case, and compares only the start of a long `word`. */
+/** Ignores case, and compares only MAX_INDEXED_WORD_LENGTH characters of `word`. */
 export function matchSubstring(text: SQLWrapper, word: SQLWrapper): SQL {
   // The subquery hides how common the word is, which rules out a table scan.
   return sql`${selectSuffixes(text)} @@ (select to_suffix_query(${word}))`;

@@ -1,14 +1,17 @@
 import { PASS_LIMIT_SCOPES } from '@domivo/domain';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   foreignKey,
   index,
+  numeric,
   pgEnum,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { selectLeadingNumber } from './leadingNumber';
 import { defineSubstringIndex } from './substringIndex';
 
 export const passLimitScopeEnum = pgEnum('pass_limit_scope', PASS_LIMIT_SCOPES);
@@ -66,6 +69,9 @@ export const flats = pgTable(
     buildingId: uuid().notNull(),
     entranceId: uuid().notNull(),
     number: text().notNull(),
+    leadingNumber: numeric().generatedAlwaysAs(
+      selectLeadingNumber(sql`number`),
+    ),
   },
   table => [
     index('flats_number_index').on(table.number),

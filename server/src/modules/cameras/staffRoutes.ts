@@ -35,7 +35,7 @@ import {
 } from './assignments';
 import { createSourceUrlCipher, hashVerificationCode } from './secrets';
 import { enqueueStreamSynchronization } from './streams';
-import { cameraDevices, cameras } from './tables';
+import { cameraDevices, cameras, spareCameras } from './tables';
 
 const ASSIGNMENT = sql`case
   when ${cameras.contractId} is not null then 'contract'
@@ -45,8 +45,7 @@ const ASSIGNMENT = sql`case
 const ASSIGNMENT_CONDITIONS = {
   contract: isNotNull(cameras.contractId),
   building: isNotNull(cameras.buildingId),
-  // Unlike the join, the subquery reads only the index.
-  none: sql`not exists (select from ${cameras} where serial = ${cameraDevices.serial})`,
+  none: sql`${cameraDevices.serial} in (select serial from ${spareCameras})`,
 };
 
 const textFilter = filterByIndexedText(

@@ -90,6 +90,16 @@ export const cameras = pgTable(
   ],
 );
 
+/** The devices without an assignment. Triggers keep this table current. */
+export const spareCameras = pgTable('spare_cameras', {
+  serial: text()
+    .primaryKey()
+    .references(() => cameraDevices.serial, {
+      onUpdate: 'cascade',
+      onDelete: 'cascade',
+    }),
+});
+
 export const cameraFavourites = pgTable(
   'camera_favourites',
   {

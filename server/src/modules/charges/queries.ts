@@ -66,18 +66,15 @@ export function prepareChargeQueries(
     offset 0
   ) as requested_month`;
 
-  /** The start of the month that is `monthOffset` after the requested one. */
-  function selectMonthStart(monthOffset: number): SQL {
-    return sql.raw(
-      `((month_start + interval '${monthOffset} months') at time zone zone)`,
-    );
-  }
-
-  function matchFilter(startOffset: number): SQL | undefined {
+  /** `monthStart` is a local time. */
+  function matchFilter(monthStart: SQL): SQL | undefined {
     return and(
       eq(charges.contractId, contractId),
-      gte(charges.postedAt, selectMonthStart(startOffset)),
-      lt(charges.postedAt, selectMonthStart(1)),
+      gte(charges.postedAt, sql`(${monthStart} at time zone zone)`),
+      lt(
+        charges.postedAt,
+        sql`((${monthStart} + interval '1 month') at time zone zone)`,
+      ),
       sql`(${serviceId}::uuid is null or ${charges.serviceId} = ${serviceId})`,
     );
   }
@@ -90,32 +87,28 @@ export function prepareChargeQueries(
   const pageQuery = database
     .select(CHARGE_COLUMNS)
     .from(requestedMonth)
-    .innerJoin(charges, matchFilter(0))
+    .innerJoin(charges, matchFilter(sql`month_start`))
     .leftJoin(services, matchService(charges.serviceId))
     .where(matchRowsAfterCursor(charges.postedAt, charges.id))
     .orderBy(desc(charges.postedAt), desc(charges.id))
     .limit(sql.placeholder('rowLimit'))
     .prepare('select_charge_page');
 
-  const firstMonthOffset = 1 - SPENDING_MONTH_COUNT;
-  const monthStarts = Array.from({ length: SPENDING_MONTH_COUNT }, (_, index) =>
-    selectMonthStart(firstMonthOffset + index),
-  );
-  // Comparing with 12 bounds is far cheaper than converting each row's zone.
+  const lastMonthIndex = sql.raw(String(SPENDING_MONTH_COUNT - 1));
+  // Grouping each month's charges costs less than sorting those of the year.
   const totals = database
     .select({
-      monthIndex: sql<
-        number | null
-      >`width_bucket(${charges.postedAt}, (select array[${sql.join(monthStarts, sql`, `)}])) - 1`.as(
-        'month_index',
-      ),
       type: charges.type,
       serviceId: charges.serviceId,
       amount: sql`sum(${charges.amount})`.mapWith(Number).as('amount'),
     })
     .from(charges)
-    .where(matchFilter(firstMonthOffset))
-    .groupBy(sql`1, 2, 3`)
+    .where(
+      matchFilter(
+        sql`(month_start + make_interval(months => month_index - ${lastMonthIndex}))`,
+      ),
+    )
+    .groupBy(sql`2, 1`)
     .as('totals');
   const earliestPostedAt = database
     .select({ postedAt: min(charges.postedAt) })
@@ -127,12 +120,13 @@ export function prepareChargeQueries(
       earliestMonth: sql<
         string | null
       >`to_char(${earliestPostedAt} at time zone zone, 'YYYY-MM')`,
-      monthIndex: totals.monthIndex,
+      monthIndex: sql<number>`month_index`,
       type: totals.type,
       serviceKind: services.kind,
       amount: totals.amount,
     })
     .from(requestedMonth)
+    .crossJoin(sql`generate_series(0, ${lastMonthIndex}) as month_index`)
     .leftJoinLateral(totals, sql`true`)
     .leftJoin(services, matchService(totals.serviceId))
     .prepare('select_charge_totals');

@@ -8,11 +8,11 @@ import {
 } from '@domivo/domain';
 import { getOnlyRow } from '../../database/connection';
 
-/** Sum for one month, type and service. A period without charges has one null row. */
+/** Sum for one month, type and service. A month without charges has one null row. */
 interface ChargeTotal {
   lastMonth: string;
   earliestMonth: string | null;
-  monthIndex: number | null;
+  monthIndex: number;
   type: ChargeType | null;
   serviceKind: ServiceKind | null;
   amount: number;

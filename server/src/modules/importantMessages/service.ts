@@ -71,10 +71,10 @@ const selectRecentDuplicates = defineStatement(
       .from(importantMessages)
       .where(
         and(
-          // The subquery hides the title, so PostgreSQL reuses one plan.
-          eq(importantMessages.title, sql`(select ${values.title}::text)`),
+          eq(importantMessages.title, values.title),
           eq(importantMessages.body, values.body),
-          sql`${importantMessages.audienceName} is not distinct from ${values.audienceName}`,
+          // The subquery hides the name, so PostgreSQL reuses one plan.
+          sql`coalesce(${importantMessages.audienceName}, '') = (select coalesce(${values.audienceName}, ''))`,
           gt(
             importantMessages.createdAt,
             addSecondsToNow(-DUPLICATE_WINDOW_SECONDS).inlineParams(),
@@ -89,7 +89,10 @@ async function assertNoRecentDuplicate(
   { title, body }: ImportantMessageInput,
   audienceName: string | null,
 ): Promise<void> {
-  await acquireTransactionLock(transaction, 'important_messages');
+  await acquireTransactionLock(
+    transaction,
+    `important_message:${audienceName}`,
+  );
   const duplicates = await selectRecentDuplicates(transaction, {
     title,
     body,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn } from '../../database/columns';
 import { broadcasts } from '../notifications/tables';
@@ -17,6 +18,10 @@ export const importantMessages = pgTable(
   },
   table => [
     index('important_messages_list_index').on(table.createdAt, table.id),
+    index('important_messages_audience_index').on(
+      sql`coalesce(${table.audienceName}, '')`,
+      table.createdAt,
+    ),
     index('important_messages_broadcast_index').on(table.broadcastId),
   ],
 );

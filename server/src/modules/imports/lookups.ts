@@ -11,7 +11,7 @@ import { NameIndex } from './NameIndex';
 export type Complex = Pick<typeof complexes.$inferSelect, 'id' | 'name'>;
 export type Building = typeof buildings.$inferSelect;
 export type Entrance = typeof entrances.$inferSelect;
-export type Flat = typeof flats.$inferSelect;
+export type Flat = Omit<typeof flats.$inferSelect, 'leadingNumber'>;
 
 type OpenContract = Pick<
   typeof contracts.$inferSelect,

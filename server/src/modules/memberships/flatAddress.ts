@@ -1,9 +1,8 @@
 // Parts of the staff resources whose rows belong to a flat.
 import { idSchema, parseFlatNumber } from '@domivo/domain';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
-import { selectLeadingNumber } from '../addresses/queries';
 import { buildings, complexes, flats } from '../addresses/tables';
 import {
   defineFilter,
@@ -11,29 +10,23 @@ import {
   searchTextSchema,
 } from '../staff/filters';
 import {
-  BUILDING_TEXT,
   COMPLEX_TEXT,
+  defineOrderedBuildingText,
   filterByIndexedText,
   type TextSource,
 } from '../staff/indexedText';
 
-export const FLAT_ADDRESS_JOINS: [PgTable, SQL][] = [
-  [buildings, eq(buildings.id, flats.buildingId)],
-  [complexes, eq(complexes.id, buildings.complexId)],
-];
-
-export const FLAT_ADDRESS_FIELDS = {
+export const BUILDING_FIELDS = {
   complexName: complexes.name,
   buildingAddress: buildings.address,
-  flatNumber: flats.number,
 };
 
 /** 2, 12, 12A, 100. */
-export const FLAT_ORDER = [selectLeadingNumber(flats.number), flats.number];
+export const FLAT_ORDER = [flats.leadingNumber, flats.number];
 
-function matchFlatNumber(text: string): SQL {
+export function matchFlatNumber(column: PgColumn, text: string): SQL {
   const number = parseFlatNumber(text);
-  return number.ok ? eq(flats.number, number.value) : sql`false`;
+  return number.ok ? eq(column, number.value) : sql`false`;
 }
 
 /** A filter whose matches are few enough to be its candidates. */
@@ -44,12 +37,24 @@ function defineSelectiveFilter(
   return defineFilter(schema, match, async (_search, value) => [match(value)]);
 }
 
+export function filterByBuilding(buildingId: PgColumn): ListFilter {
+  return defineSelectiveFilter(idSchema, id => eq(buildingId, id));
+}
+
+/** For a list in the order of the buildings' addresses. */
 export function createFlatFilters(
+  columns: Record<'buildingId' | 'flatNumber', PgColumn>,
   ...textSources: TextSource[]
 ): Record<string, ListFilter> {
   return {
-    q: filterByIndexedText(COMPLEX_TEXT, BUILDING_TEXT, ...textSources),
-    buildingId: defineSelectiveFilter(idSchema, id => eq(flats.buildingId, id)),
-    flatNumber: defineSelectiveFilter(searchTextSchema, matchFlatNumber),
+    q: filterByIndexedText(
+      COMPLEX_TEXT,
+      defineOrderedBuildingText(buildings.address),
+      ...textSources,
+    ),
+    buildingId: filterByBuilding(columns.buildingId),
+    flatNumber: defineSelectiveFilter(searchTextSchema, text =>
+      matchFlatNumber(columns.flatNumber, text),
+    ),
   };
 }

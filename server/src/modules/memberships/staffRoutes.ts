@@ -17,8 +17,14 @@ import type { ServerContext } from '../../ServerContext';
 import { buildings, complexes, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { notifyContractUsers } from '../notifications/service';
+import { listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByValue } from '../staff/filters';
+import {
+  defineFilter,
+  filterByLowerCaseText,
+  filterByValue,
+  searchTextSchema,
+} from '../staff/filters';
 import {
   BUILDING_TEXT,
   COMPLEX_TEXT,
@@ -27,19 +33,32 @@ import {
 } from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import {
+  BUILDING_FIELDS,
   createFlatFilters,
-  FLAT_ADDRESS_FIELDS,
-  FLAT_ADDRESS_JOINS,
+  filterByBuilding,
   FLAT_ORDER,
+  matchFlatNumber,
 } from './flatAddress';
 import { publishComplexRecordChange, publishComplexUpdate } from './members';
 import { issueFlatCode } from './registration';
 import { managementContacts, memberships } from './tables';
 
-const HOLDER_FIELDS = {
-  contractNumber: contracts.number,
-  holderName: contracts.holderName,
-  phone: contracts.phone,
+const searchFilter = {
+  // Each of these addresses adds all of its memberships to the sort.
+  ...filterByIndexedText(
+    { ...COMPLEX_TEXT, id: memberships.complexId, maxIdCount: 10 },
+    { ...BUILDING_TEXT, id: memberships.buildingId, maxIdCount: 50 },
+    {
+      ...defineTextSource(
+        contracts.id,
+        contracts.number,
+        contracts.holderName,
+        contracts.phone,
+      ),
+      id: memberships.contractId,
+    },
+  ),
+  match: filterByLowerCaseText(memberships.searchText).match,
 };
 
 const DECISION_TITLES = {
@@ -77,24 +96,16 @@ function registerMemberships(app: HttpApp, context: ServerContext): void {
     name: 'memberships',
     table: memberships,
     itemSchema: membershipRecordSchema,
-    fields: { ...FLAT_ADDRESS_FIELDS, ...HOLDER_FIELDS },
-    joins: [
-      [contracts, eq(contracts.id, memberships.contractId)],
-      [flats, eq(flats.id, memberships.flatId)],
-      ...FLAT_ADDRESS_JOINS,
-    ],
-    complexId: buildings.complexId,
+    complexId: memberships.complexId,
     orderBy: [sql`(${memberships.status} = 'pending')`, memberships.createdAt],
     isDescending: true,
     shouldSortSubsets: true,
     filters: {
-      ...createFlatFilters(),
-      // Each of these addresses adds all of its memberships to the sort.
-      q: filterByIndexedText(
-        { ...COMPLEX_TEXT, maxIdCount: 10 },
-        { ...BUILDING_TEXT, maxIdCount: 50 },
-        defineTextSource(contracts.id, ...Object.values(HOLDER_FIELDS)),
+      buildingId: filterByBuilding(memberships.buildingId),
+      flatNumber: defineFilter(searchTextSchema, text =>
+        matchFlatNumber(memberships.flatNumber, text),
       ),
+      q: searchFilter,
       status: filterByValue(memberships.status, z.enum(MEMBERSHIP_STATUSES)),
     },
   });
@@ -132,17 +143,21 @@ function registerFlatCodes(app: HttpApp, context: ServerContext): void {
     table: flats,
     itemSchema: flatCodeRecordSchema,
     fields: {
-      ...FLAT_ADDRESS_FIELDS,
+      ...BUILDING_FIELDS,
+      flatNumber: flats.number,
       isRegistered: sql`exists (
         select from ${memberships}
         where ${memberships.flatId} = ${flats.id} and ${memberships.status} = 'confirmed'
       )`,
     },
-    joins: FLAT_ADDRESS_JOINS,
+    joins: listBuildingJoins(flats.buildingId),
     where: eq(buildings.isConnected, true),
     complexId: buildings.complexId,
     orderBy: [buildings.address, ...FLAT_ORDER],
-    filters: createFlatFilters(),
+    filters: createFlatFilters({
+      buildingId: flats.buildingId,
+      flatNumber: flats.number,
+    }),
   });
 
   registerStaffAction(resource, {

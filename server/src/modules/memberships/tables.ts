@@ -24,15 +24,32 @@ export const memberships = pgTable(
       .references(() => flats.id),
     status: membershipStatusEnum().notNull(),
     createdAt: defineInstantColumn().notNull().defaultNow(),
+    // Triggers keep these copies current, so that staff search without joins.
+    complexId: uuid(),
+    buildingId: uuid(),
+    complexName: text(),
+    buildingAddress: text(),
+    flatNumber: text(),
+    contractNumber: text(),
+    holderName: text(),
+    phone: text(),
+    /** The copied texts except the flat's number, in lower case. */
+    searchText: text(),
   },
-  table => [
-    index('memberships_list_index').on(
+  table => {
+    const sortKeys = [
       sql`(${table.status} = 'pending')`,
       table.createdAt,
       table.id,
-    ),
-    index('memberships_flat_index').on(table.flatId),
-  ],
+    ] as const;
+    return [
+      index('memberships_list_index').on(...sortKeys),
+      index('memberships_flat_number_index').on(table.flatNumber, ...sortKeys),
+      index('memberships_complex_index').on(table.complexId),
+      index('memberships_building_index').on(table.buildingId),
+      index('memberships_flat_index').on(table.flatId),
+    ];
+  },
 );
 
 export const managementContacts = pgTable('management_contacts', {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   isConsumptionJump,
   type MeterReading,
@@ -5,7 +6,12 @@ import {
 } from '@domivo/domain';
 import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { NOW } from '../../database/columns';
-import { getOnlyRow, type Transaction } from '../../database/connection';
+import {
+  getOnlyRow,
+  pipelineStatement,
+  type Transaction,
+} from '../../database/connection';
+import { pipelineInsert } from '../../database/rows';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import {
   createFieldProblem,
@@ -97,6 +103,21 @@ const correctReading = defineStatement(
       .where(eq(meterReadings.id, id))
       .returning(SAVED_READING_FIELDS),
 );
+
+/** Stores a meter with its first reading, and returns its id. */
+export async function createMeter(
+  transaction: Transaction,
+  meter: typeof meters.$inferInsert,
+  value: number,
+): Promise<string> {
+  const meterId = randomUUID();
+  await pipelineInsert(transaction, meters, { ...meter, id: meterId });
+  await pipelineStatement(
+    transaction,
+    insertReading(transaction, { meterId, flatId: meter.flatId, value }),
+  );
+  return meterId;
+}
 
 /**
  * Adds a reading or corrects the latest one, with the meter locked. `member` is

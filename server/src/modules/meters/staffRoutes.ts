@@ -8,18 +8,13 @@ import {
 } from '@domivo/domain';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { insertRow } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import { sendCsv } from '../../http/csv';
 import type { ServerContext } from '../../ServerContext';
-import { buildings, flats } from '../addresses/tables';
-import {
-  createFlatFilters,
-  FLAT_ADDRESS_FIELDS,
-  FLAT_ADDRESS_JOINS,
-  FLAT_ORDER,
-} from '../memberships/flatAddress';
+import { buildings } from '../addresses/tables';
+import { BUILDING_FIELDS, createFlatFilters } from '../memberships/flatAddress';
 import { publishToFlatMembers } from '../memberships/members';
+import { listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffChange } from '../staff/changes';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
@@ -27,7 +22,7 @@ import { defineTextSource } from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import { matchStaffComplex } from '../staff/scope';
 import { listReadingRows } from './export';
-import { saveReading } from './readings';
+import { createMeter, saveReading } from './readings';
 import { meterReadings, meters } from './tables';
 
 /** DISTINCT ON lets PostgreSQL drop the join while it looks for a page's rows. */
@@ -45,20 +40,25 @@ export function registerMeterStaffRoutes(
     table: meters,
     itemSchema: meterRecordSchema,
     fields: {
-      ...FLAT_ADDRESS_FIELDS,
+      ...BUILDING_FIELDS,
       lastReadingId: sql`${meterReadings.id}::text`,
       lastValue: meterReadings.value,
       lastTakenAt: meterReadings.takenAt,
     },
     joins: [
-      [flats, eq(flats.id, meters.flatId)],
-      ...FLAT_ADDRESS_JOINS,
+      ...listBuildingJoins(meters.buildingId),
       [LAST_READING, eq(meterReadings.meterId, meters.id)],
     ],
+    scannedFields: ['complexName', 'buildingAddress'],
     complexId: buildings.complexId,
-    orderBy: [buildings.address, ...FLAT_ORDER, meters.kind],
+    orderBy: [
+      buildings.address,
+      meters.leadingNumber,
+      meters.flatNumber,
+      meters.kind,
+    ],
     filters: {
-      ...createFlatFilters(defineTextSource(meters.id, meters.serial)),
+      ...createFlatFilters(meters, defineTextSource(meters.id, meters.serial)),
       kind: filterByValue(meters.kind, z.enum(METER_KINDS)),
     },
   });
@@ -73,8 +73,7 @@ export function registerMeterStaffRoutes(
     response: meterRecordSchema,
     statusCode: 201,
     async apply(transaction, { staff, body: { value, ...meter } }) {
-      const { id: meterId } = await insertRow(transaction, meters, meter);
-      await saveReading(transaction, meterId, null, { value });
+      const meterId = await createMeter(transaction, meter, value);
       return resource.getRecord(transaction, staff, meterId);
     },
   });

@@ -5,6 +5,7 @@ import {
   boolean,
   check,
   index,
+  numeric,
   pgEnum,
   pgTable,
   text,
@@ -29,9 +30,14 @@ export const meters = pgTable(
     serial: text().notNull(),
     /** A replaced meter is hidden from residents and keeps its readings. */
     isActive: boolean().notNull().default(true),
+    // Triggers keep these copies current, so that staff sort meters without their flats.
+    buildingId: uuid(),
+    flatNumber: text(),
+    leadingNumber: numeric(),
   },
   table => [
     defineSubstringIndex('meters_text_index', table.serial),
+    index('meters_building_index').on(table.buildingId, table.flatNumber),
     unique('meters_serial_key').on(table.flatId, table.serial),
   ],
 );

@@ -3,15 +3,13 @@ import {
   noticeRecordSchema,
   noticeUpdateSchema,
 } from '@domivo/domain';
-import { eq } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
-import { complexes } from '../addresses/tables';
 import { publishComplexRecordChange } from '../memberships/members';
 import { notifyUsers } from '../notifications/service';
 import { registerStaffCrud } from '../staff/crud';
-import { filterByText } from '../staff/filters';
 import { registerStaffResource } from '../staff/resources';
+import { COMPLEX_NAME, noticeSearchFilter } from './search';
 import { notices } from './tables';
 
 export function registerNoticeStaffRoutes(
@@ -22,12 +20,11 @@ export function registerNoticeStaffRoutes(
     name: 'notices',
     table: notices,
     itemSchema: noticeRecordSchema,
-    fields: { complexName: complexes.name },
-    joins: [[complexes, eq(complexes.id, notices.complexId)]],
+    fields: { complexName: COMPLEX_NAME },
     complexId: notices.complexId,
     orderBy: [notices.publishedAt],
     isDescending: true,
-    filters: { q: filterByText(notices.title, notices.body, complexes.name) },
+    filters: { q: noticeSearchFilter },
   });
 
   registerStaffCrud(resource, {

@@ -1,15 +1,14 @@
 import type { Pass } from '@domivo/domain';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
 import { NOW } from '../../database/columns';
 import {
   type Database,
-  type Executor,
-  getOnlyRow,
   pipelineStatement,
   type Transaction,
 } from '../../database/connection';
 import {
+  defineSqlStatement,
   defineStatement,
   type Placeholders,
   type Statement,
@@ -130,24 +129,11 @@ export async function revokePassesOfFormerComplex(
   await revokeMovedPasses(transaction, { contractIds });
 }
 
-const updateLastEntry = defineStatement(
-  (executor, { passId }: Placeholders<{ passId: string }>) =>
-    executor
-      .update(passes)
-      .set({ lastEntryAt: NOW })
-      .where(eq(passes.id, passId))
-      .returning({
-        contractId: passes.contractId,
-        publication: PASS_PUBLICATION,
-      }),
-);
-
-export async function recordEntry(
-  executor: Executor,
-  passId: string,
-): Promise<{ passId: string; contractId: string }> {
-  const { contractId } = getOnlyRow(
-    await updateLastEntry(executor, { passId }),
-  );
-  return { passId, contractId };
+/** A statement that records an entry with the pass. */
+export function buildEntryUpdate(passId: SQLWrapper): SQL {
+  return sql`update ${passes} set last_entry_at = now() where id = ${passId} returning ${PASS_PUBLICATION}`;
 }
+
+export const recordEntry = defineSqlStatement(
+  ({ passId }: Placeholders<{ passId: string }>) => buildEntryUpdate(passId),
+);

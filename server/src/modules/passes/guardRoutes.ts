@@ -5,6 +5,7 @@ import {
   passRecordSchema,
 } from '@domivo/domain';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import { pipelineStatement } from '../../database/connection';
 import { pipelineInsert } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import { ProblemError } from '../../http/problems';
@@ -28,7 +29,11 @@ import { IS_VISIBLE_TO_GUARD, PASS_VALIDITY } from './queries';
 import { guardEntries, passes } from './tables';
 
 const PLATE = selectComparablePlate(passes.plate);
-const plateFilter = filterByIndexedText(defineTextSource(passes.id, PLATE));
+const PLATE_TEXT = defineTextSource(passes.id, PLATE);
+const plateFilter = filterByIndexedText({
+  ...PLATE_TEXT,
+  selectIds: word => PLATE_TEXT.selectIds(selectComparablePlate(word)),
+});
 const guestNameFilter = filterByIndexedText(
   defineTextSource(passes.id, selectComparableName(passes.guestName)),
 );
@@ -63,10 +68,7 @@ async function findSearchCandidates(
   if (!byName || !identifier.ok) {
     return byName;
   }
-  const byPlate = await plateFilter.findCandidates(
-    search,
-    identifier.value.replaceAll('O', '0'),
-  );
+  const byPlate = await plateFilter.findCandidates(search, identifier.value);
   return byPlate?.concat(byName, eq(passes.code, identifier.value));
 }
 
@@ -116,7 +118,7 @@ export function registerGuardRoutes(
     response: passEntryResultSchema,
     async apply(
       transaction,
-      { row: { id, complexId }, staff, body: { barrierId } },
+      { row: { id, complexId, contractId }, staff, body: { barrierId } },
     ) {
       const { validity } = await resource.getRecord(transaction, staff, id);
       if (validity !== 'valid') {
@@ -125,7 +127,8 @@ export function registerGuardRoutes(
           `pass id=${id} has validity=${validity}`,
         );
       }
-      const entry = await recordEntry(transaction, id);
+      const entry = { passId: id, contractId };
+      await pipelineStatement(transaction, recordEntry(transaction, entry));
       if (!barrierId) {
         await pipelineInsert(transaction, guardEntries, entry);
       }

@@ -3,8 +3,7 @@ import { type PlateEventOutcome, plateEventResultSchema } from '@domivo/domain';
 import multipart from '@fastify/multipart';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { NOW, selectUtcOffsetMinutes } from '../../database/columns';
-import { defineStatement, type Placeholders } from '../../database/statements';
+import { selectUtcOffsetMinutes } from '../../database/columns';
 import { type HttpApp, MAX_BODY_BYTES } from '../../http/app';
 import { ProblemError } from '../../http/problems';
 import { parsePlateEvent } from '../../integrations/plateCameras/messages';
@@ -13,7 +12,7 @@ import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';
 import { prepareDoorCommands } from '../doors/commands';
 import { barriers } from '../doors/tables';
-import { openBarrierForPlate } from './plateEvents';
+import { applyPlateEvent } from './plateEvents';
 import { plateCameras } from './tables';
 
 interface AuthenticatedCamera {
@@ -72,17 +71,6 @@ function prepareCameraAuthentication({
   };
 }
 
-const storeOutcome = defineStatement(
-  (
-    executor,
-    values: Placeholders<{ id: string; outcome: PlateEventOutcome }>,
-  ) =>
-    executor
-      .update(plateCameras)
-      .set({ lastEventAt: NOW, lastOutcome: values.outcome })
-      .where(eq(plateCameras.id, values.id)),
-);
-
 /** Returns the XML part of Hikvision's multipart event. */
 async function readXmlPart(request: FastifyRequest): Promise<string> {
   let xml = '';
@@ -131,14 +119,7 @@ export async function registerPlateEventRoutes(
     if (!event) {
       return 'no_plate';
     }
-    const outcome = await openBarrierForPlate(
-      database,
-      commands,
-      barrier,
-      event,
-    );
-    await storeOutcome(database, { id, outcome });
-    return outcome;
+    return applyPlateEvent(database, commands, { id, barrier }, event);
   }
 
   await app.register(multipart, {
@@ -148,6 +129,12 @@ export async function registerPlateEventRoutes(
     ['application/xml', 'text/xml'],
     { parseAs: 'string' },
     (_request, body, done) => done(null, body),
+  );
+  // Only a schema reads the message, so the photographs need no scan for __proto__.
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    app.getDefaultJsonParser('ignore', 'ignore'),
   );
   app.decorateRequest('plateCamera');
   // The token is checked before a large body is read.

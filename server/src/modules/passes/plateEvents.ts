@@ -8,10 +8,10 @@ import {
 import type { PlateEvent } from '../../integrations/plateCameras/messages';
 import type { DoorCommands } from '../doors/commands';
 import type { barriers } from '../doors/tables';
-import { recordEntry } from './changes';
+import { buildEntryUpdate } from './changes';
 import { selectComparablePlate } from './comparableText';
 import { IS_ACTIVE, PASS_VALIDITY } from './queries';
-import { passes, plateCaptures } from './tables';
+import { passes, plateCameras, plateCaptures } from './tables';
 
 /** After an outage, a camera uploads the events of cars that have long left. */
 const MAX_EVENT_AGE_MS = 30_000;
@@ -54,18 +54,31 @@ const claimCapture = defineSqlStatement(
     from pass`,
 );
 
-export async function openBarrierForPlate(
+interface PlateDecision {
+  outcome: PlateEventOutcome;
+  /** Set if the barrier has opened. */
+  passId?: string;
+}
+
+const storeDecision = defineSqlStatement(
+  (values: Placeholders<PlateDecision & { cameraId: string }>) => sql`
+    with entry as (${buildEntryUpdate(values.passId)})
+    update ${plateCameras} set last_event_at = now(), last_outcome = ${values.outcome}
+    where id = ${values.cameraId}`,
+);
+
+async function openBarrierForPlate(
   database: Database,
   commands: DoorCommands,
   barrier: typeof barriers.$inferSelect,
   { plate, capturedAtMs }: PlateEvent,
-): Promise<PlateEventOutcome> {
+): Promise<PlateDecision> {
   const nowMs = Date.now();
   if (
     capturedAtMs === null ||
     Math.abs(nowMs - capturedAtMs) > MAX_EVENT_AGE_MS
   ) {
-    return 'stale';
+    return { outcome: 'stale' };
   }
   const { rows } = await claimCapture(database, {
     complexId: barrier.complexId,
@@ -74,13 +87,13 @@ export async function openBarrierForPlate(
     capturedAt: new Date(capturedAtMs),
   });
   if (!rows[0]) {
-    return 'no_pass';
+    return { outcome: 'no_pass' };
   }
   const { isClaimed, ...pass } = rows[0];
   if (!isClaimed) {
-    return 'repeated';
+    return { outcome: 'repeated' };
   }
-  const result = await commands.sendCommand(
+  const outcome = await commands.sendCommand(
     'barrier',
     barrier,
     {
@@ -89,8 +102,22 @@ export async function openBarrierForPlate(
     },
     nowMs,
   );
-  if (result === 'opened') {
-    await recordEntry(database, pass.passId);
-  }
-  return result;
+  return outcome === 'opened' ? { outcome, passId: pass.passId } : { outcome };
+}
+
+/** Opens the camera's barrier for a valid pass, and records the outcome. */
+export async function applyPlateEvent(
+  database: Database,
+  commands: DoorCommands,
+  camera: { id: string; barrier: typeof barriers.$inferSelect },
+  event: PlateEvent,
+): Promise<PlateEventOutcome> {
+  const decision = await openBarrierForPlate(
+    database,
+    commands,
+    camera.barrier,
+    event,
+  );
+  await storeDecision(database, { ...decision, cameraId: camera.id });
+  return decision.outcome;
 }

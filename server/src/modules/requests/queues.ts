@@ -3,6 +3,7 @@ import {
   type QueuedRequest,
   queuedRequestSchema,
   REPLY_CHANNELS,
+  REQUEST_STATUSES,
   type RequestStatus,
   requestStatusSchema,
   requestThreadSchema,
@@ -12,6 +13,7 @@ import {
   statusUpdateSchema,
 } from '@domivo/domain';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -19,7 +21,9 @@ import { selectBuildingComplexId } from '../addresses/queries';
 import { contracts } from '../contracts/tables';
 import {
   defineFilter,
+  filterByIndexPrefix,
   filterByValue,
+  type ListFilter,
   searchTextSchema,
 } from '../staff/filters';
 import {
@@ -74,12 +78,26 @@ const CONTRACT_TEXT: TextSource = {
     contracts.holderName,
     contracts.address,
   ),
+  id: requests.contractId,
   texts: [contracts.number, contracts.holderName, ADDRESS],
 };
 
 /** The values are part of the statement, so each set gets a plan of its own. */
 function matchStatuses(statuses: RequestStatus[]): SQL {
   return inArray(requests.status, statuses).inlineParams();
+}
+
+/** An index has the requests of one status in order, but not those of several. */
+function listStatusCandidates(statuses: readonly RequestStatus[]): SQL[] {
+  return statuses.map(status => matchStatuses([status]));
+}
+
+/** `column` precedes the status in an index. */
+function filterByKind(column: PgColumn, schema: z.ZodType): ListFilter {
+  return {
+    ...filterByIndexPrefix(column, schema),
+    findCandidates: async () => listStatusCandidates(REQUEST_STATUSES),
+  };
 }
 
 const QUEUE_FILTERS = {
@@ -91,17 +109,15 @@ const QUEUE_FILTERS = {
       .transform(text => [...new Set(text.split(','))].sort())
       .pipe(z.array(requestStatusSchema)),
     matchStatuses,
-    // An index has the requests of one status in order, but not those of several.
-    async (_search, statuses) =>
-      statuses.map(status => matchStatuses([status])),
+    async (_search, statuses) => listStatusCandidates(statuses),
   ),
   contractId: filterByValue(requests.contractId, idSchema),
   unfinishedContractId: defineFilter(idSchema, id =>
     and(eq(requests.contractId, id), sql`${IS_UNFINISHED}`.inlineParams()),
   ),
-  topic: filterByValue(requests.topic, searchTextSchema),
-  action: filterByValue(requests.action, z.enum(SERVICE_ACTIONS)),
-  replyChannel: filterByValue(requests.replyChannel, z.enum(REPLY_CHANNELS)),
+  topic: filterByKind(requests.topic, searchTextSchema),
+  action: filterByKind(requests.action, z.enum(SERVICE_ACTIONS)),
+  replyChannel: filterByKind(requests.replyChannel, z.enum(REPLY_CHANNELS)),
 };
 
 /**

@@ -92,6 +92,15 @@ export const requests = pgTable(
     index('requests_deletion_queue_index')
       .on(table.id)
       .where(IS_IN_DELETION_QUEUE),
+    ...Object.entries({
+      topic: table.topic,
+      action: table.action,
+      reply_channel: table.replyChannel,
+    }).map(([name, column]) =>
+      index(`requests_${name}_index`)
+        .on(column, table.status, table.id)
+        .where(sql`${column} is not null`),
+    ),
     index('requests_unfinished_index')
       .on(table.contractId)
       .where(sql`status in ('new', 'in_progress', 'open', 'answered')`),

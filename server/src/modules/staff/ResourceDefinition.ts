@@ -17,6 +17,10 @@ export interface ResourceDefinition<Table extends RecordTable, Item> {
   fields?: Partial<Record<keyof NoInfer<Item>, PgColumn | SQL>>;
   /** Left joins, each of which yields at most one row. */
   joins?: RecordJoin[];
+  /** Fields of joins that finding a page needs anyway, and so does not repeat. */
+  scannedFields?: (keyof NoInfer<Item> & string)[];
+  /** Fields of `fields` that the list leaves out with `isBrief=true`. */
+  detailFields?: (keyof NoInfer<Item> & string)[];
   /** Restricts the resource to a part of the table. */
   where?: SQL;
   /** The row's complex. Required when a dispatcher or a guard has access. */

@@ -1,23 +1,30 @@
-import {
-  createTextField,
-  type PageQuery,
-  type StaffIdentity,
-} from '@domivo/domain';
+import { createTextField, type StaffIdentity } from '@domivo/domain';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../../database/connection';
+import { renderSql } from '../../database/renderedSql';
 
 export interface SearchContext {
   database: Database;
   staff: StaffIdentity;
 }
 
+/** Parts of a query for the requested page. */
+export interface PageSql {
+  /** Selects the sort keys under the names that `order` and `isAfterCursor` use. */
+  sortKeyList: SQL;
+  order: SQL;
+  isAfterCursor: SQL;
+  /** More than the page holds. */
+  rowCount: SQL;
+}
+
 /** An optional query parameter of a staff list. */
 export interface ListFilter<Value = unknown> {
   schema: z.ZodType<Value>;
-  /** `page` is given only if no other filter applies. */
-  match(value: Value, page?: PageQuery): SQL | undefined;
+  /** `page` is given only if nothing else restricts the list. */
+  match(value: Value, page?: PageSql): SQL | undefined;
   /**
    * Returns conditions that indexes serve, of which each match meets at least
    * one. Returns undefined if matches are so common that a scan is faster.
@@ -73,17 +80,29 @@ export function filterByIndexPrefix(
   };
 }
 
+/** Returns the longest word first. */
 export function splitWords(text: string): string[] {
-  return text.match(/[^ ,]+/g) ?? [];
+  return (text.match(/[^ ,]+/g) ?? []).toSorted(
+    (left, right) => right.length - left.length,
+  );
 }
 
 /** Matches rows whose `columns` contain every typed word. It uses no index. */
 export function filterByText(...columns: SQLWrapper[]): ListFilter<string> {
-  const rowText = sql`lower(concat_ws(' ', ${sql.join(columns, sql`, `)}))`;
+  return filterByLowerCaseText(
+    sql`lower(concat_ws(' ', ${sql.join(columns, sql`, `)}))`,
+  );
+}
+
+export function filterByLowerCaseText(
+  expression: SQLWrapper,
+): ListFilter<string> {
+  const rowText = renderSql(expression);
   return defineFilter(searchTextSchema, text => {
-    const patterns = splitWords(text).map(
-      word => `%${word.replace(/[\\%_]/g, '\\$&')}%`,
-    );
+    // An index has usually found the longest word, so it is tested last.
+    const patterns = splitWords(text)
+      .reverse()
+      .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     // PostgreSQL expects a CASE to match half of the rows, so it reads them in
     // the list's order and stops after a page.
     return patterns.length > 0

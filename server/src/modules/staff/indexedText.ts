@@ -26,9 +26,12 @@ const MIN_SCOPED_WORD_LENGTH = 5;
 /** The searched texts of one of a list's tables. */
 export interface TextSource {
   texts: SQLWrapper[];
+  /** The table's id, or a column of the listed table that refers to it. */
   id: PgColumn;
   /** Selects the `id` of at least every row whose texts contain `word`. */
   selectIds(word: SQL): SQL;
+  /** Rewrites the condition on `id` for the planner. */
+  matchCandidates?(hasId: SQL): SQL;
   /** With more ids, a scan fills a page sooner than their rows are read. */
   maxIdCount: number;
   /** Replaces `maxIdCount` for staff who see one complex. */
@@ -62,15 +65,32 @@ export const BUILDING_TEXT: TextSource = {
   maxScopedIdCount: 0,
 };
 
+/**
+ * As BUILDING_TEXT, for a list whose first sort key is a column of the building or
+ * its complex. The scan of that key's index then skips to the matching buildings.
+ */
+export function defineOrderedBuildingText(sortKey: PgColumn): TextSource {
+  return {
+    ...BUILDING_TEXT,
+    matchCandidates: hasId => sql`case when ${hasId} then true end
+      and ${sortKey} = any(array(
+        select ${sortKey} from ${buildings}
+        left join ${complexes} on ${complexes.id} = ${buildings.complexId}
+        where ${hasId}))`,
+  };
+}
+
 /** As filterByText, but reads only the rows that contain the rarest word. */
 export function filterByIndexedText(
   ...sources: TextSource[]
 ): IndexedTextFilter {
   const selectIdLists = defineSqlStatement(
     ({ word }: Placeholders<{ word: string }>) => {
+      // The subquery hides the word, so PostgreSQL reuses one plan.
+      const hiddenWord = sql`(select ${word}::text)`;
       const idLists = sources.map(
         source =>
-          sql`array(${source.selectIds(word)} limit ${sql.raw(String(source.maxIdCount + 1))})`,
+          sql`array(${source.selectIds(hiddenWord)} limit ${sql.raw(String(source.maxIdCount + 1))})`,
       );
       return sql<{ idLists: unknown[][] }>`
         select json_build_array(${sql.join(idLists, sql`, `)}) as "idLists"`;
@@ -83,7 +103,6 @@ export function filterByIndexedText(
   ): Promise<SQL[] | undefined> {
     const words = splitWords(text)
       .filter(word => !staff.complexId || word.length >= MIN_SCOPED_WORD_LENGTH)
-      .sort((left, right) => right.length - left.length)
       .slice(0, MAX_LOOKUP_COUNT);
     let candidates: SQL[] | undefined;
     let candidateCount = Infinity;
@@ -97,10 +116,11 @@ export function filterByIndexedText(
           (staff.complexId ? maxScopedIdCount : maxIdCount),
       );
       if (isSelective && idCount < candidateCount) {
-        candidates = sources.flatMap(({ id }, index) =>
-          idLists[index]?.length
-            ? matchAnyId(id, sql.param(idLists[index]))
-            : [],
+        candidates = sources.flatMap(
+          ({ id, matchCandidates = hasId => hasId }, index) =>
+            idLists[index]?.length
+              ? matchCandidates(matchAnyId(id, sql.param(idLists[index])))
+              : [],
         );
         candidateCount = idCount;
       }

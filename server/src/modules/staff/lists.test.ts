@@ -36,12 +36,17 @@ await backend.runSql(`
   insert into meter_readings (meter_id, value) select id, 0 from meters where serial like 'ZX-%';
   insert into requests (id, type, status, contract_id, complex_id, topic) overriding system value
   select 99000 + index, 'management', ('{new,in_progress,done}'::request_status[])[index % 3 + 1],
-    id, complex_id, 'plumbing'
+    id, complex_id, case when index % 500 = 1 then 'lift' else 'plumbing' end
   from households;
   insert into passes (contract_id, complex_id, user_id, kind, plate, guest_name, code, valid_from)
   select id, complex_id, '${resident.userId}', 'permanent', 'O' || index || 'KM77',
     'Пётр', 500000 + index, now()
   from households where index in (100, 1100);
+  insert into notices (complex_id, title, body, published_at)
+  select complex_id, 'N' || index,
+    case when index % 300 = 7 then 'The forklift blocks Wolfeschlegelsteinhausen Gate' else 'No water' end,
+    timestamptz '2026-01-01Z' - index * interval '1 minute'
+  from households;
   analyze`);
 
 async function listFieldValues(staff, path, fieldName, limit = 200) {
@@ -177,11 +182,81 @@ test('a queue pages through several statuses oldest first', async () => {
   );
 });
 
-test('a subscriber search pages through its first 1,000 matches', async () => {
-  expect(
-    await listFieldValues(admin, 'subscribers?q=vera', 'contractNumber'),
-  ).toEqual(formatContractNumbers(createRange(0, 1000)));
+test('a queue pages through one topic, with and without statuses', async () => {
+  const listIds = query =>
+    listFieldValues(admin, `management-requests?topic=lift${query}`, 'id', 2);
+  expect(await listIds('')).toEqual([
+    '99001',
+    '99501',
+    '100001',
+    '100501',
+    '101001',
+  ]);
+  expect(await listIds('&status=new,done')).toEqual([
+    '99501',
+    '100001',
+    '101001',
+  ]);
 });
+
+// Matches are dense from the start, dense up to a gap, dense after one, and sparse.
+test.each([
+  ['vera', 200, createRange(0, 2100)],
+  ['birch', 170, createRange(0, 1400)],
+  ['alder', 200, [0, 300, 600, 900, 1200, ...createRange(1400, 700)]],
+  ['alderman', 2, [0, 300, 600, 900, 1200, 1500, 1800]],
+])(
+  'a subscriber search for %s pages through every match',
+  async (text, limit, expectedIndexes) => {
+    expect(
+      await listFieldValues(
+        admin,
+        `subscribers?q=${text}`,
+        'contractNumber',
+        limit,
+      ),
+    ).toEqual(formatContractNumbers(expectedIndexes));
+  },
+);
+
+test('a brief subscriber list has the same rows without their details', async () => {
+  const path = `/staff/subscribers?q=${resident.contractNumber}`;
+  const [item] = (await admin.api.get(path)).body.items;
+  const { services, users, buildingAddress, flatNumber, ...briefItem } = item;
+  expect([services[0], users[0], buildingAddress, flatNumber]).not.toContain(
+    undefined,
+  );
+  expect((await admin.api.get(`${path}&isBrief=true`)).body.items).toEqual([
+    briefItem,
+  ]);
+});
+
+test.each([
+  ['LIFT', [7, 307, 607, 907, 1207, 1507, 1807]],
+  ['lift iverside', [907, 1207, 1507, 1807]],
+  ['n307 gate', [307]],
+  ['water', createRange(0, 2100).filter(index => index % 300 !== 7)],
+  ['olfeschlegelsteinhausen', [7, 307, 607, 907, 1207, 1507, 1807]],
+  ['olfeschlegelsteinhausex', []],
+  ['the forklift blocks gate n9', [907]],
+])(
+  'a notice search for %s reads the title, the body and the complex',
+  async (text, expectedIndexes) => {
+    const listIndexes = async staff =>
+      (
+        await listFieldValues(
+          staff,
+          `notices?q=${text}`,
+          'title',
+          expectedIndexes.length > 10 ? 200 : 2,
+        )
+      ).map(title => Number(title.slice(1)));
+    expect(await listIndexes(admin)).toEqual(expectedIndexes);
+    expect(await listIndexes(dispatcher)).toEqual(
+      expectedIndexes.filter(index => index < 700),
+    );
+  },
+);
 
 test("an account's audit entries page newest first", async () => {
   const { accountId } = admin;

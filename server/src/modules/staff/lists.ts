@@ -16,27 +16,31 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
+import { renderSql } from '../../database/renderedSql';
 import { slicePage } from '../../http/paging';
 import { createFieldProblem } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
+import { pickFields } from './changes';
 import type { ListFilter } from './filters';
 import { decodeRows } from './recordRows';
 import {
   createRecordSql,
   joinWithCommas,
+  listFields,
   matchAll,
-  renderSql,
 } from './recordSql';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 import { matchStaffComplex } from './scope';
 
 export type AppliedFilter = ListFilter & { value: unknown };
 
+export type ListQuery = PageQuery & { isBrief?: unknown };
+
 type RecordListing<Item> = (
   staff: StaffIdentity,
   filters: AppliedFilter[],
-  page: PageQuery,
+  page: ListQuery,
 ) => Promise<Page<Item>>;
 
 /** PostgreSQL reuses a plan only if it knows that the query reads few rows. */
@@ -54,28 +58,56 @@ export function prepareRecordListing<Item>(
   { database, config }: ServerContext,
   definition: ResourceDefinition<RecordTable, Item>,
 ): RecordListing<Item> {
-  const { name, table, complexId, isDescending } = definition;
-  const { selection, fieldList, joinList } = createRecordSql(definition);
-  const renderFragment = (fragment: SQLWrapper): SQL =>
-    renderSql(database, fragment);
+  const {
+    name,
+    table,
+    complexId,
+    isDescending,
+    scannedFields = [],
+  } = definition;
+  const { selection, joinList } = createRecordSql(definition);
   const applyDirection = isDescending ? desc : asc;
   const sortKeys = [...definition.orderBy, table.id];
   const isJoinedColumn = (key?: SQLWrapper): boolean =>
     is(key, Column) && key.table !== table;
   const aliases = sortKeys.map((_key, index) => sql.raw(`sort_key_${index}`));
 
-  const rowQuery = renderFragment(sql`
-    select ${table}.*, ${joinWithCommas(sortKeys.map((key, index) => sql`${key} as ${aliases[index]}`))}
+  const sortKeyList = renderSql(
+    joinWithCommas(
+      sortKeys.map((key, index) => sql`${key} as ${aliases[index]}`),
+    ),
+  );
+  const pageSelection = {
+    ...selection,
+    ...Object.fromEntries(
+      scannedFields.map(field => [field, sql.identifier(field)]),
+    ),
+  };
+
+  // A sort reads the first columns of a row fastest.
+  const rowQuery = renderSql(sql`
+    select ${joinWithCommas([sortKeyList, ...listFields(pickFields(selection, scannedFields))])}, ${table}.*
     from ${table} ${joinList}
     where ${matchAll([
       definition.where,
       // This makes the key's join an inner one, so the scan can start at its index.
       ...sortKeys.filter(isJoinedColumn).map(isNotNull),
     ])}`);
-  const pageOrder = renderFragment(joinWithCommas(aliases.map(applyDirection)));
-  const pageFieldList = renderFragment(sql`${fieldList},
-    to_json(array[${joinWithCommas(aliases.map(alias => sql`${alias}::text`))}])::text as "sortKey"`);
-  const pageJoins = renderFragment(sql`${table} ${joinList}`);
+  const pageOrder = renderSql(joinWithCommas(aliases.map(applyDirection)));
+  const cursorField = renderSql(
+    sql`to_json(array[${joinWithCommas(aliases.map(alias => sql`${alias}::text`))}])::text`,
+  );
+  const renderFieldList = (omittedFields: string[] = []): SQL => {
+    const names = Object.keys(selection).filter(
+      field => !omittedFields.includes(field),
+    );
+    return renderSql(
+      joinWithCommas(listFields(pickFields(pageSelection, names))),
+    );
+  };
+  const pageFieldList = renderFieldList();
+  const briefFieldList = renderFieldList(definition.detailFields);
+  const pageJoins = renderSql(sql`${table} ${joinList}`);
 
   /** The signature guarantees that PostgreSQL can parse the cursor's values. */
   function signCursor(payload: string): string {
@@ -102,13 +134,16 @@ export function prepareRecordListing<Item>(
     filters: AppliedFilter[],
     page: PageQuery,
   ): Promise<SQL[]> {
+    const isAfterCursor = page.cursor ? matchRowsAfter(page.cursor) : sql`true`;
+    const rowCount = selectPlannedRowCount(page);
+    const pageSql =
+      filters.length === 1 && !staff.complexId && !definition.where
+        ? { sortKeyList, order: pageOrder, isAfterCursor, rowCount }
+        : undefined;
     const isListed = matchAll([
       complexId && matchStaffComplex(staff, complexId),
-      ...filters.map(filter =>
-        filter.match(filter.value, filters.length === 1 ? page : undefined),
-      ),
+      ...filters.map(filter => filter.match(filter.value, pageSql)),
     ]);
-    const isAfterCursor = page.cursor ? matchRowsAfter(page.cursor) : sql`true`;
     let candidates: SQL[] | undefined;
     for (const { findCandidates, value } of filters) {
       candidates ??= await findCandidates?.({ database, staff }, value);
@@ -125,7 +160,7 @@ export function prepareRecordListing<Item>(
     return (candidates ?? [sql`true`]).map(
       isCandidate => sql`(
         select * from (${rowQuery} and ${isListed} and (${isCandidate}) ${offset}) as ${table}
-        where ${isAfterCursor} order by ${order} limit ${selectPlannedRowCount(page)})`,
+        where ${isAfterCursor} order by ${order} limit ${rowCount})`,
     );
   }
 
@@ -141,7 +176,9 @@ export function prepareRecordListing<Item>(
             from (${sql.join(queries, sql` union all `)}) as candidates
             order by ${pageOrder} limit ${selectPlannedRowCount(page)})`;
     const result = await database.execute(sql`
-      select ${pageFieldList} from ${pageRows} as ${pageJoins}
+      select ${page.isBrief ? briefFieldList : pageFieldList},
+        case row_number() over (order by ${pageOrder}) when ${page.limit} then ${cursorField} end as "sortKey"
+      from ${pageRows} as ${pageJoins}
       order by ${pageOrder} limit ${page.limit + 1}`);
     return slicePage(
       decodeRows<Item & { sortKey: string }>(selection, result),

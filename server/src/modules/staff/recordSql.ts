@@ -6,14 +6,12 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import type { Database } from '../../database/connection';
 import { pickFields } from './changes';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 
 export interface RecordSql {
   /** The expression of each field. */
   selection: Record<string, unknown>;
-  fieldList: SQL;
   joinList: SQL;
 }
 
@@ -29,10 +27,10 @@ export function joinWithCommas(expressions: SQLWrapper[]): SQL {
   return sql.join(expressions, sql`, `);
 }
 
-/** Builds the text of `fragment` now, instead of in each request. */
-export function renderSql(database: Database, fragment: SQLWrapper): SQL {
-  const query = database.execute(sql`${fragment}`.inlineParams());
-  return sql.raw(query.getQuery().sql);
+export function listFields(selection: Record<string, unknown>): SQL[] {
+  return Object.entries(selection).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
 }
 
 export function createRecordSql<Item>({
@@ -47,11 +45,6 @@ export function createRecordSql<Item>({
   };
   return {
     selection,
-    fieldList: joinWithCommas(
-      Object.entries(selection).map(
-        ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
-      ),
-    ),
     joinList: sql.join(
       joins.map(
         ([joinedTable, condition]) =>

@@ -13,7 +13,12 @@ import {
 } from '../../database/statements';
 import { requireFound } from '../../http/problems';
 import { decodeRows, type RecordRow } from './recordRows';
-import { createRecordSql, matchAll } from './recordSql';
+import {
+  createRecordSql,
+  joinWithCommas,
+  listFields,
+  matchAll,
+} from './recordSql';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 
 export interface RecordQueries<Table extends RecordTable, Item> {
@@ -44,16 +49,17 @@ export function createRecordQueries<Table extends RecordTable, Item>(
 ): RecordQueries<Table, Item> {
   const { name, complexId } = definition;
   const table: RecordTable = definition.table;
-  const { selection, fieldList, joinList } = createRecordSql(definition);
+  const { selection, joinList } = createRecordSql(definition);
   const matchVisibleRow = ({ staffComplexId }: RecordKey): SQL =>
     matchAll([
       definition.where,
       complexId &&
-        sql`${staffComplexId}::uuid is null or ${complexId} = ${staffComplexId}`,
+        // The subquery hides a null, so PostgreSQL reuses one plan.
+        sql`(select ${staffComplexId}::uuid is null) or ${complexId} = ${staffComplexId}`,
     ]);
   const selectRecord = defineSqlStatement(
     (key: RecordKey) => sql<RecordRow>`
-      select ${fieldList} from ${table} ${joinList}
+      select ${joinWithCommas(listFields(selection))} from ${table} ${joinList}
       where ${table.id} = ${key.id} and ${matchVisibleRow(key)}`,
   );
   // After waiting for the lock, PostgreSQL repeats the subquery for the changed row.

@@ -4,7 +4,6 @@ import {
   idSchema,
   isComplexRole,
   MAX_PAGE_SIZE,
-  type PageQuery,
   pageQuerySchema,
   STAFF_ROLES,
 } from '@domivo/domain';
@@ -20,7 +19,7 @@ import {
   type StaffRequest,
 } from './changes';
 import { defineFilter, type ListFilter } from './filters';
-import { prepareRecordListing } from './lists';
+import { type ListQuery, prepareRecordListing } from './lists';
 import { createRecordQueries, type RecordQueries } from './records';
 import type { RecordTable, ResourceDefinition } from './ResourceDefinition';
 
@@ -43,7 +42,7 @@ export function registerStaffResource<Table extends RecordTable, Item>(
   context: ServerContext,
   definition: ResourceDefinition<Table, Item>,
 ): StaffResource<Table, Item> {
-  const { name, table } = definition;
+  const { name, table, detailFields } = definition;
   const itemSchema: z.ZodType = definition.itemSchema;
   const isScopeRequired = STAFF_ROLES.some(
     role => isComplexRole(role) && hasStaffPermission(role, name, 'read'),
@@ -53,6 +52,13 @@ export function registerStaffResource<Table extends RecordTable, Item>(
       `resource=${name} is open to a dispatcher or a guard and has no complexId`,
     );
   }
+  const shape = definition.itemSchema.shape as Record<keyof Item, z.ZodType>;
+  const listItemSchema: z.ZodType = z.object({
+    ...shape,
+    ...Object.fromEntries(
+      (detailFields ?? []).map(field => [field, shape[field].optional()]),
+    ),
+  });
   const queries = createRecordQueries(definition);
   const listRecords = prepareRecordListing(context, definition);
   const recordIdSchema: z.ZodType<string, string> =
@@ -68,10 +74,11 @@ export function registerStaffResource<Table extends RecordTable, Item>(
     ),
     ...definition.filters,
   });
-  const querySchema: z.ZodType<PageQuery & Record<string, unknown>> = z.object({
+  const querySchema: z.ZodType<ListQuery & Record<string, unknown>> = z.object({
     ...Object.fromEntries(
       filters.map(([key, { schema }]) => [key, schema.optional()]),
     ),
+    ...(detailFields && { isBrief: z.stringbool().optional() }),
     cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
     limit: pageQuerySchema.shape.limit,
   });
@@ -83,7 +90,7 @@ export function registerStaffResource<Table extends RecordTable, Item>(
       schema: {
         summary: `List the records of ${name}`,
         querystring: querySchema,
-        response: { 200: createPageSchema(itemSchema) },
+        response: { 200: createPageSchema(listItemSchema) },
       },
     },
     ({ staff, query }) => {

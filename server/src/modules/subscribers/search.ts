@@ -1,19 +1,18 @@
 // Each alternative of the search has an index of its own.
-import {
-  normalizeInput,
-  type PageQuery,
-  parseContractNumber,
-} from '@domivo/domain';
+import { normalizeInput, parseContractNumber } from '@domivo/domain';
 import { parsePhone } from '@domivo/domain/phone';
 import { eq, or, type SQL, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
+import { renderSql } from '../../database/renderedSql';
 import { selectSearchVector } from '../contracts/searchVector';
 import { contractLinks, contracts } from '../contracts/tables';
+import type { PageSql } from '../staff/filters';
+import { matchPageRows } from '../staff/pageSearch';
 import { getAuthSubject } from '../users/queries';
 import { users } from '../users/tables';
 
 const MIN_NUMBER_PREFIX_LENGTH = 4;
-const MAX_MATCH_COUNT = 1000;
+const SEARCH_VECTOR = renderSql(selectSearchVector(contracts));
 const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Words that billing and the person who searches abbreviate differently. */
@@ -62,39 +61,29 @@ function matchWords(text: string): SQL | undefined {
     .map(word => (/^\d/.test(word) ? word : `${word}:*`));
   // The subquery hides how common the words are, which rules out a table scan.
   return terms?.length
-    ? sql`${selectSearchVector(contracts)} @@ (select to_tsquery('simple', ${terms.join(' & ')}))`
+    ? sql`${SEARCH_VECTOR} @@ (select to_tsquery('simple', ${terms.join(' & ')}))`
     : undefined;
 }
 
 export function matchSubscriberSearch(
   config: Config,
   text: string,
-  page?: PageQuery,
+  page?: PageSql,
 ): SQL | undefined {
   if (text === '') {
     return undefined;
   }
-  const matchCount = page && !page.cursor ? page.limit + 1 : MAX_MATCH_COUNT;
-  // OFFSET keeps PostgreSQL from testing every contract in the order of numbers.
-  const selectFirstMatches = (query: SQL): SQL =>
-    sql`(select id, number from (${query} offset 0) as matches
-      order by number, id limit (select ${matchCount}::int))`;
   const alternatives = [
     matchContractNumber(text),
     matchPhone(config, text),
     matchWords(text),
-  ]
-    .filter(condition => condition !== undefined)
-    .map(condition =>
-      selectFirstMatches(
-        sql`select id, number from ${contracts} where ${condition}`,
-      ),
-    );
-  // With OR instead of UNION, PostgreSQL computes each row's search vector
-  // again instead of trusting the index.
-  return alternatives.length > 0
-    ? sql`${contracts.id} = any(array(
-        select id from (${sql.join(alternatives, sql` union `)}) as matches
-        order by number, id limit ${sql.raw(String(MAX_MATCH_COUNT))}))`
-    : sql`false`;
+  ].filter(condition => condition !== undefined);
+  const isMatch = or(...alternatives);
+  if (!isMatch) {
+    return sql`false`;
+  }
+  // Each other filter leaves few contracts to test.
+  return page
+    ? matchPageRows(contracts, page, { isMatch, alternatives })
+    : sql`case when ${isMatch} then true end`;
 }

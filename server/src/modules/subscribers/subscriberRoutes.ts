@@ -3,7 +3,7 @@ import {
   staffPasswordSchema,
   subscriberRecordSchema,
 } from '@domivo/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { HttpApp } from '../../http/app';
 import { getRequestLanguage } from '../../http/language';
 import { ProblemError } from '../../http/problems';
@@ -23,20 +23,22 @@ import { users } from '../users/tables';
 import { resetAttempts } from '../verification/attemptLimits';
 import { matchSubscriberSearch } from './search';
 
-const SERVICE_LIST = sql`to_json(array(
-  select json_build_object(
-    'id', ${services.id}, 'kind', ${services.kind}, 'status', ${services.status},
-    'tariffName', ${services.tariffName}, 'monthlyPrice', ${services.monthlyPrice})
+function selectJsonArray(query: SQL): SQL {
+  return sql`(select coalesce(json_agg(item), '[]') from (${query}) as item)`;
+}
+
+const SERVICE_LIST = selectJsonArray(sql`
+  select ${services.id}, ${services.kind}, ${services.status},
+    ${services.tariffName} as "tariffName", ${services.monthlyPrice} as "monthlyPrice"
   from ${services}
   where ${services.contractId} = ${contracts.id} and ${services.status} <> 'terminated'
-  order by ${services.kind}))`;
+  order by ${services.kind}`);
 
-const USER_LIST = sql`to_json(array(
-  select json_build_object(
-    'id', ${users.id}, 'phone', ${users.phone}, 'role', ${contractLinks.role})
+const USER_LIST = selectJsonArray(sql`
+  select ${users.id}, ${users.phone}, ${contractLinks.role}
   from ${contractLinks} join ${users} on ${users.id} = ${contractLinks.userId}
   where ${contractLinks.contractId} = ${contracts.id}
-  order by ${contractLinks.role}, ${users.phone}))`;
+  order by ${contractLinks.role}, ${users.phone}`);
 
 export function registerSubscriberRoutes(
   app: HttpApp,
@@ -53,6 +55,7 @@ export function registerSubscriberRoutes(
       services: SERVICE_LIST,
       users: USER_LIST,
     },
+    detailFields: ['buildingAddress', 'flatNumber', 'services', 'users'],
     joins: [
       [buildings, eq(buildings.id, contracts.buildingId)],
       [flats, eq(flats.id, contracts.flatId)],

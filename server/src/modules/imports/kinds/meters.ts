@@ -29,7 +29,10 @@ const rowSchema = z.object({
 });
 
 interface MeterPlan extends RowPlan {
-  current: typeof meters.$inferSelect;
+  current: Pick<
+    typeof meters.$inferSelect,
+    'id' | 'flatId' | 'kind' | 'serial' | 'isActive'
+  >;
   /** Absent for a stored meter, whose readings an import never changes. */
   initialValue?: number;
 }
