@@ -4,6 +4,9 @@ export type Language = (typeof LANGUAGES)[number];
 
 export type LocalizedText = Record<Language, string>;
 
+/** The locales of dates and numbers. English has day-first dates and 24 hours. */
+export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
+
 /** Returns the first supported language of BCP 47 `languageTags`, or English. */
 export function selectLanguage(languageTags: readonly string[]): Language {
   const supportedLanguage = languageTags

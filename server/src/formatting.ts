@@ -1,12 +1,11 @@
 import {
+  addAmountSigns,
   type Language,
+  LOCALES,
   type LocalizedText,
   type ServiceKind,
   toDecimalAmount,
-  addAmountSigns,
 } from '@domivo/domain';
-
-export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 
 export const SERVICE_NAMES: Record<ServiceKind, LocalizedText> = {
   internet: { en: 'Internet', ru: 'Интернет' },

@@ -1,15 +1,15 @@
 // All formatting is here, within the Intl subset that Hermes has on both
 // platforms: `format` of NumberFormat and DateTimeFormat, without signDisplay.
 import {
+  addAmountSigns,
   type Language,
+  LOCALES,
   METER_VALUE_SCALE,
   MINUTE_MS,
   toDecimalAmount,
-  addAmountSigns,
 } from '@domivo/domain';
 import { type ContractZone, createOffsetResolver } from './timeZone';
 
-export const LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru-RU' };
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
 

@@ -1,4 +1,5 @@
 // The pickers run in UTC, where no clock change skips a wall-clock time.
+import { LOCALES } from '@domivo/domain';
 import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -6,7 +7,6 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LOCALES } from '../../utils/formatter';
 import { formatAsUtc, parseAsUtc } from '../../utils/wallClock';
 import type { DateTimePicker, DateTimePickerProps } from '../DateTimePicker';
 

@@ -1,8 +1,7 @@
-import type { Language, LocalizedText } from '@domivo/domain';
+import { type Language, LOCALES, type LocalizedText } from '@domivo/domain';
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { BATCH_SIZE, listContractBatches } from '../../database/batches';
 import { runTransaction, type Transaction } from '../../database/connection';
-import { LOCALES } from '../../formatting';
 import type { ServerContext } from '../../ServerContext';
 import { selectBuildingTimeZone } from '../addresses/queries';
 import { buildings } from '../addresses/tables';

@@ -1,19 +1,25 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Language } from '@domivo/domain';
+import { type Language, LOCALES } from '@domivo/domain';
+import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
-import { formatAmount, LOCALES } from '../../formatting';
+import { formatAmount } from '../../formatting';
 import { DOCUMENT_LABELS, type DocumentLabels } from './labels';
 import type { DocumentContract } from './queries';
 
-const { resolve: resolvePackageFile } = createRequire(import.meta.url);
-const REGULAR_FONT = resolvePackageFile(
-  'source-sans/TTF/SourceSans3-Regular.ttf',
-);
-const BOLD_FONT = resolvePackageFile(
-  'source-sans/TTF/SourceSans3-Semibold.ttf',
-);
+/** Documents share a font, since decoding its tables takes longer than a receipt. */
+function openFont(fileName: string): string {
+  const path = createRequire(import.meta.url).resolve(
+    `source-sans/TTF/${fileName}`,
+  );
+  // pdfkit accepts an open font in place of a path, which its types omit.
+  return createFont(readFileSync(path)) as unknown as string;
+}
+
+const REGULAR_FONT = openFont('SourceSans3-Regular.ttf');
+const BOLD_FONT = openFont('SourceSans3-Semibold.ttf');
 
 const TEXT_STYLES = {
   title: { font: BOLD_FONT, size: 24, color: '#222222' },

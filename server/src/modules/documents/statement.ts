@@ -1,5 +1,5 @@
-import { CHARGE_TYPES } from '@domivo/domain';
-import { LOCALES, SERVICE_NAMES } from '../../formatting';
+import { CHARGE_TYPES, LOCALES } from '@domivo/domain';
+import { SERVICE_NAMES } from '../../formatting';
 import { BillingDocument, type DocumentScope } from './BillingDocument';
 import { DOCUMENT_LABELS } from './labels';
 import type { StatementRow } from './queries';

@@ -5,7 +5,7 @@ import {
   type LocalizedText,
 } from '@domivo/domain';
 import { and, eq, ne } from 'drizzle-orm';
-import { type Executor, pipelineStatement } from '../../database/connection';
+import type { Executor } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -13,11 +13,7 @@ import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { runSubmission } from '../requests/service';
 import { type RequestRecord, requests } from '../requests/tables';
-import {
-  fileDeletionTicket,
-  lockDeletionTicket,
-  matchDeletionTicket,
-} from '../tickets/service';
+import { createTicket, matchDeletionTicket } from '../tickets/service';
 import { users } from '../users/tables';
 
 const TICKET_TEXT: LocalizedText = {
@@ -87,22 +83,22 @@ export function requestDataDeletion(
 ): Promise<DeletionRequest> {
   return runSubmission(context, userId, async transaction => {
     // The lock serializes the user's concurrent requests.
-    await pipelineStatement(transaction, lockUser(transaction, { userId }));
+    await lockUser(transaction, { userId });
     const contractIds = await listContractIds(transaction, userId);
     if (contractId && !contractIds.includes(contractId.toLowerCase())) {
       throw createNotFoundProblem('contract', contractId);
     }
-    const [ticket] = await lockDeletionTicket(transaction, { userId });
-    return toDeletionRequest(
-      ticket && ticket.status !== 'closed'
-        ? ticket
-        : await fileDeletionTicket(transaction, ticket, {
-            userId,
-            contractId: contractId ?? contractIds[0] ?? null,
-            topic: DATA_DELETION_TOPIC,
-            text: TICKET_TEXT[language],
-            replyChannel: 'chat',
-          }),
+    return (
+      (await findDeletionRequest(transaction, userId)) ??
+      toDeletionRequest(
+        await createTicket(transaction, {
+          userId,
+          contractId: contractId ?? contractIds[0] ?? null,
+          topic: DATA_DELETION_TOPIC,
+          text: TICKET_TEXT[language],
+          replyChannel: 'chat',
+        }),
+      )
     );
   });
 }
