@@ -150,6 +150,7 @@ test('an admin registers an address, assigns a flat and reads the audit log', as
   await page.getByRole('menuitem', { name: 'Audit log' }).click();
   await page.getByRole('cell', { name: 'Contract’s flat' }).first().click();
   await expect(page.getByText(`Contract${contractNumber}`)).toBeVisible();
+  await expect(page.getByText(address)).toContainText('117');
 });
 
 test('a page that failed to load offers a retry, and a failed refresh keeps the form', async ({

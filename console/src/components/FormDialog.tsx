@@ -17,8 +17,10 @@ const EMPTY_RECORD = {};
 
 /** The texts are translation keys. */
 export interface FormDialogProps<Result = unknown> {
-  /** The title, and the text of the confirming button. */
+  /** The text of the confirming button. */
   label: string;
+  /** Defaults to `label`. */
+  title?: string;
   /** Can interpolate the fields of the enclosing record. */
   description?: string;
   successMessage?: string | ((result: Result) => string);
@@ -32,6 +34,7 @@ export interface FormDialogProps<Result = unknown> {
 
 export function FormDialog<Result>({
   label,
+  title = label,
   description,
   successMessage = 'console.done',
   isDestructive,
@@ -69,7 +72,7 @@ export function FormDialog<Result>({
         onSubmit={submitForm}
         disableInvalidFormNotification
       >
-        <DialogTitle>{translate(label)}</DialogTitle>
+        <DialogTitle>{translate(title)}</DialogTitle>
         <DialogContent sx={{ pb: 0 }}>
           {description && (
             <DialogContentText sx={{ mb: 2 }}>

@@ -40,6 +40,7 @@ export function SipAccountList(): ReactNode {
           <ActionButton<SipCredentials>
             action="issue-credentials"
             label="calls.issue"
+            title="calls.issueTitle"
             description="calls.issueDescription"
             onSuccess={setCredentials}
           />

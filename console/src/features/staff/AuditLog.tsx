@@ -1,5 +1,4 @@
 import type { AuditEntry } from '@domivo/domain';
-import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
   Link,
@@ -10,9 +9,10 @@ import {
   useGetResourceLabel,
   useTranslate,
 } from 'react-admin';
-import { EMPTY_VALUE, TimeField } from '../../components/fields';
+import { TimeField } from '../../components/fields';
 import { RecordInput } from '../../components/inputs';
 import { Column, ListPage } from '../../components/lists';
+import { AuditDetails } from './AuditDetails';
 
 /** Names the changed resource, and links to the record if that has a page. */
 function ResourceField(): ReactNode {
@@ -27,29 +27,6 @@ function ResourceField(): ReactNode {
     <Link to={path}>{label}</Link>
   ) : (
     label
-  );
-}
-
-function DetailsPanel(): ReactNode {
-  const translate = useTranslate();
-  const { resourceName, recordId, details } = useRecordContext() as AuditEntry;
-  return (
-    <Box sx={{ py: 1, overflowWrap: 'anywhere' }}>
-      {Object.entries({ ...(recordId && { ID: recordId }), ...details }).map(
-        ([name, value]) => (
-          <div key={name}>
-            <Box component="span" sx={{ color: 'text.secondary', mr: 1 }}>
-              {translate(`resources.${resourceName}.fields.${name}`, {
-                _: name,
-              })}
-            </Box>
-            {value && typeof value === 'object'
-              ? JSON.stringify(value)
-              : String(value ?? EMPTY_VALUE)}
-          </div>
-        ),
-      )}
-    </Box>
   );
 }
 
@@ -79,7 +56,7 @@ export function AuditLog(): ReactNode {
   return (
     <ListPage
       filters={filters}
-      expand={DetailsPanel}
+      expand={AuditDetails}
       isRowExpandable={entry =>
         entry.recordId !== null || Object.keys(entry.details).length > 0
       }
