@@ -45,12 +45,14 @@ CREATE INDEX "requests_deletion_queue_index" ON "requests" USING btree ("id") WH
 CREATE FUNCTION copy_membership_details() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	-- A concurrent change of these rows cannot see a membership that is not committed.
+	-- The copied columns of an address are keys, so KEY SHARE waits only for those.
 	IF TG_OP = 'INSERT' THEN
-		PERFORM FROM contracts, flats
+		PERFORM FROM contracts WHERE id = NEW.contract_id FOR SHARE;
+		PERFORM FROM flats
 		JOIN buildings ON buildings.id = flats.building_id
 		JOIN complexes ON complexes.id = buildings.complex_id
-		WHERE contracts.id = NEW.contract_id AND flats.id = NEW.flat_id
-		FOR SHARE;
+		WHERE flats.id = NEW.flat_id
+		FOR KEY SHARE OF complexes, buildings, flats;
 	END IF;
 	SELECT complexes.id, buildings.id, complexes.name, buildings.address, flats.number,
 		contracts.number, contracts.holder_name, contracts.phone,
@@ -70,9 +72,12 @@ FOR EACH ROW EXECUTE FUNCTION copy_membership_details();--> statement-breakpoint
 UPDATE memberships SET flat_id = flat_id;--> statement-breakpoint
 CREATE FUNCTION copy_meter_details() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+	IF NEW.flat_id IS DISTINCT FROM OLD.flat_id THEN
+		PERFORM FROM flats WHERE id = NEW.flat_id FOR KEY SHARE;
+	END IF;
 	SELECT building_id, number, leading_number
 	INTO NEW.building_id, NEW.flat_number, NEW.leading_number
-	FROM flats WHERE id = NEW.flat_id FOR KEY SHARE;
+	FROM flats WHERE id = NEW.flat_id;
 	RETURN NEW;
 END
 $$;--> statement-breakpoint

@@ -39,6 +39,10 @@ test('the migrations match the table definitions', async () => {
   const { generateDrizzleJson, generateMigration } = createRequire(
     import.meta.url,
   )('drizzle-kit/api');
+  // drizzle-kit adds this, and the PDF reader of a later test file refuses it.
+  onTestFinished(() => {
+    delete Array.prototype.random;
+  });
   const tables = Object.assign(
     {},
     ...Object.values(import.meta.glob('../**/tables.ts', { eager: true })),

@@ -6,7 +6,7 @@ import { defineJob, enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
 import { lookUpOpenContract } from '../billing/accounts';
 import { refreshContract } from '../billing/contractSynchronization';
-import { findOpenContract } from '../contracts/queries';
+import { type ContractRecord, findOpenContract } from '../contracts/queries';
 import {
   type AttemptLimit,
   consumeAttempt,
@@ -90,7 +90,7 @@ export async function redeemContractCode<Result>(
   { contractNumber, code }: { contractNumber: string; code: string },
   operation: (
     transaction: Transaction,
-    contractId: string,
+    contract: ContractRecord,
     phone: string,
   ) => Promise<Result>,
 ): Promise<Result> {
@@ -100,6 +100,6 @@ export async function redeemContractCode<Result>(
     if (contract?.phone !== phone) {
       throw createInvalidCodeProblem();
     }
-    return operation(transaction, contract.id, phone);
+    return operation(transaction, contract, phone);
   });
 }

@@ -62,6 +62,25 @@ test('a contract opened after the last synchronization is linked with its histor
   ]);
 });
 
+test('a link code starts the synchronization, and linking repeats a missing one', async () => {
+  const { api, contractId, contractNumber, phone } =
+    await backend.createSubscriber({ isLinked: false });
+  const clearLedgerTime = () =>
+    backend.runSql(
+      `update contracts set ledger_synchronized_at = null
+       where id = $1 and ledger_synchronized_at is not null returning id`,
+      [contractId],
+    );
+  await clearLedgerTime();
+
+  await api.post('/contracts/link/code', { contractNumber });
+  const code = await backend.readSmsCode(phone);
+  await expect.poll(clearLedgerTime).toHaveLength(1);
+
+  await api.post('/contracts/link', { contractNumber, code });
+  expect(await clearLedgerTime()).toHaveLength(1);
+});
+
 test('linking works from the cache while billing is down', async () => {
   const { api, contractNumber, phone } = await backend.createSubscriber({
     isLinked: false,

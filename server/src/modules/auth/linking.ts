@@ -2,11 +2,13 @@ import {
   DAY_SECONDS,
   type Language,
   type LinkConfirmation,
+  SMS_CODE_TTL_SECONDS,
 } from '@domivo/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { ProblemError } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
+import { refreshContract } from '../billing/contractSynchronization';
 import { linkOwner } from '../contracts/links';
 import { users } from '../users/tables';
 import {
@@ -64,13 +66,21 @@ export async function linkContract(
   userId: string,
   confirmation: LinkConfirmation,
 ): Promise<string> {
-  return redeemContractCode(
+  const { id, ledgerSynchronizedAt } = await redeemContractCode(
     context,
     await getLinkScope(context, userId, confirmation.contractNumber),
     confirmation,
-    async (transaction, contractId, phone) => {
-      await linkOwner(transaction, { userId, contractId }, phone);
-      return contractId;
+    async (transaction, contract, phone) => {
+      await linkOwner(transaction, { userId, contractId: contract.id }, phone);
+      return contract;
     },
   );
+  // The synchronization that followed the SMS has failed, or is still running.
+  if (
+    Date.now() - (ledgerSynchronizedAt?.getTime() ?? 0) >
+    SMS_CODE_TTL_SECONDS * 1000
+  ) {
+    await refreshContract(context, id);
+  }
+  return id;
 }

@@ -80,8 +80,8 @@ export async function resetPassword(
     context,
     getResetScope(contractNumber),
     request,
-    (transaction, contractId) =>
-      setContractPassword(transaction, contractId, password, language),
+    (transaction, contract) =>
+      setContractPassword(transaction, contract.id, password, language),
   );
   await resetAttempts(context, PASSWORD_ATTEMPT_LIMIT, contractNumber);
 }

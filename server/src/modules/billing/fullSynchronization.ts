@@ -1,11 +1,8 @@
 import { DAY_MS } from '@domivo/domain';
 import { and, gt, gte, inArray, max, ne } from 'drizzle-orm';
 import { BATCH_SIZE, listContractBatches } from '../../database/batches';
-import {
-  type Database,
-  getOnlyRow,
-  runTransaction,
-} from '../../database/connection';
+import { type Database, getOnlyRow } from '../../database/connection';
+import { runRetriedTransaction } from '../../database/deadlocks';
 import { runUnlessLocked } from '../../database/locks';
 import { enqueueJobs } from '../../jobs/definitions';
 import type { ServerContext } from '../../ServerContext';
@@ -86,7 +83,7 @@ async function copyBillingPages(
 
   let requestedAt = startedAt;
   for await (const accounts of billingGateway.listAccounts(signal)) {
-    await runTransaction(database, transaction =>
+    await runRetriedTransaction(database, transaction =>
       storeAccounts(context, transaction, accounts, requestedAt),
     );
     requestedAt = new Date();

@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { pipelineStatement, type Transaction } from '../../database/connection';
 import {
   defineSqlStatement,

@@ -8,7 +8,7 @@ import {
   getClipRange,
   idParamsSchema,
 } from '@domivo/domain';
-import { and, count, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { addSecondsToNow, NOW } from '../../database/columns';
 import { getOnlyRow, runTransaction } from '../../database/connection';

@@ -130,25 +130,6 @@ export function listPermittedUsers(
 
 type ContractEvent = Extract<ServerEvent, { contractId: string }>;
 
-type WithoutContractId<Event> = Event extends unknown
-  ? Omit<Event, 'contractId'>
-  : never;
-
-/** Sends `event` to each recipient, with that recipient's `contractId`. */
-export function publishToRecipients(
-  executor: Executor,
-  recipients: ContractUser[],
-  event: WithoutContractId<ContractEvent>,
-): Promise<void> {
-  return publishMessages(
-    executor,
-    recipients.map(({ userId, contractId }) => ({
-      userId,
-      event: { ...event, contractId },
-    })),
-  );
-}
-
 export interface ContractRoles {
   contractId: string;
   roles: readonly ContractRole[];
@@ -168,36 +149,31 @@ const notifyUsersByRole = defineSqlStatement(
     from ${contractLinks} where ${matchContractRoles(values)}`,
 );
 
-/** Sends `event` to the users who have `permission` in the contract. */
-export async function publishToContract(
-  executor: Executor,
-  contractId: string,
-  permission: ContractPermission,
-  event: ServerEvent,
-): Promise<void> {
-  const roles = PERMITTED_ROLES[permission];
-  await pipelineStatement(
-    executor,
-    notifyUsersByRole(executor, { contractId, roles, event }),
-  );
-}
-
-/** As publishToContract, for an event that names its contract. */
+/** Sends `event` to the users who have `permission` in its contract. */
 export function publishContractEvent(
   executor: Executor,
   permission: ContractPermission,
   event: ContractEvent,
 ): Promise<void> {
-  return publishToContract(executor, event.contractId, permission, event);
+  const { contractId } = event;
+  const roles = PERMITTED_ROLES[permission];
+  return pipelineStatement(
+    executor,
+    notifyUsersByRole(executor, { contractId, roles, event }),
+  );
 }
 
 export function publishContractUpdates(
   executor: Executor,
   recipients: ContractUser[],
 ): Promise<void> {
-  return publishToRecipients(executor, recipients, {
-    type: 'contract.updated',
-  });
+  return publishMessages(
+    executor,
+    recipients.map(({ userId, contractId }) => ({
+      userId,
+      event: { type: 'contract.updated', contractId },
+    })),
+  );
 }
 
 const upsertOwnerLink = defineStatement(

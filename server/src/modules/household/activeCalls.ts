@@ -1,4 +1,4 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
 import type { Transaction } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';

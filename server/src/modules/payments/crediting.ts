@@ -36,7 +36,7 @@ export function isCreditOverdue({
   );
 }
 
-export async function createCredit(
+async function createCredit(
   executor: Executor,
   payment: PaymentRecord,
 ): Promise<PaymentCredit> {

@@ -5,7 +5,7 @@ import {
   type LocalizedText,
 } from '@domivo/domain';
 import { and, eq, ne } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
+import { type Executor, pipelineStatement } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
@@ -83,13 +83,16 @@ export function requestDataDeletion(
 ): Promise<DeletionRequest> {
   return runSubmission(context, userId, async transaction => {
     // The lock serializes the user's concurrent requests.
-    await lockUser(transaction, { userId });
-    const contractIds = await listContractIds(transaction, userId);
+    await pipelineStatement(transaction, lockUser(transaction, { userId }));
+    const [contractIds, openRequest] = await Promise.all([
+      listContractIds(transaction, userId),
+      findDeletionRequest(transaction, userId),
+    ]);
     if (contractId && !contractIds.includes(contractId.toLowerCase())) {
       throw createNotFoundProblem('contract', contractId);
     }
     return (
-      (await findDeletionRequest(transaction, userId)) ??
+      openRequest ??
       toDeletionRequest(
         await createTicket(transaction, {
           userId,

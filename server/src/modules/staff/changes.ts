@@ -2,6 +2,7 @@ import type { StaffIdentity } from '@domivo/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { runTransaction, type Transaction } from '../../database/connection';
+import { runRetriedTransaction } from '../../database/deadlocks';
 import { pipelineInsert } from '../../database/rows';
 import type { HttpApp } from '../../http/app';
 import type { ServerContext } from '../../ServerContext';
@@ -54,8 +55,15 @@ export interface StaffChange<
     transaction: Transaction,
     input: StaffRequest<Params, Body> & { prepared: Prepared },
   ): Promise<Result>;
+  /** Whether `apply` can run again after a deadlock. */
+  isRetryable?: boolean;
   /** Returns further values for the audit entry. */
   getAuditDetails?(result: Result): object;
+  /** Runs last in the transaction, and replaces the response. */
+  readResponse?(
+    transaction: Transaction,
+    input: StaffRequest<Params, Body>,
+  ): Promise<unknown>;
   /** Runs after the commit, as a device command must. Returns the response. */
   complete?(result: Result, input: StaffRequest<Params, Body>): unknown;
 }
@@ -83,6 +91,8 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
   const resourceName = getResourceName(url);
   const statusCode = response ? (change.statusCode ?? 200) : 204;
 
+  const runChange = change.isRetryable ? runRetriedTransaction : runTransaction;
+
   async function handleChange(
     request: FastifyRequest,
     reply: FastifyReply,
@@ -95,7 +105,7 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
       reply,
     };
     const prepared = (await change.prepare?.(input)) as Prepared;
-    const committedResult = await runTransaction(
+    const [committedResult, record] = await runChange(
       database,
       async transaction => {
         const result = await change.apply(transaction, { ...input, prepared });
@@ -109,7 +119,10 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
             ...change.getAuditDetails?.(result),
           },
         });
-        return result;
+        return [
+          result,
+          await change.readResponse?.(transaction, input),
+        ] as const;
       },
     ).catch((error: unknown) => {
       throw convertViolation(error, input.body);
@@ -117,7 +130,7 @@ export function registerStaffChange<Params, Body, Prepared, Result>(
     const payload = change.complete
       ? await change.complete(committedResult, input)
       : committedResult;
-    return reply.code(statusCode).send(response ? payload : null);
+    return reply.code(statusCode).send(response ? (record ?? payload) : null);
   }
 
   app.route({

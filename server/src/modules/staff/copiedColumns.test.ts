@@ -20,6 +20,14 @@ async function createResident() {
   return { ...resident, flatId: body.flatId, buildingId: body.buildingId };
 }
 
+function waitForBlockedSession() {
+  const listWaitingSessions = () =>
+    backend.runSql(
+      "select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'",
+    );
+  return expect.poll(listWaitingSessions).toHaveLength(1);
+}
+
 test('memberships and meters follow a change of their address and their contract', async () => {
   const resident = await createResident();
   const { contractId, flatId, buildingId } = resident;
@@ -65,18 +73,50 @@ test('a membership that is created during a change of its building gets the new 
       "insert into memberships (contract_id, flat_id, status) values ($1, $2, 'pending')",
       [contractId, flatId],
     );
-    await expect
-      .poll(() =>
-        backend.runSql(
-          "select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'",
-        ),
-      )
-      .toHaveLength(1);
+    await waitForBlockedSession();
   });
   await insertion;
   expect(await listItems(`memberships?buildingId=${buildingId}`)).toMatchObject(
     [{ buildingAddress: '5 New Street' }],
   );
+});
+
+test("a new membership does not wait for a change of its building's settings", async () => {
+  const { contractId, flatId, buildingId } = await createResident();
+  await runTransaction(backend.context.database, async ({ $client }) => {
+    await $client.query(
+      "update buildings set time_zone = 'Asia/Omsk' where id = $1",
+      [buildingId],
+    );
+    expect(
+      await backend.runSql(
+        "insert into memberships (contract_id, flat_id, status) values ($1, $2, 'pending') returning building_id",
+        [contractId, flatId],
+      ),
+    ).toEqual([{ building_id: buildingId }]);
+  });
+});
+
+test('a rename that loses a deadlock is repeated', async () => {
+  const resident = await createResident();
+  const { contractId, buildingId } = resident;
+  await confirmMembership(resident, backend);
+  const path = `/staff/buildings/${buildingId}`;
+  const { body: building } = await api.get(path);
+  let rename;
+  await runTransaction(backend.context.database, async ({ $client }) => {
+    await $client.query(
+      'select from memberships where contract_id = $1 for update',
+      [contractId],
+    );
+    rename = api.put(path, { ...building, address: '6 New Street' });
+    await waitForBlockedSession();
+    await $client.query('select from buildings where id = $1 for update', [
+      buildingId,
+    ]);
+    // PostgreSQL aborts this transaction instead if the rename has already waited for a second.
+  }).catch(error => expect(error.code).toBe('40P01'));
+  expect((await rename).status).toBe(200);
 });
 
 test('the list of unassigned cameras follows each assignment', async () => {

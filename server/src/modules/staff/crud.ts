@@ -94,6 +94,7 @@ export function registerStaffCrud<
       summary: `Replace a record of ${name}`,
       params: paramsSchema,
       body: updateSchema,
+      isRetryable: true,
       response: itemSchema,
       async apply(transaction, { staff, params: { id }, body }) {
         const previous = await resource.lockRecord(transaction, staff, id);

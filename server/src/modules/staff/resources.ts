@@ -152,9 +152,8 @@ export function registerStaffAction<
   recordAction: RecordAction<Table['$inferSelect'], Body, Prepared, Result>,
 ): void {
   const { app, context, name } = resource;
-  const { action, response, complete, getAuditDetails } = recordAction;
-  type Outcome = { result: Result; record?: Item };
-  registerStaffChange<RecordParams, Body, Prepared, Outcome>(app, context, {
+  const { action, response } = recordAction;
+  registerStaffChange<RecordParams, Body, Prepared, Result>(app, context, {
     ...recordAction,
     method: 'POST',
     url: `/staff/${name}/:id/${action}`,
@@ -163,18 +162,11 @@ export function registerStaffAction<
     async apply(transaction, input) {
       const { staff, params } = input;
       const row = await resource.lockRow(transaction, staff, params.id);
-      const result = await recordAction.apply(transaction, { ...input, row });
-      return response
-        ? { result }
-        : {
-            result,
-            record: await resource.getRecord(transaction, staff, params.id),
-          };
+      return recordAction.apply(transaction, { ...input, row });
     },
-    getAuditDetails: ({ result }) => getAuditDetails?.(result) ?? {},
-    async complete({ result, record }, input) {
-      const payload = complete ? await complete(result, input) : result;
-      return record ?? payload;
-    },
+    readResponse: response
+      ? undefined
+      : (transaction, { staff, params }) =>
+          resource.getRecord(transaction, staff, params.id),
   });
 }

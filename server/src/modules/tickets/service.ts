@@ -34,8 +34,8 @@ export function matchDeletionTicket(userId: string | SQL): SQL | undefined {
   return and(eq(requests.userId, userId), requests.isPrivate);
 }
 
-export const lockDeletionTicket = defineRequestLock<{ userId: string }>(
-  ({ userId }) => matchDeletionTicket(userId),
+const lockDeletionTicket = defineRequestLock<{ userId: string }>(({ userId }) =>
+  matchDeletionTicket(userId),
 );
 
 async function addMessage(
@@ -88,31 +88,20 @@ export async function addSupportAnswer(
   }
 }
 
-/** A user's repeated data deletion becomes a reply in the first one's locked `ticket`. */
-export async function fileDeletionTicket(
-  transaction: Transaction,
-  ticket: RequestRecord | undefined,
-  values: TicketValues,
-): Promise<RequestRecord> {
-  return ticket
-    ? (await addSubscriberReply(transaction, ticket, values)).ticket
-    : createRequest(transaction, {
-        ...values,
-        type: 'ticket',
-        isPrivate: true,
-      });
-}
-
+/** A user's repeated data deletion becomes a reply in the first one's ticket. */
 export async function createTicket(
   transaction: Transaction,
   values: TicketValues,
 ): Promise<RequestRecord> {
-  if (values.topic !== DATA_DELETION_TOPIC) {
-    return createRequest(transaction, { ...values, type: 'ticket' });
+  const isPrivate = values.topic === DATA_DELETION_TOPIC;
+  if (isPrivate) {
+    if (values.photoUrls?.length) {
+      throw createFieldProblem([{ field: 'photoUrls', code: 'invalid_value' }]);
+    }
+    const [ticket] = await lockDeletionTicket(transaction, values);
+    if (ticket) {
+      return (await addSubscriberReply(transaction, ticket, values)).ticket;
+    }
   }
-  if (values.photoUrls?.length) {
-    throw createFieldProblem([{ field: 'photoUrls', code: 'invalid_value' }]);
-  }
-  const [ticket] = await lockDeletionTicket(transaction, values);
-  return fileDeletionTicket(transaction, ticket, values);
+  return createRequest(transaction, { ...values, type: 'ticket', isPrivate });
 }
