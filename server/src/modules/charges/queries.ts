@@ -4,19 +4,10 @@ import {
   type ChargeQuery,
   type ChargeSummary,
   type Page,
+  type ServiceKind,
   SPENDING_MONTH_COUNT,
 } from '@domivo/domain';
-import {
-  and,
-  desc,
-  eq,
-  gte,
-  lt,
-  min,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, desc, eq, gte, lt, min, type SQL, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { selectIsoInstant } from '../../database/columns';
 import type { Database } from '../../database/connection';
@@ -80,15 +71,14 @@ export function prepareChargeQueries(
   }
 
   /** With `=`, PostgreSQL reads an index page for each id instead of the contract's. */
-  function matchService(id: SQLWrapper): SQL {
-    return sql`${services.contractId} = ${contractId} and ${services.id} is not distinct from ${id}`;
-  }
+  const isChargeService = sql`${services.contractId} = ${contractId}
+    and ${services.id} is not distinct from ${charges.serviceId}`;
 
   const pageQuery = database
     .select(CHARGE_COLUMNS)
     .from(requestedMonth)
     .innerJoin(charges, matchFilter(sql`month_start`))
-    .leftJoin(services, matchService(charges.serviceId))
+    .leftJoin(services, isChargeService)
     .where(matchRowsAfterCursor(charges.postedAt, charges.id))
     .orderBy(desc(charges.postedAt), desc(charges.id))
     .limit(sql.placeholder('rowLimit'))
@@ -122,13 +112,15 @@ export function prepareChargeQueries(
       >`to_char(${earliestPostedAt} at time zone zone, 'YYYY-MM')`,
       monthIndex: sql<number>`month_index`,
       type: totals.type,
-      serviceKind: services.kind,
+      // A join would read the contract's services again for each total.
+      serviceKind: sql<ServiceKind | null>`(
+        select jsonb_object_agg(id, kind) from ${services} where contract_id = ${contractId}
+      ) ->> ${totals.serviceId}::text`,
       amount: totals.amount,
     })
     .from(requestedMonth)
     .crossJoin(sql`generate_series(0, ${lastMonthIndex}) as month_index`)
     .leftJoinLateral(totals, sql`true`)
-    .leftJoin(services, matchService(totals.serviceId))
     .prepare('select_charge_totals');
 
   const detailQuery = database

@@ -17,6 +17,7 @@ import { contracts } from '../contracts/tables';
 import { prepareDoorCommands } from '../doors/commands';
 import { getBarrierDoor } from '../doors/queries';
 import {
+  type Candidate,
   defineFilter,
   type SearchContext,
   searchTextSchema,
@@ -59,7 +60,7 @@ function matchSearchText(text: string): SQL | undefined {
 async function findSearchCandidates(
   search: SearchContext,
   text: string,
-): Promise<SQL[] | undefined> {
+): Promise<Candidate[] | undefined> {
   const byName = await guestNameFilter.findCandidates(
     search,
     normalizeName(text),

@@ -79,6 +79,8 @@ const CONTRACT_TEXT: TextSource = {
     contracts.address,
   ),
   id: requests.contractId,
+  // Otherwise PostgreSQL can read a whole queue in order to find one contract.
+  matchCandidates: hasId => ({ unordered: hasId }),
   texts: [contracts.number, contracts.holderName, ADDRESS],
 };
 

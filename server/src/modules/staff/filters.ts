@@ -20,6 +20,9 @@ export interface PageSql {
   rowCount: SQL;
 }
 
+/** A condition. The rows of an `unordered` one are all read, and then sorted. */
+export type Candidate = SQL | { unordered: SQL };
+
 /** An optional query parameter of a staff list. */
 export interface ListFilter<Value = unknown> {
   schema: z.ZodType<Value>;
@@ -32,7 +35,7 @@ export interface ListFilter<Value = unknown> {
   findCandidates?(
     search: SearchContext,
     value: Value,
-  ): Promise<SQL[] | undefined>;
+  ): Promise<Candidate[] | undefined>;
   /** A column that is equal in all matches, and precedes the sort keys in an index. */
   indexPrefix?: PgColumn;
 }

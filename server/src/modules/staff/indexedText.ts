@@ -10,6 +10,7 @@ import {
 import { matchSubstring } from '../addresses/substringIndex';
 import { buildings, complexes } from '../addresses/tables';
 import {
+  type Candidate,
   filterByText,
   type ListFilter,
   type SearchContext,
@@ -31,7 +32,7 @@ export interface TextSource {
   /** Selects the `id` of at least every row whose texts contain `word`. */
   selectIds(word: SQL): SQL;
   /** Rewrites the condition on `id` for the planner. */
-  matchCandidates?(hasId: SQL): SQL;
+  matchCandidates?(hasId: SQL): Candidate;
   /** With more ids, a scan fills a page sooner than their rows are read. */
   maxIdCount: number;
   /** Replaces `maxIdCount` for staff who see one complex. */
@@ -100,11 +101,11 @@ export function filterByIndexedText(
   async function findCandidates(
     { database, staff }: SearchContext,
     text: string,
-  ): Promise<SQL[] | undefined> {
+  ): Promise<Candidate[] | undefined> {
     const words = splitWords(text)
       .filter(word => !staff.complexId || word.length >= MIN_SCOPED_WORD_LENGTH)
       .slice(0, MAX_LOOKUP_COUNT);
-    let candidates: SQL[] | undefined;
+    let candidates: Candidate[] | undefined;
     let candidateCount = Infinity;
     for (const word of words) {
       const { rows } = await selectIdLists(database, { word });

@@ -22,7 +22,7 @@ import { createFieldProblem } from '../../http/problems';
 import { computeKeyedHash } from '../../keyedHash';
 import type { ServerContext } from '../../ServerContext';
 import { pickFields } from './changes';
-import type { ListFilter } from './filters';
+import type { Candidate, ListFilter } from './filters';
 import { decodeRows } from './recordRows';
 import {
   createRecordSql,
@@ -144,7 +144,7 @@ export function prepareRecordListing<Item>(
       complexId && matchStaffComplex(staff, complexId),
       ...filters.map(filter => filter.match(filter.value, pageSql)),
     ]);
-    let candidates: SQL[] | undefined;
+    let candidates: Candidate[] | undefined;
     for (const { findCandidates, value } of filters) {
       candidates ??= await findCandidates?.({ database, staff }, value);
     }
@@ -152,16 +152,17 @@ export function prepareRecordListing<Item>(
     const order = indexPrefix
       ? sql`${applyDirection(indexPrefix)}, ${pageOrder}`
       : pageOrder;
-    // OFFSET hides the order and the cursor from the subquery.
-    const offset =
-      definition.shouldSortSubsets && (staff.complexId || candidates)
-        ? sql`offset 0`
-        : undefined;
-    return (candidates ?? [sql`true`]).map(
-      isCandidate => sql`(
+    const shouldSort =
+      definition.shouldSortSubsets && (staff.complexId || candidates);
+    return (candidates ?? [sql`true`]).map(candidate => {
+      const isUnordered = 'unordered' in candidate;
+      const isCandidate = isUnordered ? candidate.unordered : candidate;
+      // OFFSET hides the order and the cursor from the subquery.
+      const offset = shouldSort || isUnordered ? sql`offset 0` : undefined;
+      return sql`(
         select * from (${rowQuery} and ${isListed} and (${isCandidate}) ${offset}) as ${table}
-        where ${isAfterCursor} order by ${order} limit ${rowCount})`,
-    );
+        where ${isAfterCursor} order by ${order} limit ${rowCount})`;
+    });
   }
 
   return async (staff, filters, page) => {
