@@ -52,25 +52,21 @@ function buildInsertion(
     ), inbox as (
       update ${users} set notification_sequence = notification_sequence + 1
       from recipient where ${users.id} = recipient.user_id
-      returning recipient.*, notification_sequence, language
+      returning recipient.*, notification_sequence
     ), link as (
       update ${contractLinks}
       set unread_notification_count = unread_notification_count + 1
       from recipient
       where ${contractLinks.userId} = recipient.user_id
         and ${contractLinks.contractId} = recipient.contract_id
-    ), stored as (
-      insert into ${notifications}
-        (user_id, contract_id, sequence, kind, ref_type, ref_id, title)
-      select user_id, contract_id, notification_sequence, ${content.kind},
-        ${content.refType}, ${content.refId}, ${content.title}
-      from inbox
-      returning id, user_id, created_at
     )
-    select id, user_id as "userId", contract_id as "contractId",
-      notification_sequence as sequence, created_at as at, language,
-      ${selectDeviceTokens(sql`inbox.user_id`)} as "deviceTokens"
-    from stored join inbox using (user_id)`;
+    insert into ${notifications}
+      (user_id, contract_id, sequence, kind, ref_type, ref_id, title)
+    select *, ${content.kind}, ${content.refType}, ${content.refId}, ${content.title}
+    from inbox
+    returning id, user_id as "userId", contract_id as "contractId", sequence, created_at as at,
+      (select language from ${users} where ${users.id} = ${notifications.userId}),
+      ${selectDeviceTokens(notifications.userId)} as "deviceTokens"`;
 }
 
 const insertForUsers = defineSqlStatement(
