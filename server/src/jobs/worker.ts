@@ -57,7 +57,14 @@ export async function startJobWorker(
   );
   const pool = createPool(
     config.DATABASE_URL,
-    QUEUE_CONNECTION_COUNT + 1 + dedicatedHandlers.length,
+    QUEUE_CONNECTION_COUNT + 1,
+    logger,
+  );
+  // An idle dedicated worker reads every waiting job after each insertion, so on
+  // the same connections a long queue would slow down its own processing.
+  const dedicatedPool = createPool(
+    config.DATABASE_URL,
+    dedicatedHandlers.length + 1,
     logger,
   );
   const cronItems = handlers.flatMap(({ job, getSchedule }) =>
@@ -83,6 +90,8 @@ export async function startJobWorker(
       pgPool: pool,
       logger: createWorkerLogger(logger),
       noHandleSignals: true,
+      // A plan that was made for an empty queue would read a full one for each job.
+      noPreparedStatements: true,
       gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
       taskList: Object.fromEntries(
         runnerHandlers.map(handler => [
@@ -102,6 +111,7 @@ export async function startJobWorker(
     ),
     ...dedicatedHandlers.map(handler =>
       startRunner([handler], {
+        pgPool: dedicatedPool,
         concurrency: handler.job.dedicatedWorkerCount,
         parsedCronItems: [],
       }),
@@ -120,10 +130,10 @@ export async function startJobWorker(
       leaseController.abort();
       await leaseMaintenance;
       // `end` abandons waiting statements, which can be a job's completion.
-      while (pool.waitingCount > 0) {
+      while (pool.waitingCount + dedicatedPool.waitingCount > 0) {
         await sleep(DRAIN_POLL_INTERVAL_MS);
       }
-      await pool.end();
+      await Promise.all([pool.end(), dedicatedPool.end()]);
       process.off('unhandledRejection', logRejection);
     },
   };
