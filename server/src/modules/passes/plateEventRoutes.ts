@@ -130,12 +130,6 @@ export async function registerPlateEventRoutes(
     { parseAs: 'string' },
     (_request, body, done) => done(null, body),
   );
-  // Only a schema reads the message, so the photographs need no scan for __proto__.
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'string' },
-    app.getDefaultJsonParser('ignore', 'ignore'),
-  );
   app.decorateRequest('plateCamera');
   // The token is checked before a large body is read.
   app.addHook<{ Params: { token: string } }>('onRequest', async request => {
