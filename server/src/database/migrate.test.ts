@@ -81,15 +81,17 @@ test('concurrent processes apply each migration once', async () => {
 
 /** Applies the first `migrationCount` migrations, as an earlier release did. */
 async function migratePartially(pool, migrationCount) {
-  const migrationsFolder = await mkdtemp(`${tmpdir()}/domivo-migrations-`);
-  onTestFinished(() => rm(migrationsFolder, { recursive: true }));
-  await cp(MIGRATIONS_DIRECTORY, migrationsFolder, { recursive: true });
+  const migrationsDirectory = await mkdtemp(`${tmpdir()}/domivo-migrations-`);
+  onTestFinished(() => rm(migrationsDirectory, { recursive: true }));
+  await cp(MIGRATIONS_DIRECTORY, migrationsDirectory, { recursive: true });
   await writeFile(
-    `${migrationsFolder}/meta/_journal.json`,
+    `${migrationsDirectory}/meta/_journal.json`,
     JSON.stringify({ entries: migrations.slice(0, migrationCount) }),
   );
   await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
-  await migrate(createDatabase(pool), { migrationsFolder });
+  await migrate(createDatabase(pool), {
+    migrationsFolder: migrationsDirectory,
+  });
 }
 
 test('0004_staff_search derives its columns from the stored rows', async () => {

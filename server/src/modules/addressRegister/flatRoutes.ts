@@ -19,7 +19,7 @@ import { selectLeadingNumber } from '../addresses/leadingNumber';
 import { getEntranceBuildingId } from '../addresses/queries';
 import { buildings, complexes, entrances, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
-import { listBuildingJoins } from '../staff/buildingJoins';
+import { BUILDING_FIELDS, listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffCrud } from '../staff/crud';
 import {
   defineFilter,
@@ -37,8 +37,7 @@ import { publishResidentUpdates } from './residents';
 
 const ENTRANCE_PARENT_FIELDS = {
   complexId: buildings.complexId,
-  complexName: complexes.name,
-  buildingAddress: buildings.address,
+  ...BUILDING_FIELDS,
 };
 
 const BUILDING_ORDER = [complexes.name, buildings.address];

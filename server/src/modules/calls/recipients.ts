@@ -5,14 +5,18 @@ import {
   defineStatement,
   type Placeholders,
 } from '../../database/statements';
-import { type ContractUser, matchPermittedLink } from '../contracts/links';
+import {
+  CONTRACT_USER_COLUMNS,
+  type ContractUser,
+  matchPermittedLink,
+} from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
 import { selectEventPublication } from '../events/channel';
 import { IS_SESSION_LIVE } from '../sessions/service';
 import { authSessions } from '../sessions/tables';
 import { contractCalls } from './tables';
 
-type CallKey = Placeholders<{ callId: string }>;
+export type CallKey = Placeholders<{ callId: string }>;
 
 /** Matches the links of the users whom the call rings. */
 function matchRecipientLink({ callId }: CallKey): SQL {
@@ -23,10 +27,7 @@ function matchRecipientLink({ callId }: CallKey): SQL {
 
 const selectRecipients = defineStatement((executor, key: CallKey) =>
   executor
-    .select({
-      userId: contractLinks.userId,
-      contractId: contractLinks.contractId,
-    })
+    .select(CONTRACT_USER_COLUMNS)
     .from(contractLinks)
     .where(matchRecipientLink(key)),
 );

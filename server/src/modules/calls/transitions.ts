@@ -13,18 +13,18 @@ import {
   type Transaction,
 } from '../../database/connection';
 import { updateRow } from '../../database/rows';
-import {
-  defineStatement,
-  defineSqlStatement,
-  type Placeholders,
-} from '../../database/statements';
+import { defineStatement, defineSqlStatement } from '../../database/statements';
 import type { ServerContext } from '../../ServerContext';
 import { doorCommands, intercoms } from '../doors/tables';
 import { notifyUsers } from '../notifications/service';
 import { isForwardingDue, listForwardingPhones } from './forwarding';
 import { getCallNotificationTitle } from './messages';
 import { CALL_ELAPSED_MS } from './queries';
-import { listCallRecipients, publishCallUpdate } from './recipients';
+import {
+  type CallKey,
+  listCallRecipients,
+  publishCallUpdate,
+} from './recipients';
 import { type CallRecord, calls, contractCalls } from './tables';
 
 /** Carries the id of each changed call to the process that holds the gateway. */
@@ -54,8 +54,6 @@ const HAS_DOOR_OPENING = sql<boolean>`exists (
     and ${doorCommands.createdAt} >= ${calls.startedAt}
     and ${doorCommands.result} = 'opened'
 )`;
-
-type CallKey = Placeholders<{ callId: string }>;
 
 const selectLockedCall = defineStatement((executor, { callId }: CallKey) =>
   executor

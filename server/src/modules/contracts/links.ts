@@ -37,7 +37,7 @@ export interface ContractUser {
   contractId: string;
 }
 
-const CONTRACT_USER_COLUMNS = {
+export const CONTRACT_USER_COLUMNS = {
   userId: contractLinks.userId,
   contractId: contractLinks.contractId,
 };

@@ -15,6 +15,7 @@ import { getRequestTimeMs } from '../../http/requestTime';
 import type { ServerContext } from '../../ServerContext';
 import { getEntranceBuildingId } from '../addresses/queries';
 import { buildings, complexes, entrances } from '../addresses/tables';
+import { listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffCrud } from '../staff/crud';
 import { filterByValue } from '../staff/filters';
 import {
@@ -62,8 +63,7 @@ export function registerDeviceRoutes(
     },
     joins: [
       [entrances, eq(entrances.id, intercoms.entranceId)],
-      [buildings, eq(buildings.id, intercoms.buildingId)],
-      [complexes, eq(complexes.id, buildings.complexId)],
+      ...listBuildingJoins(intercoms.buildingId),
     ],
     orderBy: [buildings.address, intercoms.name],
     filters: {

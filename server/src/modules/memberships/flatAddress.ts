@@ -3,7 +3,7 @@ import { idSchema, parseFlatNumber } from '@domivo/domain';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
-import { buildings, complexes, flats } from '../addresses/tables';
+import { buildings, flats } from '../addresses/tables';
 import {
   defineFilter,
   type ListFilter,
@@ -15,11 +15,6 @@ import {
   filterByIndexedText,
   type TextSource,
 } from '../staff/indexedText';
-
-export const BUILDING_FIELDS = {
-  complexName: complexes.name,
-  buildingAddress: buildings.address,
-};
 
 /** 2, 12, 12A, 100. */
 export const FLAT_ORDER = [flats.leadingNumber, flats.number];

@@ -11,6 +11,7 @@ import {
 import { ProblemError } from '../../http/problems';
 import { buildings, flats } from '../addresses/tables';
 import {
+  CONTRACT_USER_COLUMNS,
   type ContractUser,
   matchPermittedLink,
   publishContractEvent,
@@ -103,8 +104,7 @@ function definePublication<Values extends object>(
   return defineStatement((executor, values: Placeholders<Values>) =>
     executor
       .select({
-        userId: contractLinks.userId,
-        contractId: contractLinks.contractId,
+        ...CONTRACT_USER_COLUMNS,
         publication: selectLinkPublication('complex.updated'),
       })
       .from(contractLinks)

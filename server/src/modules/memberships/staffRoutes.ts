@@ -17,7 +17,7 @@ import type { ServerContext } from '../../ServerContext';
 import { buildings, complexes, flats } from '../addresses/tables';
 import { contracts } from '../contracts/tables';
 import { notifyContractUsers } from '../notifications/service';
-import { listBuildingJoins } from '../staff/buildingJoins';
+import { BUILDING_FIELDS, listBuildingJoins } from '../staff/buildingJoins';
 import { registerStaffCrud } from '../staff/crud';
 import {
   defineFilter,
@@ -33,7 +33,6 @@ import {
 } from '../staff/indexedText';
 import { registerStaffAction, registerStaffResource } from '../staff/resources';
 import {
-  BUILDING_FIELDS,
   createFlatFilters,
   filterByBuilding,
   FLAT_ORDER,

@@ -1,11 +1,5 @@
 import type { InboxQuery, Language, Notification, Page } from '@domivo/domain';
-import {
-  getTableColumns,
-  type SQL,
-  sql,
-  type SQLWrapper,
-  Subquery,
-} from 'drizzle-orm';
+import { getTableColumns, sql, Subquery } from 'drizzle-orm';
 import {
   batchQuery,
   defineInputTable,
@@ -28,26 +22,12 @@ const STORED_FIELDS = {
   read: notifications.isRead,
 };
 
-type NotificationSelection = typeof STORED_FIELDS &
-  Record<'id' | 'title' | 'at', SQL<string>>;
-
 export interface NotificationQueries {
   listNotifications(
     userId: string,
     language: Language,
     query: InboxQuery,
   ): Promise<Page<Notification>>;
-}
-
-export function selectNotification(
-  language: SQLWrapper,
-): NotificationSelection {
-  return {
-    id: sql`${notifications.id}`,
-    ...STORED_FIELDS,
-    title: sql`${notifications.title} ->> ${language}::text`,
-    at: selectIsoInstant(notifications.createdAt),
-  };
 }
 
 export function prepareNotificationQueries(
@@ -71,7 +51,10 @@ export function prepareNotificationQueries(
     database
       .select({
         inputIndex: INPUT_INDEX,
-        ...selectNotification(sql`input.language`),
+        id: sql<string>`${notifications.id}`,
+        ...STORED_FIELDS,
+        title: sql<string>`${notifications.title} ->> input.language::text`,
+        at: selectIsoInstant(notifications.createdAt),
       })
       .from(inputTable)
       .crossJoinLateral(page)

@@ -4,16 +4,17 @@ import {
   type Language,
   type LocalizedText,
 } from '@domivo/domain';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type Executor, pipelineStatement } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import { createNotFoundProblem } from '../../http/problems';
 import type { ServerContext } from '../../ServerContext';
 import { IS_LINK_ACTIVE } from '../contracts/links';
 import { contractLinks } from '../contracts/tables';
+import { matchOpenDeletionTicket } from '../requests/queries';
 import { runSubmission } from '../requests/service';
 import { type RequestRecord, requests } from '../requests/tables';
-import { createTicket, matchDeletionTicket } from '../tickets/service';
+import { createTicket } from '../tickets/service';
 import { users } from '../users/tables';
 
 const TICKET_TEXT: LocalizedText = {
@@ -44,10 +45,7 @@ const selectLinks = defineStatement((executor, { userId }: UserKey) =>
 );
 
 const selectOpenTicket = defineStatement((executor, { userId }: UserKey) =>
-  executor
-    .select()
-    .from(requests)
-    .where(and(matchDeletionTicket(userId), ne(requests.status, 'closed'))),
+  executor.select().from(requests).where(matchOpenDeletionTicket(userId)),
 );
 
 const lockUser = defineStatement((executor, { userId }: UserKey) =>

@@ -40,11 +40,11 @@ export function registerDeletionQueue(
   registerStaffAction(queue, {
     action: 'erase',
     summary: "Erase the requesting user's data and close the ticket",
-    async apply(transaction, { row: { status, userId } }) {
+    async apply(transaction, { row: { id, status, userId } }) {
       if (status === 'closed' || !userId) {
         throw new ProblemError(
           'request_status_changed',
-          'the deletion has been withdrawn or carried out',
+          `deletion id=${id} is not pending: status=${status} userId=${userId}`,
         );
       }
       await eraseUser(context, transaction, userId);

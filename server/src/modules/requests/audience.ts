@@ -4,6 +4,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { defineStatement, type Placeholders } from '../../database/statements';
 import {
+  CONTRACT_USER_COLUMNS,
   IS_LINK_ACTIVE,
   matchPermittedLink,
   matchPermittedUser,
@@ -26,10 +27,7 @@ export function matchVisibleRequest(userId: string | SQL): SQL {
 const selectFirstLink = defineStatement(
   (executor, { userId }: Placeholders<{ userId: string | null }>) =>
     executor
-      .select({
-        userId: contractLinks.userId,
-        contractId: contractLinks.contractId,
-      })
+      .select(CONTRACT_USER_COLUMNS)
       .from(contractLinks)
       .where(sql`${contractLinks.userId} = ${userId} and ${IS_LINK_ACTIVE}`)
       .orderBy(contractLinks.createdAt)

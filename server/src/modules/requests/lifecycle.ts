@@ -1,5 +1,5 @@
 // Changes to requests at their contract's closure and their author's erasure.
-import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import { matchAnyId } from '../../database/batchedCalls';
 import { pipelineStatement, type Transaction } from '../../database/connection';
 import {
@@ -10,7 +10,11 @@ import {
 import type { AccountChanges } from '../billing/hooks';
 import type { UserErasure } from '../users/hooks';
 import { REQUEST_PUBLICATION } from './audience';
-import { defineRequestLock, IS_UNFINISHED } from './queries';
+import {
+  defineRequestLock,
+  IS_UNFINISHED,
+  matchOpenDeletionTicket,
+} from './queries';
 import { withdrawRequest } from './service';
 import { requests, requestStatusChanges, ticketMessages } from './tables';
 
@@ -51,11 +55,7 @@ export async function archiveRequestsOfClosedContracts(
 }
 
 const lockOpenDeletionTicket = defineRequestLock<UserErasure>(({ userId }) =>
-  and(
-    eq(requests.userId, userId),
-    requests.isPrivate,
-    ne(requests.status, 'closed'),
-  ),
+  matchOpenDeletionTicket(userId),
 );
 
 /** A reason is erased too, since it can quote the request. */

@@ -3,7 +3,7 @@ import type {
   RequestThread,
   TicketMessage,
 } from '@domivo/domain';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { Config } from '../../config';
 import { matchAnyId } from '../../database/batchedCalls';
 import type { Executor } from '../../database/connection';
@@ -46,6 +46,15 @@ export const IS_UNFINISHED = inArray(requests.status, [
 /** For a query that joins the author and the contract. */
 export const AUTHOR_PHONE = sql<string | null>`case when ${users.id} is not null
   then ${VERIFIED_PHONE} end`;
+
+/** Matches the user's data deletion ticket, whatever its status. */
+export function matchDeletionTicket(userId: SQL): SQL | undefined {
+  return and(eq(requests.userId, userId), requests.isPrivate);
+}
+
+export function matchOpenDeletionTicket(userId: SQL): SQL | undefined {
+  return and(matchDeletionTicket(userId), ne(requests.status, 'closed'));
+}
 
 export function getRequest(
   executor: Executor,

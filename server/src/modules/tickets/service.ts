@@ -1,11 +1,10 @@
 import { DATA_DELETION_TOPIC, type ReplyChannel } from '@domivo/domain';
-import { and, eq, type SQL } from 'drizzle-orm';
 import { type Transaction } from '../../database/connection';
 import { insertRow } from '../../database/rows';
 import { createFieldProblem } from '../../http/problems';
 import { enqueueJobs } from '../../jobs/definitions';
 import { notifyRequestAudience } from '../requests/audience';
-import { defineRequestLock } from '../requests/queries';
+import { defineRequestLock, matchDeletionTicket } from '../requests/queries';
 import {
   changeRequestStatus,
   createRequest,
@@ -14,7 +13,6 @@ import {
 import {
   type MessageRecord,
   type RequestRecord,
-  requests,
   ticketMessages,
 } from '../requests/tables';
 import { sendAnswerSmsJob } from './answerSms';
@@ -27,11 +25,6 @@ interface TicketValues {
   text: string;
   replyChannel: ReplyChannel;
   photoUrls?: string[];
-}
-
-/** Matches the user's data deletion ticket, whatever its status. */
-export function matchDeletionTicket(userId: string | SQL): SQL | undefined {
-  return and(eq(requests.userId, userId), requests.isPrivate);
 }
 
 const lockDeletionTicket = defineRequestLock<{ userId: string }>(({ userId }) =>
