@@ -1,4 +1,8 @@
-import type { AuditEntry, StaffResourceName } from '@domivo/domain';
+import {
+  type AuditEntry,
+  type StaffResourceName,
+  toDecimalAmount,
+} from '@domivo/domain';
 import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
@@ -8,7 +12,7 @@ import {
   useReference,
   useTranslate,
 } from 'react-admin';
-import { EMPTY_VALUE, TimeField } from '../../components/fields';
+import { AmountField, EMPTY_VALUE, TimeField } from '../../components/fields';
 
 const REFERENCED_RESOURCES: Record<string, StaffResourceName> = {
   barrierId: 'barriers',
@@ -75,6 +79,14 @@ function DetailValue({
 
   if (reference && value) {
     return <RecordName reference={reference} id={String(value)} />;
+  }
+  // The log holds an amount in minor units.
+  if (name === 'monthlyPrice') {
+    return (
+      <RecordContextProvider value={{ [name]: toDecimalAmount(Number(value)) }}>
+        <AmountField source={name} />
+      </RecordContextProvider>
+    );
   }
   return name.endsWith('At') ? (
     <RecordContextProvider value={details}>

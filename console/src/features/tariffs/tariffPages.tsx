@@ -55,11 +55,7 @@ function TariffInputs(): ReactNode {
         isRequired
       />
       <TextInput source="description" parse={text => text} multiline />
-      <ArrayInput
-        source="attributes"
-        label="tariffs.attributes"
-        defaultValue={[]}
-      >
+      <ArrayInput source="attributes" defaultValue={[]}>
         <SimpleFormIterator
           inline
           disableClear
